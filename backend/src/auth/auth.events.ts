@@ -1,0 +1,3 @@
+export class SignedOut {
+  constructor(readonly userId: string) {}
+}

@@ -1,0 +1,184 @@
+import { AsyncLocalStorage } from 'node:async_hooks';
+import { Refusal } from '@intercity/domain/refusal';
+import { Injectable, type OnApplicationShutdown } from '@nestjs/common';
+import type { Pool, PoolClient, QueryResultRow } from 'pg';
+import type { EntityManager, EntityTarget } from 'typeorm';
+import type { PostgresDriver } from 'typeorm/driver/postgres/PostgresDriver.js';
+import { Log } from '../config/log';
+import { Connection } from './connection';
+
+const DEADLOCK = '40P01';
+const MAX_ATTEMPTS = 4;
+
+type Effect = () => unknown;
+
+interface Transaction {
+  manager: EntityManager;
+  client: PoolClient;
+  onCommit: Effect[];
+  onRollback: Effect[];
+  isOpen: boolean;
+}
+
+export interface Identified {
+  id: string;
+}
+
+/** The one way to the database. Whatever runs inside `transaction` joins it, at any depth. */
+@Injectable()
+export class Database implements OnApplicationShutdown {
+  private readonly transactions = new AsyncLocalStorage<Transaction>();
+  private readonly statementNames = new Map<string, string>();
+
+  constructor(
+    private readonly connection: Connection,
+    private readonly log: Log,
+  ) {}
+
+  onApplicationShutdown(): Promise<void> {
+    return this.connection.close();
+  }
+
+  get manager(): EntityManager {
+    return this.current?.manager ?? this.connection.dataSource.manager;
+  }
+
+  /** `work` runs again after a deadlock, so anything outside the database goes in `afterCommit`. */
+  async transaction<Result>(work: () => Promise<Result>): Promise<Result> {
+    if (this.current) return work();
+    for (let attempt = 1; ; attempt++) {
+      try {
+        return await this.runOnce(work);
+      } catch (error) {
+        if ((error as { code?: string }).code !== DEADLOCK || attempt === MAX_ATTEMPTS) throw error;
+      }
+    }
+  }
+
+  /** Dropped on rollback; runs at once when there is no transaction. */
+  afterCommit(effect: Effect): void {
+    if (this.current) this.current.onCommit.push(effect);
+    else void this.runEffects([effect]);
+  }
+
+  afterRollback(effect: Effect): void {
+    this.current?.onRollback.push(effect);
+  }
+
+  /** Runs a prepared statement. Values go in `values`, so that the set of SQL texts stays small. */
+  async rows<Row extends QueryResultRow>(text: string, values: unknown[] = []): Promise<Row[]> {
+    const name = this.statementNames.get(text) ?? `s${this.statementNames.size}`;
+    this.statementNames.set(text, name);
+    const client = this.current?.client ?? this.pool;
+    return (await client.query<Row>({ name, text, values })).rows;
+  }
+
+  async row<Row extends QueryResultRow>(
+    text: string,
+    values?: unknown[],
+  ): Promise<Row | undefined> {
+    return (await this.rows<Row>(text, values))[0];
+  }
+
+  /** The first row, or a NOT_FOUND refusal. */
+  async one<Row extends QueryResultRow>(text: string, values?: unknown[]): Promise<Row> {
+    const row = await this.row<Row>(text, values);
+    if (!row) throw new Refusal('NOT_FOUND');
+    return row;
+  }
+
+  // The next four do by id what the entity manager would, as prepared statements.
+
+  get<Row extends Identified>(entity: EntityTarget<Row>, id: string): Promise<Row> {
+    return this.one<Row>(`SELECT * FROM ${this.tableOf(entity)} WHERE id = $1`, [id]);
+  }
+
+  /** Reads a row and keeps other writers off it until the transaction ends. */
+  lock<Row extends Identified>(entity: EntityTarget<Row>, id: string): Promise<Row> {
+    const table = this.tableOf(entity);
+    return this.one<Row>(`SELECT * FROM ${table} WHERE id = $1 FOR NO KEY UPDATE`, [id]);
+  }
+
+  async insert<Row extends object>(entity: EntityTarget<Row>, row: NoInfer<Row>): Promise<Row> {
+    const { names, slots, values } = this.columnsOf(entity, row);
+    await this.rows(`INSERT INTO ${this.tableOf(entity)} (${names}) VALUES (${slots})`, values);
+    return row;
+  }
+
+  /** Saves the defined `changes`, and applies them to `row`. */
+  async update<Row extends Identified>(
+    entity: EntityTarget<Row>,
+    row: NoInfer<Row> | Identified,
+    changes: Partial<NoInfer<Row>>,
+  ): Promise<void> {
+    const { names, slots, values, given } = this.columnsOf(entity, changes);
+    if (values.length === 0) return;
+    await this.rows(
+      `UPDATE ${this.tableOf(entity)} SET (${names}) = ROW(${slots}) WHERE id = $${values.length + 1}`,
+      [...values, row.id],
+    );
+    Object.assign(row, given);
+  }
+
+  tableOf(entity: EntityTarget<object>): string {
+    return this.connection.dataSource.getMetadata(entity).tableName;
+  }
+
+  private columnsOf(
+    entity: EntityTarget<object>,
+    row: object,
+  ): { names: string; slots: string; values: unknown[]; given: object } {
+    const { dataSource } = this.connection;
+    const columns = dataSource
+      .getMetadata(entity)
+      .columns.map((column) => ({
+        column,
+        value: Reflect.get(row, column.propertyName) as unknown,
+      }))
+      .filter(({ value }) => value !== undefined);
+    return {
+      names: columns.map(({ column }) => `"${column.databaseName}"`).join(),
+      slots: columns.map((_, index) => `$${index + 1}`).join(),
+      values: columns.map(({ column, value }) =>
+        dataSource.driver.preparePersistentValue(value, column),
+      ),
+      given: Object.fromEntries(columns.map(({ column, value }) => [column.propertyName, value])),
+    };
+  }
+
+  private get current(): Transaction | undefined {
+    const transaction = this.transactions.getStore();
+    return transaction?.isOpen ? transaction : undefined;
+  }
+
+  private get pool(): Pool {
+    return (this.connection.dataSource.driver as PostgresDriver).master as Pool;
+  }
+
+  private async runOnce<Result>(work: () => Promise<Result>): Promise<Result> {
+    const onCommit: Effect[] = [];
+    const onRollback: Effect[] = [];
+    try {
+      const result = await this.connection.dataSource.transaction(async (manager) => {
+        const client = (await manager.queryRunner?.connect()) as PoolClient;
+        const transaction: Transaction = { manager, client, onCommit, onRollback, isOpen: true };
+        return this.transactions.run(transaction, work).finally(() => (transaction.isOpen = false));
+      });
+      await this.runEffects(onCommit);
+      return result;
+    } catch (error) {
+      await this.runEffects(onRollback);
+      throw error;
+    }
+  }
+
+  private async runEffects(effects: Effect[]): Promise<void> {
+    for (const effect of effects) {
+      try {
+        await effect();
+      } catch (err) {
+        this.log.error({ err }, 'An effect failed after its transaction');
+      }
+    }
+  }
+}

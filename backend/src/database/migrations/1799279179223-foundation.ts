@@ -1,0 +1,36 @@
+import { SqlMigration } from '../sql-migration';
+
+export class Foundation1799279179223 extends SqlMigration {
+  readonly statements = [
+    `CREATE TABLE "audit_entries" ("id" uuid NOT NULL, "createdAt" TIMESTAMP WITH TIME ZONE NOT NULL, "operatorId" uuid NOT NULL, "action" text NOT NULL, "subjectId" uuid, "details" jsonb NOT NULL, CONSTRAINT "PK_6b1623bcad4d04530b76548d619" PRIMARY KEY ("id"))`,
+    `CREATE TABLE "files" ("id" uuid NOT NULL, "createdAt" TIMESTAMP WITH TIME ZONE NOT NULL, "ownerId" uuid NOT NULL, "viewerIds" uuid array, CONSTRAINT "PK_6c16b9093a142e0e7613b04a3d9" PRIMARY KEY ("id"))`,
+    `CREATE INDEX "IDX_a23484d1055e34d75b25f61679" ON "files"  ("ownerId")`,
+    `CREATE TABLE "sign_in_codes" ("phoneHash" text NOT NULL, "codeHash" text, "expiresAt" TIMESTAMP WITH TIME ZONE NOT NULL, "failures" integer NOT NULL DEFAULT '0', "lockedUntil" TIMESTAMP WITH TIME ZONE, CONSTRAINT "PK_ffd6308a3fa3b6fd90c0686b4c3" PRIMARY KEY ("phoneHash"))`,
+    `CREATE INDEX "IDX_7ec526a9d46d17cecec5a5d8c0" ON "sign_in_codes"  ("expiresAt")`,
+    `CREATE TABLE "status_changes" ("id" uuid NOT NULL, "createdAt" TIMESTAMP WITH TIME ZONE NOT NULL, "subjectId" uuid NOT NULL, "status" text NOT NULL, CONSTRAINT "PK_b09386c7bfe17fbe0b6d24e719e" PRIMARY KEY ("id"))`,
+    `CREATE INDEX "IDX_148e242bbc096f6680e90dba98" ON "status_changes"  ("subjectId")`,
+    `CREATE TABLE "users" ("id" uuid NOT NULL, "createdAt" TIMESTAMP WITH TIME ZONE NOT NULL, "phone" text, "name" text NOT NULL DEFAULT '', "email" text, "photoUrl" text, "verification" text NOT NULL DEFAULT 'none', "licenceVerified" boolean NOT NULL DEFAULT false, "driverVerified" boolean NOT NULL DEFAULT false, "gender" text, "ratingAvg" double precision NOT NULL DEFAULT '0', "ratingCount" integer NOT NULL DEFAULT '0', "pushToken" text, "isSample" boolean NOT NULL DEFAULT false, "suspendedAt" TIMESTAMP WITH TIME ZONE, "deletedAt" TIMESTAMP WITH TIME ZONE, CONSTRAINT "UQ_a000cca60bcf04454e727699490" UNIQUE ("phone"), CONSTRAINT "PK_a3ffb1c0c8416b9fc6f907b7433" PRIMARY KEY ("id"))`,
+    `CREATE TABLE "sessions" ("id" uuid NOT NULL, "createdAt" TIMESTAMP WITH TIME ZONE NOT NULL, "userId" uuid NOT NULL, "expiresAt" TIMESTAMP WITH TIME ZONE NOT NULL, CONSTRAINT "PK_3238ef96f18b355b671619111bc" PRIMARY KEY ("id"))`,
+    `CREATE INDEX "IDX_57de40bc620f456c7311aa3a1e" ON "sessions"  ("userId")`,
+    `CREATE INDEX "IDX_50762206f116cd47d1c3fec396" ON "sessions"  ("expiresAt")`,
+    `CREATE TABLE "operators" ("id" uuid NOT NULL, "createdAt" TIMESTAMP WITH TIME ZONE NOT NULL, "email" text NOT NULL, "name" text NOT NULL, "passwordHash" text NOT NULL, "disabledAt" TIMESTAMP WITH TIME ZONE, CONSTRAINT "UQ_1570f3d85c3ff08bb99815897a2" UNIQUE ("email"), CONSTRAINT "PK_3d02b3692836893720335a79d1b" PRIMARY KEY ("id"))`,
+    `CREATE TABLE "operator_sessions" ("id" uuid NOT NULL, "createdAt" TIMESTAMP WITH TIME ZONE NOT NULL, "operatorId" uuid NOT NULL, "expiresAt" TIMESTAMP WITH TIME ZONE NOT NULL, CONSTRAINT "PK_73b13bd07c5666193c04d434505" PRIMARY KEY ("id"))`,
+    `CREATE TABLE "notifications" ("id" uuid NOT NULL, "createdAt" TIMESTAMP WITH TIME ZONE NOT NULL, "userId" uuid NOT NULL, "type" text NOT NULL, "payload" jsonb NOT NULL, "readAt" TIMESTAMP WITH TIME ZONE, CONSTRAINT "PK_6a72c3c0f683f6462415e653c3a" PRIMARY KEY ("id"))`,
+    `CREATE INDEX "IDX_6d8d43b60acc2daa87e2d1d42d" ON "notifications"  ("userId") WHERE "readAt" IS NULL`,
+    `CREATE INDEX "IDX_1522e4df81368fd2f83d90fc9a" ON "notifications"  ("userId", "id")`,
+    `CREATE TABLE "rate_counts" ("key" text NOT NULL, "count" integer NOT NULL, "resetsAt" TIMESTAMP WITH TIME ZONE NOT NULL, CONSTRAINT "PK_022710eeb54c725d916da8e9ac6" PRIMARY KEY ("key"))`,
+    `CREATE INDEX "IDX_b3656078063dedcf8fa27fe494" ON "rate_counts"  ("resetsAt")`,
+    `CREATE TABLE "idempotency_keys" ("callerId" uuid NOT NULL, "key" text NOT NULL, "fingerprint" text NOT NULL, "answer" text, "expiresAt" TIMESTAMP WITH TIME ZONE NOT NULL, CONSTRAINT "PK_04d98a21818d4527f0db1f624ac" PRIMARY KEY ("callerId", "key"))`,
+    `CREATE INDEX "IDX_69cdd42dc83e6208402de6acef" ON "idempotency_keys"  ("expiresAt")`,
+    `CREATE TABLE "places" ("id" text NOT NULL, "nameAr" text NOT NULL, "nameEn" text NOT NULL, "governorate" text NOT NULL, "lat" double precision NOT NULL, "lon" double precision NOT NULL, CONSTRAINT "PK_1afab86e226b4c3bc9a74465c12" PRIMARY KEY ("id"))`,
+    `CREATE TABLE "ledger_entries" ("id" uuid NOT NULL, "createdAt" TIMESTAMP WITH TIME ZONE NOT NULL, "purpose" text NOT NULL, "refKind" text NOT NULL, "refId" uuid NOT NULL, "fromAccount" text NOT NULL, "fromUserId" uuid, "toAccount" text NOT NULL, "toUserId" uuid, "amount" bigint NOT NULL, CONSTRAINT "ledger_entries_amount_positive" CHECK (amount > 0), CONSTRAINT "PK_6efcb84411d3f08b08450ae75d5" PRIMARY KEY ("id"))`,
+    `CREATE TABLE "transactions" ("id" uuid NOT NULL, "createdAt" TIMESTAMP WITH TIME ZONE NOT NULL, "purpose" text NOT NULL, "refKind" text NOT NULL, "refId" uuid NOT NULL, "userId" uuid NOT NULL, "type" text NOT NULL, "amount" bigint NOT NULL, "status" text NOT NULL, "reportableUntil" TIMESTAMP WITH TIME ZONE, CONSTRAINT "PK_a219afd8dd77ed80f5a862f1db9" PRIMARY KEY ("id"))`,
+    `CREATE INDEX "IDX_f7114d9250361dea36e72ae1e5" ON "transactions"  ("userId", "reportableUntil") WHERE "reportableUntil" IS NOT NULL`,
+    `CREATE INDEX "IDX_36b98a9005015c3534e35041ca" ON "transactions"  ("userId", "id")`,
+    `CREATE TABLE "holds" ("id" uuid NOT NULL, "createdAt" TIMESTAMP WITH TIME ZONE NOT NULL, "purpose" text NOT NULL, "refKind" text NOT NULL, "refId" uuid NOT NULL, "payerId" uuid NOT NULL, "amount" bigint NOT NULL, "endedAt" TIMESTAMP WITH TIME ZONE, CONSTRAINT "holds_amount_not_negative" CHECK (amount >= 0), CONSTRAINT "PK_a8a21700a256e0267fb43f4f7ae" PRIMARY KEY ("id"))`,
+    `CREATE INDEX "IDX_5f8981becda3e3067122445c59" ON "holds"  ("payerId") WHERE "endedAt" IS NULL`,
+    `CREATE TABLE "wallets" ("userId" uuid NOT NULL, "balance" bigint NOT NULL, "held" bigint NOT NULL, CONSTRAINT "wallets_held_not_negative" CHECK (held >= 0), CONSTRAINT "wallets_balance_not_negative" CHECK (balance >= 0), CONSTRAINT "PK_2ecdb33f23e9a6fc392025c0b97" PRIMARY KEY ("userId"))`,
+    `ALTER TABLE "sessions" ADD CONSTRAINT "FK_57de40bc620f456c7311aa3a1e6" FOREIGN KEY ("userId") REFERENCES "users"("id") ON DELETE NO ACTION ON UPDATE NO ACTION`,
+    `ALTER TABLE "operator_sessions" ADD CONSTRAINT "FK_d8984f7385cfd19ceea501adb72" FOREIGN KEY ("operatorId") REFERENCES "operators"("id") ON DELETE NO ACTION ON UPDATE NO ACTION`,
+  ];
+}

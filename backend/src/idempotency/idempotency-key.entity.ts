@@ -1,0 +1,12 @@
+import { Column, Entity, Index, PrimaryColumn } from 'typeorm';
+import { MomentColumn } from '../database/columns';
+
+@Entity('idempotency_keys')
+export class IdempotencyKey {
+  @PrimaryColumn('uuid') callerId!: string;
+  @PrimaryColumn('text') key!: string;
+  @Column('text') fingerprint!: string;
+  /** The first answer, as JSON. */
+  @Column('text', { nullable: true }) answer!: string | null;
+  @Index() @MomentColumn() expiresAt!: Date;
+}

@@ -1,0 +1,80 @@
+import { createHash } from 'node:crypto';
+import { DAY, later } from '@intercity/domain/durations';
+import { Refusal } from '@intercity/domain/refusal';
+import {
+  type CallHandler,
+  type ExecutionContext,
+  Injectable,
+  type NestInterceptor,
+} from '@nestjs/common';
+import { from, lastValueFrom, type Observable } from 'rxjs';
+import { Clock } from '../clock/clock';
+import { Database } from '../database/database';
+import { Deadlines } from '../deadlines/deadlines';
+import type { PhotoRequest } from '../files/photo-upload';
+import { IdempotencyKey } from './idempotency-key.entity';
+
+const HEADER = 'Idempotency-Key';
+const MAX_KEY_LENGTH = 255;
+
+type Claim = Pick<IdempotencyKey, 'callerId' | 'key' | 'fingerprint'>;
+
+function fingerprintOf({ originalUrl, body, photo }: PhotoRequest): string {
+  return createHash('sha256')
+    .update(JSON.stringify([originalUrl, body ?? {}]))
+    .update(photo?.thumbnail ?? '')
+    .digest('base64');
+}
+
+/**
+ * Stores the key and the answer in the command's own transaction, so they exist only if it
+ * succeeded. A concurrent repeat waits on the key's row, then gets that answer.
+ */
+@Injectable()
+export class IdempotencyInterceptor implements NestInterceptor {
+  constructor(
+    private readonly db: Database,
+    private readonly clock: Clock,
+    deadlines: Deadlines,
+  ) {
+    deadlines.expire(IdempotencyKey, '"expiresAt" <= $1');
+  }
+
+  intercept(context: ExecutionContext, next: CallHandler<unknown>): Observable<unknown> {
+    const request = context.switchToHttp().getRequest<PhotoRequest>();
+    const key = request.method === 'POST' && request.get(HEADER);
+    if (!key || !request.caller) return next.handle();
+    if (key.length > MAX_KEY_LENGTH)
+      throw new Refusal('TOO_LONG', { max: MAX_KEY_LENGTH }).at(HEADER);
+
+    const claim = { callerId: request.caller.id, key, fingerprint: fingerprintOf(request) };
+    return from(this.db.transaction(() => this.runOnce(claim, next)));
+  }
+
+  private async runOnce(claim: Claim, command: CallHandler<unknown>): Promise<unknown> {
+    const { callerId, key, fingerprint } = claim;
+    const now = this.clock.now();
+    const isFirst = await this.db.row(
+      `INSERT INTO idempotency_keys AS used ("callerId", key, fingerprint, "expiresAt")
+       VALUES ($1, $2, $3, $4)
+       ON CONFLICT ("callerId", key) DO UPDATE SET fingerprint = $3, "expiresAt" = $4
+         WHERE used."expiresAt" <= $5
+       RETURNING 1`,
+      [callerId, key, fingerprint, later(now, DAY), now],
+    );
+    if (!isFirst) return this.firstAnswer(claim);
+
+    const answer = await lastValueFrom(command.handle());
+    await this.db.rows(
+      'UPDATE idempotency_keys SET answer = $3 WHERE "callerId" = $1 AND key = $2',
+      [callerId, key, JSON.stringify(answer)],
+    );
+    return answer;
+  }
+
+  private async firstAnswer({ callerId, key, fingerprint }: Claim): Promise<unknown> {
+    const first = await this.db.manager.findOneByOrFail(IdempotencyKey, { callerId, key });
+    if (first.fingerprint !== fingerprint) throw new Refusal('IDEMPOTENCY_KEY_REUSED');
+    return first.answer ? JSON.parse(first.answer) : undefined;
+  }
+}

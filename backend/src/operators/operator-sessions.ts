@@ -1,0 +1,56 @@
+import { HOUR, later, MINUTE } from '@intercity/domain/durations';
+import { Refusal } from '@intercity/domain/refusal';
+import { Injectable } from '@nestjs/common';
+import { IsNull } from 'typeorm';
+import type { SignedInOperator } from '../access/caller';
+import { Tokens } from '../access/tokens';
+import { Clock } from '../clock/clock';
+import { newId } from '../database/columns';
+import { Database } from '../database/database';
+import { Deadlines } from '../deadlines/deadlines';
+import { type RateLimit, RateLimiter } from '../rate-limits/rate-limiter';
+import { OperatorSession } from './operator-session.entity';
+import { Operator } from './operator.entity';
+import { matchesPassword } from './passwords';
+
+const SESSION_LIFETIME = 12 * HOUR;
+const WRONG_PASSWORDS: RateLimit = { name: 'wrong-passwords', max: 5, per: 15 * MINUTE };
+
+const SIGNED_IN_OPERATOR = `
+  SELECT 'operator' AS role, operators.id, session.id AS "sessionId"
+  FROM operator_sessions session JOIN operators ON operators.id = session."operatorId"
+  WHERE session.id = $1 AND session."expiresAt" > $2 AND "disabledAt" IS NULL`;
+
+@Injectable()
+export class OperatorSessions {
+  constructor(
+    private readonly db: Database,
+    private readonly clock: Clock,
+    private readonly tokens: Tokens,
+    private readonly limiter: RateLimiter,
+    deadlines: Deadlines,
+  ) {
+    tokens.lookUpSessions('operator', (id) =>
+      db.row<SignedInOperator>(SIGNED_IN_OPERATOR, [id, clock.now()]),
+    );
+    deadlines.expire(OperatorSession, '"expiresAt" <= $1');
+  }
+
+  /** Returns the session's token. */
+  async signIn(email: string, password: string): Promise<string> {
+    await this.limiter.spend(WRONG_PASSWORDS, email);
+    const operator = await this.db.manager.findOneBy(Operator, { email, disabledAt: IsNull() });
+    const isRight = await matchesPassword(password, operator?.passwordHash);
+    if (!operator || !isRight) throw new Refusal('WRONG_PASSWORD');
+    await this.limiter.giveBack(WRONG_PASSWORDS, email);
+
+    const createdAt = this.clock.now();
+    const session = await this.db.insert(OperatorSession, {
+      id: newId(),
+      createdAt,
+      operatorId: operator.id,
+      expiresAt: later(createdAt, SESSION_LIFETIME),
+    });
+    return this.tokens.issue({ role: 'operator', sessionId: session.id });
+  }
+}

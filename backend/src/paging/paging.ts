@@ -1,0 +1,67 @@
+import { PAGE_SIZE } from '@intercity/domain/limits';
+import { Refusal } from '@intercity/domain/refusal';
+import type { Type } from '@nestjs/common';
+import { ApiSchema } from '@nestjs/swagger';
+import { isUUID } from 'class-validator';
+import { MAX } from 'uuid';
+import type { Identified } from '../database/database';
+import * as In from '../http/request-fields';
+import * as Out from '../http/response-fields';
+import { Returns } from '../http/routes';
+
+/** The last row seen: its sort value (a price, or a time in milliseconds), then its id. */
+export interface Cursor {
+  rank: number;
+  id: string;
+}
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+function readCursor(given: unknown): Cursor {
+  const text = typeof given === 'string' ? given : '';
+  const [, rank, id] = /^(-?\d{1,14}(?:\.\d+)?)_(.+)$/.exec(text) ?? [];
+  if (!id || !isUUID(id, 'loose')) throw new Refusal('INVALID_CURSOR');
+  return { rank: Number(rank), id };
+}
+
+export class PageQuery {
+  @In.WholeNumber(PAGE_SIZE, { optional: true }) limit: number = PAGE_SIZE.default;
+  @In.Field(readCursor, { type: String }, { optional: true }) cursor?: Cursor;
+}
+
+/** Values for `id < $a ORDER BY id DESC LIMIT $b`: a list with the newest first. */
+export function newestFirst({ cursor, limit }: PageQuery): [beforeId: string, rowCount: number] {
+  return [cursor?.id ?? MAX, limit + 1];
+}
+
+/** Give it one row more than the limit, which tells it that another page follows. */
+export function pageOf<Row extends Identified, Item>(
+  rows: Row[],
+  { limit }: PageQuery,
+  toItem: (row: Row) => Item,
+  rankOf: (row: Row) => number = () => 0,
+): Page<Item> {
+  const last = rows.length > limit ? rows[limit - 1] : undefined;
+  return {
+    items: rows.slice(0, limit).map((row) => toItem(row)),
+    nextCursor: last ? `${rankOf(last)}_${last.id}` : null,
+  };
+}
+
+const pageTypes = new Map<Type, Type>();
+
+/** The response class of a list. Extend it to add fields beside the items. */
+export function PageType<Item>(item: Type<Item>): Type<Page<Item>> {
+  @ApiSchema({ name: `${item.name}Page` })
+  class ItemPage {
+    @Out.Nested(item, { list: true }) items!: Item[];
+    @Out.Text({ nullable: true }) nextCursor!: string | null;
+  }
+  if (!pageTypes.has(item)) pageTypes.set(item, ItemPage);
+  return pageTypes.get(item) as Type<Page<Item>>;
+}
+
+export const ReturnsPage = (item: Type): MethodDecorator => Returns(PageType(item));

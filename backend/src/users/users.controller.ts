@@ -1,0 +1,31 @@
+import { Body, Controller, Get, Patch } from '@nestjs/common';
+import { Me } from '../access/access.decorators';
+import type { SignedInUser } from '../access/caller';
+import { IdParam, Returns } from '../http/routes';
+import { PublicProfile } from './public-profile';
+import { ProfileChanges } from './users.requests';
+import { Account, toAccount } from './users.responses';
+import { UsersService } from './users.service';
+
+@Controller()
+export class UsersController {
+  constructor(private readonly users: UsersService) {}
+
+  @Get('me')
+  @Returns(Account)
+  async getMe(@Me() me: SignedInUser): Promise<Account> {
+    return toAccount(await this.users.get(me.id));
+  }
+
+  @Patch('me')
+  @Returns(Account)
+  async updateMe(@Me() me: SignedInUser, @Body() changes: ProfileChanges): Promise<Account> {
+    return toAccount(await this.users.updateProfile(me.id, changes));
+  }
+
+  @Get('users/:id')
+  @Returns(PublicProfile)
+  getPublicProfile(@IdParam() id: string): Promise<PublicProfile> {
+    return this.users.publicProfileOf(id);
+  }
+}

@@ -1,0 +1,32 @@
+import { Controller, Get, Query } from '@nestjs/common';
+import { Me } from '../access/access.decorators';
+import type { SignedInUser } from '../access/caller';
+import { Returns } from '../http/routes';
+import { type Page, PageQuery, ReturnsPage } from '../paging/paging';
+import { Statement } from './statement';
+import { TransactionView, WalletView } from './wallet.responses';
+import { WalletService } from './wallet.service';
+
+@Controller('wallet')
+export class WalletController {
+  constructor(
+    private readonly wallets: WalletService,
+    private readonly statement: Statement,
+  ) {}
+
+  @Get()
+  @Returns(WalletView)
+  async getWallet(@Me() me: SignedInUser): Promise<WalletView> {
+    const { userId, balance, held } = await this.wallets.walletOf(me.id);
+    return { userId, balance, held };
+  }
+
+  @Get('transactions')
+  @ReturnsPage(TransactionView)
+  listTransactions(
+    @Me() me: SignedInUser,
+    @Query() query: PageQuery,
+  ): Promise<Page<TransactionView>> {
+    return this.statement.of(me.id, query);
+  }
+}

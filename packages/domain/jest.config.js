@@ -1,0 +1,5 @@
+module.exports = {
+  displayName: 'domain',
+  roots: ['<rootDir>/src'],
+  transform: { '\\.ts$': '@swc/jest' },
+};

@@ -1,0 +1,19 @@
+export const VERIFICATION_STATUSES = ['none', 'pending', 'verified', 'rejected'] as const;
+export type VerificationStatus = (typeof VERIFICATION_STATUSES)[number];
+
+export const GENDERS = ['male', 'female'] as const;
+export type Gender = (typeof GENDERS)[number];
+
+/** What an operator has confirmed about a person. */
+export interface Standing {
+  verification: VerificationStatus;
+  /** Identity and driving licence are approved. */
+  licenceVerified: boolean;
+  /** Identity and both licences are approved. */
+  driverVerified: boolean;
+  gender: Gender | null;
+}
+
+export function isVerifiedWoman({ verification, gender }: Standing): boolean {
+  return verification === 'verified' && gender === 'female';
+}
