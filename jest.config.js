@@ -1,3 +1,5 @@
+const phones = require('./mobile/jest.config');
+
 module.exports = {
-  projects: ['<rootDir>/packages/domain', '<rootDir>/backend'],
+  projects: ['<rootDir>/packages/domain', '<rootDir>/backend', ...phones.projects],
 };

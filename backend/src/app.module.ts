@@ -5,6 +5,7 @@ import { BookingsModule } from './bookings/bookings.module';
 import { CarsModule } from './cars/cars.module';
 import { CasesModule } from './cases/cases.module';
 import { ChatModule } from './chat/chat.module';
+import { DealsModule } from './deals/deals.module';
 import { JourneysModule } from './journeys/journeys.module';
 import { ModerationModule } from './moderation/moderation.module';
 import { NotificationsModule } from './notifications/notifications.module';
@@ -39,6 +40,7 @@ import { type Environment, PlatformModule } from './platform.module';
     AuthModule,
     OperatorsModule,
     NotificationsModule,
+    DealsModule,
     CasesModule,
     VerificationModule,
     VehiclesModule,

@@ -25,9 +25,12 @@ async function onServer(sql: string) {
   return client.query(sql).finally(() => client.end());
 }
 
-type Migrate = (location: { dataDir: string; databaseUrl?: string }) => Promise<void>;
-
-export async function ensureTemplate(migrateAt: Migrate) {
+/** Jest passes these from the source, and Playwright from the build. */
+export async function ensureTemplate({ connect, migrate }) {
+  const migrateAt = async (location) => {
+    const connection = await connect(location);
+    await migrate(connection.dataSource).finally(() => connection.close());
+  };
   const draft = uniqueName();
   const dataDir = join(BACKEND_ROOT, '.cache', draft);
   if (serverUrl) {

@@ -34,9 +34,12 @@ export type Answer<Name extends CallName> = JsonOf<
   operations[Name]['responses'][keyof operations[Name]['responses'] & (200 | 201 | 204)]
 >;
 
-export type Api = {
-  [Name in CallName]: (input: Input<Name>, options?: CallOptions) => Promise<Answer<Name>>;
-} & {
+export interface Api {
+  call<Name extends CallName>(
+    name: Name,
+    input: Input<Name>,
+    options?: CallOptions,
+  ): Promise<Answer<Name>>;
   /** A private photo or an export, fetched with the sign-in. */
   download(path: string): Promise<Blob>;
-};
+}

@@ -1,7 +1,7 @@
 import { SECOND } from '@intercity/domain/durations';
 import axios, { type AxiosError, type AxiosRequestConfig } from 'axios';
 import { ApiError } from './api-error';
-import type { Api, CallOptions } from './calls';
+import type { Api } from './calls';
 import { ROUTES } from './generated/routes';
 
 export const REQUEST_TIMEOUT = 15 * SECOND;
@@ -34,20 +34,21 @@ export function createApi({ serverUrl, currentToken, onFailure }: ApiSetup): Api
     }
   }
 
-  const calls = Object.entries(ROUTES).map(([name, [method, path]]) => [
-    name,
-    (input: AnyInput, { signal, idempotencyKey, onUploadProgress }: CallOptions = {}) =>
-      send({
+  return {
+    call(name, input, { signal, idempotencyKey, onUploadProgress } = {}) {
+      const [method, path] = ROUTES[name];
+      const { query, body, ...inPath } = input as AnyInput;
+      return send({
         method,
-        url: path.replace(/{(\w+)}/g, (_, key: string) => encodeURIComponent(String(input[key]))),
-        params: input.query,
-        data: input.body,
+        url: path.replace(/{(\w+)}/g, (_, key: string) => encodeURIComponent(String(inPath[key]))),
+        params: query,
+        data: body,
         headers: { 'Idempotency-Key': idempotencyKey },
-        timeout: input.body instanceof FormData ? UPLOAD_TIMEOUT : REQUEST_TIMEOUT,
+        timeout: body instanceof FormData ? UPLOAD_TIMEOUT : REQUEST_TIMEOUT,
         signal,
         onUploadProgress: onUploadProgress && (({ progress = 0 }) => onUploadProgress(progress)),
-      }),
-  ]);
-  const download = (url: string): Promise<Blob> => send({ url, responseType: 'blob' });
-  return { ...Object.fromEntries(calls), download } as Api;
+      });
+    },
+    download: (url) => send({ url, responseType: 'blob' }),
+  };
 }

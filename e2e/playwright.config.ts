@@ -1,0 +1,35 @@
+import { execSync } from 'node:child_process';
+import { defineConfig } from '@playwright/test';
+
+const executablePath =
+  process.env.CHROMIUM_PATH ??
+  execSync('command -v chromium || command -v chromium-browser || command -v google-chrome', {
+    encoding: 'utf8',
+  }).trim();
+
+export default defineConfig({
+  globalSetup: './support/prepare-template.ts',
+  fullyParallel: true,
+  workers: 2,
+  timeout: 180_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  use: {
+    viewport: { width: 360, height: 640 },
+    // Far from Cairo on purpose: no screen may show the device's own time.
+    timezoneId: 'America/New_York',
+    contextOptions: { reducedMotion: 'reduce' },
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath, args: ['--disable-gpu'] },
+  },
+  projects: [
+    { name: 'ar', testDir: 'app', use: { locale: 'ar-EG' } },
+    { name: 'en', testDir: 'app', use: { locale: 'en-GB' } },
+    {
+      name: 'console',
+      testDir: 'console',
+      use: { locale: 'en-GB', viewport: { width: 1280, height: 800 } },
+    },
+  ],
+});

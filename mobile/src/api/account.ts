@@ -1,0 +1,32 @@
+import type { Account } from '@intercity/api-client';
+import { createContext, useContext } from 'react';
+import { endSession, startSession } from '../storage/session';
+import { api } from './client';
+import { command } from './commands';
+import { query } from './queries';
+
+export const useAccount = query('getMe', { keepOffline: true });
+export const updateAccount = command('updateMe');
+
+export const Me = createContext<Account | undefined>(undefined);
+
+/** The signed-in person. Every screen after sign-in has one. */
+export function useMe(): Account {
+  const me = useContext(Me);
+  if (!me) throw new Error('useMe was called before sign-in');
+  return me;
+}
+
+export async function requestCode(phone: string): Promise<void> {
+  await api.call('requestCode', { body: { phone } });
+}
+
+export async function signIn(phone: string, code: string): Promise<void> {
+  const { token } = await api.call('verifyCode', { body: { phone, code } });
+  await startSession(token);
+}
+
+/** The phone forgets the account even when the server cannot be told. */
+export async function signOut(): Promise<void> {
+  await api.call('signOut', {}).then(endSession, endSession);
+}

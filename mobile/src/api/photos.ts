@@ -1,0 +1,3 @@
+import { command } from './commands';
+
+export const uploadPhoto = command('uploadPhoto');

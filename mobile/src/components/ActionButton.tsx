@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { useIsOnline } from '../api/socket';
+import { type Action, useAction } from '../hooks/useAction';
+import { t } from '../i18n';
+import { Button, type ButtonProps } from './Button';
+import { ErrorCallout } from './ErrorCallout';
+import { Stack } from './Layout';
+
+type Appearance = Omit<ButtonProps, 'onPress' | 'isBusy'>;
+
+/** For an action that the keyboard or another control can start too. */
+export const SubmitButton = ({
+  action,
+  grow,
+  disabledReason,
+  ...button
+}: Appearance & { action: Action }): ReactNode => {
+  const isOnline = useIsOnline();
+  return (
+    <Stack gap="sm" grow={grow}>
+      <ErrorCallout error={action.error} onRetry={isOnline ? action.run : undefined} />
+      <Button
+        {...button}
+        onPress={action.run}
+        isBusy={action.isPending}
+        disabledReason={isOnline ? disabledReason : t('common.offline.needed')}
+      />
+    </Stack>
+  );
+};
+
+/** A button that calls the server: busy while it runs, off when offline, with its error above it. */
+export const ActionButton = ({
+  onPress,
+  ...button
+}: Appearance & { onPress(): Promise<unknown> }): ReactNode => (
+  <SubmitButton {...button} action={useAction(onPress)} />
+);

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsOnline } from '../api/socket';
+import { t } from '../i18n';
+import { space } from '../theme/metrics';
+import { IconButton } from './IconButton';
+import { Row, Stack } from './Layout';
+import { Pill } from './Pill';
+import { Text } from './Text';
+
+export interface HeaderProps {
+  title: string;
+  subtitle?: string;
+  /** `IconButton`s at the far end. */
+  actions?: ReactNode;
+  onBack?(): void;
+}
+
+export const Header = ({ title, subtitle, actions, onBack }: HeaderProps): ReactNode => {
+  const isOnline = useIsOnline();
+  const { top } = useSafeAreaInsets();
+  return (
+    <Row style={[styles.header, { paddingTop: top + space.md }]}>
+      {onBack && <IconButton icon="chevron-back" label={t('common.back')} onPress={onBack} />}
+      <Stack gap="none" grow>
+        <Text role="heading" variant={onBack ? 'heading' : 'title'} numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle !== undefined && (
+          <Text variant="caption" numberOfLines={2}>
+            {subtitle}
+          </Text>
+        )}
+      </Stack>
+      {!isOnline && <Pill tone="danger" icon="cloud-offline" label={t('common.offline.badge')} />}
+      {actions}
+    </Row>
+  );
+};
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: space.gutter, paddingBottom: space.sm },
+});

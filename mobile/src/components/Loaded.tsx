@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { useIsOnline } from '../api/socket';
+import { t } from '../i18n';
+import { EmptyState } from './EmptyState';
+import { ErrorCallout } from './ErrorCallout';
+import { Skeleton } from './Skeleton';
+
+interface LoadedProps<Data> {
+  query: { data: Data | undefined; error: Error | null; refetch(): unknown };
+  children(data: Data): ReactNode;
+  skeletonCards?: number;
+}
+
+/** The loading, offline and error states of one read. Earlier data stays in view. */
+export const Loaded = <Data,>({ query, children, skeletonCards }: LoadedProps<Data>): ReactNode => {
+  const isOnline = useIsOnline();
+  const failure = isOnline && query.error && (
+    <ErrorCallout error={query.error} onRetry={query.refetch} />
+  );
+  if (query.data !== undefined) {
+    return (
+      <>
+        {failure}
+        {children(query.data)}
+      </>
+    );
+  }
+  if (!isOnline)
+    return <EmptyState title={t('common.offline.title')} message={t('common.offline.message')} />;
+  return failure || <Skeleton cards={skeletonCards} />;
+};

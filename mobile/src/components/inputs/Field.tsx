@@ -1,0 +1,60 @@
+import { type PropsWithChildren, type ReactNode, useContext, useEffect, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, tints } from '../../theme/colors';
+import { radius, size, space } from '../../theme/metrics';
+import { Reveal } from '../ScrollArea';
+import { Text } from '../Text';
+
+export interface FieldProps {
+  label: string;
+  hint?: string;
+  error?: string;
+}
+
+/** The label above an input, and its hint or error below. */
+export const Field = ({
+  label,
+  hint,
+  error,
+  children,
+}: PropsWithChildren<Partial<FieldProps>>): ReactNode => {
+  const view = useRef<View>(null);
+  const reveal = useContext(Reveal);
+  useEffect(() => {
+    if (error && view.current) reveal(view.current);
+  }, [error, reveal]);
+
+  return (
+    <View ref={view} collapsable={false} style={styles.field}>
+      {label !== undefined && (
+        <Text variant="label" tone="muted">
+          {label}
+        </Text>
+      )}
+      {children}
+      {error !== undefined && (
+        <Text role="alert" variant="label" tone="danger">
+          {error}
+        </Text>
+      )}
+      {error === undefined && hint !== undefined && <Text variant="caption">{hint}</Text>}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({ field: { gap: space.xs } });
+
+export const boxStyles = StyleSheet.create({
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    minHeight: size.control,
+    paddingHorizontal: space.lg,
+    borderRadius: radius.field,
+    borderWidth: 1,
+    borderColor: colors.strongBorder,
+    backgroundColor: colors.field,
+  },
+  invalid: { borderColor: tints.danger.solid },
+});

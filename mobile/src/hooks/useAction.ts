@@ -1,0 +1,23 @@
+import { useMutation } from '@tanstack/react-query';
+import { useRef } from 'react';
+
+export interface Action {
+  run(): void;
+  isPending: boolean;
+  error: Error | null;
+}
+
+/** Tracks something that a tap starts. A second tap while it runs does nothing. */
+export function useAction(perform: () => Promise<unknown>): Action {
+  const isRunning = useRef(false);
+  const { mutate, isPending, error } = useMutation({
+    mutationFn: () => perform(),
+    onSettled: () => (isRunning.current = false),
+  });
+  const run = (): void => {
+    if (isRunning.current) return;
+    isRunning.current = true;
+    mutate();
+  };
+  return { run, isPending, error };
+}

@@ -1,0 +1,22 @@
+import { ERRORS } from '@intercity/domain/codes';
+import * as arabic from './ar';
+import * as english from './en';
+
+type Texts = Record<string, string>;
+
+/** Each area words its own errors and notices; the app looks them up by code alone. */
+function gather(areas: object, part: 'errors' | 'notices'): Texts {
+  return Object.assign(
+    {},
+    ...Object.values(areas).map((area: Record<string, Texts>) => area[part]),
+  );
+}
+
+const englishErrors = Object.fromEntries(
+  Object.entries(ERRORS).map(([code, [, message]]) => [code, message]),
+);
+
+export const CATALOGUES = {
+  ar: { ...arabic, errors: gather(arabic, 'errors'), notices: gather(arabic, 'notices') },
+  en: { ...english, errors: englishErrors, notices: gather(english, 'notices') },
+};

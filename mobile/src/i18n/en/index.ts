@@ -1,0 +1,13 @@
+export { account } from './account';
+export { bookings } from './bookings';
+export { cars } from './cars';
+export { chat } from './chat';
+export { common } from './common';
+export { operations } from './operations';
+export { ratings } from './ratings';
+export { rentals } from './rentals';
+export { search } from './search';
+export { services } from './services';
+export { tracking } from './tracking';
+export { trips } from './trips';
+export { wallet } from './wallet';

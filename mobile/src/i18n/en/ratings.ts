@@ -1,0 +1,3 @@
+export const ratings = {
+  notices: {},
+} as const;

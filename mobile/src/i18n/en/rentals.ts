@@ -1,0 +1,3 @@
+export const rentals = {
+  notices: {},
+} as const;

@@ -1,0 +1,3 @@
+export const services = {
+  notices: {},
+} as const;

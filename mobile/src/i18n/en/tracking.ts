@@ -1,0 +1,3 @@
+export const tracking = {
+  notices: {},
+} as const;

@@ -1,0 +1,3 @@
+export const wallet = {
+  notices: {},
+} as const;

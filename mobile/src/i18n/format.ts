@@ -1,0 +1,93 @@
+import { type ClockTime, clockTimeOf, dateOf, type Instant } from '@intercity/domain/cairo-time';
+import type { CalendarDate } from '@intercity/domain/calendar';
+import { MINUTE } from '@intercity/domain/durations';
+import { type Piastres, type Pounds, poundsFigure, toPiastres } from '@intercity/domain/money';
+import { placeOf } from '@intercity/domain/places';
+import { attempt, Refusal } from '@intercity/domain/refusal';
+import { withLatinDigits } from '@intercity/domain/text';
+import i18next from 'i18next';
+import { isRtl, t } from '.';
+
+const dateFormats = new Map<string, Intl.DateTimeFormat>();
+
+/** Dates arrive as Cairo dates, so they are formatted without any change of zone. */
+export function formatDateParts(
+  date: CalendarDate | Instant,
+  parts: Intl.DateTimeFormatOptions,
+): string {
+  const locale = isRtl() ? 'ar-EG' : 'en-GB';
+  const key = locale + JSON.stringify(parts);
+  const format =
+    dateFormats.get(key) ?? new Intl.DateTimeFormat(locale, { ...parts, timeZone: 'UTC' });
+  dateFormats.set(key, format);
+  return withLatinDigits(format.format(new Date(dateOf(date as Instant))));
+}
+
+export function formatDate(date: CalendarDate | Instant): string {
+  return formatDateParts(date, { weekday: 'short', day: 'numeric', month: 'short' });
+}
+
+export function formatClock(time: ClockTime | Instant): string {
+  const [hours, minutes] = (time.includes('T') ? clockTimeOf(time as Instant) : time).split(':');
+  const figures = `${Number(hours) % 12 || 12}:${minutes}`;
+  return t(Number(hours) < 12 ? 'common.units.am' : 'common.units.pm', { figures });
+}
+
+export function formatDateTime(instant: Instant): string {
+  return `${formatDate(instant)} · ${formatClock(instant)}`;
+}
+
+export function formatDuration(totalMinutes: number): string {
+  const [hours, minutes] = [Math.floor(totalMinutes / 60), totalMinutes % 60];
+  if (hours === 0) return t('common.units.minutes', { count: minutes });
+  if (minutes === 0) return t('common.units.hours', { count: hours });
+  return t('common.units.hoursAndMinutes', { hours, minutes });
+}
+
+export function formatTimeLeft(until: Instant, now: Date): string {
+  return formatDuration(Math.max(0, Math.floor((Date.parse(until) - now.getTime()) / MINUTE)));
+}
+
+export const formatMoney = (amount: Piastres): string =>
+  t('common.units.money', { figure: poundsFigure(amount) });
+
+export const formatPounds = (price: Pounds): string => formatMoney(toPiastres(price));
+
+export function formatPlace(placeId: string): string {
+  const place = attempt(() => placeOf(placeId));
+  // A newer server can know a town that this version of the app does not.
+  if (place instanceof Refusal) return placeId;
+  const name = isRtl() ? place.nameAr : place.nameEn;
+  return place.kind === 'city' ? name : t('common.governorate', { name });
+}
+
+export function formatRoute(fromPlaceId: string, toPlaceId: string): string {
+  return t('common.route', { from: formatPlace(fromPlaceId), to: formatPlace(toPlaceId) });
+}
+
+export function formatName({ name, isDeleted }: { name: string; isDeleted: boolean }): string {
+  return isDeleted ? t('common.person.deleted') : name;
+}
+
+/** Keeps a phone number or IBAN in order inside Arabic text. */
+export const leftToRight = (text: string): string => `\u2066${text}\u2069`;
+
+/** Keeps a name, plate or address in its own direction inside a sentence. */
+export const isolated = (text: string): string => `\u2068${text}\u2069`;
+
+/** In a catalogue, write `{{value, money}}`. */
+const CATALOGUE_FORMATS = {
+  money: formatMoney,
+  pounds: formatPounds,
+  date: formatDate,
+  clock: formatClock,
+  moment: formatDateTime,
+  duration: formatDuration,
+  place: formatPlace,
+  ltr: leftToRight,
+  isolated,
+};
+
+for (const [name, format] of Object.entries(CATALOGUE_FORMATS)) {
+  i18next.services.formatter?.add(name, (value: unknown) => format(value as never));
+}

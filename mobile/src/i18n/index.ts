@@ -1,0 +1,29 @@
+// Hermes has no plural rules of its own, and Arabic has six forms.
+import 'intl-pluralrules';
+import i18next from 'i18next';
+import { CATALOGUES } from './catalogues';
+import type * as english from './en';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: {
+      translation: typeof english & Record<'errors' | 'notices', Record<string, string>>;
+    };
+  }
+}
+
+export type Language = keyof typeof CATALOGUES;
+
+void i18next.init({
+  lng: 'ar',
+  initAsync: false,
+  resources: { ar: { translation: CATALOGUES.ar }, en: { translation: CATALOGUES.en } },
+  interpolation: { escapeValue: false },
+});
+
+/** Changing the language remounts the app, so text needs no hook. Call it while rendering. */
+export const { t } = i18next;
+
+export const currentLanguage = (): Language => i18next.language as Language;
+export const isRtl = (): boolean => currentLanguage() === 'ar';
+export const currentDirection = (): 'rtl' | 'ltr' => (isRtl() ? 'rtl' : 'ltr');

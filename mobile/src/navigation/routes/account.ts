@@ -1,0 +1,4 @@
+export type AccountRoutes = {
+  Verification: undefined;
+  Notifications: undefined;
+};

@@ -1,0 +1,4 @@
+export type CarsRoutes = {
+  CarDetail: { carId: string; startDate?: string; endDate?: string };
+  MyCars: undefined;
+};

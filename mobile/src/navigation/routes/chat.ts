@@ -1,0 +1,5 @@
+import type { DealKind } from '@intercity/domain/deals';
+
+export type ChatRoutes = {
+  Chat: { kind: DealKind; id: string };
+};

@@ -1,0 +1,3 @@
+export type RatingsRoutes = {
+  Person: { userId: string };
+};

@@ -1,0 +1,3 @@
+export type SearchRoutes = {
+  TripResults: { originPlaceId: string; destPlaceId: string; date?: string; seats?: string };
+};

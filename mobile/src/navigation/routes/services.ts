@@ -1,0 +1,3 @@
+export type ServicesRoutes = {
+  ServiceRequest: { requestId: string };
+};

@@ -1,0 +1,3 @@
+export type TrackingRoutes = {
+  LiveTrip: { tripId: string };
+};

@@ -1,0 +1,5 @@
+export type WalletRoutes = {
+  /** `needed` is the balance, in piastres, that a waiting payment calls for. */
+  TopUp: { needed?: string } | undefined;
+  Withdraw: undefined;
+};

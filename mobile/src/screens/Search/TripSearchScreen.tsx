@@ -1,0 +1,4 @@
+import type { ReactNode } from 'react';
+import { Screen } from '../../components/Screen';
+
+export const TripSearchScreen = (): ReactNode => <Screen />;

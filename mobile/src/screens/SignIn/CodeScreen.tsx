@@ -1,0 +1,54 @@
+import { readSignInCode } from '@intercity/domain/phone';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { requestCode, signIn } from '../../api/account';
+import { ActionButton, SubmitButton } from '../../components/ActionButton';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { TextField } from '../../components/inputs/TextField';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { showToast } from '../../components/Toasts';
+import { useAction } from '../../hooks/useAction';
+import { useForm } from '../../hooks/useForm';
+import { t } from '../../i18n';
+
+interface CodeScreenProps {
+  phone: string;
+  onChangePhone(): void;
+}
+
+export const CodeScreen = ({ phone, onChangePhone }: CodeScreenProps): ReactNode => {
+  const form = useForm({ code: '' }, { code: readSignInCode });
+  const verify = useAction(() => form.submit(({ code }) => signIn(phone, code)));
+  const resend = async (): Promise<void> => {
+    await requestCode(phone);
+    showToast(t('common.signIn.resent'));
+  };
+
+  return (
+    <Screen standalone>
+      <Text role="heading" variant="title">
+        {t('common.signIn.codeTitle')}
+      </Text>
+      <Text tone="muted">{t('common.signIn.codeSent', { phone })}</Text>
+      <Card>
+        <TextField
+          {...form.bind('code')}
+          label={t('common.signIn.code')}
+          inputMode="numeric"
+          autoComplete="one-time-code"
+          autoFocus
+          leftToRight
+          onSubmitEditing={verify.run}
+          style={styles.code}
+        />
+        <SubmitButton label={t('common.signIn.verify')} action={verify} />
+      </Card>
+      <ActionButton variant="link" label={t('common.signIn.resend')} onPress={resend} />
+      <Button variant="link" label={t('common.signIn.changePhone')} onPress={onChangePhone} />
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({ code: { fontSize: 20, letterSpacing: 6, textAlign: 'center' } });
