@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { CasesService } from './cases.service';
 
-@Module({})
+@Module({ providers: [CasesService], exports: [CasesService] })
 export class CasesModule {}

@@ -3,6 +3,49 @@ import type { operations as english } from '../en/operations';
 import type { Translation } from '../translation';
 
 export const operations: Translation<typeof english, typeof OPERATIONS_ERRORS> = {
-  notices: {},
-  errors: { WRONG_PASSWORD: 'البريد الإلكتروني أو كلمة المرور غير صحيحة.' },
+  report: {
+    open: 'أبلغ عن مشكلة',
+    intro: 'لا يقرأ بلاغك إلا فريق الدعم، ولن يرى الطرف الآخر ما تكتبه.',
+    emergency: 'لو كان أحد في خطر الآن، اتصل بالنجدة على 122 أولًا.',
+    reason: 'ما المشكلة؟',
+    note: 'احكِ لنا ما حدث',
+    noteHint: 'اذكر الوقت والمكان. المحادثة وتفاصيل الدفع عندنا بالفعل.',
+    send: 'أرسل البلاغ',
+    sent: 'وصلنا بلاغك',
+    status: { open: 'قيد المراجعة', resolved: 'تم إغلاقه' },
+    next: {
+      open: 'سنرسل لك إشعارًا فور أن نصل إلى قرار.',
+      resolved: 'انتهينا من المراجعة. لو لك مبلغ مسترد ستجده في محفظتك.',
+    },
+    answer: 'ردّنا',
+    again: 'أبلغ عن شيء آخر',
+  },
+  reasons: {
+    no_show: 'لم يحضر، أو تحرّك من غيري',
+    unsafe_driving: 'قيادة خطرة أو سيارة غير آمنة',
+    harassment: 'تحرّش أو إساءة',
+    not_as_described: 'الشخص أو السيارة غير المتفق عليه',
+    payment: 'مشكلة في الدفع',
+    other: 'شيء آخر',
+  },
+  notices: {
+    report_resolved: 'انتهينا من مراجعة بلاغك.',
+    refund_granted: 'أعدنا {{amount, money}} إلى محفظتك بعد المراجعة.',
+    refund_charged: 'بعد المراجعة، خصمنا {{amount, money}} من محفظتك ورددناها لصاحبها.',
+    account_suspended: 'تم إيقاف حسابك. ألغينا ارتباطاتك القادمة ورددنا مبالغها.',
+    account_restored: 'حسابك يعمل من جديد. أهلًا بعودتك.',
+  },
+  errors: {
+    WRONG_PASSWORD: 'البريد الإلكتروني أو كلمة المرور غير صحيحة.',
+    WRONG_CURRENT_PASSWORD: 'هذه ليست كلمة مرورك الحالية.',
+    OPERATOR_EXISTS: 'هذا البريد مسجّل لمشغّل آخر.',
+    CANNOT_DISABLE_SELF: 'اطلب من مشغّل آخر تعطيل حسابك.',
+    REPORT_UNDER_REVIEW: 'نراجع بلاغًا يخصّك. يمكنك حذف حسابك بعد إغلاقه.',
+    NOTHING_TO_REPORT: 'يمكنك الإبلاغ عن مشكلة بعد قبول الطلب.',
+    REPORTING_CLOSED: 'مرّ وقت طويل، ولم يعد الإبلاغ عن ذلك ممكنًا.',
+    ALREADY_REPORTED: 'ما زلنا نراجع بلاغك السابق.',
+    DISPUTE_NEEDS_RULING: 'يُغلق النزاع بإصدار قرار في الإيجار.',
+    REFUND_TOO_LARGE: 'أقصى مبلغ يمكن ردّه {{max, money}}.',
+    NOT_AN_AMOUNT: 'أدخل مبلغًا مثل 250 أو 250.50.',
+  },
 };
