@@ -1,4 +1,7 @@
 import { Module } from '@nestjs/common';
+import { RatingsController } from './ratings.controller';
+import { RatingsService } from './ratings.service';
+import { Reviews } from './reviews';
 
-@Module({})
+@Module({ controllers: [RatingsController], providers: [RatingsService, Reviews] })
 export class RatingsModule {}

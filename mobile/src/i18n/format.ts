@@ -27,6 +27,10 @@ export function formatDate(date: CalendarDate | Instant): string {
   return formatDateParts(date, { weekday: 'short', day: 'numeric', month: 'short' });
 }
 
+export function formatMonth(date: CalendarDate | Instant): string {
+  return formatDateParts(date, { month: 'long', year: 'numeric' });
+}
+
 export function formatClock(time: ClockTime | Instant): string {
   const [hours, minutes] = (time.includes('T') ? clockTimeOf(time as Instant) : time).split(':');
   const figures = `${Number(hours) % 12 || 12}:${minutes}`;

@@ -1,0 +1,67 @@
+import type { PublicProfile } from '@intercity/api-client';
+import { optional, readText } from '@intercity/domain/input';
+import { COMMENT_HIDDEN_DAYS, COMMENT_LENGTH } from '@intercity/domain/ratings';
+import type { ReactNode } from 'react';
+import { createRating, useGivenRating } from '../../api/ratings';
+import { ActionButton } from '../../components/ActionButton';
+import { Card } from '../../components/Card';
+import { ErrorCallout } from '../../components/ErrorCallout';
+import { TextField } from '../../components/inputs/TextField';
+import { Row } from '../../components/Layout';
+import { Text } from '../../components/Text';
+import { useForm } from '../../hooks/useForm';
+import { t } from '../../i18n';
+import { formatName } from '../../i18n/format';
+import { Stars, StarsInput } from './Stars';
+
+interface RatePromptProps {
+  deal: { bookingId: string } | { rentalId: string };
+  /** The other party. */
+  person: PublicProfile;
+}
+
+const RatingForm = ({ deal, person }: RatePromptProps): ReactNode => {
+  const form = useForm(
+    { stars: 0, comment: '' },
+    { comment: optional((comment) => readText(comment, COMMENT_LENGTH)) },
+  );
+  return (
+    <Card tone="accent" title={t('ratings.prompt', { name: formatName(person) })}>
+      <StarsInput {...form.bind('stars')} />
+      {form.values.stars > 0 && (
+        <>
+          <TextField
+            {...form.bind('comment')}
+            label={t('common.optional', { label: t('ratings.comment') })}
+            hint={t('ratings.commentHint', { days: COMMENT_HIDDEN_DAYS })}
+            multiline
+          />
+          <ActionButton
+            label={t('ratings.send')}
+            onPress={() =>
+              form.submit((verdict) => createRating({ body: { ...deal, ...verdict } }))
+            }
+          />
+        </>
+      )}
+    </Card>
+  );
+};
+
+/** For a completed booking or rental: asks for the person's rating, then shows it. */
+export const RatePrompt = ({ deal, person }: RatePromptProps): ReactNode => {
+  const { data, error, refetch } = useGivenRating({ query: deal });
+  if (!data) return <ErrorCallout error={error} onRetry={refetch} />;
+  if (!data.rating) return !person.isDeleted && <RatingForm deal={deal} person={person} />;
+  return (
+    <Card>
+      <Row>
+        <Text variant="strong" grow>
+          {t('ratings.given', { name: formatName(person) })}
+        </Text>
+        <Stars count={data.rating.stars} />
+      </Row>
+      {data.rating.comment !== null && <Text tone="muted">{data.rating.comment}</Text>}
+    </Card>
+  );
+};
