@@ -43,3 +43,15 @@ export const accents = {
 } as const satisfies Record<string, Tint>;
 
 export type AccentName = keyof typeof accents;
+
+export const mapColors = {
+  water: '#0A1622',
+  land: '#18181B',
+  border: '#27272A',
+  river: '#164E63',
+  road: '#3F3F46',
+  route: accents.trips.solid,
+  restOfRoute: '#71717A',
+  destination: tints.danger.solid,
+  car: tints.warning.solid,
+} as const;

@@ -3,6 +3,7 @@ import type { chat as english } from '../en/chat';
 import type { Translation } from '../translation';
 
 export const chat: Translation<typeof english, typeof CHAT_ERRORS> = {
+  open: 'المحادثة',
   notices: {},
   errors: {},
 };

@@ -1,3 +1,4 @@
 export const chat = {
+  open: 'Chat',
   notices: {},
 } as const;

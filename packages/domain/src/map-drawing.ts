@@ -1,0 +1,136 @@
+// Lays a route over the outline of Egypt, for the app and the share page to paint as SVG.
+import baseMap from '../data/egypt-map.json';
+import type { Point } from './distance';
+import { type Place, PLACES } from './places';
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+export interface Pixel {
+  x: number;
+  y: number;
+}
+
+export interface MapLabel extends Pixel {
+  place: Place;
+  isStop: boolean;
+}
+
+export interface MapDrawing {
+  /** SVG path data. */
+  paths: Record<'land' | 'borders' | 'lakes' | 'rivers' | 'roads', string>;
+  stops: Pixel[];
+  car?: Pixel;
+  /** Each is placed by its centre. */
+  labels: MapLabel[];
+}
+
+interface Area {
+  centre: Point;
+  span: Point;
+}
+
+type Line = [lon: number, lat: number][];
+type Projection = (point: Point) => Pixel;
+
+const MARGIN = 48;
+const SMALLEST_SPAN_DEGREES = 0.4;
+// Egypt is small enough for one ratio, that of its middle latitude, to serve everywhere.
+const LON_TO_LAT_LENGTH = 0.88;
+const LABEL = { width: 96, height: 24, offset: 20 };
+const CAPITALS = PLACES.filter((place) => place.kind === 'city' && place.isCapital);
+
+function linesIn(coordinates: unknown[]): Line[] {
+  const isLine = typeof (coordinates[0] as unknown[])[0] === 'number';
+  return isLine ? [coordinates as Line] : (coordinates as unknown[][]).flatMap(linesIn);
+}
+
+function linesOf(...kinds: string[]): Line[] {
+  return baseMap.features
+    .filter(({ properties }) => kinds.includes(properties.kind))
+    .flatMap(({ geometry }) => linesIn(geometry.coordinates));
+}
+
+export function areaAround(points: readonly Point[]): Area {
+  const along = (axis: keyof Point): [centre: number, span: number] => {
+    const values = points.map((point) => point[axis]);
+    const [low, high] = [Math.min(...values), Math.max(...values)];
+    return [(low + high) / 2, Math.max(high - low, SMALLEST_SPAN_DEGREES)];
+  };
+  const [[lat, latSpan], [lon, lonSpan]] = [along('lat'), along('lon')];
+  return { centre: { lat, lon }, span: { lat: latSpan, lon: lonSpan } };
+}
+
+function fit({ centre, span }: Area, { width, height }: Size): Projection {
+  const scale = Math.min(
+    (width - 2 * MARGIN) / (span.lon * LON_TO_LAT_LENGTH),
+    (height - 2 * MARGIN) / span.lat,
+  );
+  return ({ lat, lon }) => ({
+    x: Math.round(width / 2 + (lon - centre.lon) * LON_TO_LAT_LENGTH * scale),
+    y: Math.round(height / 2 - (lat - centre.lat) * scale),
+  });
+}
+
+export function pathThrough(pixels: readonly Pixel[]): string {
+  return pixels.length < 2 ? '' : `M${pixels.map(({ x, y }) => `${x},${y}`).join(' ')}`;
+}
+
+/** Drops repeats, and corners that lie beyond the same edge as both of their neighbours. */
+function visiblePart(line: Pixel[], { width, height }: Size): Pixel[] {
+  const edgesPassed = ({ x, y }: Pixel): number =>
+    (x < 0 ? 1 : 0) | (x > width ? 2 : 0) | (y < 0 ? 4 : 0) | (y > height ? 8 : 0);
+  if (line.reduce((shared, pixel) => shared & edgesPassed(pixel), ~0)) return [];
+
+  const kept: Pixel[] = [];
+  line.forEach((pixel, index) => {
+    const [last, next] = [kept.at(-1), line[index + 1]];
+    const isRepeat = last?.x === pixel.x && last.y === pixel.y;
+    const isHidden = last && next && edgesPassed(last) & edgesPassed(pixel) & edgesPassed(next);
+    if (!isRepeat && !isHidden) kept.push(pixel);
+  });
+  return kept;
+}
+
+/** The ends come first, then other stops, then capitals. A name that would overlap is left out. */
+function placeLabels(stops: readonly Place[], project: Projection, size: Size): MapLabel[] {
+  const named = [...stops.slice(-1), ...stops.slice(0, -1)].map((place) => {
+    const { x, y } = project(place);
+    return { place, isStop: true, x, y: y + (y < size.height / 2 ? -1 : 1) * LABEL.offset };
+  });
+  const overlaps = (first: Pixel) => (second: Pixel) =>
+    Math.abs(first.x - second.x) < LABEL.width && Math.abs(first.y - second.y) < LABEL.height;
+  const landmarks = CAPITALS.map((place) => ({ place, isStop: false, ...project(place) })).filter(
+    (label) =>
+      Math.abs(label.x - size.width / 2) < (size.width - LABEL.width) / 2 &&
+      Math.abs(label.y - size.height / 2) < (size.height - LABEL.height) / 2 &&
+      !stops.map(project).some(overlaps(label)),
+  );
+  return [...named, ...landmarks].reduce<MapLabel[]>(
+    (placed, label) => (placed.some(overlaps(label)) ? placed : [...placed, label]),
+    [],
+  );
+}
+
+export function drawMap(stops: readonly Place[], car: Point | undefined, size: Size): MapDrawing {
+  const project = fit(areaAround(car ? [...stops, car] : stops), size);
+  const trace = (...kinds: string[]): string =>
+    linesOf(...kinds)
+      .map((line) => line.map(([lon, lat]) => project({ lat, lon })))
+      .map((line) => pathThrough(visiblePart(line, size)))
+      .join('');
+  return {
+    paths: {
+      land: trace('outline'),
+      borders: trace('governorate'),
+      lakes: trace('lake'),
+      rivers: trace('river', 'canal'),
+      roads: trace('road'),
+    },
+    stops: stops.map(project),
+    car: car && project(car),
+    labels: placeLabels(stops, project, size),
+  };
+}
