@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { TripSeats } from './trip-seats';
 
-@Module({})
+@Module({ providers: [TripSeats], exports: [TripSeats] })
 export class TripsModule {}
