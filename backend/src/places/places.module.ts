@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 import { PlaceSeed } from './place-seed';
+import { PlacesController } from './places.controller';
 
-@Module({ providers: [PlaceSeed] })
+@Module({ controllers: [PlacesController], providers: [PlaceSeed] })
 export class PlacesModule {}

@@ -1,0 +1,92 @@
+import { allNameForms, type Form, formOf, type NameForm } from './place-matching/names';
+import { soundDistance } from './place-matching/sound';
+import { bareWords, mendings, withoutLinkingWords, wordsOf } from './place-matching/spelling';
+import { type Place, PLACES } from './places';
+
+export const PLACE_QUERY_LENGTH = { max: 60 } as const;
+
+export interface PlaceMatch {
+  place: Place;
+  /** The district or other name that matched, such as Maadi for Cairo. */
+  alias?: string;
+}
+
+/** What each liberty taken with the typed text counts against a place. The lowest sum is first. */
+const DOUBT = {
+  alias: 1,
+  unfinished: 2,
+  strayArticle: 2,
+  tail: 3,
+  governorate: 4,
+  bySound: 5,
+  unfinishedGuess: 6,
+  typo: 10,
+};
+/** Places this much more doubtful than the best would only clutter the list. */
+const DOUBT_SPREAD = 9;
+const SHORTEST_BY_SOUND = 3;
+const SHORTEST_WITH_TYPO = 4;
+const SOUND_LIMIT = { perLetter: 2, max: 16 };
+const UNKNOWN_POPULATION = 30_000;
+
+function byProminence({ place: first }: PlaceMatch, { place: second }: PlaceMatch): number {
+  return (
+    Number(second.kind === 'city') - Number(first.kind === 'city') ||
+    Number(second.isCapital) - Number(first.isCapital) ||
+    (second.population ?? UNKNOWN_POPULATION) - (first.population ?? UNKNOWN_POPULATION)
+  );
+}
+
+function doubtOfTypo(typed: string, name: string): number {
+  if (typed.length < SHORTEST_WITH_TYPO || name.length < typed.length - 1) return Infinity;
+  // One slip cannot spoil both of the first two letters.
+  if (![name[0], name[1]].some((letter) => letter === typed[0] || letter === typed[1]))
+    return Infinity;
+  const mended = mendings(typed, name);
+  if (mended.includes(name)) return DOUBT.typo;
+  const isBegun = typed.length > SHORTEST_WITH_TYPO && mended.some((text) => name.startsWith(text));
+  return isBegun ? DOUBT.typo + DOUBT.unfinishedGuess : Infinity;
+}
+
+function doubtOfForm(typed: Form, name: Form): number {
+  if (name.spelling === typed.spelling) return 0;
+  if (name.spelling.startsWith(typed.spelling)) return DOUBT.unfinished;
+  const letters = Math.min(typed.spelling.length, typed.sound.length);
+  if (letters < SHORTEST_BY_SOUND) return Infinity;
+  const distance = soundDistance(typed.sound, name.sound, {
+    limit: Math.min((letters - 1) * SOUND_LIMIT.perLetter, SOUND_LIMIT.max),
+    unfinished: DOUBT.unfinishedGuess,
+  });
+  return Math.min(DOUBT.bySound + distance, doubtOfTypo(typed.spelling, name.spelling));
+}
+
+function doubtOfName({ place, alias, isTail }: NameForm): number {
+  return (
+    (alias ? DOUBT.alias : 0) +
+    (isTail ? DOUBT.tail : 0) +
+    (place.kind === 'governorate' ? DOUBT.governorate : 0)
+  );
+}
+
+/** The places that someone may mean, best first. With nothing typed: all, the best known first. */
+export function matchPlaces(query: string): PlaceMatch[] {
+  const words = wordsOf(query);
+  if (words.length === 0) return PLACES.map((place) => ({ place })).sort(byProminence);
+
+  const typed = formOf(withoutLinkingWords(words));
+  const bare = formOf(bareWords(words));
+  const best = new Map<Place, PlaceMatch & { doubt: number }>();
+  for (const name of allNameForms()) {
+    const ifBare = bare.spelling === typed.spelling ? Infinity : doubtOfForm(bare, name);
+    const doubt =
+      doubtOfName(name) + Math.min(doubtOfForm(typed, name), DOUBT.strayArticle + ifBare);
+    if (doubt < (best.get(name.place)?.doubt ?? Infinity)) best.set(name.place, { ...name, doubt });
+  }
+
+  const matches = [...best.values()];
+  const leastDoubt = Math.min(...matches.map(({ doubt }) => doubt));
+  return matches
+    .filter(({ doubt }) => doubt <= leastDoubt + DOUBT_SPREAD)
+    .sort((first, second) => first.doubt - second.doubt || byProminence(first, second))
+    .map(({ place, alias }) => ({ place, alias }));
+}
