@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { CarCalendar } from './car-calendar';
 
-@Module({})
+@Module({ providers: [CarCalendar], exports: [CarCalendar] })
 export class CarsModule {}

@@ -1,5 +1,5 @@
 import { type ClockTime, clockTimeOf, dateOf, type Instant } from '@intercity/domain/cairo-time';
-import type { CalendarDate } from '@intercity/domain/calendar';
+import type { CalendarDate, DateRange } from '@intercity/domain/calendar';
 import { MINUTE } from '@intercity/domain/durations';
 import { type Piastres, type Pounds, poundsFigure, toPiastres } from '@intercity/domain/money';
 import { placeOf } from '@intercity/domain/places';
@@ -30,6 +30,18 @@ export function formatDate(date: CalendarDate | Instant): string {
 export function formatMonth(date: CalendarDate | Instant): string {
   return formatDateParts(date, { month: 'long', year: 'numeric' });
 }
+
+/** `10 Mar`, `10 – 12 Mar` or `30 Mar – 2 Apr`. */
+export function formatDateRange({ startDate, endDate }: DateRange): string {
+  const end = formatDateParts(endDate, { day: 'numeric', month: 'short' });
+  if (startDate === endDate) return end;
+  const month = startDate.slice(0, 7) === endDate.slice(0, 7) ? undefined : 'short';
+  return `${formatDateParts(startDate, { day: 'numeric', month })} – ${end}`;
+}
+
+/** An ISO 8601 interval, such as `2027-03-10/2027-03-12`. */
+const formatInterval = (interval: string): string =>
+  formatDateRange({ startDate: interval.slice(0, 10), endDate: interval.slice(-10) });
 
 export function formatClock(time: ClockTime | Instant): string {
   const [hours, minutes] = (time.includes('T') ? clockTimeOf(time as Instant) : time).split(':');
@@ -84,6 +96,7 @@ const CATALOGUE_FORMATS = {
   money: formatMoney,
   pounds: formatPounds,
   date: formatDate,
+  dates: formatInterval,
   clock: formatClock,
   moment: formatDateTime,
   duration: formatDuration,
