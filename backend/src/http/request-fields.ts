@@ -108,6 +108,12 @@ export function Piastres(inPounds: Range, options?: Options): PropertyDecorator 
   return Field(read, { ...SCHEMAS.piastres, ...bounds(range) }, options);
 }
 
+export const ShownAmount = (): PropertyDecorator =>
+  Piastres(
+    { min: 0, max: 10_000_000 },
+    { optional: true, description: 'What the person was shown. Any other amount is refused.' },
+  );
+
 export const Decimal = (range: Range, options?: Options): PropertyDecorator =>
   Field((given) => input.readNumber(given, range), { type: Number, ...bounds(range) }, options);
 

@@ -62,6 +62,7 @@ export const common: Translation<typeof english, typeof COMMON_ERRORS> = {
     cameraDenied: 'اسمح باستخدام الكاميرا من الإعدادات، أو اختر صورة محفوظة.',
   },
   units: {
+    currency: 'ج.م',
     money: '{{figure}}\u00A0ج.م',
     am: '{{figures}}\u00A0ص',
     pm: '{{figures}}\u00A0م',
@@ -160,6 +161,8 @@ export const common: Translation<typeof english, typeof COMMON_ERRORS> = {
     WRONG_STATUS: 'لم يعد ذلك ممكنًا لأن الحالة تغيّرت.',
     IDEMPOTENCY_KEY_REUSED: 'استُخدم مفتاح هذا الطلب لطلب آخر.',
     INSUFFICIENT_BALANCE: 'رصيد محفظتك لا يكفي.',
+    PRICE_CHANGED: 'تغيّر السعر إلى {{amount, money}}. لم نخصم شيئًا.',
+    REFUND_CHANGED: 'تغيّر المبلغ المسترد إلى {{refund, money}}. لم يتم الإلغاء.',
     INTERNAL_ERROR: 'حدث خطأ من جانبنا. حاول مرة أخرى.',
     UNREACHABLE: 'تعذّر الوصول إلى الخادم. تحقق من اتصالك وحاول مرة أخرى.',
   },

@@ -62,6 +62,7 @@ export const common = {
     cameraDenied: 'Allow the camera in your settings, or choose a saved photo.',
   },
   units: {
+    currency: 'EGP',
     money: 'EGP\u00A0{{figure}}',
     am: '{{figures}}\u00A0am',
     pm: '{{figures}}\u00A0pm',

@@ -48,6 +48,8 @@ export const COMMON_ERRORS = {
   WRONG_STATUS: [409, 'This is no longer possible, because its status has changed.'],
   IDEMPOTENCY_KEY_REUSED: [422, 'This Idempotency-Key was used for a different request.'],
   INSUFFICIENT_BALANCE: [400, 'Your wallet balance is too low.'],
+  PRICE_CHANGED: [409, 'The price has changed to {{amount, money}}. Nothing was taken.'],
+  REFUND_CHANGED: [409, 'The refund has changed to {{refund, money}}. Nothing was cancelled.'],
   INTERNAL_ERROR: [500, 'Something went wrong on our side. Try again.'],
   UNREACHABLE: [503, 'We could not reach the server. Check your connection and try again.'],
 } as const satisfies ErrorTable;
