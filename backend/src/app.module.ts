@@ -20,7 +20,7 @@ import { RideAlertsModule } from './ride-alerts/ride-alerts.module';
 import { SampleDataModule } from './sample-data/sample-data.module';
 import { ServiceRequestsModule } from './service-requests/service-requests.module';
 import { StrikesModule } from './strikes/strikes.module';
-import { TopUpsModule } from './top-ups/top-ups.module';
+import { LocalGatewayModule, TopUpsModule } from './top-ups/top-ups.module';
 import { TrackingModule } from './tracking/tracking.module';
 import { TripSearchModule } from './trip-search/trip-search.module';
 import { TripsModule } from './trips/trips.module';
@@ -67,6 +67,7 @@ import { type Environment, PlatformModule } from './platform.module';
 })
 export class AppModule {
   static in(environment: Partial<Environment>): DynamicModule {
-    return { module: AppModule, imports: [PlatformModule.in(environment)] };
+    const optional = environment.settings?.topUpGateway === 'transfer' ? [] : [LocalGatewayModule];
+    return { module: AppModule, imports: [PlatformModule.in(environment), ...optional] };
   }
 }

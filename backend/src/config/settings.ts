@@ -1,4 +1,5 @@
 import { resolve } from 'node:path';
+import { readIban } from '@intercity/domain/banking';
 import {
   optional,
   type Reader,
@@ -7,11 +8,20 @@ import {
   readFlag,
   readWholeNumber,
 } from '@intercity/domain/input';
+import { readPhone } from '@intercity/domain/phone';
 import { attempt, Refusal } from '@intercity/domain/refusal';
 
 export const TOP_UP_GATEWAYS = ['local', 'transfer'] as const;
 const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'] as const;
 const LOOPBACK_HOSTS = ['127.0.0.1', 'localhost', '::1'];
+
+/** Where people send a top-up by transfer. */
+export interface TransferAccount {
+  holder: string | null;
+  bank: string | null;
+  iban: string | null;
+  mobileWallet: string | null;
+}
 
 export abstract class Settings {
   abstract readonly isProduction: boolean;
@@ -27,6 +37,8 @@ export abstract class Settings {
   abstract readonly operatorEmail?: string;
   abstract readonly operatorPassword?: string;
   abstract readonly topUpGateway: (typeof TOP_UP_GATEWAYS)[number];
+  abstract readonly transferAccount: TransferAccount;
+  abstract readonly supportEmail?: string;
   abstract readonly sweepSeconds: number;
   abstract readonly logLevel: (typeof LOG_LEVELS)[number];
 }
@@ -68,6 +80,13 @@ export function readSettings(env: NodeJS.ProcessEnv): Settings {
     operatorEmail: read('OPERATOR_EMAIL', readEmail),
     operatorPassword: read('OPERATOR_PASSWORD', String),
     topUpGateway: read('TOP_UP_GATEWAY', (input) => readChoice(input, TOP_UP_GATEWAYS)) ?? 'local',
+    transferAccount: {
+      holder: read('TRANSFER_HOLDER', String) ?? null,
+      bank: read('TRANSFER_BANK', String) ?? null,
+      iban: read('TRANSFER_IBAN', readIban) ?? null,
+      mobileWallet: read('TRANSFER_MOBILE_WALLET', readPhone) ?? null,
+    },
+    supportEmail: read('SUPPORT_EMAIL', readEmail),
     sweepSeconds:
       read('SWEEP_SECONDS', (input) => readWholeNumber(input, { min: 1, max: 86_400 })) ?? 15,
     logLevel: read('LOG_LEVEL', (input) => readChoice(input, LOG_LEVELS)) ?? 'info',

@@ -3,7 +3,7 @@ import { Refusal } from '@intercity/domain/refusal';
 import type { Type } from '@nestjs/common';
 import { ApiSchema } from '@nestjs/swagger';
 import { isUUID } from 'class-validator';
-import { MAX } from 'uuid';
+import { MAX, NIL } from 'uuid';
 import type { Identified } from '../database/database';
 import * as In from '../http/request-fields';
 import * as Out from '../http/response-fields';
@@ -35,6 +35,18 @@ export class PageQuery {
 /** Values for `id < $a ORDER BY id DESC LIMIT $b`: a list with the newest first. */
 export function newestFirst({ cursor, limit }: PageQuery): [beforeId: string, rowCount: number] {
   return [cursor?.id ?? MAX, limit + 1];
+}
+
+/** Values for `id > $a ORDER BY id LIMIT $b`: a list with the oldest first. */
+export function oldestFirst({ cursor, limit }: PageQuery): [afterId: string, rowCount: number] {
+  return [cursor?.id ?? NIL, limit + 1];
+}
+
+/** SQL over `$2` and `$3`, and their values. What waits comes oldest first, the rest newest first. */
+export function queueOrder(query: PageQuery, isWaiting: boolean): [sql: string, values: unknown[]] {
+  return isWaiting
+    ? ['id > $2 ORDER BY id LIMIT $3', oldestFirst(query)]
+    : ['id < $2 ORDER BY id DESC LIMIT $3', newestFirst(query)];
 }
 
 /** Give it one row more than the limit, which tells it that another page follows. */

@@ -1,3 +1,4 @@
+import { Refusal } from '@intercity/domain/refusal';
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../clock/clock';
 import { newId } from '../database/columns';
@@ -7,6 +8,7 @@ import { WalletService } from '../wallet/wallet.service';
 import { type PublicProfile, publicProfileSql } from './public-profile';
 import { User } from './user.entity';
 import type { ProfileChanges } from './users.requests';
+import { type Account, toAccount } from './users.responses';
 
 const PROFILE = `SELECT ${publicProfileSql('users')} AS profile FROM users WHERE id = $1`;
 
@@ -21,6 +23,27 @@ export class UsersService {
 
   get(userId: string): Promise<User> {
     return this.db.get(User, userId);
+  }
+
+  /** For a command that must not slip in behind the deletion of its caller's account. */
+  async lockLive(userId: string): Promise<User> {
+    const user = await this.db.lock(User, userId);
+    if (user.deletedAt) throw new Refusal('SIGN_IN_REQUIRED');
+    return user;
+  }
+
+  /** Adds to each row the whole account of its user, which only operators may see. */
+  async withAccounts<Row extends { userId: string }>(
+    rows: Row[],
+  ): Promise<(Row & { user: Account })[]> {
+    const users = await this.db.rows<User>('SELECT * FROM users WHERE id = ANY($1)', [
+      rows.map(({ userId }) => userId),
+    ]);
+    return rows.flatMap((row) =>
+      users
+        .filter(({ id }) => id === row.userId)
+        .map((user) => ({ ...row, user: toAccount(user) })),
+    );
   }
 
   async publicProfileOf(userId: string): Promise<PublicProfile> {
@@ -42,9 +65,12 @@ export class UsersService {
 
   updateProfile(userId: string, changes: ProfileChanges): Promise<User> {
     return this.db.transaction(async () => {
-      const user = await this.db.lock(User, userId);
-      if (changes.photoUrl)
-        await this.files.assertOwnPublicPhotos(userId, [changes.photoUrl], 'photoUrl');
+      const user = await this.lockLive(userId);
+      const { photoUrl } = changes;
+      if (photoUrl) await this.files.assertOwnPublicPhotos(userId, [photoUrl], 'photoUrl');
+      if (user.photoUrl && photoUrl !== undefined && photoUrl !== user.photoUrl) {
+        await this.files.remove(userId, [user.photoUrl]);
+      }
       await this.db.update(User, user, changes);
       return user;
     });

@@ -1,5 +1,6 @@
 import { type Piastres, piastres } from '@intercity/domain/money';
 import type { Subject } from '@intercity/domain/subject';
+import type { ReportableEarning } from '@intercity/domain/withdrawals';
 import { Injectable } from '@nestjs/common';
 import { Database } from '../database/database';
 import { FEES, Ledger, PAYOUTS, spendableOf, TOP_UPS } from './ledger';
@@ -46,6 +47,19 @@ export class WalletService {
   /** A command that will touch several people's wallets locks them all first. */
   lock(userIds: readonly string[]): Promise<Wallet[]> {
     return this.ledger.lock(userIds);
+  }
+
+  async lockOne(userId: string): Promise<Wallet> {
+    await this.ledger.lock([userId]);
+    return this.walletOf(userId);
+  }
+
+  earningsReportableAt(userId: string, moment: Date): Promise<ReportableEarning[]> {
+    return this.db.rows<ReportableEarning>(
+      `SELECT amount, "reportableUntil" FROM transactions
+       WHERE "userId" = $1 AND "reportableUntil" > $2`,
+      [userId, moment],
+    );
   }
 
   credit({ id, userId, amount }: Transfer): Promise<void> {

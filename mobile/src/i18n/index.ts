@@ -1,5 +1,6 @@
 // Hermes has no plural rules of its own, and Arabic has six forms.
 import 'intl-pluralrules';
+import type { Piastres, Pounds } from '@intercity/domain/money';
 import i18next from 'i18next';
 import { CATALOGUES } from './catalogues';
 import type * as english from './en';
@@ -9,6 +10,7 @@ declare module 'i18next' {
     resources: {
       translation: typeof english & Record<'errors' | 'notices', Record<string, string>>;
     };
+    interpolationFormatTypeMap: { money: Piastres; pounds: Pounds; duration: number };
   }
 }
 

@@ -1,4 +1,7 @@
 export type AccountRoutes = {
-  Verification: undefined;
+  /** `goal` is what the person was trying to do when they were sent here. */
+  Verification: { goal?: 'drive' } | undefined;
   Notifications: undefined;
+  EditProfile: undefined;
+  DeleteAccount: undefined;
 };

@@ -1,0 +1,57 @@
+import { type Gender, GENDERS } from '@intercity/domain/people';
+import { Body, Controller, Get, Post, Query } from '@nestjs/common';
+import { Me, OperatorsOnly } from '../access/access.decorators';
+import type { SignedInOperator } from '../access/caller';
+import { Rejection } from '../http/rejection.request';
+import * as In from '../http/request-fields';
+import { IdParam, Returns } from '../http/routes';
+import { type Page, PageQuery, ReturnsPage } from '../paging/paging';
+import { DocumentReview } from './document-review';
+import { Applicant, DocumentView, toDocumentPage, toDocumentView } from './verification.responses';
+import { VerificationService } from './verification.service';
+
+class DocumentApproval {
+  @In.Choice(GENDERS, { optional: true, description: 'Recorded only with a side of the ID.' })
+  gender?: Gender;
+}
+
+@OperatorsOnly()
+@Controller('admin')
+export class VerificationAdminController {
+  constructor(
+    private readonly review: DocumentReview,
+    private readonly verification: VerificationService,
+  ) {}
+
+  @Get('verifications')
+  @ReturnsPage(Applicant)
+  listVerificationQueue(@Query() query: PageQuery): Promise<Page<Applicant>> {
+    return this.review.queue(query);
+  }
+
+  @Get('users/:id/documents')
+  @ReturnsPage(DocumentView)
+  async listUserDocuments(@IdParam() id: string): Promise<Page<DocumentView>> {
+    return toDocumentPage(await this.verification.documentsOf(id));
+  }
+
+  @Post('documents/:id/approve')
+  @Returns(DocumentView)
+  async approveDocument(
+    @Me() me: SignedInOperator,
+    @IdParam() id: string,
+    @Body() { gender }: DocumentApproval,
+  ): Promise<DocumentView> {
+    return toDocumentView(await this.review.approve(me.id, id, gender));
+  }
+
+  @Post('documents/:id/reject')
+  @Returns(DocumentView)
+  async rejectDocument(
+    @Me() me: SignedInOperator,
+    @IdParam() id: string,
+    @Body() { reason }: Rejection,
+  ): Promise<DocumentView> {
+    return toDocumentView(await this.review.reject(me.id, id, reason));
+  }
+}

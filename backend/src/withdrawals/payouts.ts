@@ -1,0 +1,88 @@
+import { toInstant } from '@intercity/domain/cairo-time';
+import { Refusal } from '@intercity/domain/refusal';
+import type { PayoutObstacle } from '@intercity/domain/withdrawals';
+import { Injectable } from '@nestjs/common';
+import { Audit } from '../audit/audit';
+import { CasesService, isReportedSql } from '../cases/cases.service';
+import { Clock } from '../clock/clock';
+import { Database } from '../database/database';
+import { History } from '../history/history';
+import { PushSender } from '../notifications/push-sender';
+import { type Page, pageOf, queueOrder } from '../paging/paging';
+import { Realtime } from '../realtime/realtime';
+import { UsersService } from '../users/users.service';
+import { WalletService } from '../wallet/wallet.service';
+import { Withdrawal } from './withdrawal.entity';
+import type { PayoutQuery } from './withdrawals.requests';
+import { type PayoutView, toWithdrawalView } from './withdrawals.responses';
+
+type Decision = { status: 'paid'; reference: string } | { status: 'rejected'; reason: string };
+
+const WITH_STATUS = `
+  SELECT *, ${isReportedSql('withdrawals."userId"')} AS "isReported"
+  FROM withdrawals WHERE status = $1`;
+
+/** The operators' side of withdrawals. */
+@Injectable()
+export class Payouts {
+  constructor(
+    private readonly db: Database,
+    private readonly clock: Clock,
+    private readonly history: History,
+    private readonly audit: Audit,
+    private readonly users: UsersService,
+    private readonly wallets: WalletService,
+    private readonly cases: CasesService,
+    private readonly push: PushSender,
+    private readonly realtime: Realtime,
+  ) {}
+
+  async list(query: PayoutQuery): Promise<Page<PayoutView>> {
+    const [order, bounds] = queueOrder(query, query.status === 'requested');
+    const rows = await this.db.rows<Withdrawal & { isReported: boolean }>(
+      `${WITH_STATUS} AND ${order}`,
+      [query.status, ...bounds],
+    );
+    return pageOf(await this.users.withAccounts(rows), query, (row) => ({
+      ...toWithdrawalView(row),
+      user: row.user,
+      obstacle: this.obstacleTo(row, row.isReported),
+    }));
+  }
+
+  decide(operatorId: string, id: string, decision: Decision): Promise<Withdrawal> {
+    return this.db.transaction(async () => {
+      const { status } = decision;
+      const withdrawal = await this.db.lock(Withdrawal, id);
+      const { userId, amount } = withdrawal;
+      if (status === 'paid') await this.assertPayable(withdrawal);
+
+      const decidedAt = this.clock.now();
+      await this.history.move(Withdrawal, withdrawal, status, { ...decision, decidedAt });
+      await this.wallets.endWithdrawal(withdrawal, status === 'paid' ? 'done' : 'failed');
+      await this.audit.record(operatorId, `withdrawal.${status}`, id, { userId, amount });
+      await this.push.deliver(userId, {
+        type: `withdrawal_${status}`,
+        subject: { kind: 'withdrawal', id },
+        details: { amount },
+      });
+      this.realtime.toOperators('refresh', {});
+      return withdrawal;
+    });
+  }
+
+  private async assertPayable(withdrawal: Withdrawal): Promise<void> {
+    const obstacle = this.obstacleTo(withdrawal, await this.cases.isReported(withdrawal.userId));
+    if (obstacle === 'open_report') throw new Refusal('PAYOUT_AWAITS_REPORT');
+    if (obstacle) throw new Refusal('PAYOUT_TOO_EARLY', { at: toInstant(withdrawal.payableAt) });
+  }
+
+  private obstacleTo(
+    { status, payableAt }: Withdrawal,
+    isReported: boolean,
+  ): PayoutObstacle | null {
+    if (status !== 'requested') return null;
+    if (isReported) return 'open_report';
+    return payableAt > this.clock.now() ? 'recent_earnings' : null;
+  }
+}

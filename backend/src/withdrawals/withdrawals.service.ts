@@ -1,0 +1,84 @@
+import { piastres } from '@intercity/domain/money';
+import { attempt, Refusal } from '@intercity/domain/refusal';
+import {
+  assertWithdrawable,
+  earliestPayout,
+  readPayoutAccount,
+} from '@intercity/domain/withdrawals';
+import { Injectable } from '@nestjs/common';
+import { Clock } from '../clock/clock';
+import { newId } from '../database/columns';
+import { Database } from '../database/database';
+import { EventBus } from '../events/event-bus';
+import { newestFirst, type PageQuery } from '../paging/paging';
+import { Realtime } from '../realtime/realtime';
+import { AccountDeleted, AccountDeletionAsked } from '../users/account.events';
+import { WalletService } from '../wallet/wallet.service';
+import { Withdrawal } from './withdrawal.entity';
+import type { NewWithdrawal } from './withdrawals.requests';
+
+const OF_USER = 'SELECT * FROM withdrawals WHERE "userId" = $1';
+
+@Injectable()
+export class WithdrawalsService {
+  constructor(
+    private readonly db: Database,
+    private readonly clock: Clock,
+    private readonly wallets: WalletService,
+    private readonly realtime: Realtime,
+    events: EventBus,
+  ) {
+    events.on(AccountDeletionAsked, async ({ userId }) => {
+      const open = await db.row(`${OF_USER} AND status = 'requested' LIMIT 1`, [userId]);
+      if (open) throw new Refusal('WITHDRAWAL_STILL_OPEN');
+    });
+    events.on(AccountDeleted, async ({ userId }) => {
+      await db.manager.update(Withdrawal, { userId }, { accountDetails: '', reason: null });
+    });
+  }
+
+  listOf(userId: string, query: PageQuery): Promise<Withdrawal[]> {
+    return this.db.rows<Withdrawal>(`${OF_USER} AND id < $2 ORDER BY id DESC LIMIT $3`, [
+      userId,
+      ...newestFirst(query),
+    ]);
+  }
+
+  getOwn(userId: string, id: string): Promise<Withdrawal> {
+    return this.db.one<Withdrawal>(`${OF_USER} AND id = $2`, [userId, id]);
+  }
+
+  /** A closing withdrawal has no minimum, and takes exactly the whole balance. */
+  request(
+    userId: string,
+    { amount, method, accountDetails: typed }: NewWithdrawal,
+    { isClosing = false } = {},
+  ): Promise<Withdrawal> {
+    return this.db.transaction(async () => {
+      const accountDetails = attempt(() => readPayoutAccount(typed, method));
+      if (accountDetails instanceof Refusal) throw accountDetails.at('accountDetails');
+      const { balance, held } = await this.wallets.lockOne(userId);
+      assertWithdrawable(amount, balance, isClosing);
+
+      const createdAt = this.clock.now();
+      const earnings = await this.wallets.earningsReportableAt(userId, createdAt);
+      const withdrawal = await this.db.insert(Withdrawal, {
+        id: newId(),
+        createdAt,
+        userId,
+        amount,
+        method,
+        accountDetails,
+        status: 'requested',
+        isClosing,
+        payableAt: earliestPayout(earnings, piastres(balance + held - amount), createdAt),
+        reference: null,
+        reason: null,
+        decidedAt: null,
+      });
+      await this.wallets.withdraw(withdrawal);
+      this.realtime.toOperators('refresh', {});
+      return withdrawal;
+    });
+  }
+}
