@@ -8,6 +8,6 @@ import { SocketPushSender } from './socket-push-sender';
 @Module({
   controllers: [NotificationsController],
   providers: [NotificationsService, { provide: PushSender, useClass: SocketPushSender }],
-  exports: [PushSender],
+  exports: [PushSender, NotificationsService],
 })
 export class NotificationsModule {}

@@ -1,3 +1,4 @@
+import type { Notice } from '@intercity/domain/notice';
 import { Injectable } from '@nestjs/common';
 import { SignedOut } from '../auth/auth.events';
 import { Clock } from '../clock/clock';
@@ -44,6 +45,15 @@ export class NotificationsService {
          SELECT FROM notifications WHERE "userId" = $1 AND "readAt" IS NULL LIMIT ${MAX_COUNTED}
        ) unread`,
       [userId],
+    );
+  }
+
+  /** For a notice of something that the person has since seen for themselves. */
+  async withdrawUnread(userId: string, { type, subject }: Notice): Promise<void> {
+    await this.db.rows(
+      `DELETE FROM notifications
+       WHERE "userId" = $1 AND "readAt" IS NULL AND type = $2 AND payload->'subject'->>'id' = $3`,
+      [userId, type, subject.id],
     );
   }
 

@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { type Ink, useInk, useTint } from '../theme/accent';
 import { colors, tints } from '../theme/colors';
 import { radius, size, space } from '../theme/metrics';
+import { CountBadge } from './CountBadge';
 import { Icon, type IconName } from './Icon';
 import { Stack } from './Layout';
 import { Text } from './Text';
@@ -20,6 +21,8 @@ export interface ButtonProps {
   onPress(): void;
   variant?: keyof typeof INKS;
   icon?: IconName;
+  /** How many unread things it leads to. */
+  count?: number;
   compact?: boolean;
   /** Shares the width of its row. */
   grow?: boolean;
@@ -33,6 +36,7 @@ export const Button = ({
   onPress,
   variant = 'primary',
   icon,
+  count = 0,
   compact,
   grow,
   isBusy,
@@ -44,7 +48,7 @@ export const Button = ({
   return (
     <Stack gap="xs" grow={grow}>
       <Touchable
-        aria-label={label}
+        aria-label={count > 0 ? `${label} (${count})` : label}
         aria-busy={isBusy}
         disabled={isBusy || disabledReason !== undefined}
         onPress={onPress}
@@ -62,6 +66,7 @@ export const Button = ({
         <Text variant="strong" tone={tone} centered>
           {label}
         </Text>
+        <CountBadge count={count} />
       </Touchable>
       {disabledReason ? (
         <Text variant="caption" centered>

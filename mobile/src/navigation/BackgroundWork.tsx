@@ -1,7 +1,9 @@
 import { useLiveConnection } from '../api/socket';
+import { useChatEvents } from '../screens/Chat/useChatEvents';
 
 /** What runs for as long as someone is signed in, whichever screen is open. */
 export const BackgroundWork = (): null => {
   useLiveConnection();
+  useChatEvents();
   return null;
 };

@@ -1,5 +1,5 @@
-import type { DealKind } from '@intercity/domain/deals';
+import type { Thread } from '@intercity/domain/chat';
 
 export type ChatRoutes = {
-  Chat: { kind: DealKind; id: string };
+  Chat: Thread;
 };
