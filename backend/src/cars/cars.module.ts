@@ -1,5 +1,14 @@
 import { Module } from '@nestjs/common';
 import { CarCalendar } from './car-calendar';
+import { CarListings } from './car-listings';
+import { CarPhotos } from './car-photos';
+import { CarQueries } from './car-queries';
+import { CarSearch } from './car-search';
+import { CarsController } from './cars.controller';
 
-@Module({ providers: [CarCalendar], exports: [CarCalendar] })
+@Module({
+  controllers: [CarsController],
+  providers: [CarCalendar, CarListings, CarPhotos, CarQueries, CarSearch],
+  exports: [CarCalendar, CarListings],
+})
 export class CarsModule {}

@@ -35,3 +35,13 @@ export const RATE_FILTER_POUNDS: Range = { min: 0, max: 1_000_000 };
 export const CAR_MODEL_LENGTH = { min: 2, max: 60 } as const;
 export const CAR_DESCRIPTION_LENGTH = { max: 1000, multiline: true } as const;
 export const HANDOVER_ADDRESS_LENGTH = { max: 200 } as const;
+
+const SIMILAR_RATE_RATIO = 1.5;
+
+/** A car can stand in for this one if it has as many seats and costs at most half as much again. */
+export function likenessOf(car: { seats: number; dailyRate: number }): {
+  seats: number;
+  maxRate: number;
+} {
+  return { seats: car.seats, maxRate: Math.round(car.dailyRate * SIMILAR_RATE_RATIO) };
+}

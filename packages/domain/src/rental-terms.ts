@@ -1,5 +1,5 @@
-import { cairoMoment, type ClockTime } from './cairo-time';
-import { type DateRange, dayCount } from './calendar';
+import { cairoMoment, type ClockTime, clockTimeOf, dateOf, toInstant } from './cairo-time';
+import { type CalendarDate, type DateRange, dayCount } from './calendar';
 import { assertWithinCalendar } from './car-calendar';
 import { HOUR, later } from './durations';
 import type { Range } from './limits';
@@ -70,7 +70,12 @@ export const pickupMoment = ({ pickupTime }: RentalTerms, { startDate }: DateRan
 export const returnMoment = ({ returnTime }: RentalTerms, { endDate }: DateRange): Date =>
   cairoMoment(endDate, returnTime);
 
-export const earliestPickup = (now: Date): Date => later(now, PICKUP_NOTICE);
+/** The first pickup time on this date that gives the owner enough notice; `24:00` if none does. */
+export function earliestPickupOn(date: CalendarDate, now: Date): ClockTime {
+  const earliest = toInstant(later(now, PICKUP_NOTICE));
+  if (date === dateOf(earliest)) return clockTimeOf(earliest);
+  return date > dateOf(earliest) ? '00:00' : '24:00';
+}
 
 export function assertReturnFollowsPickup({
   pickupTime,
@@ -92,7 +97,7 @@ export function assertRentalDates(range: DateRange, now: Date): void {
 
 export function assertRentalPeriod(terms: RentalTerms, range: DateRange, now: Date): void {
   assertRentalDates(range, now);
-  if (pickupMoment(terms, range) < earliestPickup(now)) {
+  if (terms.pickupTime < earliestPickupOn(range.startDate, now)) {
     throw new Refusal('PICKUP_TOO_SOON').at('startDate');
   }
   if (dayCount(range) < terms.minDays) {

@@ -1,0 +1,170 @@
+import type { CalendarDate, DateRange } from '@intercity/domain/calendar';
+import { assertWithinCalendar } from '@intercity/domain/car-calendar';
+import { MAX_CARS_PER_OWNER } from '@intercity/domain/cars';
+import { readWholeNumber } from '@intercity/domain/input';
+import { attempt, Refusal } from '@intercity/domain/refusal';
+import { assertReturnFollowsPickup, DEFAULT_TERMS } from '@intercity/domain/rental-terms';
+import { modelYears } from '@intercity/domain/vehicle';
+import { Injectable } from '@nestjs/common';
+import { assertDriverVerified } from '../access/caller';
+import { Clock } from '../clock/clock';
+import { newId } from '../database/columns';
+import { Database } from '../database/database';
+import { EventBus } from '../events/event-bus';
+import { AccountDeleted, AccountSuspended } from '../users/account.events';
+import { User } from '../users/user.entity';
+import { CarCalendar } from './car-calendar';
+import { CarPhotos } from './car-photos';
+import { Car } from './car.entity';
+import { CarWithdrawn } from './car.events';
+import type { CarChanges, NewCar } from './cars.requests';
+
+const OWNED = 'FROM cars WHERE "ownerId" = $1 AND "removedAt" IS NULL';
+
+const NEW_LISTING = {
+  ...DEFAULT_TERMS,
+  fuelType: null,
+  features: [],
+  description: null,
+  plate: null,
+  handoverAddress: null,
+  instantBooking: false,
+  verifiedOnly: false,
+  active: true,
+  ratingAvg: 0,
+  ratingCount: 0,
+  removedAt: null,
+} satisfies Partial<Car>;
+
+function withoutRepeats<Given extends CarChanges>(given: Given): Given {
+  const { features, photoUrls } = given;
+  return {
+    ...given,
+    ...(features && { features: [...new Set(features)] }),
+    ...(photoUrls && { photoUrls: [...new Set(photoUrls)] }),
+  };
+}
+
+function checkField(field: keyof NewCar, rule: () => unknown): void {
+  const outcome = attempt(rule);
+  if (outcome instanceof Refusal) throw outcome.at(field);
+}
+
+/** Everything that an owner does to a listing. */
+@Injectable()
+export class CarListings {
+  constructor(
+    private readonly db: Database,
+    private readonly clock: Clock,
+    private readonly events: EventBus,
+    private readonly calendar: CarCalendar,
+    private readonly photos: CarPhotos,
+  ) {
+    events.on(AccountSuspended, ({ userId }) => this.pauseAllOf(userId));
+    events.on(AccountDeleted, ({ userId }) => this.retireAllOf(userId));
+  }
+
+  create(ownerId: string, given: NewCar): Promise<Car> {
+    return this.db.transaction(async () => {
+      await this.lockOwnerInGoodStanding(ownerId);
+      const { count } = await this.db.one<{ count: number }>(`SELECT count(*) ${OWNED}`, [ownerId]);
+      if (count >= MAX_CARS_PER_OWNER) {
+        throw new Refusal('TOO_MANY_CARS', { max: MAX_CARS_PER_OWNER });
+      }
+
+      const { blockedDates, ...details } = withoutRepeats(given);
+      const car = { ...NEW_LISTING, ...details, id: newId(), createdAt: this.clock.now(), ownerId };
+      this.assertSound(car, blockedDates);
+      await this.photos.assertOwn(ownerId, car.photoUrls);
+      await this.db.insert(Car, car);
+      if (blockedDates) await this.calendar.blockOnly(car.id, blockedDates);
+      return car;
+    });
+  }
+
+  update(ownerId: string, carId: string, given: CarChanges): Promise<void> {
+    const { blockedDates, ...changes } = withoutRepeats(given);
+    return this.db.transaction(async () => {
+      if (changes.active) await this.lockOwnerInGoodStanding(ownerId);
+      const car = await this.lockOwned(ownerId, carId);
+      const formerPhotos = car.photoUrls;
+      this.assertSound({ ...car, ...changes }, blockedDates);
+      await this.db.update(Car, car, changes);
+      if (changes.photoUrls) {
+        await this.photos.assertOwn(ownerId, changes.photoUrls);
+        await this.photos.removeUnused(ownerId, formerPhotos);
+      }
+      if (blockedDates) await this.calendar.blockOnly(carId, blockedDates);
+    });
+  }
+
+  changeDays(
+    ownerId: string,
+    carId: string,
+    change: 'block' | 'unblock',
+    range: DateRange,
+  ): Promise<void> {
+    return this.db.transaction(async () => {
+      await this.lockOwned(ownerId, carId);
+      assertWithinCalendar(range, this.clock.now());
+      await this.calendar[change](carId, range);
+    });
+  }
+
+  remove(ownerId: string, carId: string): Promise<void> {
+    return this.db.transaction(async () => {
+      const car = await this.lockOwned(ownerId, carId);
+      if (await this.calendar.isRentedOut(carId)) throw new Refusal('CAR_STILL_RENTED');
+      await this.events.publish(new CarWithdrawn(carId));
+      await this.retire(car);
+    });
+  }
+
+  private async pauseAllOf(ownerId: string): Promise<void> {
+    await this.db.rows('UPDATE cars SET active = false WHERE "ownerId" = $1 AND active', [ownerId]);
+  }
+
+  private async retireAllOf(ownerId: string): Promise<void> {
+    const cars = await this.db.rows<Car>(`SELECT * ${OWNED} FOR NO KEY UPDATE`, [ownerId]);
+    for (const car of cars) await this.retire(car);
+  }
+
+  /** Keeps only what a past renter's history needs. */
+  private async retire(car: Car): Promise<void> {
+    const { photoUrls } = car;
+    await this.db.update(Car, car, {
+      active: false,
+      removedAt: this.clock.now(),
+      photoUrls: [],
+      description: null,
+      plate: null,
+      handoverAddress: null,
+    });
+    await this.photos.removeUnused(car.ownerId, photoUrls);
+    await this.calendar.blockOnly(car.id, []);
+  }
+
+  /** The lock keeps a car from entering search while its owner is being suspended or deleted. */
+  private async lockOwnerInGoodStanding(ownerId: string): Promise<void> {
+    const owner = await this.db.lock(User, ownerId);
+    if (owner.suspendedAt || owner.deletedAt) throw new Refusal('ACCOUNT_SUSPENDED');
+    assertDriverVerified(owner);
+  }
+
+  private async lockOwned(ownerId: string, carId: string): Promise<Car> {
+    const car = await this.db.lock(Car, carId);
+    if (car.removedAt) throw new Refusal('NOT_FOUND');
+    if (car.ownerId !== ownerId) throw new Refusal('FORBIDDEN');
+    return car;
+  }
+
+  /** The rules that need the clock, or more than one field. */
+  private assertSound(car: Car, blockedDates: CalendarDate[] = []): void {
+    const now = this.clock.now();
+    checkField('year', () => readWholeNumber(car.year, modelYears(now)));
+    assertReturnFollowsPickup(car);
+    for (const day of blockedDates) {
+      checkField('blockedDates', () => assertWithinCalendar({ startDate: day, endDate: day }, now));
+    }
+  }
+}
