@@ -1,4 +1,10 @@
 import { Module } from '@nestjs/common';
+import { PriceGuideController } from './price-guide.controller';
+import { PriceGuideService } from './price-guide.service';
 
-@Module({})
+@Module({
+  controllers: [PriceGuideController],
+  providers: [PriceGuideService],
+  exports: [PriceGuideService],
+})
 export class PriceGuideModule {}

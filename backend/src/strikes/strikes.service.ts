@@ -7,8 +7,8 @@ import { Audit } from '../audit/audit';
 import { Clock } from '../clock/clock';
 import { newId } from '../database/columns';
 import { Database } from '../database/database';
+import { PushSender } from '../notifications/push-sender';
 import { newestFirst, pageOf, type PageQuery } from '../paging/paging';
-import { Realtime } from '../realtime/realtime';
 import { Strike } from './strike.entity';
 import { type StrikeRecord, toStrikeView } from './strikes.responses';
 
@@ -18,17 +18,27 @@ export class StrikesService {
     private readonly db: Database,
     private readonly clock: Clock,
     private readonly audit: Audit,
-    private readonly realtime: Realtime,
+    private readonly push: PushSender,
   ) {}
 
   /** Notes a driver's or owner's cancellation. `stranded` says that someone had been accepted. */
   async record(userId: string, subject: Subject, stranded: boolean): Promise<void> {
     const strike = { userId, subject, stranded, waivedAt: null };
     await this.db.insert(Strike, { id: newId(), createdAt: this.clock.now(), ...strike });
+    const until = stranded && toInstant(await this.pausedUntil(userId));
+    if (until)
+      await this.push.deliver(userId, { type: 'posting_paused', subject, details: { until } });
+  }
+
+  /** When the person could post again, were they to strand people `moreStrikes` times now. */
+  async pausedUntil(userId: string, moreStrikes = 0): Promise<Date | null> {
+    const now = this.clock.now();
+    const more = Array.from({ length: moreStrikes }, () => now);
+    return postingPausedUntil([...(await this.strandingTimes(userId)), ...more], now);
   }
 
   async assertMayPost(userId: string): Promise<void> {
-    const until = postingPausedUntil(await this.strandingTimes(userId), this.clock.now());
+    const until = await this.pausedUntil(userId);
     if (until) throw new Refusal('POSTING_PAUSED', { date: cairoDate(until) });
   }
 
@@ -52,7 +62,7 @@ export class StrikesService {
       if (strike.waivedAt) throw new Refusal('WRONG_STATUS', { status: 'waived' });
       await this.db.update(Strike, strike, { waivedAt: this.clock.now() });
       await this.audit.record(operatorId, 'strike.waived', strike.userId, { strikeId, reason });
-      this.realtime.refresh([strike.userId]);
+      await this.push.deliver(strike.userId, { type: 'strike_waived', subject: strike.subject });
       return strike;
     });
   }

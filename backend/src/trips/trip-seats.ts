@@ -1,5 +1,6 @@
 import { Refusal } from '@intercity/domain/refusal';
 import { isAwaitingStart } from '@intercity/domain/trip';
+import { seatsLeftAfterResize } from '@intercity/domain/trip-edits';
 import { isSoldOut, type Part, seatsLeftOn, withSeatsChanged } from '@intercity/domain/trip-legs';
 import { Injectable } from '@nestjs/common';
 import { Database } from '../database/database';
@@ -22,6 +23,10 @@ export class TripSeats {
 
   giveBack(trip: Trip, part: Part, seats: number): Promise<void> {
     return this.save(trip, { legSeatsLeft: withSeatsChanged(trip.legSeatsLeft, part, seats) });
+  }
+
+  resize(trip: Trip, seatsTotal: number): Promise<void> {
+    return this.save(trip, { seatsTotal, legSeatsLeft: seatsLeftAfterResize(trip, seatsTotal) });
   }
 
   private save(trip: Trip, changes: Pick<Trip, 'legSeatsLeft'> & Partial<Trip>): Promise<void> {

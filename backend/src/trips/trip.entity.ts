@@ -14,6 +14,7 @@ import { User } from '../users/user.entity';
 
 @Entity('trips')
 @Check('trips_seats_in_range', '0 <= ALL("legSeatsLeft") AND "seatsTotal" >= ALL("legSeatsLeft")')
+@Index(['driverId', 'id'])
 @Index(['driverId', 'departAt', 'id'], { where: '"endedAt" IS NULL' })
 @Index(['driverId', 'endedAt', 'id'], { where: '"endedAt" IS NOT NULL' })
 @Index(['closesAt'], { where: '"endedAt" IS NULL' })

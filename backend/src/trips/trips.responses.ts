@@ -71,6 +71,15 @@ export class TripView extends TripRulesView {
   @Out.Instant({ nullable: true }) endedAt!: Instant | null;
 }
 
+export class MeetingPoint {
+  @Out.Text() placeId!: string;
+  @Out.Text() text!: string;
+}
+
+export class MeetingPoints {
+  @Out.Nested(MeetingPoint, { list: true }) points!: MeetingPoint[];
+}
+
 export function toTripView(
   trip: Trip,
   driver: PublicProfile,

@@ -2,6 +2,7 @@ import { cairoDate, cairoMoment } from './cairo-time';
 import { addDays } from './calendar';
 import { earlier, HOUR, later, MINUTE } from './durations';
 import type { Range } from './limits';
+import { isVerifiedWoman, type Standing } from './people';
 import { Refusal } from './refusal';
 import { statusesOf, type StatusTable } from './status';
 
@@ -60,6 +61,14 @@ export function rulesOf(trip: TripRules): TripRules {
   return { luggage, smoking, pets, airConditioning, twoInBack, verifiedOnly, womenOnly };
 }
 
+export function maySeeTrip(person: Standing, { womenOnly }: Partial<TripRules>): boolean {
+  return !womenOnly || isVerifiedWoman(person);
+}
+
+export function assertMayOfferRules(driver: Standing, rules: Partial<TripRules>): void {
+  if (!maySeeTrip(driver, rules)) throw new Refusal('WOMEN_ONLY_DRIVER').at('womenOnly');
+}
+
 export function isAwaitingStart(status: TripStatus): boolean {
   return status === 'open' || status === 'full';
 }
@@ -70,7 +79,7 @@ export function hasTripEnded(status: TripStatus): boolean {
 
 export function assertFarEnoughAhead(departAt: Date, now: Date): void {
   if (departAt < later(now, MIN_HOURS_BEFORE_DEPARTURE * HOUR)) {
-    throw new Refusal('DEPARTURE_TOO_SOON');
+    throw new Refusal('DEPARTURE_TOO_SOON').at('departAt');
   }
 }
 

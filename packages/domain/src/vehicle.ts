@@ -1,5 +1,5 @@
 import { readText } from './input';
-import type { Range } from './limits';
+import { type Range, SEATS } from './limits';
 import { Refusal } from './refusal';
 import { withLatinDigits } from './text';
 
@@ -7,6 +7,7 @@ export const VEHICLE_TEXT_LENGTH = { max: 40 } as const;
 /** The driver's seat included. */
 export const VEHICLE_SEATS: Range = { min: 2, max: 15 };
 const PLATE_LENGTH = { max: 20 };
+const SEATS_WITH_A_MIDDLE_ONE = 5;
 const OLDEST_MODEL_YEAR = 1970;
 
 export interface VehicleDetails {
@@ -31,6 +32,30 @@ export function readPlate(input: unknown): string {
   return (compact.match(/\d+|[A-Z]+|[ء-ي]/g) ?? []).join(' ');
 }
 
-export function passengerSeatsIn({ seats }: Pick<VehicleDetails, 'seats'>): number {
-  return seats - 1;
+/** Just the details, to freeze onto a trip. */
+export function detailsOf({
+  make,
+  model,
+  year,
+  color,
+  plate,
+  seats,
+}: VehicleDetails): VehicleDetails {
+  return { make, model, year, color, plate, seats };
+}
+
+type Seated = Pick<VehicleDetails, 'seats'>;
+
+/** Promising at most two in the back leaves a middle seat empty, where the car has one. */
+export function seatsToOffer({ seats }: Seated, twoInBack: boolean): Range {
+  const keptEmpty = twoInBack && seats >= SEATS_WITH_A_MIDDLE_ONE ? 1 : 0;
+  return { min: SEATS.min, max: Math.min(seats - 1 - keptEmpty, SEATS.max) };
+}
+
+export function assertSeatsFit(
+  car: Seated,
+  offer: { seatsTotal: number; twoInBack: boolean },
+): void {
+  const { max } = seatsToOffer(car, offer.twoInBack);
+  if (offer.seatsTotal > max) throw new Refusal('TOO_MANY_SEATS', { max }).at('seatsTotal');
 }

@@ -1,0 +1,37 @@
+import { partPrice, partsOf, stopAt, timeAtStop } from '@intercity/domain/trip-legs';
+import { Injectable } from '@nestjs/common';
+import { Database } from '../database/database';
+import { EventBus } from '../events/event-bus';
+import type { TripPart } from './trip-part.entity';
+import type { Trip } from './trip.entity';
+import { TripPosted } from './trip.events';
+
+/** Puts a trip into search, and takes it out. */
+@Injectable()
+export class TripListing {
+  constructor(
+    private readonly db: Database,
+    private readonly events: EventBus,
+  ) {}
+
+  async publish(trip: Trip): Promise<void> {
+    const parts: TripPart[] = partsOf(trip.stops).map((part) => ({
+      ...part,
+      tripId: trip.id,
+      fromPlaceId: stopAt(trip.stops, part.fromIndex).placeId,
+      toPlaceId: stopAt(trip.stops, part.toIndex).placeId,
+      departAt: timeAtStop(trip, part.fromIndex),
+      arriveAt: timeAtStop(trip, part.toIndex),
+      price: partPrice(trip, part),
+    }));
+    await this.db.rows(
+      'INSERT INTO trip_parts SELECT * FROM json_populate_recordset(NULL::trip_parts, $1)',
+      [JSON.stringify(parts)],
+    );
+    await this.events.publish(new TripPosted(trip));
+  }
+
+  async withdraw(trip: Trip): Promise<void> {
+    await this.db.rows('DELETE FROM trip_parts WHERE "tripId" = $1', [trip.id]);
+  }
+}

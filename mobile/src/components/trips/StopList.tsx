@@ -1,0 +1,39 @@
+import type { StopView } from '@intercity/api-client';
+import { dateOf } from '@intercity/domain/cairo-time';
+import { type Part, stopAt, wholeRoute } from '@intercity/domain/trip-legs';
+import type { ReactNode } from 'react';
+import { formatClock, formatDateTime, formatPlace } from '../../i18n/format';
+import { Text } from '../Text';
+import { Timeline } from '../Timeline';
+
+interface StopListProps {
+  stops: readonly StopView[];
+  /** The stops outside it are dimmed. */
+  part?: Part;
+  /** More to show under a stop. */
+  detailOf?(index: number): ReactNode;
+}
+
+/** Where and when a trip stops. A time on another day than boarding carries its date. */
+export const StopList = ({
+  stops,
+  part = wholeRoute(stops),
+  detailOf,
+}: StopListProps): ReactNode => {
+  const boardingDate = dateOf(stopAt(stops, part.fromIndex).at);
+  return (
+    <Timeline
+      steps={stops.map(({ placeId, at, meetingPoint }, index) => ({
+        title: formatPlace(placeId),
+        aside: dateOf(at) === boardingDate ? formatClock(at) : formatDateTime(at),
+        isMuted: index < part.fromIndex || index > part.toIndex,
+        detail: (
+          <>
+            {meetingPoint !== '' && <Text variant="caption">{meetingPoint}</Text>}
+            {detailOf?.(index)}
+          </>
+        ),
+      }))}
+    />
+  );
+};
