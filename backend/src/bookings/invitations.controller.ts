@@ -1,0 +1,40 @@
+import { Controller, Delete, Get, Param, Post } from '@nestjs/common';
+import { Me } from '../access/access.decorators';
+import type { SignedInUser } from '../access/caller';
+import { Creates, IdParam, Returns, ReturnsNothing } from '../http/routes';
+import { InvitationOffer, InvitationView, Ticket } from './bookings.responses';
+import { InvitationsService } from './invitations.service';
+import { Tickets } from './tickets';
+
+@Controller()
+export class InvitationsController {
+  constructor(
+    private readonly invitations: InvitationsService,
+    private readonly tickets: Tickets,
+  ) {}
+
+  @Post('bookings/:id/invitations')
+  @Creates(InvitationView)
+  inviteCompanion(@Me() me: SignedInUser, @IdParam() id: string): Promise<InvitationView> {
+    return this.invitations.create(me.id, id);
+  }
+
+  @Get('invitations/:token')
+  @Returns(InvitationOffer)
+  getInvitation(@Me() me: SignedInUser, @Param('token') token: string): Promise<InvitationOffer> {
+    return this.invitations.offerTo(me, token);
+  }
+
+  @Post('invitations/:token/accept')
+  @Returns(Ticket)
+  async acceptInvitation(@Me() me: SignedInUser, @Param('token') token: string): Promise<Ticket> {
+    const booking = await this.invitations.accept(me, token);
+    return this.tickets.get(me.id, booking.id);
+  }
+
+  @Delete('invitations/:token')
+  @ReturnsNothing()
+  withdrawInvitation(@Me() me: SignedInUser, @Param('token') token: string): Promise<void> {
+    return this.invitations.withdraw(me.id, token);
+  }
+}
