@@ -38,6 +38,20 @@ module.exports = {
       from: { path: '^mobile/src/api/' },
       to: { path: '^mobile/src/navigation/' },
     },
+    {
+      name: 'console-borrows-only-wording-and-forms',
+      from: { path: '^admin/' },
+      to: {
+        path: '^(backend|mobile)/',
+        pathNot:
+          '^mobile/src/(i18n/(index|format|problems|translation)|hooks/use(Action|Form))\\.ts$',
+      },
+    },
+    {
+      name: 'console-kit-knows-no-pages',
+      from: { path: '^admin/src/(api|components|i18n)/' },
+      to: { path: '^admin/src/(pages|shell)/' },
+    },
   ].map((rule) => ({ severity: 'error', ...rule })),
   options: {
     exclude: 'node_modules',

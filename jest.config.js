@@ -1,5 +1,10 @@
 const phones = require('./mobile/jest.config');
 
 module.exports = {
-  projects: ['<rootDir>/packages/domain', '<rootDir>/backend', ...phones.projects],
+  projects: [
+    '<rootDir>/packages/domain',
+    '<rootDir>/backend',
+    '<rootDir>/admin',
+    ...phones.projects,
+  ],
 };

@@ -1,8 +1,10 @@
 import type { Details } from '@intercity/domain/refusal';
-import { Column, Entity } from 'typeorm';
+import { Column, Entity, Index } from 'typeorm';
 import { StoredRecord } from '../database/columns';
 
 @Entity('audit_entries')
+@Index(['operatorId', 'id'])
+@Index(['subjectId'], { where: `details ? 'reason'` })
 export class AuditEntry extends StoredRecord {
   @Column('uuid') operatorId!: string;
   @Column('text') action!: string;

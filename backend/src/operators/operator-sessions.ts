@@ -6,9 +6,10 @@ import type { SignedInOperator } from '../access/caller';
 import { Tokens } from '../access/tokens';
 import { Clock } from '../clock/clock';
 import { newId } from '../database/columns';
-import { Database } from '../database/database';
+import { Database, type Identified } from '../database/database';
 import { Deadlines } from '../deadlines/deadlines';
 import { type RateLimit, RateLimiter } from '../rate-limits/rate-limiter';
+import { Realtime } from '../realtime/realtime';
 import { OperatorSession } from './operator-session.entity';
 import { Operator } from './operator.entity';
 import { matchesPassword } from './passwords';
@@ -28,6 +29,7 @@ export class OperatorSessions {
     private readonly clock: Clock,
     private readonly tokens: Tokens,
     private readonly limiter: RateLimiter,
+    private readonly realtime: Realtime,
     deadlines: Deadlines,
   ) {
     tokens.lookUpSessions('operator', (id) =>
@@ -38,11 +40,8 @@ export class OperatorSessions {
 
   /** Returns the session's token. */
   async signIn(email: string, password: string): Promise<string> {
-    await this.limiter.spend(WRONG_PASSWORDS, email);
-    const operator = await this.db.manager.findOneBy(Operator, { email, disabledAt: IsNull() });
-    const isRight = await matchesPassword(password, operator?.passwordHash);
-    if (!operator || !isRight) throw new Refusal('WRONG_PASSWORD');
-    await this.limiter.giveBack(WRONG_PASSWORDS, email);
+    const operator = await this.identify(email, password);
+    if (!operator) throw new Refusal('WRONG_PASSWORD');
 
     const createdAt = this.clock.now();
     const session = await this.db.insert(OperatorSession, {
@@ -52,5 +51,30 @@ export class OperatorSessions {
       expiresAt: later(createdAt, SESSION_LIFETIME),
     });
     return this.tokens.issue({ role: 'operator', sessionId: session.id });
+  }
+
+  /** Call it outside a transaction, so that a wrong attempt stays counted. */
+  async identify(email: string, password: string): Promise<Operator | null> {
+    await this.limiter.spend(WRONG_PASSWORDS, email);
+    const operator = await this.db.manager.findOneBy(Operator, { email, disabledAt: IsNull() });
+    if (!(await matchesPassword(password, operator?.passwordHash))) return null;
+    await this.limiter.giveBack(WRONG_PASSWORDS, email);
+    return operator;
+  }
+
+  signOut(sessionId: string): Promise<void> {
+    return this.end('id = $1', [sessionId]);
+  }
+
+  signOutEverywhere(operatorId: string, exceptSessionId?: string): Promise<void> {
+    return this.end('"operatorId" = $1 AND id IS DISTINCT FROM $2', [operatorId, exceptSessionId]);
+  }
+
+  private async end(which: string, values: unknown[]): Promise<void> {
+    const ended = await this.db.rows<Identified>(
+      `DELETE FROM operator_sessions WHERE ${which} RETURNING id`,
+      values,
+    );
+    this.realtime.disconnect(ended.map(({ id }) => id));
   }
 }

@@ -1,27 +1,45 @@
-import { Body, Controller, Post } from '@nestjs/common';
-import { Public } from '../access/access.decorators';
-import * as In from '../http/request-fields';
-import * as Out from '../http/response-fields';
-import { Returns } from '../http/routes';
+import { Body, Controller, Get, Post, Put } from '@nestjs/common';
+import { Me, OperatorsOnly, Public } from '../access/access.decorators';
+import type { SignedInOperator } from '../access/caller';
+import { Returns, ReturnsNothing } from '../http/routes';
 import { OperatorSessions } from './operator-sessions';
+import { OperatorCredentials, PasswordChange } from './operators.requests';
+import { OperatorSignIn, OperatorView, toOperatorView } from './operators.responses';
+import { OperatorsService } from './operators.service';
 
-class OperatorCredentials {
-  @In.Email() email!: string;
-  @In.Text({ max: 200 }) password!: string;
-}
-
-class OperatorSignIn {
-  @Out.Text() token!: string;
-}
-
+@OperatorsOnly()
 @Controller('admin')
 export class OperatorSignInController {
-  constructor(private readonly sessions: OperatorSessions) {}
+  constructor(
+    private readonly sessions: OperatorSessions,
+    private readonly operators: OperatorsService,
+  ) {}
 
   @Public()
   @Post('sign-in')
   @Returns(OperatorSignIn)
   async signInOperator(@Body() { email, password }: OperatorCredentials): Promise<OperatorSignIn> {
     return { token: await this.sessions.signIn(email, password) };
+  }
+
+  @Post('sign-out')
+  @ReturnsNothing()
+  signOutOperator(@Me() me: SignedInOperator): Promise<void> {
+    return this.sessions.signOut(me.sessionId);
+  }
+
+  @Get('me')
+  @Returns(OperatorView)
+  async getSignedInOperator(@Me() me: SignedInOperator): Promise<OperatorView> {
+    return toOperatorView(await this.operators.get(me.id));
+  }
+
+  @Put('me/password')
+  @ReturnsNothing()
+  changeOperatorPassword(
+    @Me() me: SignedInOperator,
+    @Body() change: PasswordChange,
+  ): Promise<void> {
+    return this.operators.changePassword(me, change);
   }
 }

@@ -1,9 +1,16 @@
+import { Refusal } from '@intercity/domain/refusal';
 import { Injectable } from '@nestjs/common';
+import type { SignedInOperator } from '../access/caller';
+import { Audit } from '../audit/audit';
 import { Clock } from '../clock/clock';
 import { Settings } from '../config/settings';
 import { newId } from '../database/columns';
 import { Database } from '../database/database';
+import { newestFirst, type Page, pageOf, type PageQuery } from '../paging/paging';
+import { OperatorSessions } from './operator-sessions';
 import { Operator } from './operator.entity';
+import type { PasswordChange } from './operators.requests';
+import { type OperatorView, toOperatorView } from './operators.responses';
 import { generatePassword, hashPassword } from './passwords';
 
 export interface Credentials {
@@ -17,7 +24,21 @@ export class OperatorsService {
     private readonly db: Database,
     private readonly clock: Clock,
     private readonly settings: Settings,
+    private readonly sessions: OperatorSessions,
+    private readonly audit: Audit,
   ) {}
+
+  get(id: string): Promise<Operator> {
+    return this.db.get(Operator, id);
+  }
+
+  async list(query: PageQuery): Promise<Page<OperatorView>> {
+    const rows = await this.db.rows<Operator>(
+      'SELECT * FROM operators WHERE id < $1 ORDER BY id DESC LIMIT $2',
+      newestFirst(query),
+    );
+    return pageOf(rows, query, toOperatorView);
+  }
 
   async add(name: string, { email, password }: Credentials): Promise<Operator> {
     return this.db.insert(Operator, {
@@ -37,13 +58,63 @@ export class OperatorsService {
       operatorPassword,
       isProduction,
     } = this.settings;
-    return this.db.transaction(async () => {
-      await this.db.rows(`SELECT pg_advisory_xact_lock(hashtext('first operator'))`);
+    return this.changeTeam(async () => {
       if (await this.db.manager.exists(Operator)) return undefined;
       if (isProduction && !operatorPassword) return undefined;
       const credentials = { email, password: operatorPassword ?? generatePassword() };
       await this.add('Operator', credentials);
       return operatorPassword ? undefined : credentials;
+    });
+  }
+
+  addColleague(actorId: string, name: string, credentials: Credentials): Promise<Operator> {
+    const { email } = credentials;
+    return this.changeTeam(async () => {
+      if (await this.db.manager.existsBy(Operator, { email })) {
+        throw new Refusal('OPERATOR_EXISTS').at('email');
+      }
+      const operator = await this.add(name, credentials);
+      await this.audit.record(actorId, 'operator.added', operator.id, { email });
+      return operator;
+    });
+  }
+
+  setAccess(actorId: string, id: string, access: 'enabled' | 'disabled'): Promise<Operator> {
+    return this.changeTeam(async () => {
+      const isDisabling = access === 'disabled';
+      if (isDisabling && id === actorId) throw new Refusal('CANNOT_DISABLE_SELF');
+      // Two operators who disable each other at once must not leave nobody.
+      if ((await this.get(actorId)).disabledAt) throw new Refusal('SIGN_IN_REQUIRED');
+      const operator = await this.get(id);
+      if (isDisabling === (operator.disabledAt !== null)) return operator;
+
+      await this.db.update(Operator, operator, {
+        disabledAt: isDisabling ? this.clock.now() : null,
+      });
+      await this.sessions.signOutEverywhere(id);
+      await this.audit.record(actorId, `operator.${access}`, id, { email: operator.email });
+      return operator;
+    });
+  }
+
+  async changePassword({ id, sessionId }: SignedInOperator, change: PasswordChange): Promise<void> {
+    const { email } = await this.get(id);
+    if (!(await this.sessions.identify(email, change.currentPassword))) {
+      throw new Refusal('WRONG_CURRENT_PASSWORD').at('currentPassword');
+    }
+    const passwordHash = await hashPassword(change.newPassword);
+    await this.db.transaction(async () => {
+      await this.db.update(Operator, { id }, { passwordHash });
+      await this.sessions.signOutEverywhere(id, sessionId);
+      await this.audit.record(id, 'operator.password_changed', id);
+    });
+  }
+
+  /** One change at a time, across every server. */
+  private changeTeam<Result>(change: () => Promise<Result>): Promise<Result> {
+    return this.db.transaction(async () => {
+      await this.db.rows(`SELECT pg_advisory_xact_lock(hashtext('operators'))`);
+      return change();
     });
   }
 }

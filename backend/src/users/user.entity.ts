@@ -1,8 +1,9 @@
 import type { Gender, Standing, VerificationStatus } from '@intercity/domain/people';
-import { Column, Entity } from 'typeorm';
+import { Column, Entity, Index } from 'typeorm';
 import { MomentColumn, StoredRecord } from '../database/columns';
 
 @Entity('users')
+@Index('users_search', { synchronize: false })
 export class User extends StoredRecord implements Standing {
   /** Null once the account is deleted. */
   @Column('text', { nullable: true, unique: true }) phone!: string | null;

@@ -8,6 +8,7 @@ import { Movement } from './movement';
 @Entity('transactions')
 @Index(['userId', 'id'])
 @Index(['userId', 'reportableUntil'], { where: '"reportableUntil" IS NOT NULL' })
+@Index(['refId'], { where: `type = 'payment' OR purpose = 'operator_refund'` })
 export class Transaction extends Movement {
   @Column('uuid') userId!: string;
   @Column('text') type!: TransactionType;

@@ -11,6 +11,6 @@ import { WalletService } from './wallet.service';
 @Module({
   controllers: [WalletController, LedgerAdminController],
   providers: [Ledger, Holds, WalletService, Statement, Reconciliation],
-  exports: [Holds, WalletService, Reconciliation],
+  exports: [Holds, WalletService, Statement, Reconciliation],
 })
 export class WalletModule {}

@@ -2,7 +2,7 @@ type PluralForm = 'zero' | 'one' | 'two' | 'few' | 'many' | 'other';
 
 type ArabicKey<Key> = Key extends `${infer Stem}_other` ? `${Stem}_${PluralForm}` : Key;
 
-type Arabic<English> = {
+export type Arabic<English> = {
   [Key in keyof English as ArabicKey<Key>]: English[Key] extends string
     ? string
     : Arabic<English[Key]>;

@@ -1,0 +1,12 @@
+const jsc = {
+  parser: { syntax: 'typescript', tsx: true },
+  transform: { react: { runtime: 'automatic' } },
+};
+
+module.exports = {
+  displayName: 'console',
+  roots: ['<rootDir>/src'],
+  testEnvironment: 'jsdom',
+  setupFiles: ['<rootDir>/test/browser-features.ts'],
+  transform: { '\\.tsx?$': ['@swc/jest', { swcrc: false, jsc }] },
+};

@@ -1,0 +1,32 @@
+import { type Answer, ApiError, type CallName, createApi, type Input } from '@intercity/api-client';
+import { hashKey } from '@tanstack/react-query';
+import { v4 } from 'uuid';
+import { reloadPage } from './queryClient';
+import { endSession, useSession } from './session';
+
+export const api = createApi({
+  serverUrl: '',
+  currentToken: () => useSession.getState().token,
+  onFailure: ({ body }) => body.code === 'SIGN_IN_REQUIRED' && endSession(),
+});
+
+/** A key is kept until its command succeeds, so that trying again cannot refund twice. */
+const pendingKeys = new Map<string, string>();
+
+/** Sends a command, and resolves once the page shows the change. */
+export async function send<Name extends CallName>(
+  name: Name,
+  input: Input<Name>,
+): Promise<Answer<Name>> {
+  const command = hashKey([name, input]);
+  const idempotencyKey = pendingKeys.get(command) ?? v4();
+  pendingKeys.set(command, idempotencyKey);
+  const answer = await api.call(name, input, { idempotencyKey }).catch((error: unknown) => {
+    // Another operator may have got there first.
+    if (error instanceof ApiError && !error.isRetryable) void reloadPage();
+    throw error;
+  });
+  pendingKeys.delete(command);
+  await reloadPage();
+  return answer;
+}

@@ -1,0 +1,14 @@
+import { useAction } from '@intercity/mobile/src/hooks/useAction';
+import type { ReactNode } from 'react';
+import { useIsOnline } from '../api/live';
+import { Button, type ButtonProps } from './Button';
+import { showFailure } from './Toast';
+
+/** For a command that needs no form: busy while it runs, and off when offline. */
+export const ActionButton = ({
+  onClick,
+  ...button
+}: Omit<ButtonProps, 'onClick'> & { onClick(): Promise<unknown> }): ReactNode => {
+  const { run, isPending } = useAction(() => onClick().catch(showFailure));
+  return <Button {...button} onClick={run} disabled={!useIsOnline() || isPending} />;
+};

@@ -1,0 +1,59 @@
+import { type PropsWithChildren, type ReactNode, useLayoutEffect, useRef, useState } from 'react';
+import { appText } from '../i18n';
+import { Button, type ButtonProps } from './Button';
+
+interface DialogProps extends PropsWithChildren {
+  title: string;
+  onClose(): void;
+  wide?: boolean;
+}
+
+/** Open for as long as it is rendered. Close comes last, so that the first field gets the focus. */
+export const Dialog = ({ title, onClose, wide, children }: DialogProps): ReactNode => {
+  const element = useRef<HTMLDialogElement>(null);
+  useLayoutEffect(() => {
+    const dialog = element.current;
+    dialog?.showModal();
+    return () => dialog?.close();
+  }, []);
+  return (
+    <dialog
+      ref={element}
+      className={wide ? 'card wide' : 'card'}
+      aria-label={title}
+      onCancel={onClose}
+    >
+      <div className="stack">
+        <h2>{title}</h2>
+        {children}
+      </div>
+      <button
+        type="button"
+        className="button close"
+        aria-label={appText('common.close')}
+        onClick={onClose}
+      >
+        ×
+      </button>
+    </dialog>
+  );
+};
+
+/** Opens a dialog that has the button's label as its title. */
+export const DialogButton = ({
+  children,
+  ...button
+}: ButtonProps & { children(close: () => void): ReactNode }): ReactNode => {
+  const [isOpen, setOpen] = useState(false);
+  const close = (): void => setOpen(false);
+  return (
+    <>
+      <Button {...button} onClick={() => setOpen(true)} />
+      {isOpen && (
+        <Dialog title={button.label} onClose={close}>
+          {children(close)}
+        </Dialog>
+      )}
+    </>
+  );
+};

@@ -1,0 +1,42 @@
+import type { Arabic } from '@intercity/mobile/src/i18n/translation';
+import type { common as english } from '../en/common';
+
+export const common: Arabic<typeof english> = {
+  name: 'لوحة بين المدن',
+  pages: {
+    overview: 'نظرة عامة',
+    cases: 'البلاغات والنزاعات',
+    verification: 'التوثيق',
+    withdrawals: 'طلبات السحب',
+    transfers: 'تحويلات الشحن',
+    users: 'المستخدمون',
+    priceGuide: 'دليل الأسعار',
+    books: 'الدفاتر',
+    operators: 'المشغّلون',
+    audit: 'سجل الإجراءات',
+  },
+  signIn: 'تسجيل الدخول',
+  signInHint: 'للمشغّلين فقط. كل ما تطّلع عليه أو تقرّره يُسجَّل.',
+  signOut: 'تسجيل الخروج',
+  email: 'البريد الإلكتروني',
+  password: 'كلمة المرور',
+  more: 'عرض المزيد',
+  show: 'عرض',
+  person: 'الشخص',
+  amount: 'المبلغ',
+  status: 'الحالة',
+  when: 'الوقت',
+  actions: 'الإجراءات',
+  reason: 'السبب',
+  reject: 'رفض',
+  offline: 'لا يوجد اتصال. لن تصلك الاستغاثات الجديدة، وقد يكون ما تراه قديمًا.',
+  sosWaiting: 'استغاثات تنتظر الرد: {{total}}',
+  openSos: 'افتح الأحدث',
+  takenByOther: 'تم البتّ في هذا الطلب للتو. لا تنفّذه مرة أخرى.',
+  photo: {
+    enlarge: 'تكبير: {{label}}',
+    zoomIn: 'تقريب',
+    zoomOut: 'إبعاد',
+    rotate: 'تدوير',
+  },
+};

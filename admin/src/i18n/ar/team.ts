@@ -1,0 +1,16 @@
+import type { Arabic } from '@intercity/mobile/src/i18n/translation';
+import type { team as english } from '../en/team';
+
+export const team: Arabic<typeof english> = {
+  add: 'إضافة مشغّل',
+  name: 'الاسم',
+  active: 'نشط',
+  disabled: 'معطّل',
+  disable: 'تعطيل',
+  enable: 'تفعيل',
+  passwordHint: '{{min}} حرفًا على الأقل.',
+  changePassword: 'تغيير كلمة مروري',
+  currentPassword: 'كلمة المرور الحالية',
+  newPassword: 'كلمة المرور الجديدة',
+  passwordChanged: 'تغيّرت كلمة المرور، وسجّلنا خروجك من الأجهزة الأخرى.',
+};

@@ -1,0 +1,21 @@
+// Errors, amounts, dates and whatever users also read are worded once, by the phone app.
+import { t as appText } from '@intercity/mobile/src/i18n';
+import i18next from 'i18next';
+import * as arabic from './ar';
+import * as english from './en';
+
+export * from '@intercity/mobile/src/i18n/format';
+export { errorText } from '@intercity/mobile/src/i18n/problems';
+export { appText };
+
+declare module 'i18next' {
+  interface ResourceNamespaceMap {
+    console: typeof english;
+  }
+}
+
+i18next.addResourceBundle('ar', 'console', { ...arabic });
+i18next.addResourceBundle('en', 'console', { ...english });
+
+/** Changing the language remounts the console, so text needs no hook. Call it while rendering. */
+export const t = i18next.getFixedT(null, 'console');

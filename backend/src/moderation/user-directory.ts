@@ -1,0 +1,57 @@
+import { withLatinDigits } from '@intercity/domain/text';
+import { Injectable } from '@nestjs/common';
+import { Database } from '../database/database';
+import * as Out from '../http/response-fields';
+import { newestFirst, type Page, pageOf } from '../paging/paging';
+import { User } from '../users/user.entity';
+import { Account, toAccount } from '../users/users.responses';
+import { WalletView } from '../wallet/wallet.responses';
+import { WalletService } from '../wallet/wallet.service';
+import type { UserQuery } from './moderation.requests';
+
+export class UserFile extends Account {
+  @Out.Nested(WalletView) wallet!: WalletView;
+  @Out.Text({ nullable: true }) suspensionReason!: string | null;
+}
+
+// `plain_spelling` and its trigram index come from the user-search migration.
+const MATCHING = `
+  SELECT * FROM users WHERE plain_spelling(name || phone) LIKE plain_spelling($1) AND id < $2
+  ORDER BY id DESC LIMIT $3`;
+
+/** A phone in any form, or words in order with anything between them, such as a middle name. */
+function patternFor(search: string): string {
+  const text = withLatinDigits(search);
+  const parts = /^[\d\s()+-]+$/.test(text)
+    ? [text.replace(/\D/g, '').replace(/^00(?=201)/, '')]
+    : text.replace(/[\\%_]/g, '\\$&').split(' ');
+  return `%${parts.join('%')}%`;
+}
+
+@Injectable()
+export class UserDirectory {
+  constructor(
+    private readonly db: Database,
+    private readonly wallets: WalletService,
+  ) {}
+
+  async find(query: UserQuery): Promise<Page<Account>> {
+    const rows = await this.db.rows<User>(MATCHING, [patternFor(query.q), ...newestFirst(query)]);
+    return pageOf(rows, query, toAccount);
+  }
+
+  async fileOf(id: string): Promise<UserFile> {
+    const user = await this.db.get(User, id);
+    const { userId, balance, held } = await this.wallets.walletOf(id);
+    const suspension = await this.db.row<{ reason: string | null }>(
+      `SELECT details->>'reason' AS reason FROM audit_entries
+       WHERE "subjectId" = $1 AND details ? 'reason' ORDER BY id DESC LIMIT 1`,
+      [id],
+    );
+    return {
+      ...toAccount(user),
+      wallet: { userId, balance, held },
+      suspensionReason: user.suspendedAt && (suspension?.reason ?? null),
+    };
+  }
+}
