@@ -1,3 +1,4 @@
 export type ServicesRoutes = {
+  NewServiceRequest: undefined;
   ServiceRequest: { requestId: string };
 };

@@ -1,0 +1,115 @@
+import { cairoDate } from '@intercity/domain/cairo-time';
+import { later } from '@intercity/domain/durations';
+import { REPORT_WINDOW } from '@intercity/domain/limits';
+import { afterFee, type Piastres, piastres, toPiastres } from '@intercity/domain/money';
+import { Refusal } from '@intercity/domain/refusal';
+import { jobCancellation } from '@intercity/domain/service-jobs';
+import { assertRefundShown } from '@intercity/domain/shown-amount';
+import { Injectable } from '@nestjs/common';
+import { Clock } from '../clock/clock';
+import { Database } from '../database/database';
+import { History } from '../history/history';
+import { PushSender } from '../notifications/push-sender';
+import { Holds, type Payee } from '../wallet/holds';
+import { OpenRequests } from './open-requests';
+import { serviceNotice } from './service-notices';
+import { isActiveJob, type Job, ServiceRequest } from './service-request.entity';
+
+/** SQL for a request that silence has ended. An open report keeps a job's money held. */
+export const IS_DUE = `"dueAt" <= $1 AND NOT EXISTS (
+  SELECT FROM cases WHERE cases."subjectId" = service_requests.id AND cases.status = 'open')`;
+
+/** A request from its accepted offer until it is paid or refunded. */
+@Injectable()
+export class ServiceJobs {
+  constructor(
+    private readonly db: Database,
+    private readonly clock: Clock,
+    private readonly history: History,
+    private readonly holds: Holds,
+    private readonly push: PushSender,
+    private readonly openRequests: OpenRequests,
+  ) {}
+
+  markDelivered(driverId: string, id: string): Promise<void> {
+    return this.db.transaction(async () => {
+      const request = await this.db.lock(ServiceRequest, id);
+      if (request.driverId !== driverId) throw new Refusal('NOT_FOUND');
+      const job = await this.stillActive(request);
+      if (job.deliveredAt) throw new Refusal('JOB_ALREADY_DELIVERED');
+      const deliveredAt = this.clock.now();
+      // Marking it early would close cancellation, and pay before the job could be reported.
+      if (cairoDate(deliveredAt) < job.date)
+        throw new Refusal('JOB_NOT_DUE_YET', { date: job.date });
+      const dueAt = later(deliveredAt, REPORT_WINDOW);
+      await this.db.update(ServiceRequest, job, { deliveredAt, dueAt });
+      await this.push.deliver(job.requesterId, serviceNotice('job_delivered', job));
+    });
+  }
+
+  complete(requesterId: string, id: string): Promise<void> {
+    return this.db.transaction(async () => {
+      const request = await this.db.lock(ServiceRequest, id);
+      if (request.requesterId !== requesterId) throw new Refusal('NOT_FOUND');
+      await this.pay(await this.stillActive(request));
+    });
+  }
+
+  cancel(userId: string, id: string, expectedRefund?: Piastres): Promise<void> {
+    return this.db.transaction(async () => {
+      const request = await this.db.lock(ServiceRequest, id);
+      if (![request.requesterId, request.driverId].includes(userId)) throw new Refusal('NOT_FOUND');
+      if (request.status === 'open') return this.openRequests.close(request);
+
+      const job = await this.stillActive(request);
+      if (job.deliveredAt) throw new Refusal('JOB_ALREADY_DELIVERED');
+      const by = userId === job.requesterId ? 'requester' : 'driver';
+      const { isLate, refund } = jobCancellation(job, by, this.clock.now());
+      assertRefundShown(expectedRefund, refund);
+      await this.refund(job, isLate);
+    });
+  }
+
+  /** An operator's refund. Tells whether the money was still held; if so, the job ends. */
+  async refundFromHold(id: string, refund: Piastres): Promise<boolean> {
+    const job = await this.db.lock(ServiceRequest, id);
+    if (!isActiveJob(job)) return false;
+    await (refund < toPiastres(job.price) ? this.pay(job, refund) : this.refund(job));
+    return true;
+  }
+
+  /** Takes a locked job. */
+  async pay(job: Job, refund = piastres(0)): Promise<void> {
+    const amount = piastres(toPiastres(job.price) - refund);
+    await this.holds.settle(job.holdId, { ...this.payeeOf(job), amount });
+    await this.end(job, 'done', refund);
+    await this.push.deliver(job.driverId, serviceNotice('job_paid', job, afterFee(amount)));
+    await this.push.deliver(job.requesterId, serviceNotice('job_completed', job, amount));
+  }
+
+  /** Takes a locked job. */
+  async refund(job: Job, isLate = false): Promise<void> {
+    const refund = await this.holds.cancel(job.holdId, isLate ? this.payeeOf(job) : undefined);
+    await this.end(job, 'cancelled', refund);
+    await this.push.deliver(job.driverId, serviceNotice('job_cancelled', job));
+    await this.push.deliver(job.requesterId, serviceNotice('job_refunded', job, refund));
+  }
+
+  private async stillActive(request: ServiceRequest): Promise<Job> {
+    const due = await this.db.row(`SELECT FROM service_requests WHERE ${IS_DUE} AND id = $2`, [
+      this.clock.now(),
+      request.id,
+    ]);
+    if (due || !isActiveJob(request)) throw new Refusal('WRONG_STATUS');
+    return request;
+  }
+
+  private end(job: ServiceRequest, status: 'done' | 'cancelled', refund: Piastres): Promise<void> {
+    const ending = { refund, dueAt: null, endedAt: this.clock.now() };
+    return this.history.move(ServiceRequest, job, status, ending);
+  }
+
+  private payeeOf({ driverId }: Job): Payee {
+    return { payeeId: driverId, reportableUntil: later(this.clock.now(), REPORT_WINDOW) };
+  }
+}

@@ -1,0 +1,68 @@
+import { readDate, readFigures, readText } from '@intercity/domain/input';
+import {
+  firstServiceDate,
+  readServicePrice,
+  SERVICE_DESCRIPTION_LENGTH,
+} from '@intercity/domain/service-jobs';
+import type { ReactNode } from 'react';
+import { createServiceRequest } from '../../api/services';
+import { ActionButton } from '../../components/ActionButton';
+import { DateTimeField } from '../../components/inputs/DateTimeField';
+import { PlaceField } from '../../components/inputs/PlaceField';
+import { PoundsField } from '../../components/inputs/PoundsField';
+import { TextField } from '../../components/inputs/TextField';
+import { Screen } from '../../components/Screen';
+import { useForm } from '../../hooks/useForm';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { t } from '../../i18n';
+import type { ScreenProps } from '../../navigation/screenTable';
+
+export const NewServiceRequestScreen = ({
+  navigation,
+}: ScreenProps<'NewServiceRequest'>): ReactNode => {
+  const tomorrow = firstServiceDate(new Date());
+  const form = useForm(
+    { originPlaceId: '', destPlaceId: '', date: tomorrow, description: '', budget: '' },
+    {
+      originPlaceId: readFigures,
+      destPlaceId: readFigures,
+      date: readDate,
+      description: (text) => readText(text, SERVICE_DESCRIPTION_LENGTH),
+      budget: readServicePrice,
+    },
+  );
+  const markSaved = useLeaveGuard(form.isDirty);
+  const send = (): Promise<void> =>
+    form.submit(async (body) => {
+      const { id } = await createServiceRequest({ body });
+      markSaved();
+      navigation.replace('ServiceRequest', { requestId: id });
+    });
+
+  return (
+    <Screen
+      title={t('services.form.title')}
+      footer={<ActionButton label={t('services.form.send')} onPress={send} />}
+    >
+      <PlaceField {...form.bind('originPlaceId')} label={t('services.form.from')} />
+      <PlaceField {...form.bind('destPlaceId')} label={t('services.form.to')} />
+      <DateTimeField
+        {...form.bind('date')}
+        mode="date"
+        min={tomorrow}
+        label={t('services.form.date')}
+      />
+      <TextField
+        {...form.bind('description')}
+        label={t('services.form.description')}
+        hint={t('services.form.descriptionHint')}
+        multiline
+      />
+      <PoundsField
+        {...form.bind('budget')}
+        label={t('services.form.budget')}
+        hint={t('services.form.budgetHint')}
+      />
+    </Screen>
+  );
+};

@@ -1,0 +1,47 @@
+import type { ServiceRequestView } from '@intercity/api-client';
+import type { ServiceStatus } from '@intercity/domain/service-jobs';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { Card } from '../../components/Card';
+import { Row, Stack } from '../../components/Layout';
+import { Pill } from '../../components/Pill';
+import { Text } from '../../components/Text';
+import { t } from '../../i18n';
+import { formatDate, formatPounds, formatRoute } from '../../i18n/format';
+import type { Tone } from '../../theme/accent';
+
+const TONES: Record<ServiceStatus, Tone> = {
+  open: 'accent',
+  accepted: 'success',
+  done: 'neutral',
+  cancelled: 'danger',
+};
+
+interface RequestCardProps extends PropsWithChildren {
+  request: ServiceRequestView;
+  onPress?(): void;
+}
+
+export const RequestCard = ({ request, onPress, children }: RequestCardProps): ReactNode => (
+  <Card onPress={onPress}>
+    <Row align="flex-start">
+      <Stack gap="none" grow>
+        <Text variant="heading">{formatRoute(request.originPlaceId, request.destPlaceId)}</Text>
+        <Text variant="caption">{formatDate(request.date)}</Text>
+      </Stack>
+      <Stack gap="none" align="flex-end">
+        <Text variant="heading" tone="accent">
+          {formatPounds(request.budget)}
+        </Text>
+        <Text variant="caption">{t('services.form.budget')}</Text>
+      </Stack>
+    </Row>
+    {request.description !== '' && <Text numberOfLines={onPress && 2}>{request.description}</Text>}
+    <Row wrap>
+      <Pill tone={TONES[request.status]} label={t(`services.status.${request.status}`)} />
+      {request.offerCount > 0 && (
+        <Pill icon="pricetag" label={t('services.offers', { count: request.offerCount })} />
+      )}
+    </Row>
+    {children}
+  </Card>
+);

@@ -1,0 +1,72 @@
+import type { ServiceRequestDetails } from '@intercity/api-client';
+import { optional, readText } from '@intercity/domain/input';
+import { afterFee, FEE_PERCENT, toPiastres } from '@intercity/domain/money';
+import { attempt, Refusal } from '@intercity/domain/refusal';
+import { OFFER_MESSAGE_LENGTH, readServicePrice } from '@intercity/domain/service-jobs';
+import type { ReactNode } from 'react';
+import { sendOffer, withdrawOffer } from '../../../api/services';
+import { ActionButton } from '../../../components/ActionButton';
+import { Card } from '../../../components/Card';
+import { PoundsField } from '../../../components/inputs/PoundsField';
+import { TextField } from '../../../components/inputs/TextField';
+import { Text } from '../../../components/Text';
+import { useForm } from '../../../hooks/useForm';
+import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
+import { t } from '../../../i18n';
+
+interface MyOfferProps {
+  request: ServiceRequestDetails;
+}
+
+const OfferForm = ({ request }: MyOfferProps): ReactNode => {
+  const form = useForm(
+    { price: String(request.budget), message: '' },
+    { price: readServicePrice, message: optional((text) => readText(text, OFFER_MESSAGE_LENGTH)) },
+  );
+  useLeaveGuard(form.isDirty);
+  const earning = attempt(() => afterFee(toPiastres(readServicePrice(form.values.price))));
+  return (
+    <Card title={t('services.offer.make')}>
+      <PoundsField
+        {...form.bind('price')}
+        label={t('services.offer.price')}
+        hint={
+          earning instanceof Refusal
+            ? undefined
+            : t('services.offer.earning', { earning, fee: FEE_PERCENT })
+        }
+      />
+      <TextField
+        {...form.bind('message')}
+        label={t('common.optional', { label: t('services.offer.message') })}
+        multiline
+      />
+      <ActionButton
+        label={t('services.offer.send')}
+        onPress={() => form.submit((body) => sendOffer({ id: request.id, body }))}
+      />
+    </Card>
+  );
+};
+
+export const MyOffer = ({ request }: MyOfferProps): ReactNode => {
+  const { myOffer, status } = request;
+  if (status === 'open' && myOffer?.status !== 'sent') return <OfferForm request={request} />;
+  return (
+    myOffer && (
+      <Card>
+        <Text variant="strong">
+          {t(`services.myOffer.${myOffer.status}`, { price: myOffer.price })}
+        </Text>
+        {myOffer.message !== '' && <Text tone="muted">{myOffer.message}</Text>}
+        {myOffer.status === 'sent' && (
+          <ActionButton
+            variant="secondary"
+            label={t('services.offer.withdraw')}
+            onPress={() => withdrawOffer({ id: myOffer.id })}
+          />
+        )}
+      </Card>
+    )
+  );
+};
