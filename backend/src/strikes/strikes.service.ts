@@ -27,7 +27,11 @@ export class StrikesService {
     await this.db.insert(Strike, { id: newId(), createdAt: this.clock.now(), ...strike });
     const until = stranded && toInstant(await this.pausedUntil(userId));
     if (until)
-      await this.push.deliver(userId, { type: 'posting_paused', subject, details: { until } });
+      await this.push.deliver(userId, {
+        type: 'posting_paused',
+        subject,
+        details: { role: 'driver', until },
+      });
   }
 
   /** When the person could post again, were they to strand people `moreStrikes` times now. */
@@ -62,7 +66,11 @@ export class StrikesService {
       if (strike.waivedAt) throw new Refusal('WRONG_STATUS', { status: 'waived' });
       await this.db.update(Strike, strike, { waivedAt: this.clock.now() });
       await this.audit.record(operatorId, 'strike.waived', strike.userId, { strikeId, reason });
-      await this.push.deliver(strike.userId, { type: 'strike_waived', subject: strike.subject });
+      await this.push.deliver(strike.userId, {
+        type: 'strike_waived',
+        subject: strike.subject,
+        details: { role: 'driver' },
+      });
       return strike;
     });
   }

@@ -10,6 +10,11 @@ import { type MeetingPoint, toTripView, type TripView } from './trips.responses'
 // Enough to see past the longest series with its returns.
 const TRIPS_REMEMBERED = 200;
 
+const DRIVEN = 'SELECT * FROM trips WHERE "driverId" = $1';
+const ONE = `${DRIVEN} AND id = $2`;
+const REST_OF_SERIES = `${DRIVEN} AND "seriesId" = $2 AND "departAt" > $3
+  AND "endedAt" IS NULL AND "startedAt" IS NULL ORDER BY "departAt"`;
+
 const LISTS = {
   upcoming: {
     rest: '"endedAt" IS NULL AND ("departAt", id) > ($2, $3) ORDER BY "departAt", id',
@@ -23,7 +28,7 @@ const LISTS = {
   },
 };
 
-/** A driver's own trips. */
+/** A driver's own trips. Another person's is not found. */
 @Injectable()
 export class DrivenTrips {
   constructor(
@@ -31,12 +36,24 @@ export class DrivenTrips {
     private readonly users: UsersService,
   ) {}
 
-  /** To anyone but its driver, there is no such trip to change. */
+  get(driverId: string, tripId: string): Promise<Trip> {
+    return this.db.one<Trip>(ONE, [driverId, tripId]);
+  }
+
   lock(driverId: string, tripId: string): Promise<Trip> {
-    return this.db.one<Trip>(
-      'SELECT * FROM trips WHERE id = $1 AND "driverId" = $2 FOR NO KEY UPDATE',
-      [tripId, driverId],
-    );
+    return this.db.one<Trip>(`${ONE} FOR NO KEY UPDATE`, [driverId, tripId]);
+  }
+
+  restOfSeries({ driverId, seriesId, departAt }: Trip): Promise<Trip[]> {
+    return this.db.rows<Trip>(REST_OF_SERIES, [driverId, seriesId, departAt]);
+  }
+
+  lockRestOfSeries({ driverId, seriesId, departAt }: Trip): Promise<Trip[]> {
+    return this.db.rows<Trip>(`${REST_OF_SERIES} FOR NO KEY UPDATE`, [
+      driverId,
+      seriesId,
+      departAt,
+    ]);
   }
 
   async viewOf(trip: Trip): Promise<TripView> {
@@ -66,15 +83,14 @@ export class DrivenTrips {
 
   private rowsFor(driverId: string, query: MyTripsQuery): Promise<Trip[]> {
     const { when, cursor, limit } = query;
-    const mine = 'SELECT * FROM trips WHERE "driverId" = $1';
     if (!when) {
-      return this.db.rows(`${mine} AND id < $2 ORDER BY id DESC LIMIT $3`, [
+      return this.db.rows(`${DRIVEN} AND id < $2 ORDER BY id DESC LIMIT $3`, [
         driverId,
         ...newestFirst(query),
       ]);
     }
     const { rest, start } = LISTS[when];
     const after = cursor ? [new Date(cursor.rank), cursor.id] : start;
-    return this.db.rows(`${mine} AND ${rest} LIMIT $4`, [driverId, ...after, limit + 1]);
+    return this.db.rows(`${DRIVEN} AND ${rest} LIMIT $4`, [driverId, ...after, limit + 1]);
   }
 }

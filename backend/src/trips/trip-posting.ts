@@ -15,7 +15,8 @@ import { Database } from '../database/database';
 import { History } from '../history/history';
 import { PriceGuideService } from '../price-guide/price-guide.service';
 import { StrikesService } from '../strikes/strikes.service';
-import { User } from '../users/user.entity';
+import type { User } from '../users/user.entity';
+import { UsersService } from '../users/users.service';
 import { VehiclesService } from '../vehicles/vehicles.service';
 import { TripListing } from './trip-listing';
 import { TripSeats } from './trip-seats';
@@ -29,6 +30,7 @@ export class TripPosting {
     private readonly db: Database,
     private readonly clock: Clock,
     private readonly history: History,
+    private readonly users: UsersService,
     private readonly vehicles: VehiclesService,
     private readonly strikes: StrikesService,
     private readonly priceGuide: PriceGuideService,
@@ -69,8 +71,7 @@ export class TripPosting {
    * a post from slipping past a suspension or deletion.
    */
   async lockDriver(driverId: string): Promise<User> {
-    const driver = await this.db.lock(User, driverId);
-    if (driver.deletedAt) throw new Refusal('SIGN_IN_REQUIRED');
+    const driver = await this.users.lockLive(driverId);
     if (driver.suspendedAt) throw new Refusal('ACCOUNT_SUSPENDED');
     return driver;
   }
@@ -87,7 +88,7 @@ export class TripPosting {
   }
 
   async revise(trip: Trip, terms: TripTerms): Promise<void> {
-    await this.seats.resize(trip, terms.seatsTotal);
+    await this.seats.resize(trip, terms.seatsTotal, terms.legPrices.length);
     await this.db.update(Trip, trip, terms);
     await this.listing.withdraw(trip);
     await this.listing.publish(trip);

@@ -1,6 +1,6 @@
 import { Refusal } from '@intercity/domain/refusal';
 import { isAwaitingStart } from '@intercity/domain/trip';
-import { seatsLeftAfterResize } from '@intercity/domain/trip-edits';
+import { seatsLeftAfterEdit } from '@intercity/domain/trip-edits';
 import { isSoldOut, type Part, seatsLeftOn, withSeatsChanged } from '@intercity/domain/trip-legs';
 import { Injectable } from '@nestjs/common';
 import { Database } from '../database/database';
@@ -25,8 +25,11 @@ export class TripSeats {
     return this.save(trip, { legSeatsLeft: withSeatsChanged(trip.legSeatsLeft, part, seats) });
   }
 
-  resize(trip: Trip, seatsTotal: number): Promise<void> {
-    return this.save(trip, { seatsTotal, legSeatsLeft: seatsLeftAfterResize(trip, seatsTotal) });
+  resize(trip: Trip, seatsTotal: number, legs: number): Promise<void> {
+    return this.save(trip, {
+      seatsTotal,
+      legSeatsLeft: seatsLeftAfterEdit(trip, seatsTotal, legs),
+    });
   }
 
   private save(trip: Trip, changes: Pick<Trip, 'legSeatsLeft'> & Partial<Trip>): Promise<void> {

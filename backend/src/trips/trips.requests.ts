@@ -73,8 +73,8 @@ export class TripOffer extends TripOptions {
 }
 
 export class NewTrip extends TripOffer {
-  /** Also posts the way back, from `dropoffText`. */
-  @In.Moment({ optional }) returnAt?: Date;
+  @In.Moment({ optional, description: 'Also posts the way back, which leaves from `dropoffText`.' })
+  returnAt?: Date;
   @In.Nested(RepeatRequest, { optional }) repeat?: RepeatRequest;
 }
 

@@ -1,7 +1,8 @@
 import type { Pounds } from './money';
 import { Refusal } from './refusal';
-import type { TripRules } from './trip';
+import { assertNotOverdue, isAwaitingStart, type TripRules, type TripStatus } from './trip';
 import { seatsLeftOn, type Stop } from './trip-legs';
+import { detailsOf, type VehicleDetails } from './vehicle';
 
 interface Promised extends TripRules {
   originPlaceId: string;
@@ -11,6 +12,11 @@ interface Promised extends TripRules {
 }
 
 const townsOf = ({ stops }: Promised): string => stops.map((stop) => stop.placeId).join();
+
+export function assertMayEdit(trip: { status: TripStatus; closesAt: Date }, now: Date): void {
+  if (!isAwaitingStart(trip.status)) throw new Refusal('WRONG_STATUS', { status: trip.status });
+  assertNotOverdue(trip, now);
+}
 
 /** What people relied on when they booked stays as it was. */
 export function assertKeepsPromises(before: Promised, after: Promised): void {
@@ -27,6 +33,26 @@ export function assertKeepsPromises(before: Promised, after: Promised): void {
   }
 }
 
+interface Rendezvous {
+  departAt: Date;
+  stops: readonly Stop[];
+  car: VehicleDetails;
+}
+
+function rendezvousOf({ departAt, stops, car }: Rendezvous): string {
+  const meetings = stops.map(({ placeId, meetingPoint, minutes }) => [
+    placeId,
+    meetingPoint,
+    minutes,
+  ]);
+  return JSON.stringify([departAt, meetings, detailsOf(car)]);
+}
+
+/** A new time, meeting point or car. Passengers are told of it, and may cancel free. */
+export function upsetsPlans(before: Rendezvous, after: Rendezvous): boolean {
+  return rendezvousOf(before) !== rendezvousOf(after);
+}
+
 interface Seating {
   seatsTotal: number;
   legSeatsLeft: readonly number[];
@@ -37,9 +63,10 @@ export function seatsTaken({ seatsTotal, legSeatsLeft }: Seating): number {
   return seatsTotal - seatsLeftOn(legSeatsLeft);
 }
 
-/** The seats left on each leg once the trip offers `seatsTotal`. */
-export function seatsLeftAfterResize(trip: Seating, seatsTotal: number): number[] {
+/** The seats left on each leg after an edit. The legs change only while no seat is taken. */
+export function seatsLeftAfterEdit(trip: Seating, seatsTotal: number, legs: number): number[] {
   const taken = seatsTaken(trip);
   if (seatsTotal < taken) throw new Refusal('SEATS_ALREADY_TAKEN', { taken }).at('seatsTotal');
+  if (taken === 0) return Array.from({ length: legs }, () => seatsTotal);
   return trip.legSeatsLeft.map((left) => left + seatsTotal - trip.seatsTotal);
 }

@@ -1,5 +1,5 @@
-import { cairoDate, cairoMoment } from './cairo-time';
-import { addDays } from './calendar';
+import { cairoDate } from './cairo-time';
+import { addDays, type CalendarDate } from './calendar';
 import { earlier, HOUR, later, MINUTE } from './durations';
 import type { Range } from './limits';
 import { isVerifiedWoman, type Standing } from './people';
@@ -83,9 +83,18 @@ export function assertFarEnoughAhead(departAt: Date, now: Date): void {
   }
 }
 
-/** The start of the Cairo day before departure. */
-export function startOpensAt(departAt: Date): Date {
-  return cairoMoment(addDays(cairoDate(departAt), -1));
+/** From `closesAt` on, a trip counts as ended, whether or not the sweep has reached it. */
+export function assertNotOverdue({ closesAt }: { closesAt: Date }, now: Date): void {
+  if (now >= closesAt) throw new Refusal('TRIP_TIME_PASSED');
+}
+
+export function startOpensOn(departAt: Date): CalendarDate {
+  return addDays(cairoDate(departAt), -1);
+}
+
+export function assertStartIsOpen(departAt: Date, now: Date): void {
+  const date = startOpensOn(departAt);
+  if (cairoDate(now) < date) throw new Refusal('TOO_EARLY_TO_START', { date });
 }
 
 export function isEarlyStart(departAt: Date, now: Date): boolean {

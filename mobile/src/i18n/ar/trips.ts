@@ -23,9 +23,11 @@ export const trips: Translation<typeof english, typeof TRIPS_ERRORS> = {
     autoAccept: 'حجز فوري',
   },
   notices: {
-    trip_reminder: 'رحلتك من {{from, place}} إلى {{to, place}} تتحرك الساعة {{departAt, clock}}.',
-    trip_abandoned: 'لم تبدأ رحلتك من {{from, place}} إلى {{to, place}}، فأُلغيت وسُجّل عليك إنذار.',
-    trip_auto_completed: 'أنهينا رحلتك من {{from, place}} إلى {{to, place}} تلقائيًا.',
+    trip_reminder:
+      'رحلتك من {{fromPlaceId, place}} إلى {{toPlaceId, place}} تتحرك الساعة {{departAt, clock}}.',
+    trip_abandoned:
+      'لم تبدأ رحلتك من {{fromPlaceId, place}} إلى {{toPlaceId, place}}، فأُلغيت وسُجّل عليك إنذار.',
+    trip_auto_completed: 'أنهينا رحلتك من {{fromPlaceId, place}} إلى {{toPlaceId, place}} تلقائيًا.',
     posting_paused: 'بسبب تكرار الإلغاء، توقف النشر حتى {{until, moment}}.',
     strike_waived: 'رفعنا إنذارًا من سجلّك.',
   },

@@ -19,10 +19,12 @@ export const trips = {
     autoAccept: 'Instant booking',
   },
   notices: {
-    trip_reminder: 'Your trip from {{from, place}} to {{to, place}} leaves at {{departAt, clock}}.',
+    trip_reminder:
+      'Your trip from {{fromPlaceId, place}} to {{toPlaceId, place}} leaves at {{departAt, clock}}.',
     trip_abandoned:
-      'You did not start your trip from {{from, place}} to {{to, place}}, so it was cancelled and a strike was recorded.',
-    trip_auto_completed: 'We marked your trip from {{from, place}} to {{to, place}} as completed.',
+      'You did not start your trip from {{fromPlaceId, place}} to {{toPlaceId, place}}, so it was cancelled and a strike was recorded.',
+    trip_auto_completed:
+      'We marked your trip from {{fromPlaceId, place}} to {{toPlaceId, place}} as completed.',
     posting_paused: 'After repeated cancellations, posting is paused until {{until, moment}}.',
     strike_waived: 'We removed a strike from your record.',
   },

@@ -1,0 +1,41 @@
+import { Refusal } from '@intercity/domain/refusal';
+import { maySeeTrip } from '@intercity/domain/trip';
+import { seatsTaken } from '@intercity/domain/trip-edits';
+import { Injectable } from '@nestjs/common';
+import type { SignedInUser } from '../access/caller';
+import { TripBookings } from '../bookings/trip-bookings';
+import { Database } from '../database/database';
+import { History } from '../history/history';
+import type { Trip } from '../trips/trip.entity';
+import { toTripView } from '../trips/trips.responses';
+import { type PublicProfile, publicProfileSql } from '../users/public-profile';
+import type { TripDetails } from './journeys.responses';
+
+const TRIP_WITH_DRIVER = `
+  SELECT trips.*, ${publicProfileSql('users')} AS driver
+  FROM trips JOIN users ON users.id = "driverId" WHERE trips.id = $1`;
+
+/** A trip as its driver, an accepted rider or anyone else may see it. */
+@Injectable()
+export class TripReading {
+  constructor(
+    private readonly db: Database,
+    private readonly history: History,
+    private readonly bookings: TripBookings,
+  ) {}
+
+  async detailsFor(reader: SignedInUser, tripId: string): Promise<TripDetails> {
+    const trip = await this.db.one<Trip & { driver: PublicProfile }>(TRIP_WITH_DRIVER, [tripId]);
+    const isDriver = trip.driverId === reader.id;
+    const isInTheCar = isDriver || (await this.isRiding(reader.id, trip));
+    if (!isInTheCar && !maySeeTrip(reader, trip)) throw new Refusal('NOT_FOUND');
+    return {
+      ...toTripView(trip, trip.driver, { withPlate: isInTheCar }),
+      timeline: isDriver ? await this.history.timelineOf(trip.id) : [],
+    };
+  }
+
+  private async isRiding(userId: string, trip: Trip): Promise<boolean> {
+    return seatsTaken(trip) > 0 && (await this.bookings.riderIdsOf(trip.id)).includes(userId);
+  }
+}
