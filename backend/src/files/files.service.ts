@@ -51,10 +51,21 @@ export class FilesService {
   }
 
   /** Keeps outside addresses, documents and other people's photos off profiles and listings. */
-  async assertOwnPublicPhotos(ownerId: string, fileUrls: string[], field: string): Promise<void> {
+  assertOwnPublicPhotos(ownerId: string, fileUrls: string[], field: string): Promise<void> {
+    return this.assertSharedWith(ownerId, null, fileUrls, field);
+  }
+
+  /** Refuses unless the owner uploaded each photo for this viewer, or for everyone if it is null. */
+  async assertSharedWith(
+    ownerId: string,
+    viewerId: string | null,
+    fileUrls: string[],
+    field: string,
+  ): Promise<void> {
     const found = await this.db.rows(
-      `SELECT id FROM files WHERE "ownerId" = $1 AND "viewerIds" IS NULL AND ${HAS_URL}`,
-      [ownerId, fileUrls],
+      `SELECT id FROM files WHERE "ownerId" = $1 AND ${HAS_URL}
+         AND CASE WHEN $3::uuid IS NULL THEN "viewerIds" IS NULL ELSE $3 = ANY("viewerIds") END`,
+      [ownerId, fileUrls, viewerId],
     );
     if (found.length < new Set(fileUrls).size) throw new Refusal('UNKNOWN_PHOTO').at(field);
   }

@@ -1,5 +1,46 @@
 import type { ErrorTable } from './error-table';
 
-export const RENTALS_ERRORS = {} as const satisfies ErrorTable;
+export const RENTALS_ERRORS = {
+  DEPOSIT_CHANGED: [409, 'The deposit is now {{deposit, money}}. Nothing was held.'],
+  RENTAL_CHANGED: [
+    409,
+    'The other side has just changed this. Look at it again before you answer.',
+  ],
+  EXTENSION_TOO_SHORT: [400, 'Choose a later last day, with its return time still ahead.'],
+  ODOMETER_WENT_BACK: [400, 'The odometer read {{min}} km at handover, so it cannot be lower now.'],
+  LICENCE_NOT_SEEN: [400, 'Look at the renter’s driving licence before you hand over the car.'],
+  CLAIM_IS_EMPTY: [400, 'Add at least one thing to claim for.'],
+  DAMAGE_NOT_DESCRIBED: [400, 'Describe the damage, so that the renter can answer.'],
+  RENTAL_STILL_OPEN: [409, 'You have a rental that is not over, or that can still be claimed on.'],
+} as const satisfies ErrorTable;
 
-export const RENTALS_NOTICES = [] as const;
+export const RENTALS_NOTICES = [
+  'rental_requested',
+  'rental_booked',
+  'rental_confirmed',
+  'rental_owner_declined',
+  'rental_lapsed',
+  'rental_unavailable',
+  'rental_renter_cancelled',
+  'rental_owner_cancelled',
+  'rental_called_off',
+  'rental_pickup_soon',
+  'rental_handover_recorded',
+  'rental_started',
+  'rental_extension_requested',
+  'rental_extension_accepted',
+  'rental_extension_declined',
+  'rental_return_soon',
+  'rental_overdue',
+  'rental_car_overdue',
+  'rental_car_delayed',
+  'rental_return_recorded',
+  'rental_returned',
+  'rental_paid',
+  'rental_claim_made',
+  'rental_claim_paid',
+  'rental_claim_withdrawn',
+  'rental_deposit_released',
+  'rental_disputed',
+  'rental_ruled',
+] as const;

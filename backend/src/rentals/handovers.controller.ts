@@ -1,0 +1,62 @@
+import { Body, Controller, Post } from '@nestjs/common';
+import { EvenIfSuspended, Me } from '../access/access.decorators';
+import type { SignedInUser } from '../access/caller';
+import { UploadedFile } from '../files/files.controller';
+import type { Photo } from '../files/photo-encoding';
+import { TakesPhoto, UploadedPhoto } from '../files/photo-upload';
+import { Creates, IdParam, Returns } from '../http/routes';
+import { HandoversService } from './handovers.service';
+import { RentalQueries } from './rental.queries';
+import { InspectionConfirmation, InspectionDispute, NewInspection } from './rentals.requests';
+import { RentalDetails } from './rentals.responses';
+
+// A car that is out has to come back, whoever was suspended meanwhile.
+@EvenIfSuspended()
+@Controller('rentals/:id')
+export class HandoversController {
+  constructor(
+    private readonly queries: RentalQueries,
+    private readonly handovers: HandoversService,
+  ) {}
+
+  @Post('photos')
+  @TakesPhoto()
+  @Creates(UploadedFile)
+  async uploadRentalPhoto(
+    @Me() me: SignedInUser,
+    @IdParam() id: string,
+    @UploadedPhoto() photo: Photo,
+  ): Promise<UploadedFile> {
+    return { fileUrl: await this.handovers.savePhoto(me.id, id, photo) };
+  }
+
+  @Post('inspection')
+  @Returns(RentalDetails)
+  recordInspection(
+    @Me() me: SignedInUser,
+    @IdParam() id: string,
+    @Body() inspection: NewInspection,
+  ): Promise<RentalDetails> {
+    return this.queries.after(this.handovers.record(me.id, id, inspection));
+  }
+
+  @Post('inspection/confirm')
+  @Returns(RentalDetails)
+  confirmInspection(
+    @Me() me: SignedInUser,
+    @IdParam() id: string,
+    @Body() answer: InspectionConfirmation,
+  ): Promise<RentalDetails> {
+    return this.queries.after(this.handovers.confirm(me.id, id, answer));
+  }
+
+  @Post('inspection/dispute')
+  @Returns(RentalDetails)
+  disputeInspection(
+    @Me() me: SignedInUser,
+    @IdParam() id: string,
+    @Body() answer: InspectionDispute,
+  ): Promise<RentalDetails> {
+    return this.queries.after(this.handovers.dispute(me.id, id, answer));
+  }
+}

@@ -1,0 +1,79 @@
+import { Refusal } from '@intercity/domain/refusal';
+import type { Inspection, RentalRole } from '@intercity/domain/rentals';
+import { Injectable } from '@nestjs/common';
+import { Database } from '../database/database';
+import { EventBus } from '../events/event-bus';
+import { AccountDeleted, AccountDeletionAsked, AccountSuspended } from '../users/account.events';
+import { WalletService } from '../wallet/wallet.service';
+import { CancellationsService } from './cancellations.service';
+import { DeclinesService } from './declines.service';
+import { RentalStore, roleIn } from './rental-store';
+import { type Rental, RENTAL_IS_OPEN } from './rental.entity';
+
+const THEIRS = `FROM rentals WHERE ("renterId" = $1 OR "ownerId" = $1)`;
+const THEIR_OPEN = `${THEIRS} AND ${RENTAL_IS_OPEN}`;
+
+// Their own cars too, so that nobody books one while the account is being closed.
+const LOCK_CARS = `
+  SELECT FROM cars WHERE id IN (SELECT id FROM cars WHERE "ownerId" = $1 UNION SELECT "carId" ${THEIR_OPEN})
+  ORDER BY id FOR NO KEY UPDATE`;
+
+/** Free text can name either person, whoever wrote it. Photos go with whoever took them. */
+function forgetting(role: RentalRole, inspection: Inspection | null): Inspection | null {
+  if (!inspection) return null;
+  return { ...inspection, note: '', ...(inspection.recordedBy === role && { photoUrls: [] }) };
+}
+
+/** What suspending or deleting an account means for its rentals. */
+@Injectable()
+export class RentalAccounts {
+  constructor(
+    private readonly db: Database,
+    private readonly store: RentalStore,
+    private readonly wallets: WalletService,
+    private readonly declines: DeclinesService,
+    private readonly cancellations: CancellationsService,
+    events: EventBus,
+  ) {
+    events.on(AccountSuspended, ({ userId }) => this.callOffUpcoming(userId));
+    events.on(AccountDeletionAsked, async ({ userId }) => {
+      if ((await this.lockOpen(userId)).length > 0) throw new Refusal('RENTAL_STILL_OPEN');
+    });
+    events.on(AccountDeleted, ({ userId }) => this.forget(userId));
+  }
+
+  /** A car that may have changed hands still has to come back, and a dispute keeps its operator. */
+  private async callOffUpcoming(userId: string): Promise<void> {
+    const open = await this.lockOpen(userId);
+    await this.wallets.lock(open.map(({ renterId }) => renterId));
+    for (const rental of open) {
+      const isUpcoming = ['requested', 'confirmed'].includes(rental.status) && !rental.handover;
+      if (isUpcoming && rental.disputes.length === 0) {
+        await this.cancellations.end(rental, 'called_off');
+        await this.store.tell(rental, { renter: 'rental_called_off', owner: 'rental_called_off' });
+      } else {
+        await this.declines.dropExtension(rental, 'declined');
+      }
+    }
+  }
+
+  private async lockOpen(userId: string): Promise<Rental[]> {
+    await this.db.rows(LOCK_CARS, [userId]);
+    return this.db.rows<Rental>(`SELECT * ${THEIR_OPEN} ORDER BY id FOR NO KEY UPDATE`, [userId]);
+  }
+
+  private async forget(userId: string): Promise<void> {
+    const all = `SELECT * ${THEIRS} ORDER BY id FOR NO KEY UPDATE`;
+    for (const rental of await this.db.rows<Rental>(all, [userId])) {
+      const role = roleIn(rental, userId);
+      const { car, claim } = rental;
+      await this.store.update(rental, {
+        car: role === 'owner' ? { ...car, plate: null, handoverAddress: null } : car,
+        handover: forgetting(role, rental.handover),
+        return: forgetting(role, rental.return),
+        claim: claim && { ...claim, note: '', ...(role === 'owner' && { photoUrls: [] }) },
+        resolution: null,
+      });
+    }
+  }
+}
