@@ -1,3 +1,4 @@
+import { Refusal } from '@intercity/domain/refusal';
 import { Injectable, type Type } from '@nestjs/common';
 
 type Handler<Event> = (event: Event) => Promise<void> | void;
@@ -16,5 +17,19 @@ export class EventBus {
 
   async publish(event: object): Promise<void> {
     for (const handler of this.handlers.get(event.constructor) ?? []) await handler(event as never);
+  }
+
+  /** Asks every handler, where `publish` would stop at the first refusal. */
+  async objectionsTo(event: object): Promise<Refusal[]> {
+    const objections: Refusal[] = [];
+    for (const handler of this.handlers.get(event.constructor) ?? []) {
+      try {
+        await handler(event as never);
+      } catch (error) {
+        if (!(error instanceof Refusal)) throw error;
+        objections.push(error);
+      }
+    }
+    return objections;
   }
 }

@@ -15,6 +15,8 @@ interface PagedListProps<Item> {
   header?: ReactNode;
   /** Shown after the last page. */
   footer?: ReactNode;
+  /** For a header with data of its own. Otherwise pulling down reloads only the list. */
+  onRefresh?(): Promise<unknown>;
 }
 
 /** A virtualised list with every state. Put it in `<Screen scrolls={false}>`. */
@@ -24,6 +26,7 @@ export const PagedList = <Item extends { id: string }>({
   empty,
   header,
   footer,
+  onRefresh = query.refetch,
 }: PagedListProps<Item>): ReactNode => {
   const items = useMemo(() => itemsOf(query.data), [query.data]);
   const loadMore = (): void => {
@@ -31,7 +34,7 @@ export const PagedList = <Item extends { id: string }>({
   };
   return (
     <FlatList
-      {...useScrollProps(query.refetch)}
+      {...useScrollProps(onRefresh)}
       data={items}
       keyExtractor={(item) => item.id}
       renderItem={({ item, index }) => renderItem(item, items[index - 1])}

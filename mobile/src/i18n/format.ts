@@ -2,6 +2,7 @@ import { type ClockTime, clockTimeOf, dateOf, type Instant } from '@intercity/do
 import type { CalendarDate, DateRange } from '@intercity/domain/calendar';
 import { MINUTE } from '@intercity/domain/durations';
 import { type Piastres, type Pounds, poundsFigure, toPiastres } from '@intercity/domain/money';
+import { nationalNumber } from '@intercity/domain/phone';
 import { placeOf } from '@intercity/domain/places';
 import { attempt, Refusal } from '@intercity/domain/refusal';
 import { withLatinDigits } from '@intercity/domain/text';
@@ -87,6 +88,9 @@ export function formatName({ name, isDeleted }: { name: string; isDeleted: boole
 
 /** Keeps a phone number or IBAN in order inside Arabic text. */
 export const leftToRight = (text: string): string => `\u2066${text}\u2069`;
+
+export const formatPhone = (phone: string): string =>
+  leftToRight(nationalNumber(phone).replace(/^(\d{3})(\d{4})/, '$1\u00A0$2\u00A0'));
 
 /** Keeps a name, plate or address in its own direction inside a sentence. */
 export const isolated = (text: string): string => `\u2068${text}\u2069`;

@@ -1,9 +1,11 @@
 import { useLiveConnection } from '../api/socket';
+import { useLiveNotices } from '../screens/Account/notifications/useLiveNotices';
 import { useChatEvents } from '../screens/Chat/useChatEvents';
 
 /** What runs for as long as someone is signed in, whichever screen is open. */
 export const BackgroundWork = (): null => {
   useLiveConnection();
+  useLiveNotices();
   useChatEvents();
   return null;
 };

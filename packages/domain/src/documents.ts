@@ -2,11 +2,8 @@ import type { Standing, VerificationStatus } from './people';
 import { statusesOf, type StatusTable } from './status';
 
 export const IDENTITY_DOCUMENTS = ['national_id_front', 'national_id_back', 'selfie'] as const;
-export const DOCUMENT_TYPES = [
-  ...IDENTITY_DOCUMENTS,
-  'driving_licence',
-  'vehicle_licence',
-] as const;
+export const DRIVING_DOCUMENTS = ['driving_licence', 'vehicle_licence'] as const;
+export const DOCUMENT_TYPES = [...IDENTITY_DOCUMENTS, ...DRIVING_DOCUMENTS] as const;
 export type DocumentType = (typeof DOCUMENT_TYPES)[number];
 
 export type DocumentStatus = 'pending' | 'approved' | 'rejected';

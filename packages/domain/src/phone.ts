@@ -13,6 +13,9 @@ export function readPhone(input: unknown): string {
   return phone.number;
 }
 
+/** A stored number as people dial it: `01001234567`. */
+export const nationalNumber = (phone: string): string => phone.replace(/^\+2/, '');
+
 export function readSignInCode(input: unknown): string {
   const code = readFigures(input).replace(/[\s-]/g, '');
   if (code.length !== SIGN_IN_CODE_DIGITS || /\D/.test(code)) throw new Refusal('MALFORMED_CODE');

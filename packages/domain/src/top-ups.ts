@@ -1,3 +1,5 @@
+import { TOP_UP_POUNDS } from './limits';
+import { type Piastres, type Pounds, pounds, roundUpToPounds } from './money';
 import { statusesOf, type StatusTable } from './status';
 
 export type TopUpStatus = 'pending' | 'done' | 'failed' | 'cancelled';
@@ -11,3 +13,13 @@ export const TOP_UP_STATUSES = statusesOf(TOP_UP_TRANSITIONS);
 
 /** Ready reasons, which the app words in the reader's language. */
 export const TRANSFER_REJECTIONS = ['not_received', 'wrong_amount'] as const;
+
+/** The allowed top-up that comes closest to covering what is missing. */
+export function topUpCovering(missing: Piastres): Pounds {
+  const { min, max } = TOP_UP_POUNDS;
+  return pounds(Math.min(max, Math.max(min, roundUpToPounds(missing))));
+}
+
+export function topUpsToCover(missing: Piastres): number {
+  return Math.ceil(roundUpToPounds(missing) / TOP_UP_POUNDS.max);
+}

@@ -1,5 +1,122 @@
 export const account = {
-  verification: { title: 'Verification' },
+  sending: 'Sending… {{percent}}%',
+  banner: {
+    none: 'Verify your identity so people can trust you',
+    unfinished: 'Send the remaining photos to get verified',
+    pending: 'We are reviewing your documents',
+    rejected: 'One of your photos needs sending again',
+    suspended: 'Your account is suspended. You can still see your history and withdraw.',
+  },
+  stage: {
+    none: 'Not started',
+    unfinished: 'Unfinished',
+    pending: 'In review',
+    rejected: 'Send again',
+    verified: 'ID verified',
+    driver: 'Verified driver',
+  },
+  verification: {
+    title: 'Verification',
+    toDrive: 'To post a trip, list a car or make an offer, send us these five photos first.',
+    inReview: 'We are reviewing your photos, and will tell you as soon as we are done.',
+    complete: 'All five documents are approved.',
+    private: 'Only you and our review team see these photos. Deleting your account deletes them.',
+    add: 'Add: {{name}}',
+    identity: {
+      title: 'Your identity',
+      benefit: 'Earns the verified badge, and opens trips and cars kept for verified people.',
+    },
+    driving: {
+      title: 'Your licences',
+      benefit:
+        'A driving licence lets you rent instant-booking cars. Add the vehicle licence to post trips or list a car.',
+    },
+  },
+  documents: {
+    national_id_front: {
+      name: 'National ID, front',
+      advice: 'Lay the card flat in good light, with all four corners in view and no glare.',
+    },
+    national_id_back: {
+      name: 'National ID, back',
+      advice: 'Turn the card over. The expiry date must be easy to read.',
+    },
+    selfie: {
+      name: 'Selfie',
+      advice:
+        'Face the camera without sunglasses. We only compare it with your ID; it is not shown on your profile.',
+    },
+    driving_licence: {
+      name: 'Driving licence',
+      advice: 'It must be valid and in your own name, with the expiry date easy to read.',
+    },
+    vehicle_licence: {
+      name: 'Vehicle licence',
+      advice:
+        'The licence of the car that you will use, with its plate and expiry date easy to read.',
+    },
+  },
+  documentStatus: {
+    missing: 'Not sent yet',
+    pending: 'In review',
+    approved: 'Approved',
+    rejected: 'Not accepted. Send it again',
+  },
+  reasons: {
+    blurry: 'The photo is blurry or too dark to read.',
+    cropped: 'Part of the document is cut off.',
+    expired: 'The document has expired.',
+    wrong_document: 'This is not the document that we asked for.',
+    name_mismatch: 'The name on it differs from the name on your account.',
+    face_mismatch: 'We could not match the selfie to the ID.',
+    not_received: 'No transfer with this reference reached us.',
+    wrong_amount:
+      'The amount that reached us is different. Start a top-up for what you sent, without sending it again.',
+    wrong_account: 'The account or wallet number did not accept the transfer.',
+    not_account_holder: 'The account or wallet is not in your name.',
+    over_limit: 'The amount is more than this account or wallet can receive.',
+  },
+  notifications: {
+    title: 'Notifications',
+    new: 'New',
+    unknown: 'There is an update. Tap to see it.',
+    emptyTitle: 'Nothing new yet',
+    emptyMessage: 'We will tell you here about your bookings, messages and money.',
+  },
+  profile: {
+    edit: 'Edit profile',
+    addPhoto: 'Add a photo',
+    changePhoto: 'Change photo',
+    photoAdvice: 'A clear photo of your face helps people find you at the meeting point.',
+    vehicles: 'My vehicles',
+    reviews: 'My ratings',
+    privacy: 'Privacy',
+  },
+  signOut: {
+    title: 'Sign out',
+    question: 'Sign out?',
+    message:
+      'Your bookings and balance stay safe. Drafts and unsent messages on this phone are removed.',
+  },
+  deletion: {
+    title: 'Delete account',
+    removed:
+      'We remove your name, number, e-mail, photos, documents, vehicles, messages and payout details for good.',
+    kept: 'We keep the record of payments, without your name. People you travelled with see “Deleted user”.',
+    blocked: 'These must end first',
+    balance: 'You still have {{balance, money}}',
+    withdraw: 'Withdraw {{amount, money}}',
+    afterPayout:
+      'There is no minimum. We tell you once it is sent, and you can then finish deleting.',
+    giveUp: 'Give up this balance instead',
+    settleFirst: 'Withdraw your balance or give it up first.',
+    submit: 'Delete my account',
+    question: 'Delete your account for good?',
+    final: 'This cannot be undone.',
+    finalWithLoss: 'You will lose {{balance, money}}. This cannot be undone.',
+    confirm: 'Yes, delete it',
+    done: 'Your account is deleted',
+  },
   notices: {
     identity_verified: 'Your identity is verified. Others now see the badge beside your name.',
     licence_verified: 'Your identity and driving licence are approved.',

@@ -3,7 +3,6 @@ export const wallet = {
   held: 'Held',
   heldHint: 'Set aside for your bookings. It comes back if a request is declined.',
   amount: 'Amount',
-  currency: 'EGP',
   date: 'Date',
   reference: 'Reference',
   pay: {
@@ -47,6 +46,7 @@ export const wallet = {
     title: 'Top up',
     limits: 'From {{min, pounds}} to {{max, pounds}}.',
     needed: 'Your booking needs {{missing, money}} more.',
+    several: 'One top-up adds at most {{max, pounds}}. Top-ups still to make: {{total}}.',
     sheetTitle: 'Payment',
     trial: 'This is a trial payment. No real money is taken.',
     confirm: 'Pay {{amount, money}}',
@@ -74,6 +74,7 @@ export const wallet = {
     sent: 'I have sent it',
     awaited: 'Waiting for your transfer of {{amount, money}}',
     abandon: 'Cancel this top-up',
+    notSent: 'I have not sent it',
     abandonMessage: 'Cancel only if you have not sent the money.',
   },
   withdraw: {
@@ -89,13 +90,14 @@ export const wallet = {
     },
     submit: 'Request withdrawal',
     question: 'Withdraw {{amount, money}}?',
-    check: 'We will send it to {{account, ltr}}. Check the number: a transfer cannot be undone.',
+    check: 'We will send it to {{account}}. Check the number: a transfer cannot be undone.',
     confirm: 'Yes, withdraw',
   },
   withdrawal: {
     title: 'Withdrawal',
     status: { requested: 'Waiting to be paid', paid: 'Paid', rejected: 'Rejected' },
     earliest: 'Earliest payout',
+    anyTime: 'Any time now',
     recentEarnings:
       'It includes recent earnings, which we pay out once the time to report a problem has passed.',
     queued: 'Our team will send it and tell you when it is done.',

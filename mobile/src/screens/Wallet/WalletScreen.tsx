@@ -1,4 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { refreshEverything } from '../../api/queryClient';
+import { useAwaitedTransfers, useTransactions, useWallet } from '../../api/wallet';
+import { Card } from '../../components/Card';
+import { DayHeading } from '../../components/DayHeading';
+import { EmptyState } from '../../components/EmptyState';
+import { Stack } from '../../components/Layout';
+import { Loaded } from '../../components/Loaded';
+import { MenuRow } from '../../components/MenuRow';
+import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { t } from '../../i18n';
+import { BalanceCard } from './BalanceCard';
+import { TransactionRow } from './TransactionRow';
 
-export const WalletScreen = (): ReactNode => <Screen />;
+const AwaitedTransfers = (): ReactNode => {
+  const navigation = useNavigation();
+  return useAwaitedTransfers().data?.items.map(({ id, amount, reference }) => (
+    <Card key={id} tone="warning">
+      <MenuRow
+        icon="time"
+        tone="warning"
+        label={t('wallet.transfer.awaited', { amount })}
+        detail={reference}
+        onPress={() => navigation.navigate('TopUpReceipt', { topUpId: id })}
+      />
+    </Card>
+  ));
+};
+
+const WalletSummary = (): ReactNode => (
+  <>
+    <Loaded query={useWallet()} skeletonCards={1}>
+      {(wallet) => <BalanceCard {...wallet} />}
+    </Loaded>
+    <AwaitedTransfers />
+    <Text role="heading" aria-level={2} variant="heading">
+      {t('wallet.statement.title')}
+    </Text>
+  </>
+);
+
+export const WalletScreen = (): ReactNode => (
+  <Screen scrolls={false}>
+    <PagedList
+      query={useTransactions()}
+      onRefresh={refreshEverything}
+      header={<WalletSummary />}
+      renderItem={(transaction, previous) => (
+        <Stack gap="sm">
+          <DayHeading at={transaction.createdAt} previous={previous?.createdAt} />
+          <TransactionRow transaction={transaction} />
+        </Stack>
+      )}
+      empty={
+        <EmptyState
+          title={t('wallet.statement.emptyTitle')}
+          message={t('wallet.statement.emptyMessage')}
+        />
+      }
+    />
+  </Screen>
+);

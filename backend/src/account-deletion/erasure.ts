@@ -1,0 +1,47 @@
+import { standingFrom } from '@intercity/domain/documents';
+import { Injectable } from '@nestjs/common';
+import { SignInCode } from '../auth/sign-in-code.entity';
+import { Clock } from '../clock/clock';
+import { Secret } from '../config/secret';
+import { Database } from '../database/database';
+import { EventBus } from '../events/event-bus';
+import { FilesService } from '../files/files.service';
+import { IdempotencyKey } from '../idempotency/idempotency-key.entity';
+import { AccountDeleted } from '../users/account.events';
+import { User } from '../users/user.entity';
+
+const NOBODY: Partial<User> = {
+  phone: null,
+  name: '',
+  email: null,
+  photoUrl: null,
+  gender: null,
+  pushToken: null,
+  ...standingFrom([]),
+};
+
+// Other people's keys must stay, or a retry of theirs would pay twice. Only the id is left to replay.
+const TRIM_ANSWERS_ABOUT_USER = `
+  UPDATE idempotency_keys SET answer = json_build_object('id', answer::json -> 'id')::text
+  WHERE strpos(answer, $1) > 0`;
+
+/** Removes a person from the records. Their row stays, empty, so that the ledger still adds up. */
+@Injectable()
+export class Erasure {
+  constructor(
+    private readonly db: Database,
+    private readonly clock: Clock,
+    private readonly secret: Secret,
+    private readonly events: EventBus,
+    private readonly files: FilesService,
+  ) {}
+
+  async erase({ id, phone }: User): Promise<void> {
+    await this.events.publish(new AccountDeleted(id));
+    await this.files.remove(id);
+    await this.db.manager.delete(IdempotencyKey, { callerId: id });
+    await this.db.rows(TRIM_ANSWERS_ABOUT_USER, [id]);
+    if (phone) await this.db.manager.delete(SignInCode, this.secret.hash(phone));
+    await this.db.update(User, { id }, { ...NOBODY, deletedAt: this.clock.now() });
+  }
+}

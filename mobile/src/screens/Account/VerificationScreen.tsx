@@ -1,0 +1,90 @@
+import {
+  DOCUMENT_TYPES,
+  type DocumentType,
+  DRIVING_DOCUMENTS,
+  IDENTITY_DOCUMENTS,
+  stillToSend,
+} from '@intercity/domain/documents';
+import { useIsMutating } from '@tanstack/react-query';
+import { type ReactNode, useState } from 'react';
+import { useMe } from '../../api/account';
+import { useDocuments } from '../../api/documents';
+import { Button } from '../../components/Button';
+import { Callout } from '../../components/Callout';
+import { Card } from '../../components/Card';
+import { Loaded } from '../../components/Loaded';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { t } from '../../i18n';
+import type { ScreenProps } from '../../navigation/screenTable';
+import { DocumentRow } from './verification/DocumentRow';
+
+const SECTIONS = [
+  ['identity', IDENTITY_DOCUMENTS],
+  ['driving', DRIVING_DOCUMENTS],
+] as const;
+
+export const VerificationScreen = ({
+  route,
+  navigation,
+}: ScreenProps<'Verification'>): ReactNode => {
+  const { driverVerified } = useMe();
+  const documents = useDocuments();
+  const [choosing, setChoosing] = useState<DocumentType>();
+  const isSending = useIsMutating() > 0;
+
+  const sent = documents.data?.items ?? [];
+  const wantsToDrive = route.params?.goal === 'drive';
+  const [next] = stillToSend(wantsToDrive ? DOCUMENT_TYPES : IDENTITY_DOCUMENTS, sent);
+  const isInReview = !next && sent.some(({ status }) => status === 'pending');
+
+  const mainAction = next ? (
+    <Button
+      icon="camera"
+      label={t('account.verification.add', { name: t(`account.documents.${next}.name`) })}
+      isBusy={isSending}
+      onPress={() => setChoosing(next)}
+    />
+  ) : (
+    <Button label={t('common.done')} isBusy={isSending} onPress={navigation.goBack} />
+  );
+
+  return (
+    <Screen
+      title={t('account.verification.title')}
+      onRefresh={documents.refetch}
+      footer={documents.data && mainAction}
+    >
+      {next && wantsToDrive && <Callout message={t('account.verification.toDrive')} />}
+      {isInReview && (
+        <Callout tone="warning" icon="time" message={t('account.verification.inReview')} />
+      )}
+      {driverVerified && (
+        <Callout
+          tone="success"
+          icon="shield-checkmark"
+          message={t('account.verification.complete')}
+        />
+      )}
+      <Loaded query={documents} skeletonCards={2}>
+        {() =>
+          SECTIONS.map(([section, types]) => (
+            <Card key={section} title={t(`account.verification.${section}.title`)}>
+              <Text variant="caption">{t(`account.verification.${section}.benefit`)}</Text>
+              {types.map((type) => (
+                <DocumentRow
+                  key={type}
+                  type={type}
+                  document={sent.find((document) => document.type === type)}
+                  isChoosing={choosing === type}
+                  onChoosingChange={(isChoosing) => setChoosing(isChoosing ? type : undefined)}
+                />
+              ))}
+            </Card>
+          ))
+        }
+      </Loaded>
+      <Callout icon="lock-closed" message={t('account.verification.private')} />
+    </Screen>
+  );
+};

@@ -1,0 +1,57 @@
+import type { DeletionCheck } from '@intercity/api-client';
+import { type ReactNode, useState } from 'react';
+import { deleteAccount } from '../../../api/accountDeletion';
+import { ActionButton } from '../../../components/ActionButton';
+import { Callout } from '../../../components/Callout';
+import { Card } from '../../../components/Card';
+import { confirm } from '../../../components/ConfirmModal';
+import { Toggle } from '../../../components/inputs/Toggle';
+import { Divider } from '../../../components/Layout';
+import { showToast } from '../../../components/Toasts';
+import { t } from '../../../i18n';
+import { problemText } from '../../../i18n/problems';
+import { ClosingWithdrawal } from './ClosingWithdrawal';
+
+export const DeletionSteps = ({ blockers, balance }: DeletionCheck): ReactNode => {
+  const [givesUp, setGivesUp] = useState(false);
+  const remove = async (): Promise<void> => {
+    const isSure = await confirm({
+      title: t('account.deletion.question'),
+      message: givesUp
+        ? t('account.deletion.finalWithLoss', { balance })
+        : t('account.deletion.final'),
+      confirmLabel: t('account.deletion.confirm'),
+      isDestructive: true,
+    });
+    if (!isSure) return;
+    await deleteAccount(balance);
+    showToast(t('account.deletion.done'));
+  };
+
+  if (blockers.length > 0) {
+    return (
+      <Card title={t('account.deletion.blocked')}>
+        {blockers.map((blocker) => (
+          <Callout key={blocker.code} tone="warning" icon="time" message={problemText(blocker)} />
+        ))}
+      </Card>
+    );
+  }
+  return (
+    <>
+      {balance > 0 && (
+        <Card title={t('account.deletion.balance', { balance })}>
+          {!givesUp && <ClosingWithdrawal amount={balance} />}
+          <Divider />
+          <Toggle label={t('account.deletion.giveUp')} value={givesUp} onChange={setGivesUp} />
+        </Card>
+      )}
+      <ActionButton
+        variant="danger"
+        label={t('account.deletion.submit')}
+        disabledReason={balance > 0 && !givesUp ? t('account.deletion.settleFirst') : undefined}
+        onPress={remove}
+      />
+    </>
+  );
+};

@@ -1,0 +1,63 @@
+import type { TopUpView } from '@intercity/api-client';
+import type { ReactNode } from 'react';
+import { abandonTransfer, useTopUp } from '../../api/wallet';
+import { ActionButton } from '../../components/ActionButton';
+import { confirm } from '../../components/ConfirmModal';
+import { Fact } from '../../components/Fact';
+import { Loaded } from '../../components/Loaded';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { t } from '../../i18n';
+import type { ScreenProps } from '../../navigation/screenTable';
+import { Receipt } from './Receipt';
+import { TransferDetails } from './topUp/TransferDetails';
+
+const TONES = {
+  pending: 'warning',
+  done: 'success',
+  failed: 'danger',
+  cancelled: 'neutral',
+} as const;
+
+async function askToAbandon(id: string): Promise<void> {
+  const isSure = await confirm({
+    title: t('wallet.transfer.abandon'),
+    message: t('wallet.transfer.abandonMessage'),
+    confirmLabel: t('wallet.transfer.notSent'),
+    isDestructive: true,
+  });
+  if (isSure) await abandonTransfer({ id });
+}
+
+const TopUpReceipt = ({ topUp }: { topUp: TopUpView }): ReactNode => {
+  const { id, status, reference, transferTo } = topUp;
+  return (
+    <>
+      <Receipt of={topUp} status={t(`wallet.topUp.status.${status}`)} tone={TONES[status]}>
+        {!transferTo && <Fact label={t('wallet.reference')} value={reference} />}
+        <TransferDetails topUp={topUp} />
+      </Receipt>
+      {(status === 'failed' || status === 'cancelled') && (
+        <Text tone="muted">{t('wallet.topUp.unchanged')}</Text>
+      )}
+      {transferTo && (
+        <ActionButton
+          variant="secondary"
+          label={t('wallet.transfer.abandon')}
+          onPress={() => askToAbandon(id)}
+        />
+      )}
+    </>
+  );
+};
+
+export const TopUpReceiptScreen = ({ route }: ScreenProps<'TopUpReceipt'>): ReactNode => {
+  const topUp = useTopUp({ id: route.params.topUpId });
+  return (
+    <Screen title={t('wallet.statement.type.topup')} onRefresh={topUp.refetch}>
+      <Loaded query={topUp} skeletonCards={1}>
+        {(found) => <TopUpReceipt topUp={found} />}
+      </Loaded>
+    </Screen>
+  );
+};

@@ -1,0 +1,90 @@
+import type { TopUpView } from '@intercity/api-client';
+import { readWholeNumber } from '@intercity/domain/input';
+import { TOP_UP_POUNDS } from '@intercity/domain/limits';
+import { piastres, pounds, toPiastres } from '@intercity/domain/money';
+import { topUpCovering, topUpsToCover } from '@intercity/domain/top-ups';
+import { type ReactNode, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { createTopUp, useWallet } from '../../api/wallet';
+import { SubmitButton } from '../../components/ActionButton';
+import { Callout } from '../../components/Callout';
+import { Chip } from '../../components/Chip';
+import { Fact } from '../../components/Fact';
+import { PoundsField } from '../../components/inputs/PoundsField';
+import { Row } from '../../components/Layout';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { showToast } from '../../components/Toasts';
+import { useAction } from '../../hooks/useAction';
+import { useForm } from '../../hooks/useForm';
+import { t } from '../../i18n';
+import { formatMoney, formatPounds } from '../../i18n/format';
+import type { ScreenProps } from '../../navigation/screenTable';
+import { PaymentSheet } from './topUp/PaymentSheet';
+
+const USUAL_AMOUNTS = [100, 250, 500, 1000].map(pounds);
+const LIMITS = { min: pounds(TOP_UP_POUNDS.min), max: pounds(TOP_UP_POUNDS.max) };
+
+export const TopUpScreen = ({ route, navigation }: ScreenProps<'TopUp'>): ReactNode => {
+  const wallet = useWallet().data;
+  const missing = piastres(Number(route.params?.needed ?? 0) - (wallet?.balance ?? 0));
+  const form = useForm(
+    { amount: missing > 0 ? String(topUpCovering(missing)) : '' },
+    { amount: (typed) => toPiastres(pounds(readWholeNumber(typed, TOP_UP_POUNDS))) },
+  );
+  const amount = form.bind('amount');
+  const [topUp, setTopUp] = useState<TopUpView>();
+
+  const start = useAction(() =>
+    form.submit(async (body) => {
+      Keyboard.dismiss();
+      setTopUp(await createTopUp({ body }));
+    }),
+  );
+  const finish = (ended: TopUpView): void => {
+    setTopUp(ended);
+    if (ended.status === 'pending') return navigation.goBack();
+    if (ended.status !== 'done') return;
+    showToast(t('wallet.topUp.added', { amount: ended.amount }));
+    const stillMissing = piastres(missing - ended.amount);
+    if (stillMissing > 0) amount.onChange(String(topUpCovering(stillMissing)));
+    else navigation.goBack();
+  };
+
+  return (
+    <Screen
+      title={t('wallet.topUp.title')}
+      footer={<SubmitButton label={t('common.continue')} action={start} />}
+    >
+      {wallet && <Fact label={t('wallet.available')} value={formatMoney(wallet.balance)} />}
+      {missing > 0 && <Callout message={t('wallet.topUp.needed', { missing })} />}
+      {topUpsToCover(missing) > 1 && (
+        <Text tone="muted">
+          {t('wallet.topUp.several', { max: LIMITS.max, total: topUpsToCover(missing) })}
+        </Text>
+      )}
+      <PoundsField
+        {...amount}
+        label={t('wallet.amount')}
+        hint={t('wallet.topUp.limits', LIMITS)}
+        onSubmitEditing={start.run}
+      />
+      <Row wrap>
+        {USUAL_AMOUNTS.map((usual) => (
+          <Chip
+            key={usual}
+            label={formatPounds(usual)}
+            isSelected={amount.value === String(usual)}
+            onPress={() => amount.onChange(String(usual))}
+          />
+        ))}
+      </Row>
+      {topUp?.status === 'failed' && (
+        <Callout tone="danger" icon="alert-circle" message={t('wallet.topUp.unchanged')} />
+      )}
+      {topUp?.status === 'pending' && (
+        <PaymentSheet topUp={topUp} onFinish={finish} onCancel={() => setTopUp(undefined)} />
+      )}
+    </Screen>
+  );
+};

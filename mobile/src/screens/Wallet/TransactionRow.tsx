@@ -1,0 +1,66 @@
+import type { TransactionView } from '@intercity/api-client';
+import { poundsFigure } from '@intercity/domain/money';
+import { balanceChange } from '@intercity/domain/wallet';
+import type { ReactNode } from 'react';
+import { Row, Stack } from '../../components/Layout';
+import { SubjectIcon } from '../../components/SubjectIcon';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useOpenSubject } from '../../hooks/useOpenSubject';
+import { t } from '../../i18n';
+import { formatClock, leftToRight } from '../../i18n/format';
+
+function titleOf({ type, purpose }: TransactionView): string {
+  if (purpose === 'closed_account') return t('wallet.statement.givenUp');
+  if (purpose === 'operator_refund') {
+    return t(
+      type === 'refund' ? 'wallet.statement.refundedByUs' : 'wallet.statement.refundedByYou',
+    );
+  }
+  return t(`wallet.statement.type.${type}`, { purpose: t(`wallet.statement.purpose.${purpose}`) });
+}
+
+/** Only a line that moved the balance has a sign, so nothing looks charged twice. */
+const Amount = ({ transaction }: { transaction: TransactionView }): ReactNode => {
+  const change = balanceChange(transaction);
+  const [sign, tone] = change > 0 ? (['+', 'success'] as const) : (['−', 'plain'] as const);
+  const figure = leftToRight((change === 0 ? '' : sign) + poundsFigure(transaction.amount));
+  return (
+    <Text variant="strong" tone={change === 0 ? 'muted' : tone}>
+      {t('common.units.money', { figure })}
+    </Text>
+  );
+};
+
+const Remark = ({ transaction }: { transaction: TransactionView }): ReactNode => {
+  const { status, type } = transaction;
+  if (status !== 'done') {
+    return (
+      <Text variant="label" tone={status === 'failed' ? 'danger' : 'warning'}>
+        {t(`wallet.statement.status.${status}`)}
+      </Text>
+    );
+  }
+  const hint = type === 'fee' ? 'wallet.statement.feeHint' : 'wallet.statement.paymentHint';
+  return balanceChange(transaction) === 0 && <Text variant="caption">{t(hint)}</Text>;
+};
+
+export const TransactionRow = ({ transaction }: { transaction: TransactionView }): ReactNode => {
+  const openSubject = useOpenSubject();
+  const { refKind: kind, refId: id, createdAt } = transaction;
+  return (
+    <Touchable onPress={() => openSubject({ kind, id })}>
+      <Row gap="md">
+        <SubjectIcon kind={kind} />
+        <Stack gap="none" grow>
+          <Text variant="strong">{titleOf(transaction)}</Text>
+          <Remark transaction={transaction} />
+        </Stack>
+        <Stack gap="none" align="flex-end">
+          <Amount transaction={transaction} />
+          <Text variant="caption">{formatClock(createdAt)}</Text>
+        </Stack>
+      </Row>
+    </Touchable>
+  );
+};

@@ -1,0 +1,70 @@
+import { readAmount } from '@intercity/domain/banking';
+import { type Piastres, poundsFigure } from '@intercity/domain/money';
+import { assertWithdrawable, MIN_WITHDRAWAL } from '@intercity/domain/withdrawals';
+import { type ReactNode, useRef } from 'react';
+import { requestWithdrawal, useWallet } from '../../api/wallet';
+import { SubmitButton } from '../../components/ActionButton';
+import { Chip } from '../../components/Chip';
+import { Fact } from '../../components/Fact';
+import { PoundsField } from '../../components/inputs/PoundsField';
+import { Row } from '../../components/Layout';
+import { Screen } from '../../components/Screen';
+import { useAction } from '../../hooks/useAction';
+import { useForm } from '../../hooks/useForm';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { t } from '../../i18n';
+import { formatMoney } from '../../i18n/format';
+import type { ScreenProps } from '../../navigation/screenTable';
+import { BLANK_PAYOUT, confirmPayout, PAYOUT_READERS } from './withdraw/payoutForm';
+import { PayoutFields } from './withdraw/PayoutFields';
+
+export const WithdrawScreen = ({ navigation }: ScreenProps<'Withdraw'>): ReactNode => {
+  const wallet = useWallet().data;
+  // A request whose answer was lost may have lowered the balance, and must still be repeatable.
+  const sentAmount = useRef<Piastres>(undefined);
+  const readWithdrawable = (typed: string): Piastres => {
+    const amount = readAmount(typed);
+    if (wallet && amount !== sentAmount.current) assertWithdrawable(amount, wallet.balance);
+    return amount;
+  };
+  const form = useForm(
+    { amount: '', ...BLANK_PAYOUT },
+    { amount: readWithdrawable, ...PAYOUT_READERS },
+  );
+  const amount = form.bind('amount');
+  const allowLeaving = useLeaveGuard(form.isDirty);
+
+  const withdraw = useAction(() =>
+    form.submit(async (body) => {
+      if (!(await confirmPayout(body))) return;
+      sentAmount.current = body.amount;
+      const { id } = await requestWithdrawal({ body });
+      allowLeaving();
+      navigation.replace('Withdrawal', { withdrawalId: id });
+    }),
+  );
+
+  return (
+    <Screen
+      title={t('wallet.withdraw.title')}
+      footer={<SubmitButton label={t('wallet.withdraw.submit')} action={withdraw} />}
+    >
+      {wallet && <Fact label={t('wallet.available')} value={formatMoney(wallet.balance)} />}
+      <PoundsField
+        {...amount}
+        label={t('wallet.amount')}
+        hint={t('wallet.withdraw.minimum', { min: MIN_WITHDRAWAL })}
+        inputMode="decimal"
+      />
+      {wallet && wallet.balance > 0 && (
+        <Row>
+          <Chip
+            label={t('wallet.withdraw.all')}
+            onPress={() => amount.onChange(poundsFigure(wallet.balance))}
+          />
+        </Row>
+      )}
+      <PayoutFields method={form.bind('method')} account={form.bind('accountDetails')} />
+    </Screen>
+  );
+};
