@@ -16,22 +16,19 @@ interface PhotoProps {
 
 const pathOf = ({ fileUrl, size = 'thumbnail' }: PhotoProps): string => `${fileUrl}?size=${size}`;
 
+const lookOf = ({ label, size, style }: PhotoProps): ImageProps => ({
+  accessibilityLabel: label,
+  contentFit: size === 'full' ? 'contain' : 'cover',
+  style: [styles.photo, style],
+});
+
 export const Photo = (photo: PhotoProps): ReactNode => (
-  <Image
-    source={SERVER_URL + pathOf(photo)}
-    accessibilityLabel={photo.label}
-    style={[styles.photo, photo.style]}
-  />
+  <Image source={SERVER_URL + pathOf(photo)} {...lookOf(photo)} />
 );
 
 /** A document or a handover photo: fetched with the sign-in, and never cached on disk. */
 export const PrivatePhoto = (photo: PhotoProps): ReactNode => (
-  <Image
-    source={usePrivatePhoto(pathOf(photo))}
-    cachePolicy="memory"
-    accessibilityLabel={photo.label}
-    style={[styles.photo, photo.style]}
-  />
+  <Image source={usePrivatePhoto(pathOf(photo))} cachePolicy="memory" {...lookOf(photo)} />
 );
 
 const styles = StyleSheet.create({

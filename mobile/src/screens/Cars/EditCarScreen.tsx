@@ -1,0 +1,62 @@
+import type { CarDetails } from '@intercity/api-client';
+import { type ReactNode, useState } from 'react';
+import { updateCar, useCar } from '../../api/cars';
+import { ActionButton } from '../../components/ActionButton';
+import { Stack } from '../../components/Layout';
+import { Loaded } from '../../components/Loaded';
+import { Screen } from '../../components/Screen';
+import { showToast } from '../../components/Toasts';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { t } from '../../i18n';
+import type { ScreenProps } from '../../navigation/screenTable';
+import { asTyped, useCarForm } from './listing/carForm';
+import { LISTING_STEPS } from './listing/listingSteps';
+import { Section } from './Section';
+
+// A listed car's days are changed on its calendar, where its rentals show too.
+const PARTS = LISTING_STEPS.filter(({ name }) => name !== 'calendar');
+
+const CarEditor = ({ car, onSaved }: { car: CarDetails; onSaved(): void }): ReactNode => {
+  const form = useCarForm(asTyped(car));
+  const [isUploading, setUploading] = useState(false);
+  const allowLeaving = useLeaveGuard(form.isDirty || isUploading);
+  const save = (): Promise<void> =>
+    form.submit(async ({ blockedDates, ...body }) => {
+      await updateCar({ id: car.id, body });
+      showToast(t('common.saved'));
+      allowLeaving();
+      onSaved();
+    });
+
+  return (
+    <Screen
+      title={t('cars.manage.edit')}
+      subtitle={t('cars.manage.editNote')}
+      footer={
+        <ActionButton
+          label={t('common.save')}
+          disabledReason={isUploading ? t('common.photo.wait') : undefined}
+          onPress={save}
+        />
+      }
+    >
+      <Stack gap="xl">
+        {PARTS.map(({ name, Fields }) => (
+          <Section key={name} title={t(`cars.listing.steps.${name}`)}>
+            <Fields form={form} onUploadingChange={setUploading} />
+          </Section>
+        ))}
+      </Stack>
+    </Screen>
+  );
+};
+
+export const EditCarScreen = ({ route, navigation }: ScreenProps<'EditCar'>): ReactNode => {
+  const query = useCar({ id: route.params.carId });
+  if (query.data) return <CarEditor car={query.data} onSaved={navigation.goBack} />;
+  return (
+    <Screen title={t('cars.manage.edit')}>
+      <Loaded query={query}>{() => null}</Loaded>
+    </Screen>
+  );
+};

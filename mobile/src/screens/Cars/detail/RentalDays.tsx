@@ -1,0 +1,54 @@
+import type { CarDetails } from '@intercity/api-client';
+import type { DateRange } from '@intercity/domain/calendar';
+import { quoteRental } from '@intercity/domain/rental-terms';
+import { type ReactNode, type Ref, useContext, useImperativeHandle, useRef } from 'react';
+import { View } from 'react-native';
+import { Card } from '../../../components/Card';
+import { Fact } from '../../../components/Fact';
+import { Reveal } from '../../../components/ScrollArea';
+import { t } from '../../../i18n';
+import { formatMoney } from '../../../i18n/format';
+import { RangeCalendar } from '../calendar/RangeCalendar';
+import { Section } from '../Section';
+
+export interface RentalDaysHandle {
+  scrollIntoView(): void;
+}
+
+interface RentalDaysProps {
+  car: CarDetails;
+  range: DateRange | undefined;
+  onChange(range: DateRange | undefined): void;
+  ref: Ref<RentalDaysHandle>;
+}
+
+export const Quote = ({ car, range }: { car: CarDetails; range: DateRange }): ReactNode => {
+  const { days, amount, deposit } = quoteRental(car, range);
+  return (
+    <Card>
+      <Fact
+        isTotal
+        label={t('cars.detail.daysAtRate', {
+          days: t('common.units.days', { count: days }),
+          rate: car.dailyRate,
+        })}
+        value={formatMoney(amount)}
+      />
+      {deposit > 0 && <Fact label={t('cars.detail.deposit')} value={formatMoney(deposit)} />}
+    </Card>
+  );
+};
+
+export const RentalDays = ({ car, range, onChange, ref }: RentalDaysProps): ReactNode => {
+  const view = useRef<View>(null);
+  const reveal = useContext(Reveal);
+  useImperativeHandle(ref, () => ({ scrollIntoView: () => view.current && reveal(view.current) }));
+
+  return (
+    <View ref={view} collapsable={false}>
+      <Section title={t('cars.detail.days')} hint={t('cars.calendar.howToPick')}>
+        <RangeCalendar value={range} onChange={onChange} periods={car.calendar} />
+      </Section>
+    </View>
+  );
+};
