@@ -1,14 +1,8 @@
 import { BOOKING_NOTE_LENGTH } from '@intercity/domain/bookings';
-import { REASON_LENGTH, SEAT_PRICE_POUNDS, SEATS } from '@intercity/domain/limits';
+import { REASON_LENGTH, SEATS } from '@intercity/domain/limits';
 import type { Piastres } from '@intercity/domain/money';
 import * as In from '../http/request-fields';
 import { PageQuery } from '../paging/paging';
-
-const AmountShown = (): PropertyDecorator =>
-  In.Piastres(
-    { min: 0, max: SEATS.max * SEAT_PRICE_POUNDS.max },
-    { optional: true, description: 'What the person was shown. Any other amount is refused.' },
-  );
 
 export class NewBooking {
   @In.Id() tripId!: string;
@@ -16,7 +10,7 @@ export class NewBooking {
   @In.CityId({ optional: true }) fromPlaceId?: string;
   @In.CityId({ optional: true }) toPlaceId?: string;
   @In.Text(BOOKING_NOTE_LENGTH, { optional: true }) note?: string;
-  @AmountShown() expectedAmount?: Piastres;
+  @In.ShownAmount() expectedAmount?: Piastres;
 }
 
 export class BookingDecline {
@@ -24,7 +18,7 @@ export class BookingDecline {
 }
 
 export class BookingCancellation {
-  @AmountShown() expectedRefund?: Piastres;
+  @In.ShownAmount() expectedRefund?: Piastres;
 }
 
 export class MyBookingsQuery extends PageQuery {

@@ -41,9 +41,11 @@ export class InvitationView {
   @Out.Text() token!: string;
 }
 
-export class CancellationQuote {
+export class SeatRefund {
   @Out.Piastres({ description: "For the booker's own seats." }) refund!: Piastres;
   @Out.Flag() isLate!: boolean;
+  @Out.Instant({ nullable: true, description: 'When the refund will fall, if it will.' })
+  freeUntil!: Instant | null;
 }
 
 /** A booking as one of the people on it sees it. It is whole, so that a phone can keep it. */
@@ -58,11 +60,11 @@ export class Ticket extends BookingView {
   @Out.WholeNumber({ description: 'How many of the seats the reader pays for.' }) ownSeats!: number;
   @Out.Piastres({ description: 'What each seat paid, or will pay as things stand.' })
   seatCharge!: Piastres;
-  @Out.Nested(CancellationQuote, {
+  @Out.Nested(SeatRefund, {
     nullable: true,
     description: 'Null if the reader cannot cancel.',
   })
-  cancellation!: CancellationQuote | null;
+  cancellation!: SeatRefund | null;
 }
 
 export class InvitationOffer {
@@ -73,6 +75,7 @@ export class InvitationOffer {
   @Out.Nested(TripView) trip!: TripView;
   @Out.WholeNumber() fromIndex!: number;
   @Out.WholeNumber() toIndex!: number;
+  @Out.Instant() departAt!: Instant;
   @Out.Pounds() seatPrice!: Pounds;
 }
 

@@ -8,6 +8,7 @@ import {
 import { bookingDeadlines } from '@intercity/domain/bookings';
 import type { Standing } from '@intercity/domain/people';
 import { Refusal } from '@intercity/domain/refusal';
+import { assertPriceShown, assertRefundShown } from '@intercity/domain/shown-amount';
 import { assertTransition } from '@intercity/domain/status';
 import { stopAt, timeAtStop } from '@intercity/domain/trip-legs';
 import { Injectable } from '@nestjs/common';
@@ -37,9 +38,7 @@ function draftBooking(
   const quote = quoteSeats(trip, request);
   const departAt = timeAtStop(trip, quote.fromIndex);
   assertBookingOpen(trip.status, departAt, now);
-  if ((request.expectedAmount ?? quote.amount) !== quote.amount) {
-    throw new Refusal('SEAT_PRICE_CHANGED', { amount: quote.amount }).at('expectedAmount');
-  }
+  assertPriceShown(request.expectedAmount, quote.amount);
 
   const status = trip.autoAccept ? 'accepted' : 'pending';
   return {
@@ -127,12 +126,9 @@ export class BookingsService {
       assertTransition(Booking.transitions, booking.status, 'cancelled');
       const quote = quoteCancellation(booking, trip, this.clock.now());
       if (!quote) throw new Refusal('RIDE_UNDER_WAY');
+      assertRefundShown(request.expectedRefund, quote.refund);
 
-      const { refund, isLate } = quote;
-      if ((request.expectedRefund ?? refund) !== refund) {
-        throw new Refusal('SEAT_REFUND_CHANGED', { refund }).at('expectedRefund');
-      }
-      await this.endings.end(trip, [booking], cancelledAs(booking, isLate));
+      await this.endings.end(trip, [booking], cancelledAs(booking, quote.isLate));
       return booking;
     });
   }

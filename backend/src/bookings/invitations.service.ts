@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { assertMayRide, takesCompanions } from '@intercity/domain/booking-terms';
+import { toInstant } from '@intercity/domain/cairo-time';
 import { toPiastres } from '@intercity/domain/money';
 import { Refusal } from '@intercity/domain/refusal';
 import { Injectable } from '@nestjs/common';
@@ -76,11 +77,18 @@ export class InvitationsService {
     const isAboard = riderIdsOf(booking).includes(rider.id);
     if (!isAboard) assertMayAccept(rider, invitation, trip, booking);
 
-    const { id: bookingId, status, fromIndex, toIndex, seatPrice } = booking;
-    const booker = await this.users.publicProfileOf(booking.passengerId);
     const driver = await this.users.publicProfileOf(trip.driverId);
-    const tripView = toTripView(trip, driver, { withPlate: false });
-    return { bookingId, isAboard, status, booker, trip: tripView, fromIndex, toIndex, seatPrice };
+    return {
+      bookingId: booking.id,
+      isAboard,
+      status: booking.status,
+      booker: await this.users.publicProfileOf(booking.passengerId),
+      trip: toTripView(trip, driver, { withPlate: false }),
+      fromIndex: booking.fromIndex,
+      toIndex: booking.toIndex,
+      departAt: toInstant(booking.departAt),
+      seatPrice: booking.seatPrice,
+    };
   }
 
   accept(rider: Rider, token: string): Promise<Booking> {

@@ -1,4 +1,5 @@
 import { quoteCancellation, seatsPaidByBooker } from '@intercity/domain/booking-terms';
+import { toInstant } from '@intercity/domain/cairo-time';
 import { seatShare } from '@intercity/domain/cost-split';
 import { toPiastres } from '@intercity/domain/money';
 import { Refusal } from '@intercity/domain/refusal';
@@ -24,6 +25,7 @@ export function toTicket(readerId: string, booking: BookingRow, trip: TripRow, n
   const role = roleOf(readerId, booking);
   const withPlate = role === 'driver' || status === 'accepted' || status === 'completed';
   const seatsJoining = status === 'pending' ? seats : 0;
+  const quote = role === 'booker' ? quoteCancellation(booking, trip, now) : null;
   return {
     ...toBookingView(booking),
     note: role === 'companion' ? '' : booking.note,
@@ -34,6 +36,6 @@ export function toTicket(readerId: string, booking: BookingRow, trip: TripRow, n
     invitations: role === 'booker' ? booking.invitations : [],
     ownSeats: { booker: seatsPaidByBooker(booking), companion: 1, driver: 0 }[role],
     seatCharge: booking.seatCharge ?? toPiastres(seatShare(trip, booking, seatsJoining)),
-    cancellation: role === 'booker' ? quoteCancellation(booking, trip, now) : null,
+    cancellation: quote && { ...quote, freeUntil: toInstant(quote.freeUntil) },
   };
 }

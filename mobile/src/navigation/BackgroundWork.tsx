@@ -1,3 +1,4 @@
+import { useUpcomingBookings } from '../api/bookings';
 import { useLiveConnection } from '../api/socket';
 import { useLiveNotices } from '../screens/Account/notifications/useLiveNotices';
 import { useChatEvents } from '../screens/Chat/useChatEvents';
@@ -6,6 +7,7 @@ import { useChatEvents } from '../screens/Chat/useChatEvents';
 export const BackgroundWork = (): null => {
   useLiveConnection();
   useLiveNotices();
+  useUpcomingBookings();
   useChatEvents();
   return null;
 };

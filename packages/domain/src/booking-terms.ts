@@ -1,6 +1,6 @@
 // Who may book, for how much, and what cancelling costs.
 import { type BookingEnding, type BookingStatus, isLive } from './bookings';
-import { cancellationRefund, isLateCancellation } from './cancellation';
+import { cancellationRefund, freeCancellationUntil, isLateCancellation } from './cancellation';
 import { later } from './durations';
 import { type Piastres, type Pounds, toPiastres } from './money';
 import { isVerifiedWoman, type Standing } from './people';
@@ -68,14 +68,15 @@ export function quoteCancellation(
   booking: BookedSeats,
   trip: { departAt: Date; startedAt: Date | null },
   now: Date,
-): { refund: Piastres; isLate: boolean } | null {
+): { refund: Piastres; isLate: boolean; freeUntil: Date | null } | null {
   if (!isLive(booking) || (trip.startedAt && now >= booking.departAt)) return null;
 
   const isDriverLate = (trip.startedAt ?? now) >= later(trip.departAt, LATE_START);
   const isFree = booking.status === 'pending' || booking.tripChangedAt !== null || isDriverLate;
   const isLate = !isFree && isLateCancellation(booking.departAt, now);
   const held = toPiastres(booking.seatPrice, seatsPaidByBooker(booking));
-  return { refund: cancellationRefund(held, isLate), isLate };
+  const freeUntil = isFree || isLate ? null : freeCancellationUntil(booking.departAt);
+  return { refund: cancellationRefund(held, isLate), isLate, freeUntil };
 }
 
 export function cancelledAs({ status }: { status: BookingStatus }, isLate = false): BookingEnding {

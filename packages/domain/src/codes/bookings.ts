@@ -7,11 +7,6 @@ export const BOOKINGS_ERRORS = {
   NOT_ON_ROUTE: [400, 'The trip does not run between these stops.'],
   BOOKING_CLOSED: [409, 'This trip no longer takes bookings.'],
   ALREADY_BOOKED: [409, 'You already have a booking on this trip.'],
-  SEAT_PRICE_CHANGED: [409, 'The price has changed to {{amount, money}}. Nothing was taken.'],
-  SEAT_REFUND_CHANGED: [
-    409,
-    'Your refund has changed to {{refund, money}}. Nothing was cancelled.',
-  ],
   BOOKING_LAPSED: [409, 'The time to answer this request has run out.'],
   RIDE_UNDER_WAY: [409, 'Your ride has begun, so it can no longer be cancelled.'],
   NO_SEAT_TO_SHARE: [409, 'This booking has no extra seat left to invite someone to.'],

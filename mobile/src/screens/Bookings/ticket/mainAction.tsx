@@ -1,0 +1,32 @@
+import type { Ticket } from '@intercity/api-client';
+import type { ReactNode } from 'react';
+import { Row } from '../../../components/Layout';
+import { t } from '../../../i18n';
+import { ChatButton } from '../../Chat/ChatButton';
+import { LiveTripButton } from '../../Tracking/LiveTripButton';
+import { FindTripsButton } from '../FindTripsButton';
+import { ManageTripButton } from '../ManageTripButton';
+import { dayStillWanted } from './dayStillWanted';
+
+/** Null while there is nothing to do but wait. */
+export function mainActionOf(booking: Ticket): ReactNode {
+  const { id, role, status, trip } = booking;
+  if (role === 'driver') return <ManageTripButton tripId={trip.id} />;
+  if (status === 'pending') return null;
+  if (status === 'completed') {
+    return <FindTripsButton icon="repeat" label={t('bookings.ticket.bookAgain')} ride={booking} />;
+  }
+  if (status !== 'accepted')
+    return <FindTripsButton ride={booking} date={dayStillWanted(booking)} />;
+
+  const chat = role === 'booker' ? <ChatButton grow kind="booking" id={id} /> : null;
+  const live = trip.status === 'started' ? <LiveTripButton grow tripId={trip.id} /> : null;
+  return (
+    (live ?? chat) && (
+      <Row>
+        {live}
+        {chat}
+      </Row>
+    )
+  );
+}
