@@ -4,7 +4,7 @@ const FEATURES = [
   'places realtime wallet users auth operators notifications deals',
   'cases verification vehicles strikes top-ups withdrawals',
   'price-guide trips trip-search bookings journeys cars rentals service-requests',
-  'chat tracking ratings ride-alerts moderation overview account-deletion',
+  'chat tracking agenda ratings ride-alerts moderation overview account-deletion',
   'sample-data cli',
 ].flatMap((row) => row.split(' '));
 

@@ -1,5 +1,6 @@
 import { type DynamicModule, Module } from '@nestjs/common';
 import { AccountDeletionModule } from './account-deletion/account-deletion.module';
+import { AgendaModule } from './agenda/agenda.module';
 import { AuthModule } from './auth/auth.module';
 import { BookingsModule } from './bookings/bookings.module';
 import { CarsModule } from './cars/cars.module';
@@ -57,6 +58,7 @@ import { type Environment, PlatformModule } from './platform.module';
     ServiceRequestsModule,
     ChatModule,
     TrackingModule,
+    AgendaModule,
     RatingsModule,
     RideAlertsModule,
     ModerationModule,

@@ -120,6 +120,11 @@ export class CasesService {
     return (await this.db.row(`SELECT WHERE ${isReportedSql('$1')}`, [userId])) !== undefined;
   }
 
+  /** Removes where people were when they pressed SOS on this trip. */
+  async forgetPositions(tripId: string): Promise<void> {
+    await this.db.rows('UPDATE cases SET position = NULL WHERE "subjectId" = $1', [tripId]);
+  }
+
   /** Free text about a person can hold their name or phone, whoever wrote it. */
   private async forget(userId: string): Promise<void> {
     await this.db.rows(

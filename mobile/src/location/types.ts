@@ -5,3 +5,9 @@ export interface Remedy {
   label: `tracking.permission.${'openSettings' | 'showHow'}`;
   open(): Promise<void>;
 }
+
+/** Reports the phone's position until it is stopped. Starting or stopping twice does no harm. */
+export interface Tracker {
+  start(): Promise<void>;
+  stop(): Promise<void>;
+}

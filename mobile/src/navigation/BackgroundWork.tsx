@@ -1,5 +1,7 @@
 import { useUpcomingBookings } from '../api/bookings';
 import { useLiveConnection } from '../api/socket';
+import { useReminders } from '../device/reminders';
+import { useDriverTracking } from '../location/tracking';
 import { useLiveNotices } from '../screens/Account/notifications/useLiveNotices';
 import { useChatEvents } from '../screens/Chat/useChatEvents';
 
@@ -9,5 +11,7 @@ export const BackgroundWork = (): null => {
   useLiveNotices();
   useUpcomingBookings();
   useChatEvents();
+  useDriverTracking();
+  useReminders();
   return null;
 };

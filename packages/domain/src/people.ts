@@ -17,3 +17,8 @@ export interface Standing {
 export function isVerifiedWoman({ verification, gender }: Standing): boolean {
   return verification === 'verified' && gender === 'female';
 }
+
+/** A name such as عبد الرحمن or Abu Bakr is written as two words. */
+export function firstNameOf(name: string): string {
+  return /^((عبد|[أا]بو|abd|abd[eu]l|abo?u) )?([ae]l )?\S*/i.exec(name)?.[0] ?? '';
+}

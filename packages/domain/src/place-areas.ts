@@ -1,5 +1,5 @@
-import { greatCircleKm } from './distance';
-import { placeOf, PLACES } from './places';
+import { greatCircleKm, type Point } from './distance';
+import { type Place, placeOf, PLACES } from './places';
 
 export const NEARBY_KM = 25;
 
@@ -31,4 +31,9 @@ export function citiesNear(placeId: string): readonly NearbyCity[] {
   const nearby = nearbyByPlace.get(placeId) ?? measureNearby(placeId);
   nearbyByPlace.set(placeId, nearby);
   return nearby;
+}
+
+export function nearestCity(point: Point): Place {
+  const measured = CITIES.map((city) => ({ city, km: greatCircleKm(point, city) }));
+  return measured.reduce((nearest, next) => (next.km < nearest.km ? next : nearest)).city;
 }

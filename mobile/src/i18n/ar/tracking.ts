@@ -18,6 +18,55 @@ export const tracking: Translation<typeof english, typeof TRACKING_ERRORS> = {
     showHow: 'كيف أسمح بالموقع؟',
     inBrowser: 'اضغط الأيقونة بجانب عنوان الصفحة، واسمح بالموقع، ثم حاول مرة أخرى.',
   },
+  arrival: 'الوصول المتوقع إلى {{placeId, place}}',
+  pickup: 'تصل السيارة إلى {{placeId, place}}',
+  reached: 'وصلت السيارة إلى {{placeId, place}} أو تجاوزتها',
+  near: 'مباشر · قرب {{placeId, place}}',
+  stale:
+    'آخر موقع كان قرب {{placeId, place}}، ومرّ عليه {{minutes, duration}}. قد تكون الشبكة ضعيفة.',
+  noPosition: 'ننتظر وصول أول موقع للسيارة.',
+  notStarted: 'تظهر السيارة على الخريطة عندما يبدأ السائق الرحلة.',
+  completed: 'انتهت الرحلة وتوقف التتبّع. حمدًا لله على السلامة.',
+  cancelled: 'أُلغيت الرحلة وتوقف التتبّع.',
+  car: 'السيارة',
+  plate: 'رقم اللوحة',
+  service: { title: 'رحلتك جارية', message: 'ركابك يرون موقعك حتى تنهي الرحلة.' },
+  blocked: {
+    toast: 'موقعك لا يصل إلى ركابك. افتح «تتبّع الرحلة» لتشغيله.',
+    message: 'ركابك لا يرون مكان السيارة الآن.',
+    allow: 'شارك موقعي',
+  },
+  share: {
+    start: 'مشاركة',
+    message: 'تابع رحلتي لحظة بلحظة: {{route}}',
+    active: 'كل من معه رابطك يمكنه متابعة السيارة حتى ساعتين بعد نهاية الرحلة.',
+    stop: 'إيقاف المشاركة',
+    stopped: 'توقف رابطك عن العمل',
+  },
+  sos: {
+    call: 'النجدة {{number}}',
+    waiting: 'سنبلغ فريقنا فور عودة الاتصال. مكالمة {{number}} لا تحتاج إنترنت.',
+    delivered: 'وصلت استغاثتك إلى فريقنا. لو كنت في خطر فابقَ على الخط مع {{number}}.',
+    refused: 'لم نتمكن من إبلاغ فريقنا عن هذه الرحلة. اتصل على {{number}}.',
+  },
+  reminders: {
+    channel: 'تذكيرات السفر واستلام السيارات',
+    trip: {
+      title: 'اقترب موعد رحلتك',
+      message: 'تتحرك من {{placeId, place}} الساعة {{at, clock}}.',
+    },
+    booking: {
+      title: 'اقترب موعد سفرك',
+      message: 'كن عند نقطة اللقاء في {{placeId, place}} قبل الساعة {{at, clock}}.',
+    },
+    rental: {
+      title: 'اقترب موعد تسليم السيارة',
+      message: 'الموعد الساعة {{at, clock}} في {{placeId, place}}. لا تنسَ بطاقتك.',
+    },
+  },
   notices: {},
-  errors: {},
+  errors: {
+    TRIP_NOT_UNDER_WAY: 'هذه الرحلة ليست جارية الآن.',
+    NOTHING_TO_SHARE: 'انتهت هذه الرحلة، فلا يمكن مشاركتها.',
+  },
 };

@@ -1,7 +1,6 @@
 import type { MessageView } from '@intercity/api-client';
 import type { Thread } from '@intercity/domain/chat';
-import { focusManager } from '@tanstack/react-query';
-import { type ReactNode, useEffect, useMemo, useSyncExternalStore } from 'react';
+import { type ReactNode, useEffect, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useMe } from '../../api/account';
 import { markMessagesRead, useChat, useMessages } from '../../api/chat';
@@ -14,6 +13,7 @@ import { IconButton } from '../../components/IconButton';
 import { Stack } from '../../components/Layout';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
+import { useIsAppOpen } from '../../hooks/useIsAppOpen';
 import { useIsScreenShown } from '../../hooks/useIsScreenShown';
 import { t } from '../../i18n';
 import { formatName } from '../../i18n/format';
@@ -27,8 +27,7 @@ const CLOSED_BECAUSE = { waiting: 'CHAT_NOT_OPEN', read_only: 'CHAT_READ_ONLY' }
 /** A message counts as read only while the person can be looking at it. */
 function useReadMarks(thread: Thread, messages: MessageView[]): void {
   const me = useMe();
-  const isAppOpen = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
-  const [isShown, isOnline] = [useIsScreenShown(), useIsOnline()];
+  const [isAppOpen, isShown, isOnline] = [useIsAppOpen(), useIsScreenShown(), useIsOnline()];
   const unreadId = messages.find(({ senderId, readAt }) => senderId !== me.id && !readAt)?.id;
   useEffect(() => {
     if (unreadId && isAppOpen && isShown && isOnline) markMessagesRead(thread, unreadId);

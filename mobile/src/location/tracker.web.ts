@@ -1,0 +1,1 @@
+export { openAppTracker as tracker } from './openAppTracker';

@@ -1,0 +1,83 @@
+import type { LiveTrip } from '@intercity/api-client';
+import { hasTripEnded } from '@intercity/domain/trip';
+import { stopAt } from '@intercity/domain/trip-legs';
+import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useMe } from '../../api/account';
+import { useLiveTrip } from '../../api/tracking';
+import { Card } from '../../components/Card';
+import { Fact } from '../../components/Fact';
+import { Row } from '../../components/Layout';
+import { Loaded } from '../../components/Loaded';
+import { RouteMap } from '../../components/map/RouteMap';
+import { Screen } from '../../components/Screen';
+import { t } from '../../i18n';
+import { formatRoute, isolated } from '../../i18n/format';
+import type { ScreenProps } from '../../navigation/screenTable';
+import { PersonLink } from '../Ratings/PersonLink';
+import { LocationNotice } from './LocationNotice';
+import { Progress } from './Progress';
+import { ShareButton, SharingCard } from './Sharing';
+import { SosButton, SosStatus } from './Sos';
+
+const MAP_SHARE_OF_SCREEN = 0.38;
+
+function routeOf({ trip, fromIndex, toIndex }: LiveTrip): string {
+  return formatRoute(stopAt(trip.stops, fromIndex).placeId, stopAt(trip.stops, toIndex).placeId);
+}
+
+const Journey = ({ live, receivedAt }: { live: LiveTrip; receivedAt: number }): ReactNode => {
+  const { trip, position, shareLink } = live;
+  const { make, model, color, plate } = trip.car;
+  const isDriver = useMe().id === trip.driverId;
+  const { height } = useWindowDimensions();
+  return (
+    <>
+      {trip.status === 'started' && <LocationNotice isDriver={isDriver} />}
+      <RouteMap
+        placeIds={trip.stops.map(({ placeId }) => placeId)}
+        ride={live}
+        car={position ?? undefined}
+        height={Math.round(height * MAP_SHARE_OF_SCREEN)}
+      />
+      <Progress live={live} receivedAt={receivedAt} />
+      {shareLink && <SharingCard link={shareLink} />}
+      {!isDriver && (
+        <Card>
+          <PersonLink person={trip.driver} />
+          <Fact label={t('tracking.car')} value={isolated(`${make} ${model} · ${color}`)} />
+          {plate !== null && <Fact label={t('tracking.plate')} value={isolated(plate)} />}
+        </Card>
+      )}
+    </>
+  );
+};
+
+export const LiveTripScreen = ({ route }: ScreenProps<'LiveTrip'>): ReactNode => {
+  const { tripId } = route.params;
+  const query = useLiveTrip(tripId);
+  const live = query.data;
+  return (
+    <Screen
+      title={t('tracking.title')}
+      subtitle={live && routeOf(live)}
+      onRefresh={query.refetch}
+      // SOS is there even when the trip cannot be loaded.
+      footer={
+        <>
+          <SosStatus tripId={tripId} />
+          <Row align="flex-start">
+            {live && !hasTripEnded(live.trip.status) && (
+              <ShareButton tripId={tripId} link={live.shareLink} route={routeOf(live)} />
+            )}
+            <SosButton tripId={tripId} />
+          </Row>
+        </>
+      }
+    >
+      <Loaded query={query}>
+        {(loaded) => <Journey live={loaded} receivedAt={query.dataUpdatedAt} />}
+      </Loaded>
+    </Screen>
+  );
+};
