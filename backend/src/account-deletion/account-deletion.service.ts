@@ -5,7 +5,6 @@ import { Database } from '../database/database';
 import { EventBus } from '../events/event-bus';
 import { AccountDeletionAsked } from '../users/account.events';
 import type { User } from '../users/user.entity';
-import type { Wallet } from '../wallet/wallet.entity';
 import { WalletService } from '../wallet/wallet.service';
 import type { Withdrawal } from '../withdrawals/withdrawal.entity';
 import type { NewWithdrawal } from '../withdrawals/withdrawals.requests';
@@ -15,6 +14,8 @@ import { Erasure } from './erasure';
 
 // Stronger than the usual lock: it also waits for any new row that refers to this user.
 const LOCK_LIVE_USER = 'SELECT * FROM users WHERE id = $1 AND "deletedAt" IS NULL FOR UPDATE';
+
+const stillHeld = (held: Piastres): Refusal => new Refusal('MONEY_STILL_HELD', { held });
 
 @Injectable()
 export class AccountDeletionService {
@@ -27,17 +28,18 @@ export class AccountDeletionService {
   ) {}
 
   async check(userId: string): Promise<DeletionCheck> {
-    const wallet = await this.wallets.walletOf(userId);
-    const blockers = await this.blockersOf(wallet);
+    const objections = await this.events.objectionsTo(new AccountDeletionAsked(userId));
+    const { balance, held } = await this.wallets.walletOf(userId);
+    const blockers = held > 0 ? [...objections, stillHeld(held)] : objections;
     return {
-      balance: wallet.balance,
+      balance,
       blockers: blockers.map(({ code, message, details = {} }) => ({ code, message, details })),
     };
   }
 
   withdrawEverything(userId: string, request: NewWithdrawal): Promise<Withdrawal> {
     return this.db.transaction(async () => {
-      await this.lockIdleWallet(userId);
+      await this.lockIdleAccount(userId);
       return this.withdrawals.request(userId, request, { isClosing: true });
     });
   }
@@ -45,8 +47,7 @@ export class AccountDeletionService {
   /** `givenUp` must be the whole balance, so nobody loses money that they did not see. */
   delete(userId: string, givenUp: Piastres): Promise<void> {
     return this.db.transaction(async () => {
-      const user = await this.db.one<User>(LOCK_LIVE_USER, [userId]);
-      const { balance } = await this.lockIdleWallet(userId);
+      const { user, balance } = await this.lockIdleAccount(userId);
       if (balance > 0) {
         if (balance !== givenUp) throw new Refusal('BALANCE_REMAINS', { balance });
         await this.wallets.forfeit(userId, balance);
@@ -55,15 +56,11 @@ export class AccountDeletionService {
     });
   }
 
-  private async lockIdleWallet(userId: string): Promise<Wallet> {
-    const wallet = await this.wallets.lockOne(userId);
-    const [blocker] = await this.blockersOf(wallet);
-    if (blocker) throw blocker;
-    return wallet;
-  }
-
-  private async blockersOf({ userId, held }: Wallet): Promise<Refusal[]> {
-    const objections = await this.events.objectionsTo(new AccountDeletionAsked(userId));
-    return held > 0 ? [...objections, new Refusal('MONEY_STILL_HELD', { held })] : objections;
+  private async lockIdleAccount(userId: string): Promise<{ user: User; balance: Piastres }> {
+    const user = await this.db.one<User>(LOCK_LIVE_USER, [userId]);
+    await this.events.publish(new AccountDeletionAsked(userId));
+    const { balance, held } = await this.wallets.lockOne(userId);
+    if (held > 0) throw stillHeld(held);
+    return { user, balance };
   }
 }

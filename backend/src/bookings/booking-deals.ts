@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { Database } from '../database/database';
 import { type Deal, Deals } from '../deals/deals';
+import { Statement } from '../wallet/statement';
 import { Booking } from './booking.entity';
 
 function stageOf({ status, acceptedAt }: Booking): Deal['stage'] {
@@ -11,7 +12,8 @@ function stageOf({ status, acceptedAt }: Booking): Deal['stage'] {
 /** Lets chat, ratings and reports find the two sides of a booking. */
 @Injectable()
 export class BookingDeals {
-  constructor(db: Database, deals: Deals) {
+  constructor(db: Database, deals: Deals, statement: Statement) {
+    statement.describe('booking', 'SELECT id, "fromPlaceId", "toPlaceId" FROM bookings');
     deals.register('booking', async (id) => {
       const booking = await db.get(Booking, id);
       const { passengerId: customerId, driverId: providerId, endedAt, tripId } = booking;

@@ -8,6 +8,7 @@ import { type Deal, Deals } from '../deals/deals';
 import { History } from '../history/history';
 import { newestFirst, type Page, pageOf, type PageQuery } from '../paging/paging';
 import { publicProfileSql } from '../users/public-profile';
+import { Statement } from '../wallet/statement';
 import { roleIn } from './rental-store';
 import { Rental, RENTAL_IS_OPEN } from './rental.entity';
 import type { MyRentalsQuery } from './rentals.requests';
@@ -76,7 +77,9 @@ export class RentalQueries {
     private readonly clock: Clock,
     private readonly history: History,
     deals: Deals,
+    statement: Statement,
   ) {
+    statement.describe('rental', `SELECT id, car ->> 'model' AS "carModel" FROM rentals`);
     deals.register('rental', async (id) => {
       const rental = await db.get(Rental, id);
       const { renterId: customerId, ownerId: providerId, endedAt, carId } = rental;

@@ -7,6 +7,7 @@ import { type Deal, Deals } from '../deals/deals';
 import { EventBus } from '../events/event-bus';
 import { PushSender } from '../notifications/push-sender';
 import { AccountDeleted, AccountDeletionAsked, AccountSuspended } from '../users/account.events';
+import { Statement } from '../wallet/statement';
 import { OpenRequests } from './open-requests';
 import { IS_DUE, ServiceJobs } from './service-jobs';
 import { serviceNotice } from './service-notices';
@@ -31,6 +32,7 @@ export class ServiceUpkeep implements OnModuleInit {
     private readonly db: Database,
     private readonly deadlines: Deadlines,
     private readonly deals: Deals,
+    private readonly statement: Statement,
     private readonly events: EventBus,
     private readonly push: PushSender,
     private readonly openRequests: OpenRequests,
@@ -39,6 +41,10 @@ export class ServiceUpkeep implements OnModuleInit {
 
   onModuleInit(): void {
     this.deals.register('service_request', (id) => this.dealOf(id));
+    this.statement.describe(
+      'service_request',
+      'SELECT id, "originPlaceId" AS "fromPlaceId", "destPlaceId" AS "toPlaceId" FROM service_requests',
+    );
     this.deadlines.register({
       name: 'service request',
       entity: ServiceRequest,

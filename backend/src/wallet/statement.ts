@@ -1,18 +1,39 @@
+import type { Details } from '@intercity/domain/refusal';
+import type { SubjectKind } from '@intercity/domain/subject';
 import { Injectable } from '@nestjs/common';
-import { Database } from '../database/database';
+import { Database, type Identified } from '../database/database';
 import { newestFirst, type Page, pageOf, type PageQuery } from '../paging/paging';
 import type { Transaction } from './transaction.entity';
 import { toTransactionView, type TransactionView } from './wallet.responses';
 
 @Injectable()
 export class Statement {
+  private readonly descriptions = new Map<SubjectKind, string>();
+
   constructor(private readonly db: Database) {}
+
+  /** `select` gives a record's id, and the few facts that help a person recognise it. */
+  describe(kind: SubjectKind, select: string): void {
+    this.descriptions.set(kind, `${select} WHERE id = ANY($1)`);
+  }
 
   async of(userId: string, query: PageQuery): Promise<Page<TransactionView>> {
     const rows = await this.db.rows<Transaction>(
       'SELECT * FROM transactions WHERE "userId" = $1 AND id < $2 ORDER BY id DESC LIMIT $3',
       [userId, ...newestFirst(query)],
     );
-    return pageOf(rows, query, toTransactionView);
+    const about = await this.factsByRefId(rows);
+    return pageOf(rows, query, (row) => toTransactionView(row, about.get(row.refId)));
+  }
+
+  private async factsByRefId(lines: Transaction[]): Promise<Map<string, Details>> {
+    const found = new Map<string, Details>();
+    for (const [kind, sql] of this.descriptions) {
+      const ids = lines.filter(({ refKind }) => refKind === kind).map(({ refId }) => refId);
+      if (ids.length === 0) continue;
+      const records = await this.db.rows<Identified & Details>(sql, [ids]);
+      for (const { id, ...facts } of records) found.set(id, facts);
+    }
+    return found;
   }
 }

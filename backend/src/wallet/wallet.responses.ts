@@ -1,5 +1,6 @@
 import { type Instant, toInstant } from '@intercity/domain/cairo-time';
 import type { Piastres } from '@intercity/domain/money';
+import type { Details } from '@intercity/domain/refusal';
 import { SUBJECT_KINDS, type SubjectKind } from '@intercity/domain/subject';
 import {
   type Purpose,
@@ -26,10 +27,22 @@ export class TransactionView {
   @Out.Choice(PURPOSES) purpose!: Purpose;
   @Out.Choice(SUBJECT_KINDS) refKind!: SubjectKind;
   @Out.Id() refId!: string;
+  @Out.Details({ description: '`fromPlaceId` and `toPlaceId`, or `carModel`, or nothing.' })
+  about!: Details;
   @Out.Instant() createdAt!: Instant;
 }
 
-export function toTransactionView(transaction: Transaction): TransactionView {
+export function toTransactionView(transaction: Transaction, about: Details = {}): TransactionView {
   const { id, type, amount, status, purpose, refKind, refId, createdAt } = transaction;
-  return { id, type, amount, status, purpose, refKind, refId, createdAt: toInstant(createdAt) };
+  return {
+    id,
+    type,
+    amount,
+    status,
+    purpose,
+    refKind,
+    refId,
+    about,
+    createdAt: toInstant(createdAt),
+  };
 }

@@ -13,6 +13,7 @@ import { EventBus } from '../events/event-bus';
 import { newestFirst, type PageQuery } from '../paging/paging';
 import { Realtime } from '../realtime/realtime';
 import { AccountDeleted, AccountDeletionAsked } from '../users/account.events';
+import { UsersService } from '../users/users.service';
 import { WalletService } from '../wallet/wallet.service';
 import { Withdrawal } from './withdrawal.entity';
 import type { NewWithdrawal } from './withdrawals.requests';
@@ -24,6 +25,7 @@ export class WithdrawalsService {
   constructor(
     private readonly db: Database,
     private readonly clock: Clock,
+    private readonly users: UsersService,
     private readonly wallets: WalletService,
     private readonly realtime: Realtime,
     events: EventBus,
@@ -57,6 +59,7 @@ export class WithdrawalsService {
     return this.db.transaction(async () => {
       const accountDetails = attempt(() => readPayoutAccount(typed, method));
       if (accountDetails instanceof Refusal) throw accountDetails.at('accountDetails');
+      await this.users.lockLive(userId);
       const { balance, held } = await this.wallets.lockOne(userId);
       assertWithdrawable(amount, balance, isClosing);
 

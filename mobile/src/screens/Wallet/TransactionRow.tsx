@@ -8,7 +8,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useOpenSubject } from '../../hooks/useOpenSubject';
 import { t } from '../../i18n';
-import { formatClock, leftToRight } from '../../i18n/format';
+import { formatClock, formatRoute, isolated, leftToRight } from '../../i18n/format';
 
 function titleOf({ type, purpose }: TransactionView): string {
   if (purpose === 'closed_account') return t('wallet.statement.givenUp');
@@ -18,6 +18,13 @@ function titleOf({ type, purpose }: TransactionView): string {
     );
   }
   return t(`wallet.statement.type.${type}`, { purpose: t(`wallet.statement.purpose.${purpose}`) });
+}
+
+function subjectOf({
+  about: { fromPlaceId, toPlaceId, carModel },
+}: TransactionView): string | null {
+  if (fromPlaceId) return formatRoute(String(fromPlaceId), String(toPlaceId));
+  return carModel ? isolated(String(carModel)) : null;
 }
 
 /** Only a line that moved the balance has a sign, so nothing looks charged twice. */
@@ -48,12 +55,14 @@ const Remark = ({ transaction }: { transaction: TransactionView }): ReactNode =>
 export const TransactionRow = ({ transaction }: { transaction: TransactionView }): ReactNode => {
   const openSubject = useOpenSubject();
   const { refKind: kind, refId: id, createdAt } = transaction;
+  const subject = subjectOf(transaction);
   return (
     <Touchable onPress={() => openSubject({ kind, id })}>
       <Row gap="md">
         <SubjectIcon kind={kind} />
         <Stack gap="none" grow>
           <Text variant="strong">{titleOf(transaction)}</Text>
+          {subject !== null && <Text variant="caption">{subject}</Text>}
           <Remark transaction={transaction} />
         </Stack>
         <Stack gap="none" align="flex-end">
