@@ -1,4 +1,6 @@
 import { Module } from '@nestjs/common';
+import { TripSearchController } from './trip-search.controller';
+import { TripSearchService } from './trip-search.service';
 
-@Module({})
+@Module({ controllers: [TripSearchController], providers: [TripSearchService] })
 export class TripSearchModule {}

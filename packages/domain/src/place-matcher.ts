@@ -1,6 +1,6 @@
 import { allNameForms, type Form, formOf, type NameForm } from './place-matching/names';
 import { soundDistance } from './place-matching/sound';
-import { bareWords, mendings, withoutLinkingWords, wordsOf } from './place-matching/spelling';
+import { bareWords, lettersSpeltWithSlip, withoutLinkingWords, wordsOf } from './place-matching/spelling';
 import { type Place, PLACES } from './places';
 
 export const PLACE_QUERY_LENGTH = { max: 60 } as const;
@@ -15,7 +15,7 @@ export interface PlaceMatch {
 const DOUBT = {
   alias: 1,
   unfinished: 2,
-  strayArticle: 2,
+  strayArticle: 3,
   tail: 3,
   governorate: 4,
   bySound: 5,
@@ -40,11 +40,11 @@ function byProminence({ place: first }: PlaceMatch, { place: second }: PlaceMatc
 function doubtOfTypo(typed: string, name: string): number {
   if (typed.length < SHORTEST_WITH_TYPO || name.length < typed.length - 1) return Infinity;
   // One slip cannot spoil both of the first two letters.
-  if (![name[0], name[1]].some((letter) => letter === typed[0] || letter === typed[1]))
-    return Infinity;
-  const mended = mendings(typed, name);
-  if (mended.includes(name)) return DOUBT.typo;
-  const isBegun = typed.length > SHORTEST_WITH_TYPO && mended.some((text) => name.startsWith(text));
+  const isNearStart = (letter?: string): boolean => letter === name[0] || letter === name[1];
+  if (!isNearStart(typed[0]) && !isNearStart(typed[1])) return Infinity;
+  const letters = lettersSpeltWithSlip(typed, name);
+  if (letters === name.length) return DOUBT.typo;
+  const isBegun = letters > 0 && typed.length > SHORTEST_WITH_TYPO;
   return isBegun ? DOUBT.typo + DOUBT.unfinishedGuess : Infinity;
 }
 
@@ -75,12 +75,13 @@ export function matchPlaces(query: string): PlaceMatch[] {
 
   const typed = formOf(withoutLinkingWords(words));
   const bare = formOf(bareWords(words));
+  const hasArticle = bare.spelling !== typed.spelling;
   const best = new Map<Place, PlaceMatch & { doubt: number }>();
   for (const name of allNameForms()) {
-    const ifBare = bare.spelling === typed.spelling ? Infinity : doubtOfForm(bare, name);
-    const doubt =
-      doubtOfName(name) + Math.min(doubtOfForm(typed, name), DOUBT.strayArticle + ifBare);
-    if (doubt < (best.get(name.place)?.doubt ?? Infinity)) best.set(name.place, { ...name, doubt });
+    const { form, place, alias } = name;
+    const ifBare = hasArticle ? DOUBT.strayArticle + doubtOfForm(bare, form) : Infinity;
+    const doubt = doubtOfName(name) + Math.min(doubtOfForm(typed, form), ifBare);
+    if (doubt < (best.get(place)?.doubt ?? Infinity)) best.set(place, { place, alias, doubt });
   }
 
   const matches = [...best.values()];

@@ -8,7 +8,8 @@ export interface Form {
   sound: string;
 }
 
-export interface NameForm extends Form {
+export interface NameForm {
+  form: Form;
   place: Place;
   /** Set when this is a district or another name, not the place's own. */
   alias?: string;
@@ -28,7 +29,7 @@ function formsOfName(place: Place, name: string): NameForm[] {
   const tails = wholes.flatMap((whole) => whole.slice(1).map((_, at) => whole.slice(at + 1)));
   return [...wholes, ...tails]
     .filter((form, at, all) => all.findIndex((other) => other.join() === form.join()) === at)
-    .map((form) => ({ ...formOf(form), place, alias, isTail: !wholes.includes(form) }));
+    .map((form) => ({ form: formOf(form), place, alias, isTail: !wholes.includes(form) }));
 }
 
 function namesOf({ kind, nameAr, nameEn, aliases }: Place): string[] {

@@ -33,8 +33,8 @@ const SLIP = 10;
 const SWAP_COSTS = {
   1: ['.a', '.i', '.u'],
   2: ['qk', '3a'],
-  3: ['ai', 'au', 'iu', 'gG', 'qg', 'sz', '3i'],
-  5: ['dz', 'st', 'kK', 'hK', 'qa'],
+  3: ['ai', 'au', 'iu', 'gG', 'qg', 'sz', 'dz', '3i'],
+  5: ['st', 'kK', 'hK', 'qa'],
 };
 // Cairenes swallow the qaf, and English has no letter for the ain.
 const SKIP_COSTS = { 0: UNWRITTEN, 1: '3', 4: 'aiu', 5: 'qh' };
@@ -62,6 +62,18 @@ for (const [cost, pairs] of Object.entries(SWAP_COSTS)) {
 
 const skipCost = (sounds: string, at: number): number => skipCosts[sounds.charCodeAt(at)] ?? SLIP;
 
+const swapCost = (typed: string, at: number, name: string, read: number): number =>
+  swapCosts[typed.charCodeAt(at) * CODES + name.charCodeAt(read)] ?? SLIP;
+
+/** Rules out most names at a glance. Either side may open with a sound that the other drops. */
+function openAlike(typed: string, name: string): boolean {
+  return (
+    swapCost(typed, 0, name, 0) < SLIP ||
+    (skipCost(typed, 0) < SLIP && typed[1] === name[0]) ||
+    (skipCost(name, 0) < SLIP && typed[0] === name[1])
+  );
+}
+
 function soundOfWord(word: string): string {
   return word
     .replace(/(ه|[ae]h)$/, 'a')
@@ -85,6 +97,8 @@ export function soundDistance(
   name: string,
   { limit, unfinished }: { limit: number; unfinished: number },
 ): number {
+  if (!name || !openAlike(typed, name)) return Infinity;
+
   // The cost of matching what has been read of the name to each beginning of `typed`.
   const costs = [0];
   for (let at = 0, total = 0; at < typed.length; at++) costs.push((total += skipCost(typed, at)));
@@ -95,7 +109,7 @@ export function soundDistance(
     let cost = (lowest = costs[0] = diagonal + skipCost(name, read));
     for (let at = 0; at < typed.length; at++) {
       const above = costs[at + 1] ?? 0;
-      const swap = swapCosts[typed.charCodeAt(at) * CODES + name.charCodeAt(read)] ?? SLIP;
+      const swap = swapCost(typed, at, name, read);
       cost = Math.min(diagonal + swap, above + skipCost(name, read), cost + skipCost(typed, at));
       costs[at + 1] = cost;
       lowest = Math.min(lowest, cost);

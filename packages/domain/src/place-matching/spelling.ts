@@ -18,7 +18,8 @@ export function wordsOf(text: string): string[] {
     .replace(/7['’]/g, 'kh')
     .replace(MARKS, '')
     .replace(/./g, (letter) => PLAIN_LETTERS[letter] ?? letter)
-    .replace(/(\d)th\b/g, '$1');
+    .replace(/(\d)th\b/g, '$1')
+    .replace(/^st\b/, 'saint');
   return plain.match(/[\p{L}\d]+/gu) ?? [];
 }
 
@@ -35,15 +36,24 @@ export function bareWords(words: string[]): string[] {
   return bare.length > 0 ? bare : words;
 }
 
-/** What `typed` becomes by mending its first difference from `name` in each possible way. */
-export function mendings(typed: string, name: string): string[] {
+/** Letters of the typed text and of the name that a wrong, missing, extra or swapped letter spans. */
+const SLIPS = [
+  [0, 1],
+  [1, 1],
+  [2, 2],
+  [1, 0],
+] as const;
+
+/** How many letters of `name` are spelt by `typed` once one slip is mended; 0 if that is not enough. */
+export function lettersSpeltWithSlip(typed: string, name: string): number {
   let at = 0;
   while (at < typed.length && typed[at] === name[at]) at++;
-  const [before, wanted] = [typed.slice(0, at), name.charAt(at)];
-  return [
-    before + wanted + typed.slice(at + 1),
-    before + wanted + typed.slice(at),
-    before + typed.slice(at + 1),
-    before + typed.charAt(at + 1) + typed.charAt(at) + typed.slice(at + 2),
-  ];
+  const isSwapped = typed[at] === name[at + 1] && typed[at + 1] === name[at];
+  for (const [inTyped, inName] of SLIPS) {
+    if (inTyped === 2 && !isSwapped) continue;
+    if (name.startsWith(typed.slice(at + inTyped), at + inName)) {
+      return Math.min(name.length, typed.length - inTyped + inName);
+    }
+  }
+  return 0;
 }

@@ -1,0 +1,73 @@
+import { Refusal } from '@intercity/domain/refusal';
+import { assertSearchable, MAX_RIDE_ALERTS, spanOf } from '@intercity/domain/trip-search';
+import { Injectable } from '@nestjs/common';
+import { NIL } from 'uuid';
+import { Clock } from '../clock/clock';
+import { newId } from '../database/columns';
+import { Database } from '../database/database';
+import { Deadlines } from '../deadlines/deadlines';
+import { EventBus } from '../events/event-bus';
+import { type Page, pageOf, type PageQuery } from '../paging/paging';
+import type { WantedSeats } from '../trip-search/trip-search.requests';
+import { AccountDeleted, AccountSuspended } from '../users/account.events';
+import { User } from '../users/user.entity';
+import { RideAlert } from './ride-alert.entity';
+import { type RideAlertView, toRideAlertView } from './ride-alerts.responses';
+
+@Injectable()
+export class RideAlertsService {
+  constructor(
+    private readonly db: Database,
+    private readonly clock: Clock,
+    deadlines: Deadlines,
+    events: EventBus,
+  ) {
+    deadlines.expire(RideAlert, '"expiresAt" <= $1');
+    for (const event of [AccountSuspended, AccountDeleted]) {
+      events.on(event, async ({ userId }) => {
+        await db.manager.delete(RideAlert, { userId });
+      });
+    }
+  }
+
+  /** Asking again for the same route and date changes the number of seats. */
+  set(userId: string, wanted: WantedSeats): Promise<RideAlert> {
+    const { originPlaceId, destPlaceId, date, seats } = wanted;
+    const [now, [, expiresAt]] = [this.clock.now(), spanOf(date)];
+    assertSearchable(wanted);
+    if (expiresAt <= now) throw new Refusal('ALERT_DATE_PASSED').at('date');
+
+    return this.db.transaction(async () => {
+      await this.db.lock(User, userId);
+      const alert = await this.db.one<RideAlert>(
+        `INSERT INTO ride_alerts
+           (id, "createdAt", "userId", "originPlaceId", "destPlaceId", date, seats, "expiresAt")
+         VALUES ($1, $2, $3, $4, $5, $6, $7, $8)
+         ON CONFLICT (date, "originPlaceId", "destPlaceId", "userId") DO UPDATE SET seats = $7
+         RETURNING *`,
+        [newId(), now, userId, originPlaceId, destPlaceId, date, seats, expiresAt],
+      );
+      if ((await this.db.manager.countBy(RideAlert, { userId })) > MAX_RIDE_ALERTS) {
+        throw new Refusal('TOO_MANY_ALERTS', { max: MAX_RIDE_ALERTS });
+      }
+      return alert;
+    });
+  }
+
+  /** The soonest first. */
+  async list(userId: string, query: PageQuery): Promise<Page<RideAlertView>> {
+    const { rank = 0, id = NIL } = query.cursor ?? {};
+    const rows = await this.db.rows<RideAlert>(
+      `SELECT * FROM ride_alerts
+       WHERE "userId" = $1 AND "expiresAt" > $2 AND ("expiresAt", id) > ($3, $4)
+       ORDER BY "expiresAt", id LIMIT $5`,
+      [userId, this.clock.now(), new Date(rank), id, query.limit + 1],
+    );
+    return pageOf(rows, query, toRideAlertView, (alert) => alert.expiresAt.getTime());
+  }
+
+  /** One that has just gone off, or is someone else's, is simply not there. */
+  async remove(userId: string, id: string): Promise<void> {
+    await this.db.manager.delete(RideAlert, { id, userId });
+  }
+}
