@@ -1,3 +1,15 @@
 export type SearchRoutes = {
-  TripResults: { originPlaceId: string; destPlaceId: string; date?: string; seats?: string };
+  /** Without a date, it opens on the first day that has trips. */
+  TripResults: {
+    originPlaceId: string;
+    destPlaceId: string;
+    date?: string;
+    seats?: string;
+    sort?: string;
+    timeOfDay?: string;
+    maxPrice?: string;
+    wishes?: string;
+  };
+  RideAlerts: undefined;
+  WaitingRiders: undefined;
 };

@@ -1,4 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { refreshEverything } from '../../api/queryClient';
 import { Screen } from '../../components/Screen';
+import { useRecentSearches } from '../../storage/recentSearches';
+import { Hero } from './home/Hero';
+import { NextTrip } from './home/NextTrip';
+import { PopularRoutes } from './home/PopularRoutes';
+import { RecentSearches } from './home/RecentSearches';
+import { TripShortcuts } from './home/TripShortcuts';
+import { WaitingMenu } from './home/WaitingMenu';
+import { toParams } from './results/params';
+import { SearchForm } from './SearchForm';
 
-export const TripSearchScreen = (): ReactNode => <Screen />;
+export const TripSearchScreen = (): ReactNode => {
+  const { navigate } = useNavigation();
+  const latest = useRecentSearches(({ searches }) => searches[0]);
+  return (
+    <Screen onRefresh={refreshEverything}>
+      <NextTrip />
+      <Hero>
+        <SearchForm
+          key={JSON.stringify(latest)}
+          initial={latest}
+          onSearch={(search) => navigate('TripResults', toParams(search))}
+        />
+      </Hero>
+      <TripShortcuts />
+      <RecentSearches />
+      <PopularRoutes />
+      <WaitingMenu />
+    </Screen>
+  );
+};

@@ -1,0 +1,86 @@
+import { SEATS } from '@intercity/domain/limits';
+import { attempt, Refusal } from '@intercity/domain/refusal';
+import { assertSearchable, type Route } from '@intercity/domain/trip-search';
+import { type ReactNode, useState } from 'react';
+import { Button } from '../../components/Button';
+import { ChoiceField } from '../../components/inputs/ChoiceField';
+import { DateTimeField } from '../../components/inputs/DateTimeField';
+import { PickerField } from '../../components/inputs/PickerField';
+import { PlacePickerModal } from '../../components/inputs/PlacePickerModal';
+import { Row, Stack } from '../../components/Layout';
+import { t } from '../../i18n';
+import type { Search } from '../../storage/recentSearches';
+import { RouteFields } from './RouteFields';
+import { useToday } from './days';
+
+const BLANK: Search = { originPlaceId: '', destPlaceId: '', date: '', seats: SEATS.min };
+const SEAT_COUNTS = Array.from({ length: SEATS.max }, (_, index) => index + 1);
+
+interface SearchFormProps {
+  initial?: Search;
+  onSearch(search: Search): void;
+}
+
+export const SearchForm = ({ initial = BLANK, onSearch }: SearchFormProps): ReactNode => {
+  const today = useToday();
+  const [draft, setDraft] = useState(initial);
+  const [choosing, setChoosing] = useState<keyof Route | 'seats'>();
+  const search = { ...draft, date: draft.date < today ? today : draft.date };
+  const refusal = search.originPlaceId && attempt(() => assertSearchable(search));
+
+  const change = (changes: Partial<Search>): void => {
+    setDraft({ ...draft, ...changes });
+    setChoosing(undefined);
+  };
+  const submit = (): void => {
+    if (!search.originPlaceId) return setChoosing('originPlaceId');
+    if (!search.destPlaceId) return setChoosing('destPlaceId');
+    if (!refusal) onSearch(search);
+  };
+
+  return (
+    <Stack>
+      <RouteFields
+        route={search}
+        error={refusal instanceof Refusal ? t(`errors.${refusal.code}`) : undefined}
+        onChoose={setChoosing}
+        onChange={change}
+      />
+      <Row align="flex-start">
+        <Stack grow>
+          <DateTimeField
+            mode="date"
+            label={t('search.form.date')}
+            min={today}
+            value={search.date}
+            onChange={(date) => change({ date })}
+          />
+        </Stack>
+        <PickerField
+          label={t('search.form.seats')}
+          icon="person-outline"
+          text={String(search.seats)}
+          onPress={() => setChoosing(choosing === 'seats' ? undefined : 'seats')}
+        />
+      </Row>
+      {choosing === 'seats' && (
+        <ChoiceField
+          label={t('search.form.howManySeats')}
+          options={SEAT_COUNTS}
+          labelOf={String}
+          value={search.seats}
+          onChange={(seats) => change({ seats })}
+        />
+      )}
+      <Button icon="search" label={t('search.form.submit')} onPress={submit} />
+      {choosing && choosing !== 'seats' && (
+        <PlacePickerModal
+          governorates
+          title={t(`search.form.${choosing}.question`)}
+          onChoose={(placeId) => change({ [choosing]: placeId })}
+          onClose={() => setChoosing(undefined)}
+        />
+      )}
+    </Stack>
+  );
+};

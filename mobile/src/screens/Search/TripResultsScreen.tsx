@@ -1,0 +1,104 @@
+import { TRIP_SORTS } from '@intercity/domain/trip-search';
+import { type ReactNode, useState } from 'react';
+import { itemsOf } from '../../api/queries';
+import { IconButton } from '../../components/IconButton';
+import { Row, Stack } from '../../components/Layout';
+import { PagedList } from '../../components/PagedList';
+import { Screen } from '../../components/Screen';
+import { Segments } from '../../components/Segments';
+import { Sheet } from '../../components/Sheet';
+import { t } from '../../i18n';
+import { formatRoute } from '../../i18n/format';
+import type { ScreenProps } from '../../navigation/screenTable';
+import { dateAndSeats } from './days';
+import { AlertButton } from './results/AlertButton';
+import { DateStrip } from './results/DateStrip';
+import { FilterForm } from './results/FilterForm';
+import { NearbyTrips } from './results/NearbyTrips';
+import { NoMatchForFilters, NoTrips } from './results/NoTrips';
+import {
+  countFilters,
+  type Filters,
+  NO_FILTERS,
+  type ResultsParams,
+  toFilterParams,
+  toParams,
+} from './results/params';
+import { TripCard } from './results/TripCard';
+import { useResults } from './results/useResults';
+import { SearchForm } from './SearchForm';
+
+export const TripResultsScreen = (screen: ScreenProps<'TripResults'>): ReactNode => {
+  const { search, sort, filters, dates, days, trips, nearby } = useResults(screen);
+  const [sheet, setSheet] = useState<'search' | 'filters'>();
+  const filterCount = countFilters(filters);
+  const hasTrips = itemsOf(trips.data).length > 0;
+  const hasNearby = itemsOf(nearby.data).length > 0;
+  const hasNothingToSort = trips.isSuccess && !hasTrips && !hasNearby && filterCount === 0;
+
+  const closeSheet = (): void => setSheet(undefined);
+  const change = (params: Partial<ResultsParams>): void => {
+    closeSheet();
+    screen.navigation.setParams(params);
+  };
+  const chooseDate = (date: string): void => change({ date });
+  const applyFilters = (chosen: Filters): void => change(toFilterParams(chosen));
+
+  const sortAndFilter = (
+    <Row>
+      <Stack grow>
+        <Segments
+          options={TRIP_SORTS}
+          labelOf={(option) => t(`search.sorts.${option}`)}
+          value={sort}
+          onChange={(chosen) => change({ sort: chosen })}
+        />
+      </Stack>
+      <IconButton
+        icon="options-outline"
+        label={t('search.filters.title')}
+        count={filterCount}
+        onPress={() => setSheet('filters')}
+      />
+    </Row>
+  );
+
+  return (
+    <Screen
+      scrolls={false}
+      title={formatRoute(search.originPlaceId, search.destPlaceId)}
+      subtitle={dateAndSeats(search)}
+      actions={<IconButton icon="search" label={t('search.results.change')} onPress={() => setSheet('search')} />}
+    >
+      <PagedList
+        query={trips}
+        renderItem={(trip) => <TripCard trip={trip} search={search} />}
+        header={
+          <>
+            <DateStrip dates={dates} days={days} value={search.date} onChange={chooseDate} />
+            {!hasNothingToSort && sortAndFilter}
+          </>
+        }
+        empty={
+          filterCount > 0 ? (
+            <NoMatchForFilters onClear={() => applyFilters(NO_FILTERS)} />
+          ) : (
+            <NoTrips search={search} days={days} hasNearby={hasNearby} onChooseDate={chooseDate} />
+          )
+        }
+        footer={
+          <>
+            <NearbyTrips query={nearby} search={search} />
+            {hasTrips && <AlertButton search={search} variant="secondary" label={t('search.alerts.setForNew')} />}
+          </>
+        }
+      />
+      <Sheet isOpen={sheet === 'search'} title={t('search.results.change')} onClose={closeSheet}>
+        <SearchForm initial={search} onSearch={(changed) => change(toParams(changed))} />
+      </Sheet>
+      <Sheet isOpen={sheet === 'filters'} title={t('search.filters.title')} onClose={closeSheet}>
+        <FilterForm initial={filters} onApply={applyFilters} />
+      </Sheet>
+    </Screen>
+  );
+};

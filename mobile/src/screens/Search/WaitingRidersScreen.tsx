@@ -1,0 +1,37 @@
+import type { RouteDemandView } from '@intercity/api-client';
+import type { ReactNode } from 'react';
+import { useRouteDemand } from '../../api/search';
+import { Card } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { Row, Stack } from '../../components/Layout';
+import { PagedList } from '../../components/PagedList';
+import { Pill } from '../../components/Pill';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { t } from '../../i18n';
+import { formatRoute } from '../../i18n/format';
+import { dateAndSeats } from './days';
+import { PostRouteButton } from './PostRouteButton';
+
+const DemandCard = ({ demand }: { demand: RouteDemandView }): ReactNode => (
+  <Card>
+    <Row align="flex-start">
+      <Stack gap="none" grow>
+        <Text variant="heading">{formatRoute(demand.originPlaceId, demand.destPlaceId)}</Text>
+        <Text variant="caption">{dateAndSeats(demand)}</Text>
+      </Stack>
+      <Pill tone="success" icon="people" label={t('search.demand.people', { count: demand.people })} />
+    </Row>
+    <PostRouteButton compact route={demand} date={demand.date} />
+  </Card>
+);
+
+export const WaitingRidersScreen = (): ReactNode => (
+  <Screen scrolls={false} title={t('search.demand.title')} subtitle={t('search.demand.about')}>
+    <PagedList
+      query={useRouteDemand()}
+      renderItem={(demand) => <DemandCard demand={demand} />}
+      empty={<EmptyState title={t('search.demand.none')} message={t('search.demand.noneHint')} />}
+    />
+  </Screen>
+);

@@ -1,0 +1,58 @@
+import { roadKm } from '@intercity/domain/distance';
+import { placeOf } from '@intercity/domain/places';
+import { attempt } from '@intercity/domain/refusal';
+import { MAIN_ROUTES, type Route } from '@intercity/domain/trip-search';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { usePopularRoutes } from '../../../api/search';
+import { Card } from '../../../components/Card';
+import { Row, Stack } from '../../../components/Layout';
+import { Text } from '../../../components/Text';
+import { t } from '../../../i18n';
+import { formatPlace } from '../../../i18n/format';
+import { space } from '../../../theme/metrics';
+import { typography } from '../../../theme/typography';
+import { RouteRail } from '../RouteRail';
+
+const RouteTile = ({ originPlaceId, destPlaceId }: Route): ReactNode => {
+  const { navigate } = useNavigation();
+  // A newer server can know a town that this version of the app does not.
+  const km = attempt(() => Math.round(roadKm(placeOf(originPlaceId), placeOf(destPlaceId))));
+  return (
+    <Card onPress={() => navigate('TripResults', { originPlaceId, destPlaceId })} style={styles.tile}>
+      <Row>
+        <RouteRail rowHeight={typography.strong.lineHeight} />
+        <Stack gap="none" grow>
+          {[originPlaceId, destPlaceId].map((placeId) => (
+            <Text key={placeId} variant="strong" numberOfLines={1}>
+              {formatPlace(placeId)}
+            </Text>
+          ))}
+        </Stack>
+      </Row>
+      {typeof km === 'number' && <Text variant="caption">{t('search.home.aboutKm', { km })}</Text>}
+    </Card>
+  );
+};
+
+export const PopularRoutes = (): ReactNode => {
+  const routes = usePopularRoutes().data?.items ?? MAIN_ROUTES;
+  return (
+    <Stack gap="sm" style={styles.section}>
+      <Text role="heading" aria-level={2} variant="heading">
+        {t('search.home.popular')}
+      </Text>
+      <Row wrap gap="md" align="stretch">
+        {routes.map((route) => (
+          <RouteTile key={`${route.originPlaceId} ${route.destPlaceId}`} {...route} />
+        ))}
+      </Row>
+    </Stack>
+  );
+};
+
+const styles = StyleSheet.create({
+  section: { paddingTop: space.sm },
+  tile: { flexGrow: 1, flexBasis: '40%', gap: space.xs, paddingVertical: space.md },
+});

@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { Row, Stack } from '../../../components/Layout';
+import { MenuRow } from '../../../components/MenuRow';
+import { Text } from '../../../components/Text';
+import { t } from '../../../i18n';
+import { formatRoute } from '../../../i18n/format';
+import { forgetSearches, type Search, useRecentSearches } from '../../../storage/recentSearches';
+import { toParams } from '../results/params';
+import { dateAndSeats, useToday } from '../days';
+
+/** Once its day has passed, it opens on the route's next day with trips. */
+const RecentSearch = ({ search }: { search: Search }): ReactNode => {
+  const { navigate } = useNavigation();
+  const today = useToday();
+  const date = search.date < today ? undefined : search.date;
+  return (
+    <MenuRow
+      icon="time-outline"
+      label={formatRoute(search.originPlaceId, search.destPlaceId)}
+      detail={dateAndSeats({ ...search, date })}
+      onPress={() => navigate('TripResults', { ...toParams(search), date })}
+    />
+  );
+};
+
+export const RecentSearches = (): ReactNode => {
+  const { searches } = useRecentSearches();
+  if (searches.length === 0) return null;
+  return (
+    <Stack gap="xs">
+      <Row>
+        <Text role="heading" aria-level={2} variant="heading" grow>
+          {t('search.home.recent')}
+        </Text>
+        <Button variant="link" label={t('search.home.clearRecent')} onPress={forgetSearches} />
+      </Row>
+      <Card>
+        {searches.map((search) => (
+          <RecentSearch key={`${search.originPlaceId} ${search.destPlaceId}`} search={search} />
+        ))}
+      </Card>
+    </Stack>
+  );
+};

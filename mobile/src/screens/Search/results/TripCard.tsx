@@ -1,0 +1,92 @@
+import type { TripMatch } from '@intercity/api-client';
+import type { Instant } from '@intercity/domain/cairo-time';
+import { MINUTE } from '@intercity/domain/durations';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useMe } from '../../../api/account';
+import { Card } from '../../../components/Card';
+import { Divider, Row, Stack } from '../../../components/Layout';
+import { PersonRow } from '../../../components/PersonRow';
+import { Pill } from '../../../components/Pill';
+import { Text } from '../../../components/Text';
+import { t } from '../../../i18n';
+import { formatClock, formatDuration, formatPlace, formatPounds, isolated } from '../../../i18n/format';
+import type { Search } from '../../../storage/recentSearches';
+import { typography } from '../../../theme/typography';
+import { RouteRail } from '../RouteRail';
+
+interface TripCardProps {
+  trip: TripMatch;
+  search: Search;
+}
+
+const StopLine = ({ at, placeId }: { at: Instant; placeId: string }): ReactNode => (
+  <Row wrap style={styles.stop}>
+    <Text variant="heading">{formatClock(at)}</Text>
+    <Text variant="strong">{formatPlace(placeId)}</Text>
+  </Row>
+);
+
+const Highlights = ({ trip, search }: TripCardProps): ReactNode => {
+  const distancePill = (km: number, placeId: string): ReactNode =>
+    km > 0 && <Pill tone="warning" icon="location" label={t('search.card.kmFrom', { km, placeId })} />;
+  return (
+    <Row wrap>
+      {distancePill(trip.fromDistanceKm, search.originPlaceId)}
+      {distancePill(trip.toDistanceKm, search.destPlaceId)}
+      <Pill icon="person" label={t('search.card.seatsLeft', { count: trip.seatsLeft })} />
+      <Pill icon="car" label={trip.carName} />
+      {trip.autoAccept && <Pill tone="accent" icon="flash" label={t('trips.rules.autoAccept')} />}
+      {trip.womenOnly && <Pill tone="accent" icon="woman" label={t('trips.rules.womenOnly')} />}
+      {trip.verifiedOnly && <Pill icon="shield-checkmark" label={t('trips.rules.verifiedOnly')} />}
+      {trip.sharedCost !== null && (
+        <Pill tone="success" icon="trending-down" label={t('search.card.sharedCost')} />
+      )}
+    </Row>
+  );
+};
+
+export const TripCard = ({ trip, search }: TripCardProps): ReactNode => {
+  const { navigate } = useNavigation();
+  const me = useMe();
+  const { id: tripId, fromPlaceId, toPlaceId, departAt, arriveAt } = trip;
+  const minutes = Math.round((Date.parse(arriveAt) - Date.parse(departAt)) / MINUTE);
+  const open = (): void =>
+    trip.driverId === me.id
+      ? navigate('DriverTrip', { tripId })
+      : navigate('TripDetail', { tripId, fromPlaceId, toPlaceId, seats: String(search.seats) });
+
+  return (
+    <Card onPress={open}>
+      <Row align="flex-start">
+        <RouteRail rowHeight={typography.heading.lineHeight} />
+        <Stack gap="none" grow>
+          <Row align="flex-start">
+            <Stack grow>
+              <StopLine at={departAt} placeId={fromPlaceId} />
+            </Stack>
+            <Text variant="heading" tone="accent">
+              {formatPounds(trip.pricePerSeat)}
+            </Text>
+          </Row>
+          <Row>
+            <Text variant="caption" numberOfLines={1} grow>
+              {formatDuration(minutes)}
+              {trip.pickupText && ` · ${isolated(trip.pickupText)}`}
+            </Text>
+            <Text variant="caption">
+              {t(trip.sharedCost === null ? 'search.card.perSeat' : 'search.card.perSeatAtMost')}
+            </Text>
+          </Row>
+          <StopLine at={arriveAt} placeId={toPlaceId} />
+        </Stack>
+      </Row>
+      <Divider />
+      <PersonRow person={trip.driver} />
+      <Highlights trip={trip} search={search} />
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({ stop: { rowGap: 0 } });

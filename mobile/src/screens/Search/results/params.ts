@@ -1,0 +1,66 @@
+import type { CalendarDate } from '@intercity/domain/calendar';
+import { type Reader, readDate, readWholeNumber } from '@intercity/domain/input';
+import { SEAT_PRICE_POUNDS, SEATS } from '@intercity/domain/limits';
+import { type Pounds, pounds } from '@intercity/domain/money';
+import { attempt, Refusal } from '@intercity/domain/refusal';
+import {
+  type Route,
+  type TimeOfDay,
+  TIMES_OF_DAY,
+  TRIP_SORTS,
+  TRIP_WISHES,
+  type TripSort,
+  type TripWish,
+} from '@intercity/domain/trip-search';
+import type { SearchRoutes } from '../../../navigation/routes/search';
+import type { Search } from '../../../storage/recentSearches';
+
+export type ResultsParams = SearchRoutes['TripResults'];
+
+export interface Filters {
+  timeOfDay?: TimeOfDay;
+  maxPrice?: Pounds;
+  wishes: TripWish[];
+}
+
+interface Asked extends Route {
+  date?: CalendarDate;
+  seats: number;
+  sort: TripSort;
+  filters: Filters;
+}
+
+export const NO_FILTERS: Filters = { wishes: [] };
+
+export const readMaxPrice: Reader<Pounds> = (given) => pounds(readWholeNumber(given, SEAT_PRICE_POUNDS));
+
+export const countFilters = ({ timeOfDay, maxPrice, wishes }: Filters): number =>
+  [timeOfDay, maxPrice, ...wishes].filter(Boolean).length;
+
+export const toParams = (search: Search): ResultsParams => ({ ...search, seats: String(search.seats) });
+
+export function toFilterParams({ timeOfDay, maxPrice, wishes }: Filters): Partial<ResultsParams> {
+  return { timeOfDay, maxPrice: maxPrice?.toString(), wishes: wishes.join() || undefined };
+}
+
+function ifValid<Value>(read: () => Value): Value | undefined {
+  const value = attempt(read);
+  return value instanceof Refusal ? undefined : value;
+}
+
+/** A link may be old or mistyped, so whatever makes no sense is left out. */
+export function readParams(params: ResultsParams, today: CalendarDate): Asked {
+  const date = ifValid(() => readDate(params.date));
+  return {
+    originPlaceId: params.originPlaceId,
+    destPlaceId: params.destPlaceId,
+    date: date && date >= today ? date : undefined,
+    seats: ifValid(() => readWholeNumber(params.seats, SEATS)) ?? SEATS.min,
+    sort: TRIP_SORTS.find((sort) => sort === params.sort) ?? 'time',
+    filters: {
+      timeOfDay: TIMES_OF_DAY.find((time) => time === params.timeOfDay),
+      maxPrice: ifValid(() => readMaxPrice(params.maxPrice)),
+      wishes: TRIP_WISHES.filter((wish) => params.wishes?.split(',').includes(wish)),
+    },
+  };
+}
