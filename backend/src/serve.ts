@@ -2,12 +2,16 @@ import { createApplication } from './application';
 import type { Settings } from './config/settings';
 import { Deadlines } from './deadlines/deadlines';
 import { OperatorsService } from './operators/operators.service';
+import { SampleClock } from './sample-data/sample-clock';
+import { SAMPLE_SIGN_INS, SampleData } from './sample-data/sample-data';
 
 export async function serve(settings: Settings): Promise<void> {
-  const app = await createApplication(settings);
+  const sampleClock = settings.sampleData ? new SampleClock() : undefined;
+  const app = await createApplication(settings, sampleClock);
   app.enableShutdownHooks();
   const operator = await app.get(OperatorsService).addFirstIfNone();
   if (operator) console.log(`Console sign-in, shown once: ${operator.email} ${operator.password}`);
+  if (sampleClock) await app.get(SampleData).replenish(sampleClock);
 
   await app.listen(settings.port, settings.host);
   app.get(Deadlines).start();
@@ -16,4 +20,5 @@ export async function serve(settings: Settings): Promise<void> {
   console.log(
     `\nApp      ${address}/app/\nConsole  ${address}/console/\nAPI      ${address}/docs\n`,
   );
+  if (settings.sampleData) console.log(SAMPLE_SIGN_INS);
 }

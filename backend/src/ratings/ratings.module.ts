@@ -3,5 +3,5 @@ import { RatingsController } from './ratings.controller';
 import { RatingsService } from './ratings.service';
 import { Reviews } from './reviews';
 
-@Module({ controllers: [RatingsController], providers: [RatingsService, Reviews] })
+@Module({ controllers: [RatingsController], providers: [RatingsService, Reviews], exports: [RatingsService] })
 export class RatingsModule {}

@@ -7,7 +7,7 @@ import { User } from '../users/user.entity';
 /** Someone waiting for seats. The row goes once they have been told of some. */
 @Entity('ride_alerts')
 @Index(['date', 'originPlaceId', 'destPlaceId', 'userId'], { unique: true })
-@Index(['userId', 'date', 'id'])
+@Index(['userId'])
 @Index(['expiresAt'])
 export class RideAlert extends StoredRecord {
   @Reference(() => User) userId!: string;

@@ -1,4 +1,28 @@
 import { Module } from '@nestjs/common';
+import { BookingsModule } from '../bookings/bookings.module';
+import { JourneysModule } from '../journeys/journeys.module';
+import { RatingsModule } from '../ratings/ratings.module';
+import { RideAlertsModule } from '../ride-alerts/ride-alerts.module';
+import { TopUpsModule } from '../top-ups/top-ups.module';
+import { TripsModule } from '../trips/trips.module';
+import { VehiclesModule } from '../vehicles/vehicles.module';
+import { VerificationModule } from '../verification/verification.module';
+import { SampleData } from './sample-data';
+import { SamplePeople } from './sample-people';
+import { SampleReviews } from './sample-reviews';
+import { SampleTrips } from './sample-trips';
 
-@Module({})
+@Module({
+  imports: [
+    VerificationModule,
+    VehiclesModule,
+    TopUpsModule,
+    TripsModule,
+    BookingsModule,
+    JourneysModule,
+    RatingsModule,
+    RideAlertsModule,
+  ],
+  providers: [SampleData, SamplePeople, SampleTrips, SampleReviews],
+})
 export class SampleDataModule {}

@@ -1,10 +1,30 @@
-import { partPrice, partsOf, stopAt, timeAtStop } from '@intercity/domain/trip-legs';
+import { cairoDate } from '@intercity/domain/cairo-time';
+import { placeOf } from '@intercity/domain/places';
+import { type Part, partPrice, partsOf, stopAt, timeAtStop } from '@intercity/domain/trip-legs';
 import { Injectable } from '@nestjs/common';
 import { Database } from '../database/database';
 import { EventBus } from '../events/event-bus';
 import type { TripPart } from './trip-part.entity';
 import type { Trip } from './trip.entity';
 import { TripPosted } from './trip.events';
+
+function listingOf(trip: Trip, part: Part): TripPart {
+  const from = placeOf(stopAt(trip.stops, part.fromIndex).placeId);
+  const to = placeOf(stopAt(trip.stops, part.toIndex).placeId);
+  const departAt = timeAtStop(trip, part.fromIndex);
+  return {
+    ...part,
+    tripId: trip.id,
+    fromPlaceId: from.id,
+    toPlaceId: to.id,
+    fromGovernorateId: from.governorateId,
+    toGovernorateId: to.governorateId,
+    date: cairoDate(departAt),
+    departAt,
+    arriveAt: timeAtStop(trip, part.toIndex),
+    price: partPrice(trip, part),
+  };
+}
 
 /** Puts a trip into search, and takes it out. */
 @Injectable()
@@ -15,15 +35,7 @@ export class TripListing {
   ) {}
 
   async publish(trip: Trip): Promise<void> {
-    const parts: TripPart[] = partsOf(trip.stops).map((part) => ({
-      ...part,
-      tripId: trip.id,
-      fromPlaceId: stopAt(trip.stops, part.fromIndex).placeId,
-      toPlaceId: stopAt(trip.stops, part.toIndex).placeId,
-      departAt: timeAtStop(trip, part.fromIndex),
-      arriveAt: timeAtStop(trip, part.toIndex),
-      price: partPrice(trip, part),
-    }));
+    const parts = partsOf(trip.stops).map((part) => listingOf(trip, part));
     await this.db.rows(
       'INSERT INTO trip_parts SELECT * FROM json_populate_recordset(NULL::trip_parts, $1)',
       [JSON.stringify(parts)],

@@ -71,6 +71,7 @@ export const search: Translation<typeof english, typeof SEARCH_ERRORS> = {
     maxPrice: 'أعلى سعر للمقعد',
     anyPrice: 'أي سعر',
     wishes: 'مواصفات الرحلة',
+    sharedCost: 'تكلفة مشتركة',
     apply: 'اعرض الرحلات',
     clear: 'إلغاء التصفية',
     noMatch: 'لا رحلات بهذه المواصفات',

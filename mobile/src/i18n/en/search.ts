@@ -59,6 +59,7 @@ export const search = {
     maxPrice: 'Highest price per seat',
     anyPrice: 'Any price',
     wishes: 'Only trips with',
+    sharedCost: 'Shared cost',
     apply: 'Show trips',
     clear: 'Clear filters',
     noMatch: 'No trips match your filters',
