@@ -3,5 +3,9 @@ import { RatingsController } from './ratings.controller';
 import { RatingsService } from './ratings.service';
 import { Reviews } from './reviews';
 
-@Module({ controllers: [RatingsController], providers: [RatingsService, Reviews], exports: [RatingsService] })
+@Module({
+  controllers: [RatingsController],
+  providers: [RatingsService, Reviews],
+  exports: [RatingsService],
+})
 export class RatingsModule {}

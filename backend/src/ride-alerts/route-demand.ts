@@ -33,7 +33,10 @@ export class RouteDemand {
   ) {}
 
   /** The soonest first. */
-  async list(driverId: string, { limit, cursor }: RouteDemandQuery): Promise<Page<RouteDemandView>> {
+  async list(
+    driverId: string,
+    { limit, cursor }: RouteDemandQuery,
+  ): Promise<Page<RouteDemandView>> {
     const rows = await this.db.rows<RouteDemandView>(
       `SELECT date, "originPlaceId", "destPlaceId", count(*) AS people, sum(seats) AS seats,
          concat_ws('_', to_char(date, 'YYYY-MM-DD'), "originPlaceId", "destPlaceId") AS id

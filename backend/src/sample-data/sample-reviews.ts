@@ -34,11 +34,17 @@ export class SampleReviews {
 
   earn(driver: User, run: SampleRun, clock: SampleClock): Promise<void> {
     const turn = SAMPLE_RUNS.indexOf(run);
-    const departure = departureOf(run, addDays(cairoDate(clock.now()), -LATEST_RIDE_DAYS_AGO - turn), 'leaves');
+    const departure = departureOf(
+      run,
+      addDays(cairoDate(clock.now()), -LATEST_RIDE_DAYS_AGO - turn),
+      'leaves',
+    );
     const dayBefore = earlier(departure.departAt, DAY);
     return this.db.transaction(async () => {
       const { id: vehicleId } = await this.trips.vehicleOf(driver, run);
-      const trip = await clock.at(dayBefore, () => this.posting.post(driver.id, { ...departure, vehicleId }));
+      const trip = await clock.at(dayBefore, () =>
+        this.posting.post(driver.id, { ...departure, vehicleId }),
+      );
       const bookings = await clock.at(dayBefore, () => this.fill(trip, run));
       await clock.at(trip.departAt, () => this.journeys.start(driver.id, trip.id));
       await clock.at(trip.arriveAt, async () => {
@@ -60,8 +66,12 @@ export class SampleReviews {
 
   private async rateEachOther(booking: Booking, reviewNumber: number): Promise<void> {
     const rating = { bookingId: booking.id, stars: 5 };
-    await this.ratings.rate(booking.passengerId, { ...rating, ...REVIEWS[reviewNumber % REVIEWS.length] });
+    await this.ratings.rate(booking.passengerId, {
+      ...rating,
+      ...REVIEWS[reviewNumber % REVIEWS.length],
+    });
     await this.ratings.rate(booking.driverId, rating);
-    for (const userId of [booking.passengerId, booking.driverId]) await this.notifications.markRead(userId);
+    for (const userId of [booking.passengerId, booking.driverId])
+      await this.notifications.markRead(userId);
   }
 }

@@ -29,7 +29,13 @@ export const MEETING_POINTS: Record<string, string> = {
 };
 export const USUAL_MEETING_POINT = 'أمام محطة القطار';
 
-function car(make: string, model: string, year: number, color: string, plate: string): VehicleDetails {
+function car(
+  make: string,
+  model: string,
+  year: number,
+  color: string,
+  plate: string,
+): VehicleDetails {
   return { make, model, year, color, plate, seats: 5 };
 }
 

@@ -23,7 +23,11 @@ const DAYS_AHEAD = 14;
 
 type Departure = Omit<TripOffer, 'vehicleId'>;
 
-export function departureOf(run: SampleRun, date: CalendarDate, way: 'leaves' | 'returns'): Departure {
+export function departureOf(
+  run: SampleRun,
+  date: CalendarDate,
+  way: 'leaves' | 'returns',
+): Departure {
   const stops = run.placeIds.map((placeId) => ({
     placeId,
     meetingPoint: MEETING_POINTS[placeId] ?? USUAL_MEETING_POINT,
@@ -55,7 +59,9 @@ export class SampleTrips {
   ) {}
 
   async vehicleOf({ id: ownerId }: User, { car }: SampleRun): Promise<Vehicle> {
-    return (await this.db.manager.findOneBy(Vehicle, { ownerId })) ?? this.vehicles.add(ownerId, car);
+    return (
+      (await this.db.manager.findOneBy(Vehicle, { ownerId })) ?? this.vehicles.add(ownerId, car)
+    );
   }
 
   /** Posts whichever of the coming departures have never been posted. */
@@ -66,14 +72,23 @@ export class SampleTrips {
       [driver.id, now],
     );
     const postedTimes = posted.map(({ departAt }) => departAt.getTime());
-    const missing = datesIn({ startDate: cairoDate(now), endDate: addDays(cairoDate(now), DAYS_AHEAD) })
+    const missing = datesIn({
+      startDate: cairoDate(now),
+      endDate: addDays(cairoDate(now), DAYS_AHEAD),
+    })
       .filter((date) => run.weekdays?.includes(weekdayOf(date)) ?? true)
       .flatMap((date) => [departureOf(run, date, 'leaves'), departureOf(run, date, 'returns')])
-      .filter(({ departAt }) => departAt > later(now, HOUR) && !postedTimes.includes(departAt.getTime()));
+      .filter(
+        ({ departAt }) => departAt > later(now, HOUR) && !postedTimes.includes(departAt.getTime()),
+      );
     if (missing.length === 0) return;
 
     // Nobody starts a sample trip, and the strikes for that would soon pause its driver.
-    await this.db.manager.update(Strike, { userId: driver.id, waivedAt: IsNull() }, { waivedAt: now });
+    await this.db.manager.update(
+      Strike,
+      { userId: driver.id, waivedAt: IsNull() },
+      { waivedAt: now },
+    );
     const { id: vehicleId } = await this.vehicleOf(driver, run);
     for (const departure of missing) {
       await unlessRefused(() => this.posting.post(driver.id, { ...departure, vehicleId }));
@@ -84,8 +99,18 @@ export class SampleTrips {
   async bookNextTrip(passenger: User, driver: User): Promise<void> {
     const { manager } = this.db;
     const upcoming = { driverId: driver.id, departAt: MoreThan(this.clock.now()) };
-    if (await manager.existsBy(Booking, { ...upcoming, passengerId: passenger.id, status: 'accepted' })) return;
-    const trip = await manager.findOne(Trip, { where: { ...upcoming, status: 'open' }, order: { departAt: 'ASC' } });
+    if (
+      await manager.existsBy(Booking, {
+        ...upcoming,
+        passengerId: passenger.id,
+        status: 'accepted',
+      })
+    )
+      return;
+    const trip = await manager.findOne(Trip, {
+      where: { ...upcoming, status: 'open' },
+      order: { departAt: 'ASC' },
+    });
     if (trip) await this.seat(passenger, trip);
   }
 

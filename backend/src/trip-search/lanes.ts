@@ -34,6 +34,8 @@ function endOf(placeId: string, otherEndId: string, withTowns: boolean): End {
 export function lanesOf({ originPlaceId, destPlaceId }: Route, nearby = false): Lanes {
   const from = endOf(originPlaceId, destPlaceId, nearby);
   const to = endOf(destPlaceId, originPlaceId, nearby);
-  const pairs = from.places.flatMap((origin) => to.places.map((dest) => ({ from: origin, to: dest })));
+  const pairs = from.places.flatMap((origin) =>
+    to.places.map((dest) => ({ from: origin, to: dest })),
+  );
   return { from, to, pairs: nearby ? pairs.slice(1) : pairs };
 }

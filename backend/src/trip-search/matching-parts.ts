@@ -44,7 +44,8 @@ function isInLane({ from, to }: Lanes): string[] {
     ...(from.kind === 'city' ? ['fromPlaceId'] : []),
     ...(to.kind === 'city' ? ['toPlaceId'] : []),
   ];
-  const columns = cities.length === 2 ? cities : ['fromGovernorateId', 'toGovernorateId', ...cities];
+  const columns =
+    cities.length === 2 ? cities : ['fromGovernorateId', 'toGovernorateId', ...cities];
   return columns.map((column) => `part."${column}" = lane."${column}"`);
 }
 

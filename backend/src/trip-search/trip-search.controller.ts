@@ -20,7 +20,10 @@ export class TripSearchController {
   @Get('trip-days')
   @ApiOperation({ summary: 'The number of trips and the lowest price, for a week from `date`' })
   @ReturnsPage(TripDay)
-  async listTripDays(@Me() me: SignedInUser, @Query() criteria: TripCriteria): Promise<Page<TripDay>> {
+  async listTripDays(
+    @Me() me: SignedInUser,
+    @Query() criteria: TripCriteria,
+  ): Promise<Page<TripDay>> {
     return { items: await this.search.outlook(me, criteria), nextCursor: null };
   }
 

@@ -32,7 +32,10 @@ const MOST_POSTED_ROUTES = `SELECT "originPlaceId", "destPlaceId"
   GROUP BY 1, 2 ORDER BY count(DISTINCT "driverId") DESC, count(*) DESC, 1, 2
   LIMIT ${MAIN_ROUTES.length}`;
 
-function startOf({ criteria: { cursor, date, timeOfDay }, now }: Search<TripSearchQuery>): Position {
+function startOf({
+  criteria: { cursor, date, timeOfDay },
+  now,
+}: Search<TripSearchQuery>): Position {
   if (!cursor) {
     const [since] = spanOf(date, timeOfDay);
     return { sortValue: 0, departAt: since > now ? since : now, id: NIL };

@@ -1,6 +1,11 @@
 import { allNameForms, type Form, formOf, type NameForm } from './place-matching/names';
 import { soundDistance } from './place-matching/sound';
-import { bareWords, lettersSpeltWithSlip, withoutLinkingWords, wordsOf } from './place-matching/spelling';
+import {
+  bareWords,
+  lettersSpeltWithSlip,
+  withoutLinkingWords,
+  wordsOf,
+} from './place-matching/spelling';
 import { type Place, PLACES } from './places';
 
 export const PLACE_QUERY_LENGTH = { max: 60 } as const;

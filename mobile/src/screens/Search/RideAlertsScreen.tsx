@@ -25,7 +25,12 @@ const AlertCard = ({ id, ...search }: RideAlertView): ReactNode => {
         detail={dateAndSeats(search)}
         onPress={() => navigate('TripResults', toParams(search))}
       />
-      <ActionButton compact variant="secondary" label={t('search.alerts.remove')} onPress={() => removeRideAlert({ id })} />
+      <ActionButton
+        compact
+        variant="secondary"
+        label={t('search.alerts.remove')}
+        onPress={() => removeRideAlert({ id })}
+      />
     </Card>
   );
 };

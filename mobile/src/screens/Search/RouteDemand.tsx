@@ -6,9 +6,19 @@ import { Callout } from '../../components/Callout';
 import { t } from '../../i18n';
 
 /** Tells a driver who is posting that people are waiting. Shows nothing otherwise. */
-export const RouteDemand = ({ originPlaceId, destPlaceId, date }: Route & { date: CalendarDate }): ReactNode => {
+export const RouteDemand = ({
+  originPlaceId,
+  destPlaceId,
+  date,
+}: Route & { date: CalendarDate }): ReactNode => {
   const query = { originPlaceId, destPlaceId, date };
   const { data } = useWaitingRiders({ query }, { enabled: Object.values(query).every(Boolean) });
   if (!data?.people) return null;
-  return <Callout tone="success" icon="people" message={t('search.demand.onRoute', { count: data.people })} />;
+  return (
+    <Callout
+      tone="success"
+      icon="people"
+      message={t('search.demand.onRoute', { count: data.people })}
+    />
+  );
 };

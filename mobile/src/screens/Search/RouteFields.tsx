@@ -33,7 +33,12 @@ export const RouteFields = ({ route, error, onChoose, onChange }: RouteFieldsPro
           <Text variant="caption" style={styles.label}>
             {label}
           </Text>
-          <Text variant={name ? 'heading' : 'body'} tone={name ? 'plain' : 'muted'} numberOfLines={1} grow>
+          <Text
+            variant={name ? 'heading' : 'body'}
+            tone={name ? 'plain' : 'muted'}
+            numberOfLines={1}
+            grow
+          >
             {name || t(`search.form.${end}.question`)}
           </Text>
         </Row>
@@ -54,7 +59,9 @@ export const RouteFields = ({ route, error, onChoose, onChange }: RouteFieldsPro
           icon="swap-vertical"
           tone="accent"
           label={t('search.form.swap')}
-          onPress={() => onChange({ originPlaceId: route.destPlaceId, destPlaceId: route.originPlaceId })}
+          onPress={() =>
+            onChange({ originPlaceId: route.destPlaceId, destPlaceId: route.originPlaceId })
+          }
         />
       </View>
     </Field>

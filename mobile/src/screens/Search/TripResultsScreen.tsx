@@ -68,7 +68,13 @@ export const TripResultsScreen = (screen: ScreenProps<'TripResults'>): ReactNode
       scrolls={false}
       title={formatRoute(search.originPlaceId, search.destPlaceId)}
       subtitle={dateAndSeats(search)}
-      actions={<IconButton icon="search" label={t('search.results.change')} onPress={() => setSheet('search')} />}
+      actions={
+        <IconButton
+          icon="search"
+          label={t('search.results.change')}
+          onPress={() => setSheet('search')}
+        />
+      }
     >
       <PagedList
         query={trips}
@@ -89,7 +95,13 @@ export const TripResultsScreen = (screen: ScreenProps<'TripResults'>): ReactNode
         footer={
           <>
             <NearbyTrips query={nearby} search={search} />
-            {hasTrips && <AlertButton search={search} variant="secondary" label={t('search.alerts.setForNew')} />}
+            {hasTrips && (
+              <AlertButton
+                search={search}
+                variant="secondary"
+                label={t('search.alerts.setForNew')}
+              />
+            )}
           </>
         }
       />

@@ -20,7 +20,11 @@ const DemandCard = ({ demand }: { demand: RouteDemandView }): ReactNode => (
         <Text variant="heading">{formatRoute(demand.originPlaceId, demand.destPlaceId)}</Text>
         <Text variant="caption">{dateAndSeats(demand)}</Text>
       </Stack>
-      <Pill tone="success" icon="people" label={t('search.demand.people', { count: demand.people })} />
+      <Pill
+        tone="success"
+        icon="people"
+        label={t('search.demand.people', { count: demand.people })}
+      />
     </Row>
     <PostRouteButton compact route={demand} date={demand.date} />
   </Card>

@@ -17,7 +17,12 @@ const Skyline = (): ReactNode => {
     <Svg width={190} height={HEIGHT} viewBox={`0 0 190 ${HEIGHT}`}>
       <Circle cx={112} cy={19} r={8} fill={text} />
       <Circle cx={116} cy={16} r={7} fill={fill} />
-      <Path d="M58 16h.1M88 10h.1M140 12h.1M182 9h.1M96 30h.1" stroke={text} strokeWidth={2} strokeLinecap="round" />
+      <Path
+        d="M58 16h.1M88 10h.1M140 12h.1M182 9h.1M96 30h.1"
+        stroke={text}
+        strokeWidth={2}
+        strokeLinecap="round"
+      />
       <Path d="M22 76l26-28 26 28zM40 76l40-46 40 46z" fill={border} opacity={0.6} />
       <Path d="M80 30l40 46H92z" fill={border} />
       <Path

@@ -20,7 +20,10 @@ const RouteTile = ({ originPlaceId, destPlaceId }: Route): ReactNode => {
   // A newer server can know a town that this version of the app does not.
   const km = attempt(() => Math.round(roadKm(placeOf(originPlaceId), placeOf(destPlaceId))));
   return (
-    <Card onPress={() => navigate('TripResults', { originPlaceId, destPlaceId })} style={styles.tile}>
+    <Card
+      onPress={() => navigate('TripResults', { originPlaceId, destPlaceId })}
+      style={styles.tile}
+    >
       <Row>
         <RouteRail rowHeight={typography.strong.lineHeight} />
         <Stack gap="none" grow>

@@ -17,7 +17,13 @@ export const AlertButton = ({ search, ...button }: AlertButtonProps): ReactNode 
     (set) => isSameRoute(set, search) && set.date === search.date && set.seats === search.seats,
   );
   if (!alert) {
-    return <ActionButton {...button} icon="notifications" onPress={() => setRideAlert({ body: search })} />;
+    return (
+      <ActionButton
+        {...button}
+        icon="notifications"
+        onPress={() => setRideAlert({ body: search })}
+      />
+    );
   }
   return (
     <Callout icon="notifications" message={t('search.alerts.isOn')}>

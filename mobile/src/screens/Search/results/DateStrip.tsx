@@ -14,13 +14,20 @@ import { radius, space } from '../../../theme/metrics';
 import { nearDayName, useToday } from '../days';
 
 // Five days share the width of a small phone.
-const FITTED = { centered: true, numberOfLines: 1, adjustsFontSizeToFit: true, maxFontSizeMultiplier: 1.15 };
+const FITTED = {
+  centered: true,
+  numberOfLines: 1,
+  adjustsFontSizeToFit: true,
+  maxFontSizeMultiplier: 1.15,
+};
 /** Keeps a line's height while its text is on the way. */
 const BLANK = '\u00A0';
 
 function countOf({ trips }: TripDay): string {
   if (trips === 0) return t('search.days.none');
-  return trips < MOST_TRIPS_COUNTED ? t('search.days.trips', { count: trips }) : t('search.days.many', { trips });
+  return trips < MOST_TRIPS_COUNTED
+    ? t('search.days.trips', { count: trips })
+    : t('search.days.many', { trips });
 }
 
 export function describeDay(day: TripDay): string {
@@ -54,10 +61,20 @@ export const DateStrip = ({ dates, days, value, onChange }: DateStripProps): Rea
             <Text {...FITTED} variant="caption" style={styles.small}>
               {nearDayName(date, today) ?? formatDateParts(date, { weekday: 'short' })}
             </Text>
-            <Text {...FITTED} variant="heading" tone={day?.trips === 0 ? 'muted' : 'plain'} style={styles.number}>
+            <Text
+              {...FITTED}
+              variant="heading"
+              tone={day?.trips === 0 ? 'muted' : 'plain'}
+              style={styles.number}
+            >
               {formatDateParts(date, { day: 'numeric' })}
             </Text>
-            <Text {...FITTED} variant="label" tone={day?.lowestPrice ? 'accent' : 'muted'} style={styles.small}>
+            <Text
+              {...FITTED}
+              variant="label"
+              tone={day?.lowestPrice ? 'accent' : 'muted'}
+              style={styles.small}
+            >
               {day?.lowestPrice ? formatPounds(day.lowestPrice) : '–'}
             </Text>
             <Text {...FITTED} variant="caption" style={styles.small}>

@@ -26,7 +26,12 @@ const WishesField = ({ value, onChange }: Binding<TripWish[]>): ReactNode => {
     <Field label={t('search.filters.wishes')}>
       <Row wrap>
         {TRIP_WISHES.filter((wish) => wish !== 'womenOnly' || seesWomenOnly).map((wish) => (
-          <Chip key={wish} label={labelOf(wish)} isSelected={value.includes(wish)} onPress={() => toggle(wish)} />
+          <Chip
+            key={wish}
+            label={labelOf(wish)}
+            isSelected={value.includes(wish)}
+            onPress={() => toggle(wish)}
+          />
         ))}
       </Row>
     </Field>
@@ -60,7 +65,12 @@ export const FilterForm = ({ initial, onApply }: FilterFormProps): ReactNode => 
       />
       <WishesField {...form.bind('wishes')} />
       <Row>
-        <Button grow variant="secondary" label={t('search.filters.clear')} onPress={() => onApply(NO_FILTERS)} />
+        <Button
+          grow
+          variant="secondary"
+          label={t('search.filters.clear')}
+          onPress={() => onApply(NO_FILTERS)}
+        />
         <Button grow label={t('search.filters.apply')} onPress={() => void form.submit(onApply)} />
       </Row>
     </>

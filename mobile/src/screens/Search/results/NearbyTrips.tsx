@@ -29,7 +29,11 @@ export const NearbyTrips = ({ query, search }: { query: TripPages; search: Searc
       ))}
       {isOnline && <ErrorCallout error={query.error} onRetry={query.refetch} />}
       {query.hasNextPage && (
-        <ActionButton variant="secondary" label={t('search.nearby.more')} onPress={query.fetchNextPage} />
+        <ActionButton
+          variant="secondary"
+          label={t('search.nearby.more')}
+          onPress={query.fetchNextPage}
+        />
       )}
     </>
   );

@@ -11,7 +11,13 @@ import { PersonRow } from '../../../components/PersonRow';
 import { Pill } from '../../../components/Pill';
 import { Text } from '../../../components/Text';
 import { t } from '../../../i18n';
-import { formatClock, formatDuration, formatPlace, formatPounds, isolated } from '../../../i18n/format';
+import {
+  formatClock,
+  formatDuration,
+  formatPlace,
+  formatPounds,
+  isolated,
+} from '../../../i18n/format';
 import type { Search } from '../../../storage/recentSearches';
 import { typography } from '../../../theme/typography';
 import { RouteRail } from '../RouteRail';
@@ -30,7 +36,9 @@ const StopLine = ({ at, placeId }: { at: Instant; placeId: string }): ReactNode 
 
 const Highlights = ({ trip, search }: TripCardProps): ReactNode => {
   const distancePill = (km: number, placeId: string): ReactNode =>
-    km > 0 && <Pill tone="warning" icon="location" label={t('search.card.kmFrom', { km, placeId })} />;
+    km > 0 && (
+      <Pill tone="warning" icon="location" label={t('search.card.kmFrom', { km, placeId })} />
+    );
   return (
     <Row wrap>
       {distancePill(trip.fromDistanceKm, search.originPlaceId)}

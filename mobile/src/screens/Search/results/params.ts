@@ -32,12 +32,16 @@ interface Asked extends Route {
 
 export const NO_FILTERS: Filters = { wishes: [] };
 
-export const readMaxPrice: Reader<Pounds> = (given) => pounds(readWholeNumber(given, SEAT_PRICE_POUNDS));
+export const readMaxPrice: Reader<Pounds> = (given) =>
+  pounds(readWholeNumber(given, SEAT_PRICE_POUNDS));
 
 export const countFilters = ({ timeOfDay, maxPrice, wishes }: Filters): number =>
   [timeOfDay, maxPrice, ...wishes].filter(Boolean).length;
 
-export const toParams = (search: Search): ResultsParams => ({ ...search, seats: String(search.seats) });
+export const toParams = (search: Search): ResultsParams => ({
+  ...search,
+  seats: String(search.seats),
+});
 
 export function toFilterParams({ timeOfDay, maxPrice, wishes }: Filters): Partial<ResultsParams> {
   return { timeOfDay, maxPrice: maxPrice?.toString(), wishes: wishes.join() || undefined };
