@@ -2,6 +2,7 @@ import type { ExpoConfig } from 'expo/config';
 import { withEntitlementsPlist, withInfoPlist } from 'expo/config-plugins';
 
 const CANVAS = '#09090B';
+const MARK = './assets/mark.png';
 /** Without one, Android draws the map of Egypt that comes with the app. */
 const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_API_KEY;
 
@@ -41,9 +42,11 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'dark',
   backgroundColor: CANVAS,
+  icon: './assets/icon.png',
   ios: { bundleIdentifier: 'eg.intercity.app', infoPlist: REASONS.en },
   android: {
     package: 'eg.intercity.app',
+    adaptiveIcon: { foregroundImage: MARK, backgroundColor: CANVAS },
     permissions: ['CAMERA', 'POST_NOTIFICATIONS', 'RECEIVE_BOOT_COMPLETED'],
     // WRITE_EXTERNAL_STORAGE stays, since the camera needs it up to Android 9.
     blockedPermissions: [
@@ -53,7 +56,7 @@ const config: ExpoConfig = {
       'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
     ],
   },
-  web: { output: 'single' },
+  web: { output: 'single', favicon: './assets/favicon.png' },
   experiments: { baseUrl: '/app' },
   locales: { en: { ios: REASONS.en }, ar: { ios: REASONS.ar } },
   extra: { hasGoogleMapsKey: Boolean(androidGoogleMapsApiKey) },
@@ -71,6 +74,7 @@ const config: ExpoConfig = {
       },
     ],
     ['react-native-maps', { androidGoogleMapsApiKey }],
+    ['expo-splash-screen', { image: MARK, imageWidth: 240, backgroundColor: CANVAS }],
     ['expo-secure-store', { faceIDPermission: false }],
   ],
 };

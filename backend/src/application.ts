@@ -14,6 +14,7 @@ import { describeApi } from './http/openapi';
 import { requestLog } from './http/request-log';
 import { securityHeaders } from './http/security-headers';
 import { webBuilds } from './http/web-builds';
+import { RedisIoAdapter } from './realtime/redis-io-adapter';
 
 /** The whole product, migrated and ready to listen. Closing it closes the database too. */
 export async function createApplication(
@@ -30,6 +31,8 @@ export async function createApplication(
     { logger: ['error', 'warn'], bodyParser: false, abortOnError: false },
   );
   app.set('etag', false);
+  app.set('trust proxy', settings.trustedProxies);
+  if (settings.redisUrl) app.useWebSocketAdapter(new RedisIoAdapter(app, settings.redisUrl, log));
   app.use(requestLog(log), securityHeaders());
   // Sign-in is a bearer token, never a cookie, so another origin gains nothing by calling.
   app.enableCors({ maxAge: 86_400 });

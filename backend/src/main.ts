@@ -1,12 +1,12 @@
 #!/usr/bin/env node
-import { readSettings, SettingsError } from './config/settings';
-import { serve } from './serve';
+import 'reflect-metadata';
+import { Refusal } from '@intercity/domain/refusal';
+import { program } from './cli/program';
+import { SettingsError } from './config/settings';
 
-async function main(): Promise<void> {
-  await serve(readSettings(process.env));
-}
-
-main().catch((error: unknown) => {
-  console.error(error instanceof SettingsError ? error.message : error);
+program.parseAsync().catch((error: NodeJS.ErrnoException) => {
+  // A busy port or an unreachable database needs its cause, not a stack.
+  const isExpected = error instanceof SettingsError || error instanceof Refusal || error.syscall;
+  console.error(isExpected ? error.message : error);
   process.exit(1);
 });

@@ -1,11 +1,20 @@
 import { Module } from '@nestjs/common';
+import { Settings } from '../config/settings';
 import { AuthController } from './auth.controller';
+import { KannelSmsSender } from './kannel-sms-sender';
 import { Sessions } from './sessions';
 import { SignInCodes } from './sign-in-codes';
 import { LoggingSmsSender, SmsSender } from './sms-sender';
 
+const smsSenderFor = ({ kannelUrl }: Settings): SmsSender =>
+  kannelUrl ? new KannelSmsSender(kannelUrl) : new LoggingSmsSender();
+
 @Module({
   controllers: [AuthController],
-  providers: [SignInCodes, Sessions, { provide: SmsSender, useClass: LoggingSmsSender }],
+  providers: [
+    SignInCodes,
+    Sessions,
+    { provide: SmsSender, inject: [Settings], useFactory: smsSenderFor },
+  ],
 })
 export class AuthModule {}

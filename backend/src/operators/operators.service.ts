@@ -41,6 +41,9 @@ export class OperatorsService {
   }
 
   async add(name: string, { email, password }: Credentials): Promise<Operator> {
+    if (await this.db.manager.existsBy(Operator, { email })) {
+      throw new Refusal('OPERATOR_EXISTS').at('email');
+    }
     return this.db.insert(Operator, {
       id: newId(),
       createdAt: this.clock.now(),
@@ -70,9 +73,6 @@ export class OperatorsService {
   addColleague(actorId: string, name: string, credentials: Credentials): Promise<Operator> {
     const { email } = credentials;
     return this.changeTeam(async () => {
-      if (await this.db.manager.existsBy(Operator, { email })) {
-        throw new Refusal('OPERATOR_EXISTS').at('email');
-      }
       const operator = await this.add(name, credentials);
       await this.audit.record(actorId, 'operator.added', operator.id, { email });
       return operator;
@@ -102,10 +102,20 @@ export class OperatorsService {
     if (!(await this.sessions.identify(email, change.currentPassword))) {
       throw new Refusal('WRONG_CURRENT_PASSWORD').at('currentPassword');
     }
-    const passwordHash = await hashPassword(change.newPassword);
+    await this.setPassword(id, change.newPassword, sessionId);
+  }
+
+  async resetPassword({ email, password }: Credentials): Promise<void> {
+    const operator = await this.db.manager.findOneBy(Operator, { email });
+    if (!operator || operator.disabledAt) throw new Refusal('NO_SUCH_OPERATOR');
+    await this.setPassword(operator.id, password);
+  }
+
+  private async setPassword(id: string, password: string, keptSessionId?: string): Promise<void> {
+    const passwordHash = await hashPassword(password);
     await this.db.transaction(async () => {
       await this.db.update(Operator, { id }, { passwordHash });
-      await this.sessions.signOutEverywhere(id, sessionId);
+      await this.sessions.signOutEverywhere(id, keptSessionId);
       await this.audit.record(id, 'operator.password_changed', id);
     });
   }

@@ -68,6 +68,10 @@ export class Realtime implements OnGatewayInit, OnGatewayConnection {
 
   disconnect(sessionIds: string[]): void {
     if (sessionIds.length === 0) return;
-    this.db.afterCommit(() => this.server?.in(sessionIds).disconnectSockets());
+    this.db.afterCommit(() => {
+      // This server's own sockets go first, without waiting for Redis.
+      this.server?.local.in(sessionIds).disconnectSockets();
+      this.server?.in(sessionIds).disconnectSockets();
+    });
   }
 }

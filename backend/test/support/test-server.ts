@@ -4,7 +4,7 @@ import type { INestApplication } from '@nestjs/common';
 import { createApplication } from '../../src/application';
 import { Sessions } from '../../src/auth/sessions';
 import { SmsSender } from '../../src/auth/sms-sender';
-import { readSettings } from '../../src/config/settings';
+import { readSettings } from '../../src/config/read-settings';
 import { newId } from '../../src/database/columns';
 import { Database } from '../../src/database/database';
 import { Deadlines } from '../../src/deadlines/deadlines';
@@ -82,8 +82,10 @@ export class TestServer {
       ...env,
     });
     this.app = await createApplication(settings, this.clock);
-    this.app.get(SmsSender).sendSignInCode = async (phone, code) =>
-      void this.codes.set(phone, code);
+    if (!settings.kannelUrl) {
+      this.app.get(SmsSender).sendSignInCode = async (phone, code) =>
+        void this.codes.set(phone, code);
+    }
     await this.app.listen(0, '127.0.0.1');
     this.url = await this.app.getUrl();
   }

@@ -38,6 +38,7 @@ export const operations: Translation<typeof english, typeof OPERATIONS_ERRORS> =
   errors: {
     WRONG_PASSWORD: 'البريد الإلكتروني أو كلمة المرور غير صحيحة.',
     WRONG_CURRENT_PASSWORD: 'هذه ليست كلمة مرورك الحالية.',
+    NO_SUCH_OPERATOR: 'لا يوجد حساب مفعّل بهذا البريد الإلكتروني.',
     OPERATOR_EXISTS: 'هذا البريد مسجّل لمشغّل آخر.',
     CANNOT_DISABLE_SELF: 'اطلب من مشغّل آخر تعطيل حسابك.',
     REPORT_UNDER_REVIEW: 'نراجع بلاغًا يخصّك. يمكنك حذف حسابك بعد إغلاقه.',

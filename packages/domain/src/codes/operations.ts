@@ -3,6 +3,7 @@ import type { ErrorTable } from './error-table';
 export const OPERATIONS_ERRORS = {
   WRONG_PASSWORD: [401, 'That e-mail address or password is wrong.'],
   WRONG_CURRENT_PASSWORD: [400, 'That is not your current password.'],
+  NO_SUCH_OPERATOR: [404, 'No enabled operator has this e-mail address.'],
   OPERATOR_EXISTS: [409, 'An operator already has this e-mail address.'],
   CANNOT_DISABLE_SELF: [409, 'Ask another operator to disable your account.'],
   REPORT_UNDER_REVIEW: [

@@ -18,6 +18,7 @@ import { useNow } from '../../../hooks/useNow';
 import { t } from '../../../i18n';
 import { formatMoney, formatPounds } from '../../../i18n/format';
 import { ChatButton } from '../../Chat/ChatButton';
+import { ReportButton } from '../../Operations/ReportButton';
 import { PersonLink } from '../../Ratings/PersonLink';
 
 interface JobProps {
@@ -88,6 +89,7 @@ export const JobProgress = (props: JobProps): ReactNode => {
       {isActive && (role === 'requester' || !job.deliveredAt) && <FinishButton {...props} />}
       <ChatButton kind="service_request" id={request.id} />
       {isActive && !job.deliveredAt && <CancelButton {...props} />}
+      <ReportButton kind="service_request" id={request.id} />
     </>
   );
 };
