@@ -1,0 +1,124 @@
+import { DAY, HOUR } from '@intercity/domain/durations';
+import { EventBus } from '../src/events/event-bus';
+import { AccountDeleted, AccountDeletionAsked, AccountSuspended } from '../src/users/account.events';
+import { ok, refused } from './support/client';
+import {
+  activeRental,
+  COMPLAINT,
+  daysAhead,
+  inspect,
+  openDisputes,
+  returnedRental,
+  ruling,
+  uploadEvidence,
+} from './support/rentals';
+import { useTestServer } from './support/test-server';
+
+const server = useTestServer();
+const TERMS = { deposit: 2000, dailyKm: 100, extraKmRate: 5 };
+const DENT = { damage: 1500, note: 'A dent in the rear door.' };
+
+describe('claims', () => {
+  test('late days and kilometres are worked out, and an accepted claim goes beyond the deposit', async () => {
+    const { owner, renter, path } = await returnedRental(server, TERMS, { lateBy: 3 * HOUR, km: 500 });
+    const choices = { forLateDays: true, forExtraKm: true, fuel: 200, ...DENT };
+    expect((await ok(owner.post(`${path}/claim`, choices))).claim).toMatchObject({
+      lateDays: 1,
+      extraKm: 100,
+      amount: 320_000,
+    });
+    await refused(owner.post(`${path}/claim`, choices));
+
+    await ok(renter.post(`${path}/claim/accept`));
+    await refused(renter.post(`${path}/claim/accept`));
+    expect(await renter.wallet()).toEqual({ balance: 380_000, held: 0 });
+    expect((await owner.wallet()).balance).toBe(590_000);
+    expect((await ok(owner.get('/me/car-earnings'))).items[0].earned).toBe(590_000);
+  });
+
+  test('an empty, unexplained or late claim is refused', async () => {
+    const { owner, path } = await returnedRental(server, TERMS, { lateBy: 2 * HOUR, km: 300 });
+    const codeOf = async (claim: object) => (await refused(owner.post(`${path}/claim`, claim))).code;
+    expect(await codeOf({ forLateDays: true, forExtraKm: true })).toBe('CLAIM_IS_EMPTY');
+    expect(await codeOf({ damage: 500 })).toBe('DAMAGE_NOT_DESCRIBED');
+    server.clock.advance(48 * HOUR);
+    expect(await codeOf(DENT)).toBe('WRONG_STATUS');
+  });
+
+  test('a disputed claim keeps the deposit held, and damage is awarded from it alone', async () => {
+    const { owner, renter, rental, path } = await returnedRental(server, TERMS);
+    await ok(owner.post(`${path}/claim`, { ...DENT, damage: 9000 }));
+    expect((await refused(renter.post(`${path}/claim/accept`))).code).toBe('INSUFFICIENT_BALANCE');
+    await ok(renter.post(`${path}/claim/dispute`, COMPLAINT));
+    await server.pass(5 * DAY);
+    expect(await openDisputes(server, rental.id)).toEqual(['claim_disputed']);
+    expect((await renter.wallet()).held).toBe(200_000);
+
+    const operator = await server.operator();
+    const award = (amount: number) => ruling(operator, rental.id, { ruling: 'award', amount });
+    expect((await refused(award(200_001))).code).toBe('AMOUNT_OUT_OF_RANGE');
+    expect((await ok(award(80_000))).claim).toMatchObject({ status: 'ruled', paid: 80_000 });
+    expect(await renter.wallet()).toEqual({ balance: 620_000, held: 0 });
+  });
+
+  test('silence goes to an operator, who can charge kilometres as far as the balance goes', async () => {
+    const { owner, renter, rental, path } = await returnedRental(server, TERMS, { km: 2300 });
+    await ok(owner.post(`${path}/claim`, { forExtraKm: true }));
+    await server.pass(48 * HOUR);
+    expect(await openDisputes(server, rental.id)).toEqual(['claim_unanswered']);
+
+    const decision = { ruling: 'award', amount: 1_000_000 };
+    expect((await ok(ruling(await server.operator(), rental.id, decision))).claim.paid).toBe(700_000);
+    expect(await renter.wallet()).toEqual({ balance: 0, held: 0 });
+  });
+
+  test('an owner who withdraws a disputed claim releases the deposit and closes the case', async () => {
+    const { owner, renter, rental, path } = await returnedRental(server, TERMS);
+    await ok(owner.post(`${path}/claim`, DENT));
+    await ok(renter.post(`${path}/claim/dispute`, COMPLAINT));
+    await refused(renter.post(`${path}/release-deposit`));
+    await ok(owner.post(`${path}/release-deposit`));
+    expect(await renter.wallet()).toEqual({ balance: 700_000, held: 0 });
+    expect(await openDisputes(server, rental.id)).toEqual([]);
+  });
+});
+
+describe('accounts', () => {
+  const publish = (event: object) =>
+    server.db.transaction(() => server.app.get(EventBus).publish(event));
+
+  test('a suspension refunds what is upcoming, and lets a car that is out come back', async () => {
+    const { owner, renter, car, rental, path } = await activeRental(server);
+    const next = await server.person({ pounds: 1000 });
+    const { id } = await ok(next.post('/rentals', { carId: car.id, ...daysAhead(server, 5, 5) }));
+    await ok(owner.post(`/rentals/${id}/accept`));
+
+    await server.db.rows('UPDATE users SET "suspendedAt" = "createdAt" WHERE id = $1', [owner.id]);
+    await publish(new AccountSuspended(owner.id));
+    expect(await next.wallet()).toEqual({ balance: 100_000, held: 0 });
+    expect((await next.notices()).at(-1)).toBe('rental_called_off');
+    const record = await inspect(owner, rental.id, 'return');
+    expect((await ok(renter.post(`${path}/inspection/confirm`, record))).status).toBe('returned');
+  });
+
+  test('deletion waits for the claim, then leaves the other side a history with nothing personal', async () => {
+    const personal = { plate: 'س ط ر 1234', handoverAddress: '9 Road 233, Maadi' };
+    const { owner, renter, rental, path, latest } = await returnedRental(server, personal);
+    for (const { id } of [owner, renter]) {
+      await expect(publish(new AccountDeletionAsked(id))).rejects.toMatchObject({
+        code: 'RENTAL_STILL_OPEN',
+      });
+    }
+    await ok(owner.post(`${path}/claim`, { ...DENT, photoUrls: [await uploadEvidence(owner, rental.id)] }));
+    await ok(renter.post(`${path}/claim/accept`));
+
+    await publish(new AccountDeletionAsked(owner.id));
+    await publish(new AccountDeleted(owner.id));
+    expect(await latest()).toMatchObject({
+      car: { plate: null, handoverAddress: null },
+      handover: { photoUrls: [], odometer: 50_000 },
+      return: { photoUrls: rental.return.photoUrls },
+      claim: { photoUrls: [], note: '', paid: 150_000 },
+    });
+  });
+});
