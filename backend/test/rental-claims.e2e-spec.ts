@@ -1,6 +1,10 @@
 import { DAY, HOUR } from '@intercity/domain/durations';
 import { EventBus } from '../src/events/event-bus';
-import { AccountDeleted, AccountDeletionAsked, AccountSuspended } from '../src/users/account.events';
+import {
+  AccountDeleted,
+  AccountDeletionAsked,
+  AccountSuspended,
+} from '../src/users/account.events';
 import { ok, refused } from './support/client';
 import {
   activeRental,
@@ -20,7 +24,10 @@ const DENT = { damage: 1500, note: 'A dent in the rear door.' };
 
 describe('claims', () => {
   test('late days and kilometres are worked out, and an accepted claim goes beyond the deposit', async () => {
-    const { owner, renter, path } = await returnedRental(server, TERMS, { lateBy: 3 * HOUR, km: 500 });
+    const { owner, renter, path } = await returnedRental(server, TERMS, {
+      lateBy: 3 * HOUR,
+      km: 500,
+    });
     const choices = { forLateDays: true, forExtraKm: true, fuel: 200, ...DENT };
     expect((await ok(owner.post(`${path}/claim`, choices))).claim).toMatchObject({
       lateDays: 1,
@@ -38,7 +45,8 @@ describe('claims', () => {
 
   test('an empty, unexplained or late claim is refused', async () => {
     const { owner, path } = await returnedRental(server, TERMS, { lateBy: 2 * HOUR, km: 300 });
-    const codeOf = async (claim: object) => (await refused(owner.post(`${path}/claim`, claim))).code;
+    const codeOf = async (claim: object) =>
+      (await refused(owner.post(`${path}/claim`, claim))).code;
     expect(await codeOf({ forLateDays: true, forExtraKm: true })).toBe('CLAIM_IS_EMPTY');
     expect(await codeOf({ damage: 500 })).toBe('DAMAGE_NOT_DESCRIBED');
     server.clock.advance(48 * HOUR);
@@ -68,7 +76,9 @@ describe('claims', () => {
     expect(await openDisputes(server, rental.id)).toEqual(['claim_unanswered']);
 
     const decision = { ruling: 'award', amount: 1_000_000 };
-    expect((await ok(ruling(await server.operator(), rental.id, decision))).claim.paid).toBe(700_000);
+    expect((await ok(ruling(await server.operator(), rental.id, decision))).claim.paid).toBe(
+      700_000,
+    );
     expect(await renter.wallet()).toEqual({ balance: 0, held: 0 });
   });
 
@@ -109,7 +119,9 @@ describe('accounts', () => {
         code: 'RENTAL_STILL_OPEN',
       });
     }
-    await ok(owner.post(`${path}/claim`, { ...DENT, photoUrls: [await uploadEvidence(owner, rental.id)] }));
+    await ok(
+      owner.post(`${path}/claim`, { ...DENT, photoUrls: [await uploadEvidence(owner, rental.id)] }),
+    );
     await ok(renter.post(`${path}/claim/accept`));
 
     await publish(new AccountDeletionAsked(owner.id));

@@ -17,7 +17,9 @@ const server = useTestServer();
 
 describe('handover and return', () => {
   test('a confirmed return pays the owner, and the deposit follows 48 hours later', async () => {
-    const { owner, renter, rental, path, latest } = await confirmedRental(server, { deposit: 2000 });
+    const { owner, renter, rental, path, latest } = await confirmedRental(server, {
+      deposit: 2000,
+    });
     await refused(owner.upload(`${path}/photos`, await somePhoto()));
     await passUntil(server, rental.pickupAt, -HOUR);
     const handover = await inspect(owner, rental.id, 'handover');
@@ -37,9 +39,9 @@ describe('handover and return', () => {
     expect(await renter.wallet()).toEqual({ balance: 500_000, held: 200_000 });
     await server.pass(MINUTE);
     expect(await renter.wallet()).toEqual({ balance: 700_000, held: 0 });
-    expect((await latest()).timeline.map(({ status }: { status: string }) => status).join(' ')).toBe(
-      'requested confirmed handover_recorded active return_recorded returned closed',
-    );
+    expect(
+      (await latest()).timeline.map(({ status }: { status: string }) => status).join(' '),
+    ).toBe('requested confirmed handover_recorded active return_recorded returned closed');
     expect(await renter.notices()).toEqual([
       'rental_confirmed',
       'rental_pickup_soon',
@@ -58,11 +60,14 @@ describe('handover and return', () => {
     const { owner, renter, rental } = await activeRental(server);
     const [photoUrl] = rental.handover.photoUrls;
     for (const viewer of [owner, renter, await server.operator()]) await ok(viewer.get(photoUrl));
-    for (const viewer of [await server.person(), server.anonymous]) await refused(viewer.get(photoUrl));
+    for (const viewer of [await server.person(), server.anonymous])
+      await refused(viewer.get(photoUrl));
 
     const { fileUrl } = await ok(renter.upload('/photos', await somePhoto()));
     for (const photoUrls of [[fileUrl], [photoUrl]]) {
-      await expect(inspect(renter, rental.id, 'return', { photoUrls })).rejects.toThrow('UNKNOWN_PHOTO');
+      await expect(inspect(renter, rental.id, 'return', { photoUrls })).rejects.toThrow(
+        'UNKNOWN_PHOTO',
+      );
     }
   });
 
@@ -109,7 +114,8 @@ describe('extensions', () => {
     const { owner, renter, car, rental, path } = await activeRental(server);
     await ok(owner.patch(`/cars/${car.id}`, { dailyRate: 1500 }));
     const rival = await server.person({ pounds: 5000 });
-    const askForLastDay = () => rival.post('/rentals', { carId: car.id, ...daysAhead(server, 4, 4) });
+    const askForLastDay = () =>
+      rival.post('/rentals', { carId: car.id, ...daysAhead(server, 4, 4) });
     await ok(askForLastDay());
 
     const endDate = server.clock.date(4);
@@ -129,7 +135,8 @@ describe('extensions', () => {
     const { owner, renter, car, path } = await activeRental(server);
     await ok(owner.post(`/cars/${car.id}/block`, daysAhead(server, 4, 4)));
     const codeOf = async (lastDay: number) =>
-      (await refused(renter.post(`${path}/extension`, { endDate: server.clock.date(lastDay) }))).code;
+      (await refused(renter.post(`${path}/extension`, { endDate: server.clock.date(lastDay) })))
+        .code;
     expect(await codeOf(5)).toBe('CAR_DATES_OVERLAP');
     expect(await codeOf(2)).toBe('EXTENSION_TOO_SHORT');
     expect(await codeOf(90)).toBe('RENTAL_TOO_LONG');
@@ -166,11 +173,15 @@ describe('what goes to an operator', () => {
 
     const operator = await server.operator();
     await refused(ruling(owner, rental.id, { ruling: ending }));
-    const answers = await Promise.all([1, 2].map(() => ruling(operator, rental.id, { ruling: ending })));
+    const answers = await Promise.all(
+      [1, 2].map(() => ruling(operator, rental.id, { ruling: ending })),
+    );
     expect(answers.map(({ status }) => status).sort()).toEqual([200, 409]);
     expect(await renter.wallet()).toEqual({ balance: renterBalance, held: 0 });
     expect((await owner.wallet()).balance).toBe(ownerBalance);
-    expect(await server.db.rows('SELECT FROM strikes WHERE "userId" = $1', [owner.id])).toHaveLength(strikes);
+    expect(
+      await server.db.rows('SELECT FROM strikes WHERE "userId" = $1', [owner.id]),
+    ).toHaveLength(strikes);
     expect(await openDisputes(server, rental.id)).toEqual([]);
   });
 
@@ -213,9 +224,9 @@ describe('what goes to an operator', () => {
     const { owner, renter, rental, path } = await activeRental(server);
     const record = await inspect(renter, rental.id, 'return');
     await ok(owner.post(`${path}/inspection/dispute`, { ...record, ...COMPLAINT }));
-    expect(await ok(ruling(await server.operator(), rental.id, { ruling: 'still_out' }))).toMatchObject(
-      { status: 'active', return: null, disputes: [] },
-    );
+    expect(
+      await ok(ruling(await server.operator(), rental.id, { ruling: 'still_out' })),
+    ).toMatchObject({ status: 'active', return: null, disputes: [] });
     await passUntil(server, rental.returnAt, DAY);
     expect(await openDisputes(server, rental.id)).toEqual(['overdue']);
   });

@@ -1,13 +1,7 @@
 import { DAY, HOUR, MINUTE } from '@intercity/domain/durations';
 import { listCar } from './support/cars';
 import { ok, refused } from './support/client';
-import {
-  confirmedRental,
-  daysAhead,
-  inspect,
-  passUntil,
-  requestedRental,
-} from './support/rentals';
+import { confirmedRental, daysAhead, inspect, passUntil, requestedRental } from './support/rentals';
 import { describeOnPostgres, useTestServer } from './support/test-server';
 
 const server = useTestServer();
@@ -113,7 +107,9 @@ describe('asking for a car', () => {
   test('a retry after a lost reply gets the first answer', async () => {
     const [renter, { carId }] = [await aRenter(), await aCar()];
     const send = () =>
-      ok(renter.post('/rentals', { carId, ...daysAhead(server, 3, 3) }).set('Idempotency-Key', 'k'));
+      ok(
+        renter.post('/rentals', { carId, ...daysAhead(server, 3, 3) }).set('Idempotency-Key', 'k'),
+      );
     expect(await send()).toEqual(await send());
     expect((await renter.wallet()).held).toBe(100_000);
   });
@@ -166,7 +162,9 @@ describe('cancelling', () => {
   });
 
   test('later, half the rent and the whole deposit return, once that refund has been shown', async () => {
-    const { owner, renter, rental, path, latest } = await confirmedRental(server, { deposit: 2000 });
+    const { owner, renter, rental, path, latest } = await confirmedRental(server, {
+      deposit: 2000,
+    });
     await passUntil(server, rental.pickupAt, MINUTE - DAY);
     const stale = renter.post(`${path}/cancel`, { expectedRefund: rental.refundIfCancelled });
     expect((await refused(stale)).code).toBe('REFUND_CHANGED');
@@ -203,7 +201,9 @@ test('my rentals page by urgency while current, and newest first once past', asy
   await ok(owner.post(`/rentals/${ids[4]}/decline`));
 
   async function listed(query: object, cursor?: string): Promise<number[]> {
-    const { items, nextCursor } = await ok(owner.get('/me/rentals', { ...query, limit: 3, cursor }));
+    const { items, nextCursor } = await ok(
+      owner.get('/me/rentals', { ...query, limit: 3, cursor }),
+    );
     const rest = nextCursor ? await listed(query, nextCursor) : [];
     return [...items.map(({ id }: { id: string }) => ids.indexOf(id)), ...rest];
   }
@@ -221,7 +221,9 @@ test('the database itself refuses two confirmed rentals that share a day', async
   const { id } = await ok(renter.post('/rentals', { carId: car.id, ...daysAhead(server, 5, 6) }));
   await ok(owner.post(`${path}/accept`));
   await expect(
-    server.db.rows(`UPDATE rentals SET status = 'confirmed', "dueAt" = "pickupAt" WHERE id = $1`, [id]),
+    server.db.rows(`UPDATE rentals SET status = 'confirmed', "dueAt" = "pickupAt" WHERE id = $1`, [
+      id,
+    ]),
   ).rejects.toMatchObject({ constraint: 'rentals_never_overlap' });
 });
 
@@ -229,25 +231,31 @@ describeOnPostgres('races', () => {
   test.each([
     ['confirmations', false],
     ['instant bookings', true],
-  ])('50 overlapping %s at once leave one, and release every other hold', async (_, instantBooking) => {
-    const { owner, carId } = await aCar({ instantBooking, deposit: 1000 });
-    const renters = await Promise.all(Array.from({ length: 50 }, aRenter));
-    const asked = await Promise.all(
-      renters.map((renter, index) =>
-        renter.post('/rentals', { carId, ...daysAhead(server, 3 + (index % 3), 5 + (index % 3)) }),
-      ),
-    );
-    const answers = instantBooking
-      ? asked
-      : await Promise.all(asked.map(({ body }) => owner.post(`/rentals/${body.id}/accept`)));
+  ])(
+    '50 overlapping %s at once leave one, and release every other hold',
+    async (_, instantBooking) => {
+      const { owner, carId } = await aCar({ instantBooking, deposit: 1000 });
+      const renters = await Promise.all(Array.from({ length: 50 }, aRenter));
+      const asked = await Promise.all(
+        renters.map((renter, index) =>
+          renter.post('/rentals', {
+            carId,
+            ...daysAhead(server, 3 + (index % 3), 5 + (index % 3)),
+          }),
+        ),
+      );
+      const answers = instantBooking
+        ? asked
+        : await Promise.all(asked.map(({ body }) => owner.post(`/rentals/${body.id}/accept`)));
 
-    expect(answers.filter(({ body }) => body.status === 'confirmed')).toHaveLength(1);
-    expect(answers.filter(({ status }) => status === 409)).toHaveLength(49);
-    const wallets = await Promise.all(renters.map((renter) => renter.wallet()));
-    expect(wallets.filter(({ balance }) => balance !== UNTOUCHED.balance)).toEqual([
-      { balance: 600_000, held: 400_000 },
-    ]);
-  });
+      expect(answers.filter(({ body }) => body.status === 'confirmed')).toHaveLength(1);
+      expect(answers.filter(({ status }) => status === 409)).toHaveLength(49);
+      const wallets = await Promise.all(renters.map((renter) => renter.wallet()));
+      expect(wallets.filter(({ balance }) => balance !== UNTOUCHED.balance)).toEqual([
+        { balance: 600_000, held: 400_000 },
+      ]);
+    },
+  );
 
   test('accepting, cancelling twice and the sweep, all at once, refund exactly once', async () => {
     for (let round = 0; round < 10; round++) {

@@ -1,9 +1,9 @@
 import { toInstant } from '@intercity/domain/cairo-time';
-import { addDays } from '@intercity/domain/calendar';
 import { later } from '@intercity/domain/durations';
 import { ANSWER_WINDOW } from '@intercity/domain/limits';
 import { Refusal } from '@intercity/domain/refusal';
-import { MAX_RENTAL_DAYS, quoteRental, returnMoment } from '@intercity/domain/rental-terms';
+import { assertExtensionFits, daysAddedUntil } from '@intercity/domain/rental-extensions';
+import { quoteRental, returnMoment } from '@intercity/domain/rental-terms';
 import type { Extension } from '@intercity/domain/rentals';
 import { Injectable } from '@nestjs/common';
 import { CarCalendar } from '../cars/car-calendar';
@@ -36,16 +36,11 @@ export class ExtensionsService {
   request(renterId: string, rentalId: string, { endDate }: NewExtension): Promise<Rental> {
     return this.store.act(renterId, rentalId, 'extend', async (rental) => {
       const now = this.clock.now();
-      const added = { startDate: addDays(rental.endDate, 1), endDate };
-      const { days, amount } = quoteRental(rental.terms, added);
-      if (days < 1 || returnMoment(rental.terms, added) <= now) {
-        throw new Refusal('EXTENSION_TOO_SHORT').at('endDate');
-      }
-      if (rental.days + days > MAX_RENTAL_DAYS) {
-        throw new Refusal('RENTAL_TOO_LONG', { max: MAX_RENTAL_DAYS }).at('endDate');
-      }
+      const added = daysAddedUntil(rental, endDate);
+      assertExtensionFits(rental, added, now);
       await this.calendar.assertFree(rental.carId, added);
 
+      const { amount } = quoteRental(rental.terms, added);
       const id = await this.funds.hold(rental, amount, 'extension');
       const extension = { id, ...added, amount, answerBy: toInstant(later(now, ANSWER_WINDOW)) };
       await this.store.update(rental, { extension }, 'extension_requested');

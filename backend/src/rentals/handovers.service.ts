@@ -3,13 +3,16 @@ import { later } from '@intercity/domain/durations';
 import { Refusal } from '@intercity/domain/refusal';
 import { mayDo } from '@intercity/domain/rental-actions';
 import { CLAIM_WINDOW, handoverDueBy, SILENCE_LIMIT } from '@intercity/domain/rental-deadlines';
-import { readOdometer, stageOf } from '@intercity/domain/rental-inspections';
 import {
-  type Inspection,
-  type InspectionStage,
-  otherRole,
-  type RentalRole,
-} from '@intercity/domain/rentals';
+  mustSeeLicence,
+  openInspectionOf,
+  readInspectionPhotos,
+  readLicenceSeen,
+  readOdometer,
+  type StagedInspection,
+  stageOf,
+} from '@intercity/domain/rental-inspections';
+import { type Inspection, otherRole, type RentalRole } from '@intercity/domain/rentals';
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../clock/clock';
 import { newId } from '../database/columns';
@@ -28,11 +31,10 @@ const confirmed = (inspection: Inspection | null): Inspection | null =>
   inspection && { ...inspection, status: 'confirmed' };
 
 /** The record that the caller looked at, unless it has been corrected since. */
-function seenRecord(rental: Rental, inspectionId: string): [InspectionStage, Inspection] {
-  const stage = stageOf(rental);
-  const inspection = stage && rental[stage];
-  if (!stage || inspection?.id !== inspectionId) throw new Refusal('RENTAL_CHANGED');
-  return [stage, inspection];
+function seenRecord(rental: Rental, inspectionId: string): StagedInspection {
+  const open = openInspectionOf(rental);
+  if (open?.inspection.id !== inspectionId) throw new Refusal('RENTAL_CHANGED');
+  return open;
 }
 
 /** The car changing hands, at handover and at return. */
@@ -75,7 +77,7 @@ export class HandoversService {
         recordedAt: rental[stage]?.recordedAt ?? toInstant(now),
         answerBy: toInstant(stage === 'return' ? later(now, SILENCE_LIMIT) : handoverDueBy(rental)),
         odometer: readOdometer(given.odometer, rental),
-        photoUrls,
+        photoUrls: readInspectionPhotos(photoUrls),
         fuelPercent,
         note,
       };
@@ -87,7 +89,7 @@ export class HandoversService {
 
   confirm(userId: string, rentalId: string, answer: InspectionConfirmation): Promise<Rental> {
     return this.store.act(userId, rentalId, 'confirm_inspection', async (rental, role) => {
-      const [stage] = seenRecord(rental, answer.inspectionId);
+      const { stage } = seenRecord(rental, answer.inspectionId);
       await this.checkLicence(rental, role, answer.licenceSeen);
       await (stage === 'handover' ? this.start(rental) : this.finish(rental));
     });
@@ -95,7 +97,7 @@ export class HandoversService {
 
   dispute(userId: string, rentalId: string, answer: InspectionDispute): Promise<Rental> {
     return this.store.act(userId, rentalId, 'dispute_inspection', async (rental, role) => {
-      const [stage, inspection] = seenRecord(rental, answer.inspectionId);
+      const { stage, inspection } = seenRecord(rental, answer.inspectionId);
       await this.store.update(rental, { [stage]: { ...inspection, status: 'disputed' } });
       await this.disputes.raise(rental, role, `${stage}_disputed`, answer.note);
     });
@@ -131,9 +133,7 @@ export class HandoversService {
   }
 
   private async checkLicence(rental: Rental, role: RentalRole, isSeen: boolean): Promise<void> {
-    if (role !== 'owner' || stageOf(rental) !== 'handover') return;
-    if ((await this.db.get(User, rental.renterId)).licenceVerified) return;
-    if (!isSeen) throw new Refusal('LICENCE_NOT_SEEN').at('licenceSeen');
-    await this.store.update(rental, { licenceSeen: true });
+    if (!mustSeeLicence(rental, role, await this.db.get(User, rental.renterId))) return;
+    await this.store.update(rental, { licenceSeen: readLicenceSeen(isSeen) });
   }
 }

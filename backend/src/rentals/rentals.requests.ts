@@ -4,12 +4,11 @@ import { REASON_LENGTH } from '@intercity/domain/limits';
 import { type Piastres, type Pounds, pounds } from '@intercity/domain/money';
 import {
   CONDITION_NOTE_LENGTH,
+  EVIDENCE_PHOTOS,
   FUEL_PERCENT,
-  INSPECTION_PHOTOS,
   ODOMETER_KM,
 } from '@intercity/domain/rental-inspections';
 import {
-  CLAIM_PHOTOS,
   type ClaimChoices,
   DAMAGE_CLAIM_POUNDS,
   FUEL_CLAIM_POUNDS,
@@ -65,7 +64,7 @@ class LicenceCheck {
 
 export class NewInspection extends LicenceCheck {
   @In.Choice(INSPECTION_STAGES) stage!: InspectionStage;
-  @In.FileUrl({ list: INSPECTION_PHOTOS }) photoUrls!: string[];
+  @In.FileUrl({ list: EVIDENCE_PHOTOS }) photoUrls!: string[];
   @In.WholeNumber(ODOMETER_KM) odometer!: number;
   @In.WholeNumber(FUEL_PERCENT) fuelPercent!: number;
   @In.Text(CONDITION_NOTE_LENGTH, OPTIONAL) note: string = '';
@@ -93,7 +92,7 @@ export class NewClaim implements ClaimChoices {
   @In.Pounds(FUEL_CLAIM_POUNDS, OPTIONAL) fuel: Pounds = pounds(0);
   @In.Pounds(DAMAGE_CLAIM_POUNDS, OPTIONAL) damage: Pounds = pounds(0);
   @In.Text(CONDITION_NOTE_LENGTH, OPTIONAL) note: string = '';
-  @In.FileUrl({ list: CLAIM_PHOTOS, optional: true }) photoUrls: string[] = [];
+  @In.FileUrl({ list: EVIDENCE_PHOTOS, optional: true }) photoUrls: string[] = [];
 }
 
 export class RentalDecision {

@@ -1,5 +1,5 @@
 import { Refusal } from '@intercity/domain/refusal';
-import { openInspectionOf, readOdometer, stageOf } from '@intercity/domain/rental-inspections';
+import { openInspectionOf, readOdometer } from '@intercity/domain/rental-inspections';
 import { rulingsOn } from '@intercity/domain/rental-rulings';
 import { Injectable } from '@nestjs/common';
 import { Audit } from '../audit/audit';
@@ -41,10 +41,10 @@ export class RulingsService {
   }
 
   private async correctOdometer(rental: Rental, { odometer }: RentalDecision): Promise<void> {
-    const [stage, inspection] = [stageOf(rental), openInspectionOf(rental)];
-    if (odometer === undefined || !stage || !inspection) return;
+    const open = openInspectionOf(rental);
+    if (odometer === undefined || !open) return;
     await this.store.update(rental, {
-      [stage]: { ...inspection, odometer: readOdometer(odometer, rental) },
+      [open.stage]: { ...open.inspection, odometer: readOdometer(odometer, rental) },
     });
   }
 

@@ -29,3 +29,14 @@ export const { t } = i18next;
 export const currentLanguage = (): Language => i18next.language as Language;
 export const isRtl = (): boolean => currentLanguage() === 'ar';
 export const currentDirection = (): 'rtl' | 'ltr' => (isRtl() ? 'rtl' : 'ltr');
+
+/** Words and formats something in a given language. The catalogues are bundled, so it is instant. */
+export function inLanguage<Result>(language: Language, write: () => Result): Result {
+  const spoken = currentLanguage();
+  void i18next.changeLanguage(language);
+  try {
+    return write();
+  } finally {
+    void i18next.changeLanguage(spoken);
+  }
+}

@@ -5,7 +5,7 @@ import { openInspectionOf } from './rental-inspections';
 import { MAX_RENTAL_DAYS } from './rental-terms';
 import { isUnderWay, type Moment, otherRole, type RentalRole, type RentalState } from './rentals';
 
-interface Situation {
+export interface Situation {
   rental: RentalState;
   role: RentalRole;
   now: Date;
@@ -27,7 +27,7 @@ function isReturnFinal({ rental, now }: Situation): boolean {
 }
 
 const isAskedToConfirm = ({ rental, role }: Situation): boolean =>
-  openInspectionOf(rental)?.recordedBy === otherRole(role);
+  openInspectionOf(rental)?.inspection.recordedBy === otherRole(role);
 
 export const noShowReportedBy = (role: RentalRole): DisputeReason => `${otherRole(role)}_no_show`;
 
@@ -58,7 +58,7 @@ const RULES = {
   dispute_inspection: {
     when: (situation) =>
       isAskedToConfirm(situation) &&
-      openInspectionOf(situation.rental)?.status === 'pending' &&
+      openInspectionOf(situation.rental)?.inspection.status === 'pending' &&
       !isReturnFinal(situation),
   },
   extend: {

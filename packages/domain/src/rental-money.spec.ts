@@ -42,7 +42,10 @@ test('an award never takes more from the balance than late days and kilometres c
     fc.property(facts, fc.nat(20_000), (given, damage) => {
       const rental = returned(given);
       const claim = claimItemsOf(rental, { ...EVERYTHING, damage: pounds(damage) });
-      const { fromDeposit, fromBalance, depositLeft } = splitClaim(rental, largestAward(rental, claim));
+      const { fromDeposit, fromBalance, depositLeft } = splitClaim(
+        rental,
+        largestAward(rental, claim),
+      );
       expect(fromBalance).toBeLessThanOrEqual(claim.lateAmount + claim.extraKmAmount);
       expect(fromDeposit + fromBalance).toBeLessThanOrEqual(claim.amount);
       expect(fromDeposit + depositLeft).toBe(given.deposit * 100);

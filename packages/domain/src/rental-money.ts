@@ -8,7 +8,6 @@ import type { ClaimItems, RentalRole, RentalState } from './rentals';
 
 export const FUEL_CLAIM_POUNDS: Range = { min: 0, max: 5000 };
 export const DAMAGE_CLAIM_POUNDS: Range = { min: 0, max: 200_000 };
-export const CLAIM_PHOTOS: Range = { min: 0, max: 8 };
 
 /** What an owner chooses to claim. Late days and kilometres are worked out, never typed. */
 export interface ClaimChoices {

@@ -1,2 +1,3 @@
 export { common } from './common';
+export { rentalCase } from './rentalCase';
 export { team } from './team';

@@ -8,6 +8,7 @@ export const RENTALS_ERRORS = {
   ],
   EXTENSION_TOO_SHORT: [400, 'Choose a later last day, with its return time still ahead.'],
   ODOMETER_WENT_BACK: [400, 'The odometer read {{min}} km at handover, so it cannot be lower now.'],
+  CAR_NOT_PHOTOGRAPHED: [400, 'Add at least one photo of the car.'],
   LICENCE_NOT_SEEN: [400, 'Look at the renter’s driving licence before you hand over the car.'],
   CLAIM_IS_EMPTY: [400, 'Add at least one thing to claim for.'],
   DAMAGE_NOT_DESCRIBED: [400, 'Describe the damage, so that the renter can answer.'],

@@ -9,6 +9,7 @@ import { RatingSummary } from '../../../components/RatingSummary';
 import { Text } from '../../../components/Text';
 import { t } from '../../../i18n';
 import { formatDateRange, formatPounds } from '../../../i18n/format';
+import { CarEarnings } from '../../Rentals/CarEarnings';
 import { DAY_MARKS } from '../calendar/CalendarDay';
 import { CarCover } from '../CarCover';
 import { carName } from '../carText';
@@ -45,6 +46,7 @@ export const OwnCarCard = ({ car, onPress }: { car: OwnCar; onPress(): void }): 
         />
       )}
     </Row>
+    <CarEarnings carId={car.id} />
   </Card>
 );
 

@@ -1,0 +1,93 @@
+import type { Account, CarDetails } from '@intercity/api-client';
+import type { DateRange } from '@intercity/domain/calendar';
+import { assertDaysFree } from '@intercity/domain/car-calendar';
+import { attempt, Refusal } from '@intercity/domain/refusal';
+import { assertMayRent, assertRentalPeriod } from '@intercity/domain/rental-terms';
+import { type ReactNode, useRef, useState } from 'react';
+import { useMe } from '../../api/account';
+import { useCar } from '../../api/cars';
+import { Card } from '../../components/Card';
+import { Loaded } from '../../components/Loaded';
+import { Screen } from '../../components/Screen';
+import { t } from '../../i18n';
+import type { ScreenProps } from '../../navigation/screenTable';
+import { PersonLink } from '../Ratings/PersonLink';
+import { CarReviews } from '../Ratings/Reviews';
+import { RentalBookingSheet } from '../Rentals/RentalBookingSheet';
+import { upcomingRange } from './calendar/upcomingRange';
+import { CarHeadline } from './CarHeadline';
+import { AboutCar } from './detail/AboutCar';
+import { BookingBar } from './detail/BookingBar';
+import { CarTerms } from './detail/CarTerms';
+import { Gallery } from './detail/Gallery';
+import { ObstacleNotice } from './detail/ObstacleNotice';
+import { Quote, RentalDays, type RentalDaysHandle } from './detail/RentalDays';
+import { SimilarCars } from './SimilarCars';
+
+/** What the server would answer, known before the tap. */
+function obstacleTo(car: CarDetails, me: Account, range?: DateRange): Refusal | undefined {
+  const outcome = attempt(() => {
+    assertMayRent(car, me);
+    if (!range) return;
+    assertDaysFree(range, car.calendar);
+    assertRentalPeriod(car, range, new Date());
+  });
+  return outcome instanceof Refusal ? outcome : undefined;
+}
+
+export const CarDetailScreen = ({ route, navigation }: ScreenProps<'CarDetail'>): ReactNode => {
+  const { carId } = route.params;
+  const range = upcomingRange(route.params);
+  const me = useMe();
+  const query = useCar({ id: carId });
+  const days = useRef<RentalDaysHandle>(null);
+  const [isBooking, setBooking] = useState(false);
+
+  const obstacle = query.data && obstacleTo(query.data, me, range);
+  const isUnavailable =
+    obstacle?.code === 'CAR_DATES_OVERLAP' || obstacle?.code === 'CAR_NOT_LISTED';
+  const chooseRange = (chosen?: DateRange): void =>
+    navigation.setParams({ startDate: chosen?.startDate, endDate: chosen?.endDate });
+  const bookingBar = query.data && (
+    <BookingBar
+      car={query.data}
+      range={range}
+      onChooseDates={() => days.current?.scrollIntoView()}
+      onBook={() => setBooking(true)}
+    />
+  );
+
+  return (
+    <Screen
+      title={t('cars.detail.title')}
+      onRefresh={query.refetch}
+      footer={obstacle ? <ObstacleNotice obstacle={obstacle} /> : bookingBar}
+    >
+      <Loaded query={query}>
+        {(car) => (
+          <>
+            <Gallery photoUrls={car.photoUrls} />
+            <CarHeadline car={car} />
+            <Card>
+              <PersonLink person={car.owner} />
+            </Card>
+            <AboutCar car={car} />
+            {car.active && <RentalDays ref={days} car={car} range={range} onChange={chooseRange} />}
+            {range && !obstacle && <Quote car={car} range={range} />}
+            <CarTerms car={car} />
+            <CarReviews carId={carId} />
+            {range && isUnavailable && <SimilarCars carId={carId} range={range} />}
+            {range && (
+              <RentalBookingSheet
+                car={car}
+                range={range}
+                isOpen={isBooking}
+                onClose={() => setBooking(false)}
+              />
+            )}
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+};

@@ -1,0 +1,164 @@
+import type { RentalView } from '@intercity/api-client';
+import { mayDo } from '@intercity/domain/rental-actions';
+import {
+  inspectionsOf,
+  mustSeeLicence,
+  openInspectionOf,
+  readLicenceSeen,
+  type StagedInspection,
+} from '@intercity/domain/rental-inspections';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { confirmInspection, disputeInspection } from '../../api/rentals';
+import { ActionButton } from '../../components/ActionButton';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { Toggle } from '../../components/inputs/Toggle';
+import { Row, Stack } from '../../components/Layout';
+import { Pill } from '../../components/Pill';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { useForm } from '../../hooks/useForm';
+import { t } from '../../i18n';
+import type { ScreenProps } from '../../navigation/screenTable';
+import { carName } from '../Cars/carText';
+import { ComplaintButton } from './ComplaintButton';
+import { EvidencePhotos } from './EvidencePhotos';
+import { Facts } from './Facts';
+import { inspectionLines, usageLines } from './rentalLines';
+import type { RentalSituation, SituationProps } from './situation';
+import { backToRental, WithRental } from './WithRental';
+
+const STATUS_TONES = { pending: 'warning', confirmed: 'success', disputed: 'danger' } as const;
+
+const Readings = ({ stage, inspection }: StagedInspection): ReactNode => (
+  <Stack gap="sm" style={styles.column}>
+    <Text role="heading" aria-level={2} variant="heading">
+      {t(`rentals.stages.${stage}.name`)}
+    </Text>
+    <Row>
+      <Pill
+        tone={STATUS_TONES[inspection.status]}
+        label={t(`rentals.condition.statuses.${inspection.status}`)}
+      />
+    </Row>
+    {inspectionLines(inspection).map(({ label, value }) => (
+      <Stack key={label} gap="none" accessible role="group" aria-label={`${label}: ${value}`}>
+        <Text variant="caption">{label}</Text>
+        <Text variant="label">{value}</Text>
+      </Stack>
+    ))}
+  </Stack>
+);
+
+const SideBySide = ({ rental }: { rental: RentalView }): ReactNode => {
+  const [records, usage] = [inspectionsOf(rental), usageLines(rental)];
+  if (records.length === 0) {
+    return (
+      <EmptyState title={t('rentals.condition.none')} message={t('rentals.condition.noneHint')} />
+    );
+  }
+  return (
+    <>
+      <Card>
+        <Row gap="md" align="flex-start">
+          {records.map((record) => (
+            <Readings key={record.stage} {...record} />
+          ))}
+        </Row>
+        {usage.length > 0 && <Facts lines={usage} />}
+      </Card>
+      <Row align="flex-start">
+        {records.map(({ stage, inspection }) => (
+          <Stack key={stage} gap="sm" style={styles.column}>
+            <Text variant="label" tone="muted">
+              {t(`rentals.stages.${stage}.photos`)}
+            </Text>
+            <EvidencePhotos fileUrls={inspection.photoUrls} inColumn={records.length > 1} />
+          </Stack>
+        ))}
+      </Row>
+    </>
+  );
+};
+
+const Verdict = ({
+  situation,
+  stage,
+  inspection,
+}: SituationProps & StagedInspection): ReactNode => {
+  const { rental, role } = situation;
+  const [{ id }, inspectionId] = [rental, inspection.id];
+  const navigation = useNavigation();
+  const leave = (): void => navigation.dispatch(backToRental(id));
+  const asksForLicence = mustSeeLicence(rental, role, rental.renter);
+  const form = useForm(
+    { licenceSeen: false },
+    { licenceSeen: (isSeen) => asksForLicence && readLicenceSeen(isSeen) },
+  );
+  const agree = (): Promise<void> =>
+    form.submit((check) => confirmInspection({ id, body: { inspectionId, ...check } }).then(leave));
+
+  return (
+    <>
+      {asksForLicence && (
+        <Toggle {...form.bind('licenceSeen')} label={t('rentals.licence.confirm')} />
+      )}
+      <Text variant="caption">
+        {t(`rentals.stages.${stage}.effect`, { amount: rental.amount })}
+      </Text>
+      <Row align="flex-start">
+        <ActionButton grow label={t(`rentals.stages.${stage}.confirm`)} onPress={agree} />
+        {mayDo('dispute_inspection', situation) && (
+          <ComplaintButton
+            label={t('rentals.dispute')}
+            onSend={({ note }) =>
+              disputeInspection({ id, body: { inspectionId, note } }).then(leave)
+            }
+          />
+        )}
+      </Row>
+    </>
+  );
+};
+
+export const ConditionScreen = ({
+  route,
+  navigation,
+}: ScreenProps<'RentalCondition'>): ReactNode => {
+  const { rentalId } = route.params;
+  const footerFor = (situation: RentalSituation): ReactNode => {
+    const open = openInspectionOf(situation.rental);
+    if (open && mayDo('confirm_inspection', situation))
+      return <Verdict situation={situation} {...open} />;
+    return (
+      open &&
+      mayDo('inspect', situation) && (
+        <Button
+          variant="secondary"
+          label={t('rentals.condition.correct')}
+          onPress={() => navigation.navigate('RentalInspection', { rentalId })}
+        />
+      )
+    );
+  };
+  return (
+    <WithRental rentalId={rentalId}>
+      {(situation) => (
+        <Screen
+          title={t('rentals.condition.title')}
+          subtitle={carName(situation.rental.car)}
+          footer={footerFor(situation)}
+        >
+          <SideBySide rental={situation.rental} />
+        </Screen>
+      )}
+    </WithRental>
+  );
+};
+
+const styles = StyleSheet.create({
+  column: { flex: 1 },
+});

@@ -1,0 +1,132 @@
+import { readWholeNumber } from '@intercity/domain/input';
+import {
+  EVIDENCE_PHOTOS,
+  FUEL_PERCENT,
+  mustSeeLicence,
+  readConditionNote,
+  readInspectionPhotos,
+  readLicenceSeen,
+  readOdometer,
+  stageOf,
+} from '@intercity/domain/rental-inspections';
+import type { InspectionStage } from '@intercity/domain/rentals';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
+import { recordInspection, uploadRentalPhoto } from '../../api/rentals';
+import { ActionButton } from '../../components/ActionButton';
+import { ChoiceField } from '../../components/inputs/ChoiceField';
+import { PhotosField } from '../../components/inputs/PhotosField';
+import { TextField } from '../../components/inputs/TextField';
+import { Toggle } from '../../components/inputs/Toggle';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { useForm } from '../../hooks/useForm';
+import { t } from '../../i18n';
+import type { ScreenProps } from '../../navigation/screenTable';
+import { carName } from '../Cars/carText';
+import { draftOr, useDraft } from './drafts';
+import { formatFuel, formatKm } from './rentalLines';
+import type { SituationProps } from './situation';
+import { backToRental, WithRental } from './WithRental';
+
+const FUEL_LEVELS = [0, 25, 50, 75, 100];
+
+const InspectionForm = ({
+  situation: { rental, role },
+  stage,
+}: SituationProps & { stage: InspectionStage }): ReactNode => {
+  const { id, [stage]: sent } = rental;
+  const before = stage === 'return' ? (rental.handover ?? undefined) : undefined;
+  const asksForLicence = mustSeeLicence(rental, role, rental.renter);
+  const navigation = useNavigation();
+  const [isUploading, setUploading] = useState(false);
+
+  const draftKey = `${id}/${stage}`;
+  const form = useForm(
+    draftOr(draftKey, {
+      photoUrls: sent?.photoUrls ?? [],
+      odometer: String(sent?.odometer ?? ''),
+      fuelPercent: sent?.fuelPercent,
+      note: sent?.note ?? '',
+      licenceSeen: rental.licenceSeen,
+    }),
+    {
+      photoUrls: readInspectionPhotos,
+      odometer: (odometer) => readOdometer(odometer, rental),
+      fuelPercent: (percent) => readWholeNumber(percent, FUEL_PERCENT),
+      note: readConditionNote,
+      licenceSeen: (isSeen) => asksForLicence && readLicenceSeen(isSeen),
+    },
+  );
+  const discardDraft = useDraft(draftKey, form.values);
+
+  const send = (): Promise<void> =>
+    form.submit(async (record) => {
+      await recordInspection({ id, body: { stage, ...record } });
+      discardDraft();
+      navigation.dispatch(backToRental(id));
+    });
+
+  return (
+    <Screen
+      title={t(`rentals.stages.${stage}.record`)}
+      subtitle={carName(rental.car)}
+      footer={
+        <ActionButton
+          label={t('rentals.condition.send')}
+          disabledReason={isUploading ? t('common.photo.wait') : undefined}
+          onPress={send}
+        />
+      }
+    >
+      <Text tone="muted">{t(`rentals.stages.${stage}.advice`)}</Text>
+      <PhotosField
+        {...form.bind('photoUrls')}
+        isPrivate
+        label={t('rentals.condition.photos')}
+        hint={t('rentals.condition.private')}
+        max={EVIDENCE_PHOTOS.max}
+        upload={(body, options) => uploadRentalPhoto({ id, body }, options)}
+        onBusyChange={setUploading}
+      />
+      <TextField
+        {...form.bind('odometer')}
+        label={t('rentals.condition.odometer')}
+        hint={before && t('rentals.condition.atHandover', { value: formatKm(before.odometer) })}
+        inputMode="numeric"
+        unit={t('rentals.condition.km')}
+      />
+      <ChoiceField
+        {...form.bind('fuelPercent')}
+        label={t('rentals.condition.fuel')}
+        hint={
+          before && t('rentals.condition.atHandover', { value: formatFuel(before.fuelPercent) })
+        }
+        options={FUEL_LEVELS}
+        labelOf={formatFuel}
+      />
+      <TextField
+        {...form.bind('note')}
+        multiline
+        label={t('common.optional', { label: t('rentals.condition.note') })}
+        hint={t('rentals.condition.noteHint')}
+      />
+      {asksForLicence && (
+        <Toggle
+          {...form.bind('licenceSeen')}
+          label={t('rentals.licence.confirm')}
+          hint={t('rentals.licence.hint')}
+        />
+      )}
+    </Screen>
+  );
+};
+
+export const InspectionScreen = ({ route }: ScreenProps<'RentalInspection'>): ReactNode => (
+  <WithRental rentalId={route.params.rentalId} action="inspect">
+    {(situation) => {
+      const stage = stageOf(situation.rental);
+      return stage && <InspectionForm key={stage} situation={situation} stage={stage} />;
+    }}
+  </WithRental>
+);

@@ -1,0 +1,116 @@
+import type { RentalDetails } from '@intercity/api-client';
+import { mayDo } from '@intercity/domain/rental-actions';
+import {
+  isUnderWay,
+  otherRole,
+  type RentalEnding,
+  type RentalEvent,
+} from '@intercity/domain/rentals';
+import type { ReactNode } from 'react';
+import { reportRentalNoShow, useRental } from '../../api/rentals';
+import { Callout } from '../../components/Callout';
+import { Card } from '../../components/Card';
+import { Row } from '../../components/Layout';
+import { Loaded } from '../../components/Loaded';
+import { Screen } from '../../components/Screen';
+import { Timeline } from '../../components/Timeline';
+import { t } from '../../i18n';
+import { formatDateRange, formatDateTime } from '../../i18n/format';
+import type { ScreenProps } from '../../navigation/screenTable';
+import { carName } from '../Cars/carText';
+import { SimilarCars } from '../Cars/SimilarCars';
+import { ChatButton } from '../Chat/ChatButton';
+import { ReportButton } from '../Operations/ReportButton';
+import { PersonLink } from '../Ratings/PersonLink';
+import { RatePrompt } from '../Ratings/RatePrompt';
+import { ComplaintButton } from './ComplaintButton';
+import { Facts } from './Facts';
+import { LicencePill } from './LicencePill';
+import { CancelButton } from './rental/CancelButton';
+import { ClaimCard } from './rental/ClaimCard';
+import { ExtensionCard } from './rental/ExtensionCard';
+import { mainActionFor } from './rental/mainAction';
+import { PhaseCard } from './rental/PhaseCard';
+import { RentalMenu } from './rental/RentalMenu';
+import { planLines, receiptLines, whereaboutsLines } from './rentalLines';
+import type { SituationProps } from './situation';
+import { PrintButton } from './summary/PrintButton';
+import { WithRental } from './WithRental';
+
+const RENTERS_OWN_DOING: RentalEnding[] = ['renter_cancelled', 'renter_absent'];
+
+const RentalBody = ({
+  rental,
+  situation,
+}: SituationProps & { rental: RentalDetails }): ReactNode => {
+  const { id, status, ending, timeline } = rental;
+  const { role } = situation;
+  const other = otherRole(role);
+  const wasAgreed = timeline.some((entry) => entry.status === 'confirmed');
+  const needsAnotherCar = role === 'renter' && ending && !RENTERS_OWN_DOING.includes(ending);
+  const history = timeline.map((entry) => ({
+    title: t(`rentals.events.${entry.status as RentalEvent}`),
+    detail: formatDateTime(entry.at),
+  }));
+
+  return (
+    <>
+      <PhaseCard situation={situation} />
+      {rental.isCarDelayed && (
+        <Callout tone="warning" icon="time" message={t('rentals.carDelayed')} />
+      )}
+      {needsAnotherCar && <SimilarCars carId={rental.carId} range={rental} />}
+      <ExtensionCard situation={situation} />
+      <ClaimCard situation={situation} />
+      {status === 'returned' && <RatePrompt deal={{ rentalId: id }} person={rental[other]} />}
+      <Card>
+        <Facts lines={[...planLines(rental), ...whereaboutsLines(rental)]} />
+      </Card>
+      <Card title={t(`rentals.roles.${other}`)}>
+        <PersonLink person={rental[other]} />
+        {role === 'owner' && !rental.endedAt && (
+          <Row>
+            <LicencePill rental={rental} />
+          </Row>
+        )}
+        {wasAgreed && <ChatButton kind="rental" id={id} />}
+        {mayDo('report_no_show', situation) && (
+          <ComplaintButton
+            label={t(`rentals.noShow.${other}`)}
+            onSend={(body) => reportRentalNoShow({ id, body })}
+          />
+        )}
+      </Card>
+      <RentalMenu situation={situation} />
+      <Card title={t('rentals.receipt')}>
+        <Facts lines={receiptLines(rental, role)} />
+        {(isUnderWay(rental) || status === 'returned') && <PrintButton rental={rental} />}
+      </Card>
+      <Card title={t('rentals.history')}>
+        <Timeline steps={history} />
+      </Card>
+      {mayDo('cancel', situation) && <CancelButton situation={situation} />}
+      {wasAgreed && <ReportButton kind="rental" id={id} />}
+    </>
+  );
+};
+
+export const RentalScreen = ({ route: { params } }: ScreenProps<'Rental'>): ReactNode => {
+  const query = useRental({ id: params.rentalId });
+  return (
+    <WithRental rentalId={params.rentalId}>
+      {(situation) => (
+        <Screen
+          title={carName(situation.rental.car)}
+          subtitle={formatDateRange(situation.rental)}
+          onRefresh={query.refetch}
+          footer={mainActionFor(situation)}
+        >
+          <Loaded query={query}>
+            {(rental) => <RentalBody rental={rental} situation={situation} />}
+          </Loaded>
+        </Screen>
+      )}
+    </WithRental>
+  );
+};

@@ -1,0 +1,158 @@
+// A rental's facts in words, for the screens, the printed summary and the operators' console.
+import type { RentalView } from '@intercity/api-client';
+import { afterFee, FEE_PERCENT, feeOn, piastres } from '@intercity/domain/money';
+import {
+  depositOf,
+  earningOf,
+  kmDrivenOf,
+  lateDaysOf,
+  splitClaim,
+} from '@intercity/domain/rental-money';
+import type { ClaimItems, Inspection, RentalRole } from '@intercity/domain/rentals';
+import { t } from '../../i18n';
+import {
+  formatDateTime,
+  formatMoney,
+  formatPlace,
+  formatPounds,
+  isolated,
+} from '../../i18n/format';
+
+export interface Line {
+  label: string;
+  value: string;
+  isTotal?: boolean;
+}
+
+type Plan = Pick<RentalView, 'pickupAt' | 'returnAt' | 'days' | 'amount' | 'terms'>;
+
+export const formatKm = (km: number): string =>
+  t('common.units.km', { km: km.toLocaleString('en-US') });
+export const formatFuel = (percent: number): string => `${percent}%`;
+const formatDays = (count: number): string => t('common.units.days', { count });
+
+/** Leaves out whatever has no value. */
+const linesOf = (...pairs: [label: string, value: string | false | null][]): Line[] =>
+  pairs.flatMap(([label, value]) => (value ? [{ label, value }] : []));
+
+const money = (amount = 0): string | false => amount > 0 && formatMoney(piastres(amount));
+
+const total = (label: string, amount: number): Line => ({
+  label,
+  value: formatMoney(piastres(amount)),
+  isTotal: true,
+});
+
+export function planLines({ pickupAt, returnAt, days, terms }: Plan): Line[] {
+  const { dailyKm, extraKmRate } = terms;
+  return linesOf(
+    [t('rentals.plan.pickup'), formatDateTime(pickupAt)],
+    [t('rentals.plan.return'), formatDateTime(returnAt)],
+    [
+      t('rentals.plan.includedKm'),
+      dailyKm ? formatKm(dailyKm * days) : t('rentals.plan.unlimited'),
+    ],
+    [t('rentals.plan.extraKmRate'), dailyKm !== null && formatPounds(extraKmRate)],
+  );
+}
+
+export function whereaboutsLines({ car }: RentalView): Line[] {
+  return linesOf(
+    [t('rentals.plan.city'), formatPlace(car.cityPlaceId)],
+    [t('rentals.plan.address'), car.handoverAddress && isolated(car.handoverAddress)],
+    [t('rentals.plan.plate'), car.plate && isolated(car.plate)],
+  );
+}
+
+export function rentLine({ days, amount, terms }: Pick<Plan, 'days' | 'amount' | 'terms'>): Line {
+  const label = t('rentals.money.rent', { days: formatDays(days), rate: terms.dailyRate });
+  return { label, value: formatMoney(amount) };
+}
+
+export function priceLines(plan: Plan): Line[] {
+  const { deposit } = plan.terms;
+  return [
+    rentLine(plan),
+    ...linesOf([t('rentals.money.deposit'), deposit > 0 && formatPounds(deposit)]),
+  ];
+}
+
+function renterReceipt(rental: RentalView): Line[] {
+  const { amount, paid, claim, claimBy, extension, endedAt } = rental;
+  if (!endedAt) {
+    return [
+      ...priceLines(rental),
+      ...linesOf([t('rentals.money.extension'), money(extension?.amount)]),
+      total(t('rentals.money.held'), amount + depositOf(rental) + (extension?.amount ?? 0)),
+    ];
+  }
+  const claimPaid = claim?.paid ?? piastres(0);
+  return [
+    ...priceLines(rental),
+    ...linesOf(
+      [t('rentals.money.refund'), money(amount - paid)],
+      [t('rentals.money.claim'), money(claimPaid)],
+      [
+        t(claimBy ? 'rentals.money.depositHeld' : 'rentals.money.depositBack'),
+        money(splitClaim(rental, claimPaid).depositLeft),
+      ],
+    ),
+    total(t('rentals.money.paid'), paid + claimPaid),
+  ];
+}
+
+function ownerReceipt(rental: RentalView): Line[] {
+  const { amount, paid, claim, endedAt } = rental;
+  return [
+    rentLine(rental),
+    ...linesOf(
+      [t('rentals.money.refund'), endedAt && money(amount - paid)],
+      [t('rentals.money.fee', { percent: FEE_PERCENT }), money(feeOn(endedAt ? paid : amount))],
+      [t('rentals.money.claim'), money(claim?.paid)],
+    ),
+    endedAt
+      ? total(t('rentals.money.earned'), earningOf(rental))
+      : total(t('rentals.money.willEarn'), afterFee(amount)),
+  ];
+}
+
+export const receiptLines = (rental: RentalView, role: RentalRole): Line[] =>
+  role === 'renter' ? renterReceipt(rental) : ownerReceipt(rental);
+
+export function inspectionLines(inspection: Inspection): Line[] {
+  return linesOf(
+    [
+      t(`rentals.condition.recordedBy.${inspection.recordedBy}`),
+      formatDateTime(inspection.recordedAt),
+    ],
+    [t('rentals.condition.odometer'), formatKm(inspection.odometer)],
+    [t('rentals.condition.fuel'), formatFuel(inspection.fuelPercent)],
+    [t('rentals.condition.note'), inspection.note && isolated(inspection.note)],
+  );
+}
+
+/** What the two records add up to. */
+export function usageLines(rental: RentalView): Line[] {
+  const [km, lateDays] = [kmDrivenOf(rental), lateDaysOf(rental)];
+  return linesOf(
+    [t('rentals.condition.driven'), km !== null && formatKm(km)],
+    [t('rentals.condition.late'), lateDays > 0 && formatDays(lateDays)],
+  );
+}
+
+export function claimLines(claim: ClaimItems): Line[] {
+  return [
+    ...linesOf(
+      [t('rentals.claim.late', { days: formatDays(claim.lateDays) }), money(claim.lateAmount)],
+      [t('rentals.claim.extraKm', { km: formatKm(claim.extraKm) }), money(claim.extraKmAmount)],
+      [t('rentals.claim.fuel'), money(claim.fuelAmount)],
+      [t('rentals.claim.damage'), money(claim.damageAmount)],
+    ),
+    total(t('rentals.claim.total'), claim.amount),
+  ];
+}
+
+export function licenceText({ renter, licenceSeen }: RentalView): string {
+  if (renter.licenceVerified) return t('rentals.licence.approved');
+  return t(licenceSeen ? 'rentals.licence.seen' : 'rentals.licence.unchecked');
+}
