@@ -44,7 +44,7 @@ module.exports = {
       to: {
         path: '^(backend|mobile)/',
         pathNot:
-          '^mobile/src/(i18n/(index|format|problems|translation)|hooks/use(Action|Form))\\.ts$',
+          '^mobile/src/(i18n/(index|format|problems|records|translation)|hooks/use(Action|Form))\\.ts$',
       },
     },
     {

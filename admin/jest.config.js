@@ -8,5 +8,6 @@ module.exports = {
   roots: ['<rootDir>/src'],
   testEnvironment: 'jsdom',
   setupFiles: ['<rootDir>/test/browser-features.ts'],
-  transform: { '\\.tsx?$': ['@swc/jest', { swcrc: false, jsc }] },
+  transformIgnorePatterns: ['/node_modules/(?!react-hotkeys-hook/)'],
+  transform: { '\\.[jt]sx?$': ['@swc/jest', { swcrc: false, jsc }] },
 };

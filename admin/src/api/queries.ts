@@ -24,7 +24,7 @@ export const ON_OPENING = { staleTime: 'static', gcTime: 0 } as const;
 export function useAnswer<Name extends CallName>(
   name: Name,
   input: Input<Name>,
-  timing?: typeof ON_OPENING,
+  timing?: typeof ON_OPENING | { refetchInterval: number },
 ): UseQueryResult<Answer<Name>> {
   return useQuery({
     ...timing,

@@ -4,6 +4,7 @@ interface ChoiceFieldProps<Value> {
   label: string;
   /** For a filter, whose options explain themselves. */
   hideLabel?: boolean;
+  stacked?: boolean;
   options: readonly Value[];
   labelOf(option: Value): string;
   shortcutOf?(option: Value): string;
@@ -15,6 +16,7 @@ interface ChoiceFieldProps<Value> {
 export const ChoiceField = <Value extends string | number>({
   label,
   hideLabel,
+  stacked,
   options,
   labelOf,
   shortcutOf,
@@ -26,7 +28,7 @@ export const ChoiceField = <Value extends string | number>({
   return (
     <div className="field" role="radiogroup" aria-label={label}>
       {!hideLabel && <span>{label}</span>}
-      <div className="row">
+      <div className={stacked ? 'options' : 'row'}>
         {options.map((option) => (
           <label key={option} className="button choice">
             <input

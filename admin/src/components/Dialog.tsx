@@ -1,6 +1,7 @@
 import { type PropsWithChildren, type ReactNode, useLayoutEffect, useRef, useState } from 'react';
 import { appText } from '../i18n';
 import { Button, type ButtonProps } from './Button';
+import { Toast } from './Toast';
 
 interface DialogProps extends PropsWithChildren {
   title: string;
@@ -35,6 +36,8 @@ export const Dialog = ({ title, onClose, wide, children }: DialogProps): ReactNo
       >
         ×
       </button>
+      {/* The page's own toast is hidden behind the backdrop. */}
+      <Toast />
     </dialog>
   );
 };

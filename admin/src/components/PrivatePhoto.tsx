@@ -1,13 +1,15 @@
 import { useQuery } from '@tanstack/react-query';
 import { type ReactNode, useEffect, useState } from 'react';
-import { useHotkeys } from 'react-hotkeys-hook';
+import { create } from 'zustand';
 import { api } from '../api/client';
 import { ON_OPENING } from '../api/queries';
 import { t } from '../i18n';
 import { Loaded } from './Loaded';
 import { PhotoViewer } from './PhotoViewer';
+import { useShortcut } from './useShortcut';
 
-export const PHOTO_QUERY = 'privatePhoto';
+/** Which photos are on screen, by `fileUrl`. */
+export const usePhotosShown = create<Record<string, boolean>>(() => ({}));
 
 interface PrivatePhotoProps {
   fileUrl: string;
@@ -31,10 +33,11 @@ export const PrivatePhoto = ({ fileUrl, label, shortcut }: PrivatePhotoProps): R
   const [isEnlarged, setEnlarged] = useState(false);
   const { data, error, refetch } = useQuery({
     ...ON_OPENING,
-    queryKey: [PHOTO_QUERY, fileUrl],
+    queryKey: ['privatePhoto', fileUrl],
     queryFn: () => api.download(fileUrl),
   });
-  useHotkeys(shortcut ?? [], () => setEnlarged((was) => !was), { enabled: shortcut !== undefined });
+  useEffect(() => () => usePhotosShown.setState({ [fileUrl]: false }), [fileUrl]);
+  useShortcut(shortcut ?? [], () => setEnlarged(!isEnlarged), { inDialog: isEnlarged });
   return (
     <Loaded query={{ data: useObjectUrl(data), error, refetch }}>
       {(url) => (
@@ -45,7 +48,11 @@ export const PrivatePhoto = ({ fileUrl, label, shortcut }: PrivatePhotoProps): R
             aria-label={t('common.photo.enlarge', { label })}
             onClick={() => setEnlarged(true)}
           >
-            <img src={url} alt={label} />
+            <img
+              src={url}
+              alt={label}
+              onLoad={() => usePhotosShown.setState({ [fileUrl]: true })}
+            />
           </button>
           {isEnlarged && <PhotoViewer url={url} label={label} onClose={() => setEnlarged(false)} />}
         </>

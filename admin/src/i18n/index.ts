@@ -6,6 +6,7 @@ import * as english from './en';
 
 export * from '@intercity/mobile/src/i18n/format';
 export { errorText } from '@intercity/mobile/src/i18n/problems';
+export * from '@intercity/mobile/src/i18n/records';
 export { appText };
 
 declare module 'i18next' {

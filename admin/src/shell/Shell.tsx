@@ -1,21 +1,47 @@
-import type { ReactNode } from 'react';
-import { Navigate, Route, Routes } from 'react-router';
+import { type ReactNode, useEffect } from 'react';
+import { Link, Navigate, Route, Routes, useLocation } from 'react-router';
 import { useIsOnline, useLiveQueues } from '../api/live';
+import { useAnswer } from '../api/queries';
 import { Callout } from '../components/Callout';
 import { Toast } from '../components/Toast';
 import { t } from '../i18n';
-import { OperatorsPage } from '../pages/operators/OperatorsPage';
+import { CasePage } from '../pages/cases/CasePage';
+import { UserPage } from '../pages/users/UserPage';
+import { SECTIONS } from './sections';
+import { Sidebar } from './Sidebar';
 
 export const Shell = (): ReactNode => {
   useLiveQueues();
+  const { pathname } = useLocation();
+  useEffect(() => void window.scrollTo(0, 0), [pathname]);
+  const queues = useAnswer('getQueueSizes', {}).data;
+  const sosIds = queues?.sosIds ?? [];
+  const alarm = sosIds.length > 0 && t('common.sosWaiting', { total: sosIds.length });
   return (
-    <main className="stack">
-      {!useIsOnline() && <Callout tone="warning" message={t('common.offline')} />}
-      <Routes>
-        <Route path="/operators" Component={OperatorsPage} />
-        <Route path="*" element={<Navigate to="/operators" replace />} />
-      </Routes>
-      <Toast />
-    </main>
+    <div className="shell">
+      <title>{alarm || t('common.name')}</title>
+      <Sidebar queues={queues} />
+      <main className="stack">
+        <div className="alerts stack">
+          {alarm && (
+            <Callout tone="danger" message={alarm}>
+              <Link className="button button-danger" to={`/cases/${sosIds[0]}`}>
+                {t('common.openSos')}
+              </Link>
+            </Callout>
+          )}
+          {!useIsOnline() && <Callout tone="warning" message={t('common.offline')} />}
+        </div>
+        <Routes key={pathname}>
+          {SECTIONS.map(({ path, page }) => (
+            <Route key={path} path={path} Component={page} />
+          ))}
+          <Route path="/cases/:id" Component={CasePage} />
+          <Route path="/users/:id" Component={UserPage} />
+          <Route path="*" element={<Navigate to="/overview" replace />} />
+        </Routes>
+        <Toast />
+      </main>
+    </div>
   );
 };

@@ -65,6 +65,13 @@ ul {
   list-style: none;
 }
 
+code {
+  font:
+    600 13px/1.8 ui-monospace,
+    monospace;
+  user-select: all;
+}
+
 kbd {
   padding: 0 6px;
   border: 1px solid;

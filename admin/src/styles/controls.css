@@ -51,6 +51,15 @@
   color: var(--info-text);
 }
 
+.options {
+  display: grid;
+  gap: 6px;
+}
+.options .choice {
+  justify-content: space-between;
+  font-weight: 500;
+}
+
 .field {
   display: flex;
   flex-direction: column;

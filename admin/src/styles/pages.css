@@ -87,6 +87,12 @@ a.figure:hover {
   border-color: var(--info-text);
   text-decoration: none;
 }
+.amounts strong {
+  font-size: 22px;
+}
+.narrow {
+  max-width: 560px;
+}
 .chart {
   position: relative;
   height: 340px;
@@ -122,6 +128,31 @@ a.figure:hover {
   padding-inline: 6px;
 }
 
+.map {
+  border-radius: 12px;
+  background: var(--sidebar);
+  fill: none;
+}
+.map .land {
+  fill: var(--canvas);
+}
+.map :is(.borders, .roads, .rivers) {
+  stroke: var(--border);
+}
+.map .route {
+  stroke: var(--info-text);
+  stroke-width: 3;
+}
+.map text {
+  fill: var(--text);
+  font-size: 12px;
+  text-anchor: middle;
+  dominant-baseline: middle;
+}
+.map circle {
+  fill: var(--warning-text);
+}
+
 .chat {
   max-height: 420px;
   overflow-y: auto;
@@ -135,7 +166,7 @@ a.figure:hover {
   background: var(--canvas);
   overflow-wrap: anywhere;
 }
-.message.reporter {
+.message.provider {
   align-self: end;
   border-color: var(--primary);
 }

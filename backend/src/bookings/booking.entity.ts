@@ -17,6 +17,7 @@ export const ONE_LIVE_BOOKING = 'bookings_one_live';
 @Index(ONE_LIVE_BOOKING, ['passengerId', 'tripId'], { unique: true, where: IS_LIVE })
 @Index(['passengerId', 'id'])
 @Index(['tripId'])
+@Index(['createdAt'])
 @Index(['driverId'], { where: `status = 'pending'` })
 @Index(['answerBy'], { where: `status = 'pending'` })
 @Index(['remindAt'], { where: '"remindAt" IS NOT NULL' })

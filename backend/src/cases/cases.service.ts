@@ -102,7 +102,15 @@ export class CasesService {
       resolvedById: ruling?.operatorId,
       resolution: ruling?.resolution,
     });
-    if (ruling) await this.audit.record(ruling.operatorId, 'case.resolved', locked.id);
+    const userId = locked.againstId ?? locked.reporterId;
+    if (ruling) {
+      await this.audit.record(
+        ruling.operatorId,
+        'case.resolved',
+        locked.id,
+        userId ? { userId } : {},
+      );
+    }
     this.realtime.toOperators('refresh', {});
   }
 

@@ -1,5 +1,9 @@
 import { Module } from '@nestjs/common';
 import { CasesModule } from '../cases/cases.module';
+import { ServiceRequestsModule } from '../service-requests/service-requests.module';
+import { CaseFiles } from './case-files';
+import { CasesAdminController } from './cases-admin.controller';
+import { Refunds } from './refunds';
 import { ReportsController } from './reports.controller';
 import { ReportsService } from './reports.service';
 import { Suspensions } from './suspensions';
@@ -7,8 +11,8 @@ import { UserDirectory } from './user-directory';
 import { UsersAdminController } from './users-admin.controller';
 
 @Module({
-  imports: [CasesModule],
-  controllers: [ReportsController, UsersAdminController],
-  providers: [ReportsService, UserDirectory, Suspensions],
+  imports: [CasesModule, ServiceRequestsModule],
+  controllers: [ReportsController, CasesAdminController, UsersAdminController],
+  providers: [ReportsService, CaseFiles, Refunds, UserDirectory, Suspensions],
 })
 export class ModerationModule {}

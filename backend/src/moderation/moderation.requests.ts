@@ -1,5 +1,5 @@
 import {
-  CASE_TRANSITIONS,
+  CASE_STATUSES,
   type CaseStatus,
   REFUND_PIASTRES,
   REPORT_NOTE_LENGTH,
@@ -10,7 +10,6 @@ import { DEAL_KINDS, type DealKind } from '@intercity/domain/deals';
 import { REASON_LENGTH } from '@intercity/domain/limits';
 import type { Piastres } from '@intercity/domain/money';
 import { USER_SEARCH_LENGTH } from '@intercity/domain/operators';
-import { statusesOf } from '@intercity/domain/status';
 import * as In from '../http/request-fields';
 import { PageQuery } from '../paging/paging';
 
@@ -26,7 +25,9 @@ export class NewReport {
 }
 
 export class CaseQuery extends PageQuery {
-  @In.Choice(statusesOf(CASE_TRANSITIONS), { optional: true }) status: CaseStatus = 'open';
+  @In.Choice(CASE_STATUSES, { optional: true }) status: CaseStatus = 'open';
+  @In.Id({ optional: true, description: 'Cases by or against this person, in any status.' })
+  userId?: string;
 }
 
 export class CaseResolution {

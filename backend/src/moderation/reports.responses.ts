@@ -1,11 +1,10 @@
 import { type Instant, toInstant } from '@intercity/domain/cairo-time';
 import {
-  CASE_TRANSITIONS,
+  CASE_STATUSES,
   type CaseStatus,
   REPORT_REASONS,
   type ReportReason,
 } from '@intercity/domain/cases';
-import { statusesOf } from '@intercity/domain/status';
 import type { Case } from '../cases/case.entity';
 import * as Out from '../http/response-fields';
 import { PublicProfile } from '../users/public-profile';
@@ -15,7 +14,7 @@ export class ReportView {
   @Out.Id() id!: string;
   @Out.Choice(REPORT_REASONS) reason!: ReportReason;
   @Out.Text() note!: string;
-  @Out.Choice(statusesOf(CASE_TRANSITIONS)) status!: CaseStatus;
+  @Out.Choice(CASE_STATUSES) status!: CaseStatus;
   @Out.Text({ nullable: true }) resolution!: string | null;
   @Out.Instant() createdAt!: Instant;
 }

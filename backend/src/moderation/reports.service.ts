@@ -2,11 +2,12 @@ import { MAX_REPORTS_A_DAY, reportableReasons } from '@intercity/domain/cases';
 import { DAY } from '@intercity/domain/durations';
 import { Refusal } from '@intercity/domain/refusal';
 import { Injectable } from '@nestjs/common';
-import type { Case } from '../cases/case.entity';
-import { CasesService } from '../cases/cases.service';
+import { Case } from '../cases/case.entity';
+import { CasesService, type Ruling } from '../cases/cases.service';
 import { Clock } from '../clock/clock';
 import { Database } from '../database/database';
 import { type Deal, Deals } from '../deals/deals';
+import { PushSender } from '../notifications/push-sender';
 import { type RateLimit, RateLimiter } from '../rate-limits/rate-limiter';
 import { UsersService } from '../users/users.service';
 import type { NewReport, ReportSubject } from './moderation.requests';
@@ -23,6 +24,7 @@ export class ReportsService {
     private readonly cases: CasesService,
     private readonly users: UsersService,
     private readonly limiter: RateLimiter,
+    private readonly push: PushSender,
   ) {}
 
   async reportingOn(userId: string, { kind, id }: ReportSubject): Promise<Reporting> {
@@ -38,6 +40,18 @@ export class ReportsService {
       if (!reasons.includes(reason)) throw new Refusal('REPORTING_CLOSED').at('reason');
       const { tripId } = deal;
       return this.cases.open({ subject, reason, note, reporterId, againstId: against.id, tripId });
+    });
+  }
+
+  /** Closes a report or an SOS. */
+  answer(caseId: string, ruling: Ruling): Promise<void> {
+    return this.db.transaction(async () => {
+      const open = await this.db.lock(Case, caseId);
+      if (open.kind === 'dispute') throw new Refusal('DISPUTE_NEEDS_RULING');
+      await this.cases.resolve(open, ruling);
+      if (open.kind !== 'report' || !open.reporterId) return;
+      const subject = { kind: open.subjectKind, id: open.subjectId };
+      await this.push.deliver(open.reporterId, { type: 'report_resolved', subject });
     });
   }
 

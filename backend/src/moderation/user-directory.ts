@@ -45,7 +45,8 @@ export class UserDirectory {
     const { userId, balance, held } = await this.wallets.walletOf(id);
     const suspension = await this.db.row<{ reason: string | null }>(
       `SELECT details->>'reason' AS reason FROM audit_entries
-       WHERE "subjectId" = $1 AND details ? 'reason' ORDER BY id DESC LIMIT 1`,
+       WHERE "subjectId" = $1 AND details ? 'reason' AND action = 'user.suspended'
+       ORDER BY id DESC LIMIT 1`,
       [id],
     );
     return {

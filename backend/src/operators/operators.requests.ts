@@ -23,6 +23,6 @@ export class PasswordChange {
 
 export class AuditQuery extends PageQuery {
   @In.Id({ optional: true }) operatorId?: string;
-  @In.Flag({ optional: true, description: 'Leaves out views of documents and chats.' })
+  @In.Flag({ optional: true, description: 'Leaves out views of documents.' })
   decisionsOnly: boolean = false;
 }

@@ -1,4 +1,7 @@
 import { Module } from '@nestjs/common';
+import { CsvExports } from './csv-exports';
+import { OverviewController } from './overview.controller';
+import { OverviewService } from './overview.service';
 
-@Module({})
+@Module({ controllers: [OverviewController], providers: [OverviewService, CsvExports] })
 export class OverviewModule {}

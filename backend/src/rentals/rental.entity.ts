@@ -32,6 +32,7 @@ export type RentedCar = Pick<Car, 'model' | 'year' | 'cityPlaceId' | 'plate' | '
 @Index(['renterId'], { where: RENTAL_IS_OPEN })
 @Index(['ownerId'], { where: RENTAL_IS_OPEN })
 @Index(['carId', 'status'])
+@Index(['createdAt'])
 @Index(['dueAt'], { where: '"dueAt" IS NOT NULL' })
 @Exclusion(
   'rentals_never_overlap',

@@ -101,8 +101,8 @@ export class WalletService {
     );
   }
 
-  /** Comes from the payee's balance as far as it goes, and from the fees for the rest. */
-  async refund({ payerId, payeeId, amount, subject }: OperatorRefund): Promise<void> {
+  /** Returns what came from the payee's balance. The fee account covers the rest. */
+  async refund({ payerId, payeeId, amount, subject }: OperatorRefund): Promise<Piastres> {
     await this.ledger.lock([payerId, payeeId]);
     const fromPayee = piastres(Math.min(amount, (await this.walletOf(payeeId)).balance));
     await this.ledger.post(
@@ -116,6 +116,7 @@ export class WalletService {
         { userId: payerId, type: 'refund', amount },
       ],
     );
+    return fromPayee;
   }
 
   /** For a person who closes their account and chooses to give up what is left. */

@@ -1,10 +1,9 @@
 import { DEAL_KINDS, type DealKind } from './deals';
 import { DAY, later } from './durations';
-import { readFigures } from './input';
 import { type Range, REPORT_WINDOW } from './limits';
-import { type Piastres, piastres, PIASTRES_PER_POUND } from './money';
+import type { Piastres } from './money';
 import { Refusal } from './refusal';
-import type { StatusTable } from './status';
+import { statusesOf, type StatusTable } from './status';
 
 /** In the order that operators take them. */
 export const CASE_KINDS = ['sos', 'dispute', 'report'] as const;
@@ -12,6 +11,7 @@ export type CaseKind = (typeof CASE_KINDS)[number];
 
 export type CaseStatus = 'open' | 'resolved';
 export const CASE_TRANSITIONS: StatusTable<CaseStatus> = { open: ['resolved'], resolved: [] };
+export const CASE_STATUSES = statusesOf(CASE_TRANSITIONS);
 
 export const CASE_SUBJECT_KINDS = ['trip', ...DEAL_KINDS] as const;
 export type CaseSubjectKind = 'trip' | DealKind;
@@ -45,11 +45,10 @@ export type CaseReason = (typeof CASE_REASONS)[number];
 
 export const REPORT_NOTE_LENGTH = { min: 10, max: 1000, multiline: true } as const;
 export const MAX_REPORTS_A_DAY = 10;
-export const REFUND_PIASTRES: Range = { min: 1, max: Number.MAX_SAFE_INTEGER };
+export const REFUND_PIASTRES: Range = { min: 0, max: Number.MAX_SAFE_INTEGER };
 
 const CONDUCT_REASONS: ReportReason[] = ['unsafe_driving', 'harassment', 'other'];
 const CONDUCT_REPORT_WINDOW = 30 * DAY;
-const POUNDS_AND_PIASTRES = /^(\d+|\d{1,3}(?:[,٬]\d{3})+)(?:[.٫](\d\d?))?$/;
 
 export function caseKindOf(reason: CaseReason): CaseKind {
   if (reason === 'emergency') return 'sos';
@@ -68,15 +67,6 @@ export function reportableReasons(
 
 export function assertRefundable(amount: Piastres, refundable: Piastres): void {
   if (amount > refundable) throw new Refusal('REFUND_TOO_LARGE', { max: refundable }).at('amount');
-}
-
-/** From pounds as an operator types them, such as `1,250.50`. */
-export function readRefund(input: unknown, refundable: Piastres): Piastres {
-  const [, whole = '', fraction = ''] = POUNDS_AND_PIASTRES.exec(readFigures(input)) ?? [];
-  const amount = piastres(
-    Number(whole.replace(/\D/g, '')) * PIASTRES_PER_POUND + Number(fraction.padEnd(2, '0')),
-  );
-  if (amount === 0) throw new Refusal('NOT_AN_AMOUNT');
-  assertRefundable(amount, refundable);
-  return amount;
+  if (amount < 1)
+    throw new Refusal('AMOUNT_OUT_OF_RANGE', { min: 1, max: refundable }).at('amount');
 }

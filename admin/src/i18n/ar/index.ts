@@ -1,3 +1,11 @@
+export { audit } from './audit';
+export { books } from './books';
+export { cases } from './cases';
 export { common } from './common';
+export { overview } from './overview';
+export { payments } from './payments';
+export { people } from './people';
+export { priceGuide } from './priceGuide';
 export { rentalCase } from './rentalCase';
 export { team } from './team';
+export { verification } from './verification';

@@ -47,6 +47,6 @@ export const operations: Translation<typeof english, typeof OPERATIONS_ERRORS> =
     ALREADY_REPORTED: 'ما زلنا نراجع بلاغك السابق.',
     DISPUTE_NEEDS_RULING: 'يُغلق النزاع بإصدار قرار في الإيجار.',
     REFUND_TOO_LARGE: 'أقصى مبلغ يمكن ردّه {{max, money}}.',
-    NOT_AN_AMOUNT: 'أدخل مبلغًا مثل 250 أو 250.50.',
+    ALREADY_REFUNDED: 'ردّ مشغّل آخر مبلغًا للتو. أغلق النافذة وراجع المتبقي.',
   },
 };

@@ -9,16 +9,7 @@ import { Touchable } from '../../components/Touchable';
 import { useOpenSubject } from '../../hooks/useOpenSubject';
 import { t } from '../../i18n';
 import { formatClock, formatRoute, isolated, leftToRight } from '../../i18n/format';
-
-function titleOf({ type, purpose }: TransactionView): string {
-  if (purpose === 'closed_account') return t('wallet.statement.givenUp');
-  if (purpose === 'operator_refund') {
-    return t(
-      type === 'refund' ? 'wallet.statement.refundedByUs' : 'wallet.statement.refundedByYou',
-    );
-  }
-  return t(`wallet.statement.type.${type}`, { purpose: t(`wallet.statement.purpose.${purpose}`) });
-}
+import { transactionText } from '../../i18n/records';
 
 function subjectOf({
   about: { fromPlaceId, toPlaceId, carModel },
@@ -61,7 +52,7 @@ export const TransactionRow = ({ transaction }: { transaction: TransactionView }
       <Row gap="md">
         <SubjectIcon kind={kind} />
         <Stack gap="none" grow>
-          <Text variant="strong">{titleOf(transaction)}</Text>
+          <Text variant="strong">{transactionText(transaction)}</Text>
           {subject !== null && <Text variant="caption">{subject}</Text>}
           <Remark transaction={transaction} />
         </Stack>

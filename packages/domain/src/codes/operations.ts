@@ -15,7 +15,7 @@ export const OPERATIONS_ERRORS = {
   ALREADY_REPORTED: [409, 'We are still looking into your earlier report.'],
   DISPUTE_NEEDS_RULING: [409, 'A dispute is closed by ruling on its rental.'],
   REFUND_TOO_LARGE: [409, 'At most {{max, money}} is left to refund.'],
-  NOT_AN_AMOUNT: [400, 'Enter an amount like 250 or 250.50.'],
+  ALREADY_REFUNDED: [409, 'Another operator has just refunded this. Close this and look again.'],
 } as const satisfies ErrorTable;
 
 export const OPERATIONS_NOTICES = [

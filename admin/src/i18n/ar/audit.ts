@@ -1,0 +1,31 @@
+import type { Arabic } from '@intercity/mobile/src/i18n/translation';
+import type { audit as english } from '../en/audit';
+
+export const audit: Arabic<typeof english> = {
+  operator: 'المشغّل',
+  everyone: 'كل المشغّلين',
+  everything: 'الكل',
+  decisions: 'القرارات فقط',
+  action: 'الإجراء',
+  details: 'التفاصيل',
+  empty: 'لا شيء بعد. يُسجَّل هنا كل قرار وكل مستند يُطَّلع عليه.',
+  actions: {
+    file: { viewed: 'اطّلع على صورة خاصة' },
+    document: { approved: 'قبِل مستندًا', rejected: 'رفض مستندًا' },
+    withdrawal: { paid: 'صرف طلب سحب', rejected: 'رفض طلب سحب' },
+    transfer: { confirmed: 'أكّد تحويلًا', rejected: 'رفض تحويلًا' },
+    case: { resolved: 'أغلق حالة', refunded: 'ردّ مبلغًا' },
+    rental: { ruled: 'أصدر قرارًا في إيجار' },
+    strike: { waived: 'أسقط مخالفة' },
+    user: { suspended: 'أوقف حسابًا', restored: 'أعاد تفعيل حساب' },
+    price_guide: { changed: 'عدّل دليل الأسعار' },
+    ledger: { exported: 'صدّر دفتر القيود' },
+    withdrawals: { exported: 'صدّر طلبات السحب' },
+    operator: {
+      added: 'أضاف مشغّلًا',
+      disabled: 'عطّل مشغّلًا',
+      enabled: 'فعّل مشغّلًا',
+      password_changed: 'غيّر كلمة مروره',
+    },
+  },
+};

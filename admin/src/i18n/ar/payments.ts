@@ -1,0 +1,29 @@
+import type { Arabic } from '@intercity/mobile/src/i18n/translation';
+import type { payments as english } from '../en/payments';
+
+export const payments: Arabic<typeof english> = {
+  noWithdrawals: 'لا توجد طلبات سحب هنا. تظهر الطلبات الجديدة فور وصولها.',
+  destination: 'يُحوَّل إلى',
+  ready: 'جاهز للصرف',
+  notYet: 'موقوف مؤقتًا',
+  obstacles: {
+    open_report: 'يوجد بلاغ مفتوح ضد صاحب الطلب',
+    recent_earnings: 'أرباح حديثة، حتى {{payableAt, moment}}',
+  },
+  pay: 'صرف',
+  paying: 'صرف طلب سحب',
+  bankReference: 'رقم العملية لدى البنك',
+  payHint: 'حوّل المبلغ أولًا ثم أدخل رقم العملية. يُفتح الطلب التالي تلقائيًا.',
+  markPaid: 'تسجيل الصرف',
+  paid: 'تم صرف {{amount, money}} إلى {{name, isolated}}',
+  rejectAndRefund: 'رفض وإعادة المبلغ',
+  findTransfer: 'ابحث بالرقم المرجعي المكتوب في التحويل',
+  note: 'الرقم المرجعي',
+  noTransfers: 'لا توجد تحويلات هنا. تظهر الجديدة حين يشحن أحد محفظته.',
+  noSuchTransfer: 'لا يوجد تحويل بهذا الرقم. اكتبه كاملًا.',
+  transferStatus: { pending: 'منتظَر', done: 'أُضيف للمحفظة', failed: 'مرفوض', cancelled: 'ملغى' },
+  credit: 'تأكيد الوصول',
+  creditHint: 'تأكد أن المبلغ في كشف الحساب مطابق تمامًا. رقم العملية الواحد يُقبل مرة واحدة.',
+  credited: 'أضفنا {{amount, money}} إلى محفظة {{name, isolated}}',
+  refuse: 'رفض التحويل',
+};

@@ -1,0 +1,28 @@
+export const audit = {
+  operator: 'Operator',
+  everyone: 'All operators',
+  everything: 'Everything',
+  decisions: 'Decisions only',
+  action: 'Action',
+  details: 'Details',
+  empty: 'Nothing yet. Each decision and each document viewed is listed here.',
+  actions: {
+    file: { viewed: 'Viewed a private photo' },
+    document: { approved: 'Approved a document', rejected: 'Rejected a document' },
+    withdrawal: { paid: 'Paid a withdrawal', rejected: 'Rejected a withdrawal' },
+    transfer: { confirmed: 'Confirmed a transfer', rejected: 'Rejected a transfer' },
+    case: { resolved: 'Resolved a case', refunded: 'Gave a refund' },
+    rental: { ruled: 'Ruled on a rental' },
+    strike: { waived: 'Waived a strike' },
+    user: { suspended: 'Suspended an account', restored: 'Restored an account' },
+    price_guide: { changed: 'Changed the price guide' },
+    ledger: { exported: 'Exported the ledger' },
+    withdrawals: { exported: 'Exported withdrawals' },
+    operator: {
+      added: 'Added an operator',
+      disabled: 'Disabled an operator',
+      enabled: 'Enabled an operator',
+      password_changed: 'Changed their password',
+    },
+  },
+} as const;

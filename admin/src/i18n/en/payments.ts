@@ -1,0 +1,32 @@
+export const payments = {
+  noWithdrawals: 'No withdrawals here. New requests appear as they arrive.',
+  destination: 'Send to',
+  ready: 'Ready to pay',
+  notYet: 'Not yet',
+  obstacles: {
+    open_report: 'A report against this person is open',
+    recent_earnings: 'Recent earnings, until {{payableAt, moment}}',
+  },
+  pay: 'Pay',
+  paying: 'Pay a withdrawal',
+  bankReference: 'Bank’s transfer reference',
+  payHint: 'Send the money first, then enter its reference. The next withdrawal opens by itself.',
+  markPaid: 'Mark as paid',
+  paid: 'Paid {{amount, money}} to {{name, isolated}}',
+  rejectAndRefund: 'Reject and refund',
+  findTransfer: 'Find by the reference in the transfer’s note',
+  note: 'Reference in the note',
+  noTransfers: 'No transfers here. New ones appear as people top up.',
+  noSuchTransfer: 'No transfer has this reference. Enter all of it.',
+  transferStatus: {
+    pending: 'Awaited',
+    done: 'Credited',
+    failed: 'Rejected',
+    cancelled: 'Cancelled',
+  },
+  credit: 'Confirm arrival',
+  creditHint:
+    'Check that the statement shows exactly this amount. Each bank reference credits once.',
+  credited: 'Added {{amount, money}} to the wallet of {{name, isolated}}',
+  refuse: 'Reject the transfer',
+} as const;

@@ -1,0 +1,15 @@
+export const verification = {
+  queue: 'People waiting, oldest first',
+  empty: 'Nobody is waiting. New documents appear here as they arrive.',
+  previous: 'Previous',
+  next: 'Next',
+  clearedByOther: 'A colleague has just finished with this person. Go on to the next.',
+  gender: 'Gender on the ID',
+  genderNeeded: 'First choose the gender on the ID.',
+  approve: 'Approve',
+  approveAll: 'Approve all ({{total}})',
+  approved: 'Approved for {{name, isolated}}',
+  rejecting: 'Reject: {{document}}',
+  status: { pending: 'Waiting', approved: 'Approved', rejected: 'Rejected' },
+  keys: { pick: 'pick a photo', zoom: 'enlarge it', approve: 'approve it', reject: 'reject it' },
+} as const;
