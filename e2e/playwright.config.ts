@@ -26,10 +26,7 @@ export default defineConfig({
   projects: [
     { name: 'ar', testDir: 'app', use: { locale: 'ar-EG' } },
     { name: 'en', testDir: 'app', use: { locale: 'en-GB' } },
-    {
-      name: 'console',
-      testDir: 'console',
-      use: { locale: 'en-GB', viewport: { width: 1280, height: 800 } },
-    },
+    { name: 'console-ar', testDir: 'console', use: { locale: 'ar-EG' } },
+    { name: 'console', testDir: 'console', use: { locale: 'en-GB' } },
   ],
 });

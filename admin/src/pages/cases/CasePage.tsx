@@ -15,6 +15,7 @@ import { CasePayments } from './CasePayments';
 import { CasePositions } from './CasePositions';
 import { CaseSubject } from './CaseSubject';
 import { CaseBadges } from './CaseTable';
+import { RentalCase } from './RentalCase';
 
 const ResolveButton = ({ id, kind }: CaseFile): ReactNode => {
   const navigate = useNavigate();
@@ -53,18 +54,19 @@ const CaseDetails = ({ file }: { file: CaseFile }): ReactNode => (
         <small>{file.resolvedBy ?? t('cases.settledByParties')}</small>
       </Card>
     )}
+    {file.note && (
+      <Card title={t('cases.note')}>
+        <p dir="auto">{file.note}</p>
+      </Card>
+    )}
+    {file.subjectKind === 'rental' && <RentalCase rentalId={file.subjectId} />}
     <div className="columns">
       <div className="stack">
-        {file.note && (
-          <Card title={t('cases.note')}>
-            <p dir="auto">{file.note}</p>
-          </Card>
-        )}
         {file.tripId && <CasePositions file={file} tripId={file.tripId} />}
         <CaseChat file={file} />
       </div>
       <div className="stack">
-        <CaseSubject file={file} />
+        {file.subjectKind !== 'rental' && <CaseSubject file={file} />}
         {file.subjectKind !== 'trip' && <CasePayments file={file} />}
       </div>
     </div>
