@@ -1,5 +1,5 @@
 import { type ClockTime, clockTimeOf, dateOf, type Instant } from '@intercity/domain/cairo-time';
-import type { CalendarDate, DateRange } from '@intercity/domain/calendar';
+import { addDays, type CalendarDate, type DateRange } from '@intercity/domain/calendar';
 import { MINUTE } from '@intercity/domain/durations';
 import { type Piastres, type Pounds, poundsFigure, toPiastres } from '@intercity/domain/money';
 import { nationalNumber } from '@intercity/domain/phone';
@@ -8,6 +8,8 @@ import { attempt, Refusal } from '@intercity/domain/refusal';
 import { withLatinDigits } from '@intercity/domain/text';
 import i18next from 'i18next';
 import { isRtl, t } from '.';
+
+const A_SUNDAY = '2023-01-01';
 
 const dateFormats = new Map<string, Intl.DateTimeFormat>();
 
@@ -26,6 +28,11 @@ export function formatDateParts(
 
 export function formatDate(date: CalendarDate | Instant): string {
   return formatDateParts(date, { weekday: 'short', day: 'numeric', month: 'short' });
+}
+
+/** From Sunday = 0. */
+export function formatWeekday(weekday: number): string {
+  return formatDateParts(addDays(A_SUNDAY, weekday), { weekday: 'short' });
 }
 
 export function formatMonth(date: CalendarDate | Instant): string {

@@ -4,11 +4,14 @@ export const STRIKES_BEFORE_PAUSE = 3;
 export const STRIKE_WINDOW_DAYS = 90;
 export const PAUSE_DAYS = 14;
 
-// Each function takes the times of the strikes that stranded someone and were not waived.
+export function hasStrikeExpired(struckAt: Date, now: Date): boolean {
+  return struckAt < earlier(now, STRIKE_WINDOW_DAYS * DAY);
+}
+
+// The next two take the times of the strikes that stranded someone and were not waived.
 
 export function strikesCountingAt(struckAt: readonly Date[], moment: Date): number {
-  const since = earlier(moment, STRIKE_WINDOW_DAYS * DAY);
-  return struckAt.filter((strike) => strike >= since && strike <= moment).length;
+  return struckAt.filter((strike) => strike <= moment && !hasStrikeExpired(strike, moment)).length;
 }
 
 /** Null when the person may post. */

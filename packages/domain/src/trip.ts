@@ -17,6 +17,9 @@ export const TRIP_TRANSITIONS: StatusTable<TripStatus> = {
 };
 export const TRIP_STATUSES = statusesOf(TRIP_TRANSITIONS);
 
+/** What a trip's timeline can hold. */
+export type TripEvent = TripStatus | 'posted' | 'changed';
+
 export const LUGGAGE_SIZES = ['small', 'medium', 'large'] as const;
 export type LuggageSize = (typeof LUGGAGE_SIZES)[number];
 

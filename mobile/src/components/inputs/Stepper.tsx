@@ -15,7 +15,8 @@ export const Stepper = ({
   value,
   onChange,
   range,
-}: FieldProps & Binding<number> & { range: Range }): ReactNode => (
+  step = 1,
+}: FieldProps & Binding<number> & { range: Range; step?: number }): ReactNode => (
   <Field hint={hint} error={error}>
     <Row>
       <Text variant="strong" grow>
@@ -25,7 +26,7 @@ export const Stepper = ({
         icon="remove"
         label={t('common.decrease', { label })}
         disabled={value <= range.min}
-        onPress={() => onChange(value - 1)}
+        onPress={() => onChange(Math.max(value - step, range.min))}
       />
       <Text variant="heading" aria-live="polite" centered style={styles.value}>
         {value}
@@ -34,7 +35,7 @@ export const Stepper = ({
         icon="add"
         label={t('common.increase', { label })}
         disabled={value >= range.max}
-        onPress={() => onChange(value + 1)}
+        onPress={() => onChange(Math.min(value + step, range.max))}
       />
     </Row>
   </Field>

@@ -4,6 +4,7 @@ export const TRIPS_ERRORS = {
   INVALID_PLATE: [400, 'Enter the letters and digits as they are on the plate.'],
   UNKNOWN_VEHICLE: [400, 'Choose one of your vehicles.'],
   TOO_MANY_SEATS: [400, 'The most seats you can offer in this car is {{max}}.'],
+  DATE_AND_TIME_NEEDED: [400, 'Choose a date and a time.'],
   DEPARTURE_TOO_SOON: [400, 'The trip must leave at least an hour from now.'],
   REPEATED_STOP: [400, 'A trip can pass through each town only once.'],
   RETURN_BEFORE_ARRIVAL: [400, 'Choose a time after you arrive, at about {{arriveAt, moment}}.'],

@@ -1,0 +1,118 @@
+import type { TripDetails } from '@intercity/api-client';
+import { hasTripEnded, isAwaitingStart, type TripEvent } from '@intercity/domain/trip';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useEffect } from 'react';
+import { useMe } from '../../api/account';
+import { refreshEverything } from '../../api/queryClient';
+import { useTrip } from '../../api/trips';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Row } from '../../components/Layout';
+import { Loaded } from '../../components/Loaded';
+import { LoadedScreen } from '../../components/LoadedScreen';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { Timeline } from '../../components/Timeline';
+import { TripRulePills } from '../../components/trips/TripRulePills';
+import { TripStatusPill } from '../../components/trips/TripStatusPill';
+import { t } from '../../i18n';
+import { formatDateTime, formatRoute } from '../../i18n/format';
+import type { ScreenProps } from '../../navigation/screenTable';
+import { LiveTripButton } from '../Tracking/LiveTripButton';
+import { CancelTrip } from './manage/CancelTrip';
+import { Earnings } from './manage/Earnings';
+import { LateWarning } from './manage/LateWarning';
+import { Manifest } from './manage/Manifest';
+import { NextStepButton } from './manage/NextStepButton';
+import { PassengerGroup } from './manage/PassengerGroup';
+import { PostAgainButton } from './manage/PostAgainButton';
+import { type Passengers, usePassengers } from './manage/usePassengers';
+import { PriceFacts } from './PriceFacts';
+import { VehicleSummary } from './VehicleSummary';
+
+const DrivenTrip = ({
+  trip,
+  passengers,
+}: {
+  trip: TripDetails;
+  passengers: Passengers;
+}): ReactNode => {
+  const navigation = useNavigation();
+  const { query, requests, aboard, gone } = passengers;
+  const isWaiting = isAwaitingStart(trip.status);
+
+  return (
+    <Screen
+      title={formatRoute(trip.originPlaceId, trip.destPlaceId)}
+      subtitle={formatDateTime(trip.departAt)}
+      onRefresh={refreshEverything}
+      footer={<NextStepButton trip={trip} />}
+    >
+      <Row>
+        <TripStatusPill status={trip.status} />
+      </Row>
+      {trip.status === 'started' && <LiveTripButton tripId={trip.id} variant="secondary" />}
+      {isWaiting && (
+        <>
+          <LateWarning departAt={trip.departAt} />
+          <Row>
+            <Button
+              compact
+              grow
+              variant="secondary"
+              icon="pencil"
+              label={t('trips.manage.edit')}
+              onPress={() => navigation.navigate('EditTrip', { tripId: trip.id })}
+            />
+            <PostAgainButton compact grow tripId={trip.id} />
+          </Row>
+        </>
+      )}
+      <PassengerGroup title={t('trips.manage.requests')} bookings={requests} />
+      {!hasTripEnded(trip.status) && <Manifest trip={trip} aboard={aboard} />}
+      <Earnings trip={trip} bookings={[...aboard, ...gone]} />
+      <Loaded query={query} skeletonCards={1}>
+        {() => <PassengerGroup title={t('trips.manage.passengers')} bookings={aboard} />}
+      </Loaded>
+      {hasTripEnded(trip.status) && <Manifest trip={trip} aboard={aboard} />}
+      <Card>
+        <VehicleSummary car={trip.car} />
+        <PriceFacts {...trip} />
+        <TripRulePills trip={trip} />
+        {trip.notes !== '' && <Text tone="muted">{trip.notes}</Text>}
+      </Card>
+      <Card title={t('trips.manage.timeline')}>
+        <Timeline
+          steps={trip.timeline.map(({ status, at }) => ({
+            title: t(`trips.timeline.${status as TripEvent}`),
+            detail: formatDateTime(at),
+          }))}
+        />
+      </Card>
+      <PassengerGroup title={t('trips.manage.gone')} bookings={gone} />
+      {query.hasNextPage && (
+        <Button variant="link" label={t('trips.manage.more')} onPress={query.fetchNextPage} />
+      )}
+      {!hasTripEnded(trip.status) && <CancelTrip trip={trip} />}
+    </Screen>
+  );
+};
+
+export const DriverTripScreen = ({ route, navigation }: ScreenProps<'DriverTrip'>): ReactNode => {
+  const { tripId } = route.params;
+  const me = useMe();
+  const query = useTrip({ id: tripId });
+  const passengers = usePassengers(tripId);
+
+  // A driver may share this screen's address with people who want a seat.
+  const isVisitor = query.data !== undefined && query.data.driverId !== me.id;
+  useEffect(() => {
+    if (isVisitor) navigation.replace('TripDetail', { tripId });
+  }, [isVisitor, navigation, tripId]);
+
+  return (
+    <LoadedScreen title={t('trips.mine.title')} query={query}>
+      {(trip) => !isVisitor && <DrivenTrip trip={trip} passengers={passengers} />}
+    </LoadedScreen>
+  );
+};

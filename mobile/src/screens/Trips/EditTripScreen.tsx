@@ -1,0 +1,58 @@
+import type { TripView } from '@intercity/api-client';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
+import { updateTrip, useTrip } from '../../api/trips';
+import { ActionButton } from '../../components/ActionButton';
+import { Callout } from '../../components/Callout';
+import { LoadedScreen } from '../../components/LoadedScreen';
+import { showToast } from '../../components/Toasts';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { t } from '../../i18n';
+import type { ScreenProps } from '../../navigation/screenTable';
+import { usePassengers } from './manage/usePassengers';
+import { draftOf, textOf } from './post/draft';
+import type { Step } from './post/steps';
+import { TripFlow } from './post/TripFlow';
+import { useTripForm } from './post/useTripForm';
+
+const Editing = ({ trip }: { trip: TripView }): ReactNode => {
+  const navigation = useNavigation();
+  const posted = draftOf(trip);
+  const postedDeparture = textOf(posted.departAt);
+  const form = useTripForm(posted, postedDeparture);
+  const [trail, setTrail] = useState<Step[]>(['review']);
+  const { requests, aboard } = usePassengers(trip.id);
+  const hasBookings = requests.length + aboard.length > 0;
+  const allowLeaving = useLeaveGuard(form.isDirty);
+
+  const save = (): Promise<void> =>
+    form.submit(async (offer) => {
+      const departAt = offer.departAt === postedDeparture ? undefined : offer.departAt;
+      await updateTrip({ id: trip.id, body: { ...offer, departAt } });
+      showToast(t('common.saved'));
+      allowLeaving();
+      navigation.goBack();
+    });
+
+  return (
+    <TripFlow
+      isEditing
+      title={t('trips.manage.edit')}
+      form={form}
+      hasBookings={hasBookings}
+      trail={trail}
+      onTrailChange={setTrail}
+      submitButton={<ActionButton label={t('common.save')} onPress={save} />}
+    >
+      {hasBookings && trail.length === 1 && (
+        <Callout tone="warning" message={t('trips.manage.editWarning')} />
+      )}
+    </TripFlow>
+  );
+};
+
+export const EditTripScreen = ({ route }: ScreenProps<'EditTrip'>): ReactNode => (
+  <LoadedScreen title={t('trips.manage.edit')} query={useTrip({ id: route.params.tripId })}>
+    {(trip) => <Editing trip={trip} />}
+  </LoadedScreen>
+);

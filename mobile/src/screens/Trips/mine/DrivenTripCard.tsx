@@ -1,0 +1,56 @@
+import type { TripView } from '@intercity/api-client';
+import { cairoDate } from '@intercity/domain/cairo-time';
+import { isAwaitingStart, startOpensOn } from '@intercity/domain/trip';
+import { seatsTaken } from '@intercity/domain/trip-edits';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { Card } from '../../../components/Card';
+import { Row, Stack } from '../../../components/Layout';
+import { Pill } from '../../../components/Pill';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { TripStatusPill } from '../../../components/trips/TripStatusPill';
+import { t } from '../../../i18n';
+import { formatDateTime, formatPlace, formatPounds, formatRoute } from '../../../i18n/format';
+import { NextStepButton } from '../manage/NextStepButton';
+
+export const DrivenTripCard = ({ trip }: { trip: TripView }): ReactNode => {
+  const navigation = useNavigation();
+  const towns = trip.stops.slice(1, -1).map(({ placeId }) => formatPlace(placeId));
+  const isFarOff =
+    isAwaitingStart(trip.status) && cairoDate(new Date()) < startOpensOn(new Date(trip.departAt));
+  return (
+    <Card tone={trip.status === 'started' ? 'warning' : undefined}>
+      <Touchable onPress={() => navigation.navigate('DriverTrip', { tripId: trip.id })}>
+        <Stack gap="sm">
+          <Row align="flex-start">
+            <Stack gap="none" grow>
+              <Text variant="heading">{formatRoute(trip.originPlaceId, trip.destPlaceId)}</Text>
+              <Text tone="muted">{formatDateTime(trip.departAt)}</Text>
+              {towns.length > 0 && (
+                <Text variant="caption">{t('trips.mine.via', { towns: towns.join(' · ') })}</Text>
+              )}
+            </Stack>
+            <Text variant="heading" tone="accent">
+              {formatPounds(trip.pricePerSeat)}
+            </Text>
+          </Row>
+          <Row wrap>
+            <TripStatusPill status={trip.status} />
+            {trip.status !== 'cancelled' && (
+              <Pill
+                icon="people"
+                label={t('trips.manage.booked', {
+                  taken: seatsTaken(trip),
+                  total: trip.seatsTotal,
+                })}
+              />
+            )}
+            {trip.seriesId !== null && <Pill icon="repeat" label={t('trips.mine.weekly')} />}
+          </Row>
+        </Stack>
+      </Touchable>
+      {!isFarOff && <NextStepButton compact trip={trip} />}
+    </Card>
+  );
+};

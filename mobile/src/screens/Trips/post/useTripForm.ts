@@ -1,0 +1,85 @@
+import type { NewTrip } from '@intercity/api-client';
+import { weekdayOf } from '@intercity/domain/calendar';
+import { optional, readFigures, readText, readWholeNumber } from '@intercity/domain/input';
+import { type Range, SEAT_PRICE_POUNDS } from '@intercity/domain/limits';
+import { type Pounds, pounds } from '@intercity/domain/money';
+import { TOLLS_POUNDS } from '@intercity/domain/price-guide';
+import { Refusal } from '@intercity/domain/refusal';
+import {
+  assertFarEnoughAhead,
+  MEETING_POINT_LENGTH,
+  SHARED_COST_POUNDS,
+  TRIP_NOTES_LENGTH,
+} from '@intercity/domain/trip';
+import { stopAt } from '@intercity/domain/trip-legs';
+import {
+  assertDifferentCities,
+  assertNoRepeatedStop,
+  LEG_PRICE_POUNDS,
+} from '@intercity/domain/trip-route';
+import { assertReturnsAfterArrival } from '@intercity/domain/trip-schedule';
+import { type Form, useForm } from '../../../hooks/useForm';
+import { type DateAndTime, ifValid, momentOf, textOf, timedStopsOf, type TripDraft } from './draft';
+
+export type TripForm = Form<TripDraft, NewTrip>;
+
+const poundsWithin =
+  (range: Range) =>
+  (typed: unknown): Pounds =>
+    pounds(readWholeNumber(typed, range));
+
+export const readSeatPrice = poundsWithin(SEAT_PRICE_POUNDS);
+export const readTolls = (typed: string): Pounds =>
+  optional(poundsWithin(TOLLS_POUNDS))(typed) ?? pounds(0);
+export const readSharedCost = (typed: string | null): Pounds | null =>
+  typed === null ? null : poundsWithin(SHARED_COST_POUNDS)(typed);
+
+const readMeetingPoint = (typed: unknown): string => readText(typed, MEETING_POINT_LENGTH);
+
+function readReturn(typed: DateAndTime, draft: TripDraft): string {
+  const [returnAt, stops] = [momentOf(typed), ifValid(() => timedStopsOf(draft))];
+  if (stops) assertReturnsAfterArrival(returnAt, new Date(stopAt(stops, -1).at));
+  return textOf(typed);
+}
+
+/** The day of the first trip is always among them. */
+export function repeatDaysOf({ departAt, repeat }: TripDraft): number[] {
+  const firstDay = departAt.date ? [weekdayOf(departAt.date)] : [];
+  return [...new Set([...firstDay, ...(repeat?.weekdays ?? [])])];
+}
+
+/** A trip that is being edited may keep its `postedDeparture`, however near that has come. */
+export function useTripForm(initial: TripDraft, postedDeparture?: string): TripForm {
+  return useForm(initial, {
+    originPlaceId: readFigures,
+    destPlaceId(placeId, draft) {
+      if (placeId) assertDifferentCities(draft);
+      return readFigures(placeId);
+    },
+    pickupText: readMeetingPoint,
+    dropoffText: (typed, { returnAt }) =>
+      returnAt ? readMeetingPoint(typed) : (optional(readMeetingPoint)(typed) ?? null),
+    stops(stops, draft) {
+      assertNoRepeatedStop(draft);
+      return stops.map((stop) => ({
+        ...stop,
+        meetingPoint: optional(readMeetingPoint)(stop.meetingPoint),
+      }));
+    },
+    departAt(typed) {
+      if (textOf(typed) !== postedDeparture) assertFarEnoughAhead(momentOf(typed), new Date());
+      return textOf(typed);
+    },
+    returnAt: (typed, draft) => (typed ? readReturn(typed, draft) : undefined),
+    repeat: (repeat, draft) => (repeat ? { ...repeat, weekdays: repeatDaysOf(draft) } : undefined),
+    vehicleId(vehicleId) {
+      if (!vehicleId) throw new Refusal('UNKNOWN_VEHICLE');
+      return vehicleId;
+    },
+    pricePerSeat: readSeatPrice,
+    legPrices: (prices) => prices?.map(poundsWithin(LEG_PRICE_POUNDS)),
+    sharedCost: readSharedCost,
+    tolls: readTolls,
+    notes: (typed) => optional((notes) => readText(notes, TRIP_NOTES_LENGTH))(typed) ?? null,
+  });
+}
