@@ -1,12 +1,15 @@
-import type { TripView } from '@intercity/api-client';
+import type { NewBooking, TripView } from '@intercity/api-client';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
+import { bookSeats } from '../../api/bookings';
+import { refreshEverything } from '../../api/queryClient';
 import { useTrip } from '../../api/trips';
 import { Card } from '../../components/Card';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import { t } from '../../i18n';
 import { formatDateTime, formatRoute } from '../../i18n/format';
+import type { BookingsRoutes } from '../../navigation/routes/bookings';
 import type { ScreenProps } from '../../navigation/screenTable';
 import { PersonReviews } from '../Ratings/Reviews';
 import { CancellationTerms } from './CancellationTerms';
@@ -18,21 +21,23 @@ import { BookingSheet } from './trip/BookingSheet';
 import { TripAction } from './trip/TripAction';
 import { useSeatChoice } from './trip/useSeatChoice';
 
-interface TripDetailProps extends ScreenProps<'TripDetail'> {
+interface TripDetailProps {
   trip: TripView;
   query: UseQueryResult<TripView>;
+  searched: BookingsRoutes['TripDetail'];
+  onBook(request: NewBooking): Promise<void>;
 }
 
-const TripDetail = ({ trip, query, route, navigation }: TripDetailProps): ReactNode => {
-  const choice = useSeatChoice(trip, route.params);
-  const [isBooking, setBooking] = useState(false);
+const TripDetail = ({ trip, query, searched, onBook }: TripDetailProps): ReactNode => {
+  const choice = useSeatChoice(trip, searched);
+  const [isSheetOpen, setSheetOpen] = useState(false);
   const { ride, seat, departAt } = choice;
   return (
     <Screen
       title={formatRoute(ride.fromPlaceId, ride.toPlaceId)}
       subtitle={formatDateTime(departAt)}
       onRefresh={query.refetch}
-      footer={<TripAction trip={trip} choice={choice} onBook={() => setBooking(true)} />}
+      footer={<TripAction trip={trip} choice={choice} onBook={() => setSheetOpen(true)} />}
     >
       <Loaded query={query}>{() => <RouteCard stops={trip.stops} part={seat} />}</Loaded>
       <DriverCard trip={trip} />
@@ -47,18 +52,38 @@ const TripDetail = ({ trip, query, route, navigation }: TripDetailProps): ReactN
       <BookingSheet
         trip={trip}
         choice={choice}
-        isOpen={isBooking}
-        onClose={() => setBooking(false)}
-        onBooked={(bookingId) => navigation.replace('Booking', { bookingId })}
+        isOpen={isSheetOpen && !choice.ownBooking}
+        onClose={() => setSheetOpen(false)}
+        onBook={onBook}
       />
     </Screen>
   );
 };
 
-export const TripDetailScreen = (screen: ScreenProps<'TripDetail'>): ReactNode => {
-  const query = useTrip({ id: screen.route.params.tripId });
-  if (query.data)
-    return <TripDetail key={query.data.id} trip={query.data} query={query} {...screen} />;
+export const TripDetailScreen = ({ route, navigation }: ScreenProps<'TripDetail'>): ReactNode => {
+  const [isPaying, setPaying] = useState(false);
+  // Reloading meanwhile would tell the person who is taking the last seat that it has gone.
+  const query = useTrip({ id: route.params.tripId }, { enabled: !isPaying });
+  const trip = query.data;
+
+  const book = async (body: NewBooking): Promise<void> => {
+    setPaying(true);
+    try {
+      const booking = await bookSeats({ body });
+      navigation.replace('Booking', { bookingId: booking.id });
+    } catch (error) {
+      setPaying(false);
+      // If only the answer was lost, this finds the booking.
+      void refreshEverything();
+      throw error;
+    }
+  };
+
+  if (trip) {
+    return (
+      <TripDetail key={trip.id} trip={trip} query={query} searched={route.params} onBook={book} />
+    );
+  }
   return (
     <Screen title={t('bookings.trip.title')}>
       <Loaded query={query}>{() => null}</Loaded>

@@ -8,6 +8,7 @@ import { BookingState } from './BookingState';
 import { BookingTimeline } from './BookingTimeline';
 import { CancelBooking } from './CancelBooking';
 import { Companions } from './Companions';
+import { OtherTrips } from './OtherTrips';
 import { Payment } from './Payment';
 import { TicketCard } from './TicketCard';
 
@@ -17,6 +18,7 @@ export const RiderTicket = ({ booking }: { booking: Ticket }): ReactNode => {
   return (
     <>
       <BookingState booking={booking} />
+      <OtherTrips booking={booking} />
       {isBooker && status === 'completed' && (
         <RatePrompt deal={{ bookingId: id }} person={trip.driver} />
       )}

@@ -18,15 +18,10 @@ export function mainActionOf(booking: Ticket): ReactNode {
   }
   if (status !== 'accepted')
     return <FindTripsButton ride={booking} date={dayStillWanted(booking)} />;
-
-  const chat = role === 'booker' ? <ChatButton grow kind="booking" id={id} /> : null;
-  const live = trip.status === 'started' ? <LiveTripButton grow tripId={trip.id} /> : null;
   return (
-    (live ?? chat) && (
-      <Row>
-        {live}
-        {chat}
-      </Row>
-    )
+    <Row>
+      <LiveTripButton grow tripId={trip.id} variant={trip.startedAt ? 'primary' : 'secondary'} />
+      {role === 'booker' && <ChatButton grow kind="booking" id={id} />}
+    </Row>
   );
 }

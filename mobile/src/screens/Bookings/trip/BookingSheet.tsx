@@ -1,10 +1,10 @@
-import type { TripView } from '@intercity/api-client';
+import type { NewBooking, TripView } from '@intercity/api-client';
 import { dateOf } from '@intercity/domain/cairo-time';
 import { SEATS } from '@intercity/domain/limits';
 import { toPiastres } from '@intercity/domain/money';
 import { type ReactNode, useState } from 'react';
-import { bookSeats } from '../../../api/bookings';
 import { Button } from '../../../components/Button';
+import { Callout } from '../../../components/Callout';
 import { ChoiceField } from '../../../components/inputs/ChoiceField';
 import { Stepper } from '../../../components/inputs/Stepper';
 import { TextField } from '../../../components/inputs/TextField';
@@ -24,10 +24,13 @@ interface ChoiceProps {
   choice: SeatChoice;
 }
 
-interface BookingSheetProps extends ChoiceProps {
+interface CheckoutProps extends ChoiceProps {
+  onBook(request: NewBooking): Promise<void>;
+}
+
+interface BookingSheetProps extends CheckoutProps {
   isOpen: boolean;
   onClose(): void;
-  onBooked(bookingId: string): void;
 }
 
 const StopFields = ({ trip, choice: { form, ride, seat } }: ChoiceProps): ReactNode => {
@@ -52,45 +55,40 @@ const StopFields = ({ trip, choice: { form, ride, seat } }: ChoiceProps): ReactN
   );
 };
 
-export const BookingSheet = ({
-  trip,
-  choice,
-  onBooked,
-  ...sheet
-}: BookingSheetProps): ReactNode => {
+const NoteField = ({ form }: Pick<SeatChoice, 'form'>): ReactNode => {
+  const [isWanted, setWanted] = useState(form.values.note !== '');
+  return isWanted ? (
+    <TextField
+      multiline
+      label={t('bookings.sheet.note')}
+      placeholder={t('bookings.sheet.notePlaceholder')}
+      {...form.bind('note')}
+    />
+  ) : (
+    <Button
+      variant="link"
+      icon="create-outline"
+      label={t('bookings.sheet.addNote')}
+      onPress={() => setWanted(true)}
+    />
+  );
+};
+
+const Checkout = ({ trip, choice, onBook }: CheckoutProps): ReactNode => {
   const { form, ride, seat, departAt, seatsLeft, obstacle } = choice;
-  const [hasNote, setHasNote] = useState(false);
   const expectedAmount = toPiastres(seat.seatPrice, ride.seats);
 
   const book = (): Promise<void> =>
-    form.submit(async ({ note }) => {
-      const { id } = await bookSeats({ body: { tripId: trip.id, ...ride, note, expectedAmount } });
-      onBooked(id);
-    });
+    form.submit(({ note }) => onBook({ tripId: trip.id, ...ride, note, expectedAmount }));
 
   return (
-    <Sheet title={formatDateTime(departAt)} {...sheet}>
-      {trip.stops.length > 2 && <StopFields trip={trip} choice={choice} />}
+    <>
       <Stepper
         label={t('bookings.sheet.seats')}
         range={{ min: SEATS.min, max: seatsLeft }}
         {...form.bind('seats')}
       />
-      {hasNote ? (
-        <TextField
-          multiline
-          label={t('bookings.sheet.note')}
-          placeholder={t('bookings.sheet.notePlaceholder')}
-          {...form.bind('note')}
-        />
-      ) : (
-        <Button
-          variant="link"
-          icon="create-outline"
-          label={t('bookings.sheet.addNote')}
-          onPress={() => setHasNote(true)}
-        />
-      )}
+      <NoteField form={form} />
       <Divider />
       {trip.sharedCost !== null && <SharedPrices trip={trip} seat={seat} joining={ride.seats} />}
       <CancellationDeadline departAt={departAt} />
@@ -100,9 +98,20 @@ export const BookingSheet = ({
         disabledReason={obstacle && problemText(obstacle)}
         onPay={book}
       />
-      {seatsLeft === 0 && (
-        <FindTripsButton variant="secondary" ride={ride} date={dateOf(departAt)} />
-      )}
-    </Sheet>
+    </>
   );
 };
+
+export const BookingSheet = ({ trip, choice, onBook, ...sheet }: BookingSheetProps): ReactNode => (
+  <Sheet title={formatDateTime(choice.departAt)} {...sheet}>
+    {trip.stops.length > 2 && <StopFields trip={trip} choice={choice} />}
+    {choice.seatsLeft > 0 ? (
+      <Checkout trip={trip} choice={choice} onBook={onBook} />
+    ) : (
+      <>
+        <Callout tone="warning" message={t('bookings.sheet.gone')} />
+        <FindTripsButton ride={choice.ride} date={dateOf(choice.departAt)} />
+      </>
+    )}
+  </Sheet>
+);

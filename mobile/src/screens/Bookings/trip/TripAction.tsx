@@ -32,7 +32,12 @@ export const TripAction = ({ trip, choice, onBook }: TripActionProps): ReactNode
   if (trip.driverId === me.id) return <ManageTripButton tripId={trip.id} />;
   if (ownBooking) {
     const openTicket = (): void => navigate('Booking', { bookingId: ownBooking.id });
-    return <Button icon="ticket" label={t('bookings.trip.openTicket')} onPress={openTicket} />;
+    return (
+      <>
+        <Callout tone="success" icon="checkmark-circle" message={t('bookings.trip.booked')} />
+        <Button icon="ticket" label={t('bookings.trip.openTicket')} onPress={openTicket} />
+      </>
+    );
   }
   // While any leg has a seat, the sheet can offer fewer seats or other stops.
   const isFixableInSheet = obstacle?.code === 'NOT_ENOUGH_SEATS' && trip.status === 'open';

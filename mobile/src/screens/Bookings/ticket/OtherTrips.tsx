@@ -1,0 +1,42 @@
+import type { Ticket } from '@intercity/api-client';
+import type { BookingEnding } from '@intercity/domain/bookings';
+import type { CalendarDate } from '@intercity/domain/calendar';
+import type { ReactNode } from 'react';
+import { itemsOf } from '../../../api/queries';
+import { useTripSearch } from '../../../api/search';
+import { Text } from '../../../components/Text';
+import { t } from '../../../i18n';
+import { TripCard } from '../../Search/results/TripCard';
+import { dayStillWanted } from './dayStillWanted';
+
+const SHOWN = 3;
+const NOT_BY_CHOICE: (BookingEnding | null)[] = ['declined', 'lapsed', 'no_room', 'trip_cancelled'];
+
+const SameDayTrips = ({ booking, date }: { booking: Ticket; date: CalendarDate }): ReactNode => {
+  const { fromPlaceId: originPlaceId, toPlaceId: destPlaceId, seats } = booking;
+  const search = { originPlaceId, destPlaceId, date, seats };
+  const found = useTripSearch({ query: { ...search, limit: SHOWN + 1 } });
+  const trips = itemsOf(found.data).filter(({ id }) => id !== booking.tripId);
+  // With none to show, the screen's main action leads to other days, towns and an alert.
+  if (trips.length === 0) return null;
+  return (
+    <>
+      <Text role="heading" aria-level={2} variant="heading">
+        {t('bookings.others.title')}
+      </Text>
+      {trips.slice(0, SHOWN).map((trip) => (
+        <TripCard key={trip.id} trip={trip} search={search} />
+      ))}
+      <Text role="heading" aria-level={2} variant="heading">
+        {t('bookings.others.earlier')}
+      </Text>
+    </>
+  );
+};
+
+/** For a rider who lost a seat and still has to travel. */
+export const OtherTrips = ({ booking }: { booking: Ticket }): ReactNode => {
+  const date = dayStillWanted(booking);
+  if (!date || !NOT_BY_CHOICE.includes(booking.ending)) return null;
+  return <SameDayTrips booking={booking} date={date} />;
+};
