@@ -1,6 +1,7 @@
-import { expect, t, test } from '../support/test';
+import { t, test } from '../support/test';
+import { seesWallet } from '../support/wallet';
 
-test('a person signs in with Arabic digits, and stays signed in', async ({ open, server }) => {
+test('check 1: a new number signs in to an empty wallet and no trips', async ({ open, server }) => {
   const phone = await open();
   await phone.fill(t('common.signIn.phone'), '0100');
   await phone.tap(t('common.signIn.sendCode'));
@@ -18,8 +19,16 @@ test('a person signs in with Arabic digits, and stays signed in', async ({ open,
   await phone.tap(t('common.tabs.Wallet'));
 
   await phone.page.reload();
-  await expect(phone.page.getByRole('heading', { name: t('common.tabs.Wallet') })).toBeVisible();
+  await seesWallet(phone, 0);
+  await phone.sees(t('wallet.statement.emptyTitle'));
   await phone.review('home');
+
+  await phone.tap(t('common.tabs.Trips'));
+  await phone.tap(t('trips.mine.title'));
+  for (const role of ['riding', 'driving']) {
+    await phone.tap(t(`trips.mine.${role}`));
+    await phone.sees(t(`trips.mine.${role}Empty`));
+  }
 });
 
 test('five wrong codes lead to a wait', async ({ open, server }) => {

@@ -3,10 +3,11 @@ import { WithdrawalsModule } from '../withdrawals/withdrawals.module';
 import { AccountDeletionController } from './account-deletion.controller';
 import { AccountDeletionService } from './account-deletion.service';
 import { Erasure } from './erasure';
+import { PolicyPagesController } from './policy-pages.controller';
 
 @Module({
   imports: [WithdrawalsModule],
-  controllers: [AccountDeletionController],
+  controllers: [AccountDeletionController, PolicyPagesController],
   providers: [AccountDeletionService, Erasure],
 })
 export class AccountDeletionModule {}

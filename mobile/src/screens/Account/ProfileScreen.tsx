@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { openURL } from 'expo-linking';
 import type { ReactNode } from 'react';
+import { Linking } from 'react-native';
 import { signOut, useMe } from '../../api/account';
 import { refreshEverything } from '../../api/queryClient';
 import { SERVER_URL } from '../../api/serverUrl';
@@ -80,7 +80,7 @@ export const ProfileScreen = (): ReactNode => {
         <MenuRow
           icon="lock-closed-outline"
           label={t('account.profile.privacy')}
-          onPress={() => openURL(`${SERVER_URL}/privacy?lang=${currentLanguage()}`)}
+          onPress={() => Linking.openURL(`${SERVER_URL}/privacy?lang=${currentLanguage()}`)}
         />
         <MenuRow icon="log-out-outline" label={t('account.signOut.title')} onPress={askToSignOut} />
         <MenuRow

@@ -21,8 +21,10 @@ export const NotificationCard = ({ notification, isNew }: NotificationCardProps)
   const openSubject = useOpenSubject();
   const { subject, details } = notification.payload;
   const open = (): void => {
-    const kind = isAboutChat(notification) && DEAL_KINDS.find((deal) => deal === subject.kind);
-    if (kind) navigation.navigate('Chat', { kind, id: subject.id });
+    const kind = DEAL_KINDS.find((deal) => deal === subject.kind);
+    const deal = kind && { kind, id: subject.id };
+    if (deal && isAboutChat(notification)) navigation.navigate('Chat', deal);
+    else if (deal && notification.type === 'report_resolved') navigation.navigate('Report', deal);
     else openSubject(subject, details);
   };
 
