@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
-import { DAY } from '@intercity/domain/durations';
+import { DAY, MINUTE } from '@intercity/domain/durations';
 import { Secret } from '../src/config/secret';
 import { Settings } from '../src/config/settings';
 import { acceptedBooking, requestSeats } from './support/bookings';
@@ -45,7 +45,9 @@ async function signIn(phone: string) {
 async function placesHolding(text: string) {
   const files = await readdir(join(server.app.get(Settings).dataDir, 'uploads'));
   const places = files.filter((name) => name.includes(text));
-  const tables = await server.db.rows(`SELECT tablename FROM pg_tables WHERE schemaname = 'public'`);
+  const tables = await server.db.rows(
+    `SELECT tablename FROM pg_tables WHERE schemaname = 'public'`,
+  );
   for (const { tablename } of tables) {
     const search = `SELECT 1 FROM "${tablename}" whole WHERE strpos(whole::text, $1) > 0`;
     if (await server.db.row(search, [text])) places.push(tablename);
@@ -77,7 +79,11 @@ async function personWithAPast() {
   await ok(her.post(`/trips/${trip.id}/complete`));
   await ok(customer.post('/ratings', { bookingId, stars: 5, comment: `Thanks, ${name}` }));
   await ok(her.post('/service-requests', { ...someServiceRequest(server, 9), description: words }));
-  const again = { carId: letting.car.id, startDate: server.clock.date(9), endDate: server.clock.date(9) };
+  const again = {
+    carId: letting.car.id,
+    startDate: server.clock.date(9),
+    endDate: server.clock.date(9),
+  };
   await ok(customer.post(`/rentals/${(await ok(customer.post('/rentals', again))).id}/cancel`));
   const selfie = await ok(her.upload('/documents', await somePhoto(), { type: 'selfie' }));
   const payout = await ok(her.post('/withdrawals', toBank((await letting.owner.wallet()).balance)));
@@ -120,7 +126,10 @@ test('deletion leaves nothing of a person, while other people’s history still 
 });
 
 test('a retry of a booking with someone since deleted still pays nothing', async () => {
-  const [{ driver, trip }, rider] = [await driverWithTrip(server), await server.person({ pounds: 500 })];
+  const [{ driver, trip }, rider] = [
+    await driverWithTrip(server),
+    await server.person({ pounds: 500 }),
+  ];
   const book = () => ok(requestSeats(rider, trip).set('Idempotency-Key', 'one tap'));
   const { id } = await book();
   await ok(driver.post(`/trips/${trip.id}/cancel`));
@@ -133,7 +142,11 @@ test('a retry of a booking with someone since deleted still pays nothing', async
 test('everything that is still active is listed, and blocks deletion', async () => {
   const { rider, driver } = await acceptedBooking(server);
   await ok(rider.post('/withdrawals', toBank(10_000)));
-  expect(await blockersOf(rider)).toEqual(['WITHDRAWAL_STILL_OPEN', 'HAS_ACTIVE_BOOKING', 'MONEY_STILL_HELD']);
+  expect(await blockersOf(rider)).toEqual([
+    'WITHDRAWAL_STILL_OPEN',
+    'HAS_ACTIVE_BOOKING',
+    'MONEY_STILL_HELD',
+  ]);
   await refused(rider.delete('/me?giveUp=40000'));
   await refused(rider.post('/me/closing-withdrawal', toBank(40_000)));
   expect(await refused(driver.delete('/me'))).toMatchObject({ code: 'STILL_DRIVING' });
@@ -196,12 +209,14 @@ describeOnPostgres('deleting an account at the same moment', () => {
     for (let round = 0; round < 4; round++) {
       const person = await server.person({ verified: 'driver', pounds: 500 });
       const calls = [await prepare(person), () => person.delete('/me?giveUp=50000')];
-      const answers = await Promise.all((round % 2 ? calls.reverse() : calls).map((call) => call()));
+      const answers = await Promise.all(
+        (round % 2 ? calls.reverse() : calls).map((call) => call()),
+      );
       expect(answers.map(({ statusType }) => statusType).sort()).toEqual([2, 4]);
     }
   });
 
-  test('as adding a vehicle, a car or a photo leaves none behind', async () => {
+  test('as adding a vehicle, a car or a photo leaves none ten minutes later', async () => {
     const plate = 'ج د ع 8642';
     for (let round = 0; round < 4; round++) {
       const person = await server.person({ verified: 'driver' });
@@ -212,6 +227,7 @@ describeOnPostgres('deleting an account at the same moment', () => {
         person.post('/cars', { ...A_CAR, plate }),
         person.upload('/photos', photo),
       ]);
+      await server.pass(10 * MINUTE);
       expect(await placesHolding(person.id)).not.toContain('files');
     }
     expect(await placesHolding(plate)).toEqual([]);

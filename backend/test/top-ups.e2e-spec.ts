@@ -84,7 +84,9 @@ describe('the transfer gateway', () => {
 
   test.each(['confirm', 'fail', 'cancel'])('has no %s route', async (ending) => {
     const { path } = await startTopUp(server);
-    expect(await refused(server.anonymous.post(`${path}/${ending}`))).toMatchObject({ status: 404 });
+    expect(await refused(server.anonymous.post(`${path}/${ending}`))).toMatchObject({
+      status: 404,
+    });
   });
 
   test('credits one bank reference once, however it is typed', async () => {

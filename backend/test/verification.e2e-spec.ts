@@ -45,7 +45,11 @@ test('identity, a licence without a vehicle, then a driver, with one notice for 
   expect(await me()).toMatchObject({ licenceVerified: true, driverVerified: false });
   await ok(approve(await send(person, 'vehicle_licence')));
   expect(await me()).toMatchObject({ driverVerified: true });
-  expect(await person.notices()).toEqual(['identity_verified', 'licence_verified', 'driver_verified']);
+  expect(await person.notices()).toEqual([
+    'identity_verified',
+    'licence_verified',
+    'driver_verified',
+  ]);
 
   const swap = person.upload('/documents', await somePhoto(), { type: 'selfie' });
   expect(await refused(swap)).toMatchObject({ code: 'DOCUMENT_ALREADY_APPROVED' });
@@ -81,7 +85,9 @@ test('only its owner and operators see a document, and each operator’s view is
 
   expect(answers.map(({ status }) => status)).toEqual([200, 200, 200, 404, 401]);
   expect(await auditedActions(server, fileUrl.split('/').pop())).toHaveLength(2);
-  expect(await refused(owner.post(`/admin/documents/${id}/approve`))).toMatchObject({ status: 403 });
+  expect(await refused(owner.post(`/admin/documents/${id}/approve`))).toMatchObject({
+    status: 403,
+  });
 });
 
 describeOnPostgres('operators at once', () => {

@@ -30,7 +30,10 @@ async function paidRide() {
 test('check 11: with 500 available and 500 held, 600 is refused and 500 goes through', async () => {
   const { rider } = await pendingBooking(server);
   const answer = await refused(withdraw(rider, 60_000));
-  expect(answer).toMatchObject({ status: 400, fields: { amount: { code: 'MORE_THAN_AVAILABLE' } } });
+  expect(answer).toMatchObject({
+    status: 400,
+    fields: { amount: { code: 'MORE_THAN_AVAILABLE' } },
+  });
   expect(await rider.wallet()).toEqual({ balance: 50_000, held: 50_000 });
 
   await ok(withdraw(rider, 50_000));
@@ -121,7 +124,9 @@ describeOnPostgres('at once', () => {
   test('only one of several operators succeeds', async () => {
     const [person, operator] = [await server.person({ pounds: 500 }), await server.operator()];
     const withdrawal = await ok(withdraw(person, 50_000));
-    const answers = await Promise.all([reject, pay, reject].map((act) => act(operator, withdrawal)));
+    const answers = await Promise.all(
+      [reject, pay, reject].map((act) => act(operator, withdrawal)),
+    );
     expect(answers.map(({ status }) => status).sort()).toEqual([200, 409, 409]);
     expect(await person.notices()).toHaveLength(1);
   });

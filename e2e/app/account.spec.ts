@@ -8,7 +8,11 @@ async function sendDocument(phone: Phone, type: string) {
   await phone.choosePhoto(t('common.photo.library'));
 }
 
-test('a person is verified after a lost upload and a rejected photo', async ({ open, person, server }) => {
+test('a person is verified after a lost upload and a rejected photo', async ({
+  open,
+  person,
+  server,
+}) => {
   const [mona, operator] = [await person(), await server.operator()];
   const documents = async () => (await mona.call('listDocuments', {})).items;
   const phone = await open(mona, 'wallet');
@@ -45,7 +49,10 @@ test('a person is verified after a lost upload and a rejected photo', async ({ o
   await phone.doesNotSee(t('account.banner.pending'));
 });
 
-test('a person edits their profile, reads about privacy and signs out', async ({ open, person }) => {
+test('a person edits their profile, reads about privacy and signs out', async ({
+  open,
+  person,
+}) => {
   const mona = await person();
   const phone = await open(mona, 'profile');
   await phone.tap(t('account.profile.edit'));
@@ -73,7 +80,11 @@ test('a person edits their profile, reads about privacy and signs out', async ({
   await expect(mona.call('getMe', {})).rejects.toMatchObject({ status: 401 });
 });
 
-test('deleting an account waits for an open trip, then settles the balance', async ({ open, person, server }) => {
+test('deleting an account waits for an open trip, then settles the balance', async ({
+  open,
+  person,
+  server,
+}) => {
   const driver = await person({ verified: 'driver', pounds: 60 });
   const trip = await postTrip(server, driver);
   const phone = await open(driver, 'profile');

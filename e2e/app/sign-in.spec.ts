@@ -15,7 +15,7 @@ test('check 1: a new number signs in to an empty wallet and no trips', async ({ 
   await phone.tap(t('common.signIn.verify'));
   await phone.fill(t('common.signIn.name'), 'منى حسن');
   await phone.review('name');
-  await phone.tap(t('common.continue'));
+  await Promise.all([phone.page.waitForResponse(/push-token/), phone.tap(t('common.continue'))]);
   await phone.tap(t('common.tabs.Wallet'));
 
   await phone.page.reload();

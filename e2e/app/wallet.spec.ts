@@ -1,9 +1,12 @@
 import { AN_IBAN } from '../../backend/test/support/payments';
-import { expect, formatPhone, formatRoute, t, test } from '../support/test';
+import { expect, formatIban, formatPhone, formatRoute, t, test } from '../support/test';
 import { postTrip } from '../support/trips';
 import { payTopUp, seesWallet, startTopUp } from '../support/wallet';
 
-test('declined and cancelled top-ups change nothing, and a lost reply credits once', async ({ open, person }) => {
+test('declined and cancelled top-ups change nothing, and a lost reply credits once', async ({
+  open,
+  person,
+}) => {
   const phone = await open(await person(), 'wallet');
   await phone.tap(t('wallet.topUp.title'));
   await startTopUp(phone, 49);
@@ -18,7 +21,9 @@ test('declined and cancelled top-ups change nothing, and a lost reply credits on
   await phone.sees(t('wallet.topUp.unchanged'));
   await phone.review('top-up');
 
-  await phone.page.route('**/confirm', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await phone.page.route('**/confirm', (route) => route.fetch().then(() => route.abort()), {
+    times: 1,
+  });
   await phone.tap(t('common.continue'));
   await phone.tapInDialog(t('wallet.topUp.confirm', { amount: 50_000 }));
   await phone.tapInDialog(t('common.retry'));
@@ -31,7 +36,11 @@ test('declined and cancelled top-ups change nothing, and a lost reply credits on
   await expect(phone.field(t('wallet.amount'))).toHaveValue('1500');
 });
 
-test('check 11: withdrawing 600 with 500 available is refused, and nothing is deducted', async ({ open, person, server }) => {
+test('check 11: withdrawing 600 with 500 available is refused, and nothing is deducted', async ({
+  open,
+  person,
+  server,
+}) => {
   const trip = await postTrip(server, await person({ verified: 'driver' }));
   const rider = await person({ pounds: 1000, verified: 'identity' });
   await rider.call('bookSeats', { body: { tripId: trip.id, seats: 2 } });
@@ -54,7 +63,9 @@ test('check 11: withdrawing 600 with 500 available is refused, and nothing is de
   await phone.review('withdrawal');
 
   const [{ id }] = (await rider.call('listWithdrawals', {})).items;
-  await (await server.operator()).call('rejectWithdrawal', { id, body: { reason: 'wrong_account' } });
+  await (
+    await server.operator()
+  ).call('rejectWithdrawal', { id, body: { reason: 'wrong_account' } });
   await phone.sees(t('account.reasons.wrong_account'));
   await phone.tap(t('common.back'));
   await seesWallet(phone, 500, 500);
@@ -76,12 +87,16 @@ test.describe('with the transfer gateway', () => {
     },
   });
 
-  test('a top-up waits in the wallet until an operator confirms it', async ({ open, person, server }) => {
+  test('a top-up waits in the wallet until an operator confirms it', async ({
+    open,
+    person,
+    server,
+  }) => {
     const phone = await open(await person(), 'wallet');
     await phone.tap(t('wallet.topUp.title'));
     await startTopUp(phone, 750);
     await phone.tapInDialog(t('wallet.transfer.copy', { label: t('wallet.reference') }));
-    await phone.sees(AN_IBAN);
+    await phone.sees(formatIban(AN_IBAN));
     await phone.review('transfer-sheet');
     const reference = await phone.page.evaluate(() => navigator.clipboard.readText());
     await phone.tapInDialog(t('wallet.transfer.sent'));

@@ -1,14 +1,19 @@
 import { standingFrom } from '@intercity/domain/documents';
+import { later, MINUTE } from '@intercity/domain/durations';
 import { Injectable } from '@nestjs/common';
 import { SignInCode } from '../auth/sign-in-code.entity';
 import { Clock } from '../clock/clock';
 import { Secret } from '../config/secret';
 import { Database } from '../database/database';
+import { Deadlines } from '../deadlines/deadlines';
 import { EventBus } from '../events/event-bus';
 import { FilesService } from '../files/files.service';
 import { IdempotencyKey } from '../idempotency/idempotency-key.entity';
 import { AccountDeleted } from '../users/account.events';
 import { User } from '../users/user.entity';
+import { SecondErasure } from './second-erasure.entity';
+
+const LONGER_THAN_ANY_REQUEST = 10 * MINUTE;
 
 const NOBODY: Partial<User> = {
   phone: null,
@@ -34,14 +39,31 @@ export class Erasure {
     private readonly secret: Secret,
     private readonly events: EventBus,
     private readonly files: FilesService,
-  ) {}
+    deadlines: Deadlines,
+  ) {
+    deadlines.register({
+      name: 'second erasure',
+      entity: SecondErasure,
+      due: '"dueAt" <= $1',
+      enforce: async ({ id }) => {
+        await this.removeRecordsOf(id);
+        await db.manager.delete(SecondErasure, id);
+      },
+    });
+  }
 
   async erase({ id, phone }: User): Promise<void> {
-    await this.events.publish(new AccountDeleted(id));
-    await this.files.remove(id);
-    await this.db.manager.delete(IdempotencyKey, { callerId: id });
-    await this.db.rows(TRIM_ANSWERS_ABOUT_USER, [id]);
+    const deletedAt = this.clock.now();
+    await this.removeRecordsOf(id);
     if (phone) await this.db.manager.delete(SignInCode, this.secret.hash(phone));
-    await this.db.update(User, { id }, { ...NOBODY, deletedAt: this.clock.now() });
+    await this.db.update(User, { id }, { ...NOBODY, deletedAt });
+    await this.db.insert(SecondErasure, { id, dueAt: later(deletedAt, LONGER_THAN_ANY_REQUEST) });
+  }
+
+  private async removeRecordsOf(userId: string): Promise<void> {
+    await this.events.publish(new AccountDeleted(userId));
+    await this.files.remove(userId);
+    await this.db.manager.delete(IdempotencyKey, { callerId: userId });
+    await this.db.rows(TRIM_ANSWERS_ABOUT_USER, [userId]);
   }
 }

@@ -99,6 +99,8 @@ export const leftToRight = (text: string): string => `\u2066${text}\u2069`;
 export const formatPhone = (phone: string): string =>
   leftToRight(nationalNumber(phone).replace(/^(\d{3})(\d{4})/, '$1\u00A0$2\u00A0'));
 
+export const formatIban = (iban: string): string => leftToRight(iban.replace(/.{4}(?=.)/g, '$& '));
+
 /** Keeps a name, plate or address in its own direction inside a sentence. */
 export const isolated = (text: string): string => `\u2068${text}\u2069`;
 

@@ -4,7 +4,10 @@ import { earliestPayout } from './withdrawals';
 
 const NOW = new Date(10);
 const amounts = fc.integer({ min: 1, max: 1000 }).map(piastres);
-const earning = fc.record({ amount: amounts, reportableUntil: fc.nat(40).map((at) => new Date(at)) });
+const earning = fc.record({
+  amount: amounts,
+  reportableUntil: fc.nat(40).map((at) => new Date(at)),
+});
 
 it('pays out at the first moment when what stays covers what can still be reported', () => {
   const property = fc.property(fc.array(earning), fc.nat(3000), (earnings, stays) => {

@@ -5,7 +5,6 @@ import {
   IDENTITY_DOCUMENTS,
   stillToSend,
 } from '@intercity/domain/documents';
-import { useIsMutating } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { useMe } from '../../api/account';
 import { useDocuments } from '../../api/documents';
@@ -17,6 +16,7 @@ import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/screenTable';
+import { useIsSendingPhoto } from './useSinglePhoto';
 import { DocumentRow } from './verification/DocumentRow';
 
 const SECTIONS = [
@@ -31,7 +31,7 @@ export const VerificationScreen = ({
   const { driverVerified } = useMe();
   const documents = useDocuments();
   const [choosing, setChoosing] = useState<DocumentType>();
-  const isSending = useIsMutating() > 0;
+  const isSending = useIsSendingPhoto();
 
   const sent = documents.data?.items ?? [];
   const wantsToDrive = route.params?.goal === 'drive';
@@ -84,7 +84,6 @@ export const VerificationScreen = ({
           ))
         }
       </Loaded>
-      <Callout icon="lock-closed" message={t('account.verification.private')} />
     </Screen>
   );
 };

@@ -1,6 +1,8 @@
 import type { CallOptions } from '@intercity/api-client';
-import { useMutation } from '@tanstack/react-query';
+import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
+
+const mutationKey = ['singlePhoto'];
 
 interface SinglePhoto {
   send(uri: string): void;
@@ -11,11 +13,14 @@ interface SinglePhoto {
   error: Error | null;
 }
 
+export const useIsSendingPhoto = (): boolean => useIsMutating({ mutationKey }) > 0;
+
 export function useSinglePhoto(
   upload: (uri: string, options: CallOptions) => Promise<unknown>,
 ): SinglePhoto {
   const [progress, setProgress] = useState(0);
   const { mutate, variables, isPending, error } = useMutation({
+    mutationKey,
     mutationFn: (uri: string) => upload(uri, { onUploadProgress: setProgress }),
     onSettled: () => setProgress(0),
   });

@@ -3,6 +3,7 @@ import type { DocumentType } from '@intercity/domain/documents';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { uploadDocument } from '../../../api/documents';
+import { Callout } from '../../../components/Callout';
 import { ErrorCallout } from '../../../components/ErrorCallout';
 import { Icon, type IconName } from '../../../components/Icon';
 import { Row, Stack } from '../../../components/Layout';
@@ -88,7 +89,9 @@ export const DocumentRow = ({
         isOpen={isChoosing}
         onClose={() => onChoosingChange(false)}
         onPicked={send}
-      />
+      >
+        <Callout icon="lock-closed" message={t('account.verification.private')} />
+      </PhotoSourceSheet>
     </Stack>
   );
 };

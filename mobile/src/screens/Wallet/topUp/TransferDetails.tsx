@@ -9,8 +9,15 @@ import { Row, Stack } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { showToast } from '../../../components/Toasts';
 import { t } from '../../../i18n';
+import { formatIban, formatPhone } from '../../../i18n/format';
 
-const Copyable = ({ label, value }: { label: string; value: string }): ReactNode => {
+interface CopyableProps {
+  label: string;
+  value: string;
+  shownAs?: string;
+}
+
+const Copyable = ({ label, value, shownAs = value }: CopyableProps): ReactNode => {
   const copy = async (): Promise<void> => {
     if (await setStringAsync(value)) showToast(t('wallet.transfer.copied'));
   };
@@ -19,7 +26,7 @@ const Copyable = ({ label, value }: { label: string; value: string }): ReactNode
       <Stack gap="none" grow>
         <Text variant="caption">{label}</Text>
         <Text variant="strong" selectable>
-          {value}
+          {shownAs}
         </Text>
       </Stack>
       <IconButton icon="copy-outline" label={t('wallet.transfer.copy', { label })} onPress={copy} />
@@ -36,9 +43,15 @@ export const TransferDetails = ({ topUp }: { topUp: TopUpView }): ReactNode => {
       <Text tone="muted">{t('wallet.transfer.steps')}</Text>
       {holder !== null && <Fact label={t('wallet.transfer.holder')} value={holder} />}
       {bank !== null && <Fact label={t('wallet.transfer.bank')} value={bank} />}
-      {iban !== null && <Copyable label={t('wallet.transfer.iban')} value={iban} />}
+      {iban !== null && (
+        <Copyable label={t('wallet.transfer.iban')} value={iban} shownAs={formatIban(iban)} />
+      )}
       {mobileWallet !== null && (
-        <Copyable label={t('wallet.transfer.mobileWallet')} value={nationalNumber(mobileWallet)} />
+        <Copyable
+          label={t('wallet.transfer.mobileWallet')}
+          value={nationalNumber(mobileWallet)}
+          shownAs={formatPhone(mobileWallet)}
+        />
       )}
       {!iban && !mobileWallet && (
         <Callout tone="warning" message={t('wallet.transfer.noAccount')} />

@@ -2,7 +2,7 @@ import type { NewWithdrawal } from '@intercity/api-client';
 import { readPayoutAccount } from '@intercity/domain/withdrawals';
 import { confirm } from '../../../components/ConfirmModal';
 import { t } from '../../../i18n';
-import { formatPhone, leftToRight } from '../../../i18n/format';
+import { formatIban, formatPhone } from '../../../i18n/format';
 
 type Payout = Omit<NewWithdrawal, 'amount'>;
 
@@ -13,8 +13,7 @@ export const PAYOUT_READERS = {
 };
 
 export function formatPayoutAccount({ method, accountDetails }: Payout): string {
-  if (method === 'mobile_wallet') return formatPhone(accountDetails);
-  return leftToRight(accountDetails.replace(/.{4}(?=.)/g, '$& '));
+  return method === 'bank' ? formatIban(accountDetails) : formatPhone(accountDetails);
 }
 
 /** A mistyped mobile number is usually still somebody's, so it is read back first. */
