@@ -1,10 +1,4 @@
 import { DAY, HOUR } from '@intercity/domain/durations';
-import { EventBus } from '../src/events/event-bus';
-import {
-  AccountDeleted,
-  AccountDeletionAsked,
-  AccountSuspended,
-} from '../src/users/account.events';
 import { ok, refused } from './support/client';
 import {
   activeRental,
@@ -94,17 +88,14 @@ describe('claims', () => {
 });
 
 describe('accounts', () => {
-  const publish = (event: object) =>
-    server.db.transaction(() => server.app.get(EventBus).publish(event));
-
   test('a suspension refunds what is upcoming, and lets a car that is out come back', async () => {
     const { owner, renter, car, rental, path } = await activeRental(server);
     const next = await server.person({ pounds: 1000 });
     const { id } = await ok(next.post('/rentals', { carId: car.id, ...daysAhead(server, 5, 5) }));
     await ok(owner.post(`/rentals/${id}/accept`));
 
-    await server.db.rows('UPDATE users SET "suspendedAt" = "createdAt" WHERE id = $1', [owner.id]);
-    await publish(new AccountSuspended(owner.id));
+    const operator = await server.operator();
+    await ok(operator.post(`/admin/users/${owner.id}/suspend`, { reason: 'Expired papers' }));
     expect(await next.wallet()).toEqual({ balance: 100_000, held: 0 });
     expect((await next.notices()).at(-1)).toBe('rental_called_off');
     const record = await inspect(owner, rental.id, 'return');
@@ -114,23 +105,24 @@ describe('accounts', () => {
   test('deletion waits for the claim, then leaves the other side a history with nothing personal', async () => {
     const personal = { plate: 'س ط ر 1234', handoverAddress: '9 Road 233, Maadi' };
     const { owner, renter, rental, path, latest } = await returnedRental(server, personal);
-    for (const { id } of [owner, renter]) {
-      await expect(publish(new AccountDeletionAsked(id))).rejects.toMatchObject({
-        code: 'RENTAL_STILL_OPEN',
-      });
+    for (const party of [owner, renter]) {
+      expect((await refused(party.delete('/me'))).code).toBe('RENTAL_STILL_OPEN');
     }
     await ok(
       owner.post(`${path}/claim`, { ...DENT, photoUrls: [await uploadEvidence(owner, rental.id)] }),
     );
+    const photoUrls = [await uploadEvidence(renter, rental.id)];
+    await ok(renter.post(`${path}/claim/dispute`, { ...COMPLAINT, photoUrls }));
     await ok(renter.post(`${path}/claim/accept`));
 
-    await publish(new AccountDeletionAsked(owner.id));
-    await publish(new AccountDeleted(owner.id));
+    await ok(owner.delete(`/me?giveUp=${(await owner.wallet()).balance}`));
     expect(await latest()).toMatchObject({
       car: { plate: null, handoverAddress: null },
       handover: { photoUrls: [], odometer: 50_000 },
       return: { photoUrls: rental.return.photoUrls },
       claim: { photoUrls: [], note: '', paid: 150_000 },
+      complaints: [{ by: 'renter', note: '', photoUrls }],
+      owner: { isDeleted: true },
     });
   });
 });

@@ -20,7 +20,7 @@ describe('handover and return', () => {
     const { owner, renter, rental, path, latest } = await confirmedRental(server, {
       deposit: 2000,
     });
-    await refused(owner.upload(`${path}/photos`, await somePhoto()));
+    await expect(inspect(owner, rental.id, 'handover')).rejects.toThrow('WRONG_STATUS');
     await passUntil(server, rental.pickupAt, -HOUR);
     const handover = await inspect(owner, rental.id, 'handover');
     await refused(owner.post(`${path}/inspection/confirm`, handover));

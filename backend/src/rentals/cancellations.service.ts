@@ -11,6 +11,7 @@ import { DisputesService } from './disputes.service';
 import { RentalFunds } from './rental-funds';
 import { RentalStore, subjectOf } from './rental-store';
 import type { Rental } from './rental.entity';
+import type { RentalComplaint } from './rentals.requests';
 
 const OWNERS_FAULT: CancelCause[] = ['owner_cancelled', 'owner_absent'];
 
@@ -40,9 +41,9 @@ export class CancellationsService {
     });
   }
 
-  reportNoShow(userId: string, rentalId: string, note: string): Promise<Rental> {
+  reportNoShow(userId: string, rentalId: string, complaint: RentalComplaint): Promise<Rental> {
     return this.store.act(userId, rentalId, 'report_no_show', (rental, role) =>
-      this.disputes.raise(rental, role, noShowReportedBy(role), note),
+      this.disputes.raise(rental, role, noShowReportedBy(role), complaint),
     );
   }
 

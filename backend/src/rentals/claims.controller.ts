@@ -36,9 +36,9 @@ export class ClaimsController {
   disputeClaim(
     @Me() me: SignedInUser,
     @IdParam() id: string,
-    @Body() { note }: RentalComplaint,
+    @Body() complaint: RentalComplaint,
   ): Promise<RentalDetails> {
-    return this.queries.after(this.claims.dispute(me.id, id, note));
+    return this.queries.after(this.claims.dispute(me.id, id, complaint));
   }
 
   @Post('release-deposit')

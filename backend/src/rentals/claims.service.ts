@@ -12,12 +12,12 @@ import {
 import type { Claim } from '@intercity/domain/rentals';
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../clock/clock';
-import { FilesService } from '../files/files.service';
 import { DisputesService } from './disputes.service';
+import { RentalEvidence } from './rental-evidence';
 import { RentalFunds } from './rental-funds';
 import { RentalStore } from './rental-store';
 import type { Rental } from './rental.entity';
-import type { NewClaim } from './rentals.requests';
+import type { NewClaim, RentalComplaint } from './rentals.requests';
 
 function claimOn({ claim, status }: Rental): Claim {
   if (!claim) throw new Refusal('WRONG_STATUS', { status });
@@ -29,7 +29,7 @@ function claimOn({ claim, status }: Rental): Claim {
 export class ClaimsService {
   constructor(
     private readonly clock: Clock,
-    private readonly files: FilesService,
+    private readonly evidence: RentalEvidence,
     private readonly store: RentalStore,
     private readonly funds: RentalFunds,
     private readonly disputes: DisputesService,
@@ -40,7 +40,7 @@ export class ClaimsService {
     return this.store.act(ownerId, rentalId, 'claim', async (rental) => {
       const items = claimItemsOf(rental, given);
       assertClaimStands(items, note);
-      await this.files.assertSharedWith(ownerId, rental.renterId, photoUrls, 'photoUrls');
+      await this.evidence.assertUploadedBy('owner', rental, photoUrls);
 
       const answerBy = toInstant(later(this.clock.now(), CLAIM_WINDOW));
       const claim: Claim = {
@@ -68,10 +68,10 @@ export class ClaimsService {
     });
   }
 
-  dispute(renterId: string, rentalId: string, note: string): Promise<Rental> {
+  dispute(renterId: string, rentalId: string, complaint: RentalComplaint): Promise<Rental> {
     return this.store.act(renterId, rentalId, 'dispute_claim', async (rental, role) => {
       await this.store.update(rental, { claim: { ...claimOn(rental), status: 'disputed' } });
-      await this.disputes.raise(rental, role, 'claim_disputed', note);
+      await this.disputes.raise(rental, role, 'claim_disputed', complaint);
     });
   }
 

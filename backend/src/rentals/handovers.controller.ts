@@ -6,6 +6,7 @@ import type { Photo } from '../files/photo-encoding';
 import { TakesPhoto, UploadedPhoto } from '../files/photo-upload';
 import { Creates, IdParam, Returns } from '../http/routes';
 import { HandoversService } from './handovers.service';
+import { RentalEvidence } from './rental-evidence';
 import { RentalQueries } from './rental.queries';
 import { InspectionConfirmation, InspectionDispute, NewInspection } from './rentals.requests';
 import { RentalDetails } from './rentals.responses';
@@ -16,6 +17,7 @@ import { RentalDetails } from './rentals.responses';
 export class HandoversController {
   constructor(
     private readonly queries: RentalQueries,
+    private readonly evidence: RentalEvidence,
     private readonly handovers: HandoversService,
   ) {}
 
@@ -27,7 +29,7 @@ export class HandoversController {
     @IdParam() id: string,
     @UploadedPhoto() photo: Photo,
   ): Promise<UploadedFile> {
-    return { fileUrl: await this.handovers.savePhoto(me.id, id, photo) };
+    return { fileUrl: await this.evidence.save(me.id, id, photo) };
   }
 
   @Post('inspection')

@@ -1,7 +1,6 @@
 import { toInstant } from '@intercity/domain/cairo-time';
 import { later } from '@intercity/domain/durations';
 import { Refusal } from '@intercity/domain/refusal';
-import { mayDo } from '@intercity/domain/rental-actions';
 import { CLAIM_WINDOW, handoverDueBy, SILENCE_LIMIT } from '@intercity/domain/rental-deadlines';
 import {
   mustSeeLicence,
@@ -17,14 +16,13 @@ import { Injectable } from '@nestjs/common';
 import { Clock } from '../clock/clock';
 import { newId } from '../database/columns';
 import { Database } from '../database/database';
-import { FilesService } from '../files/files.service';
-import type { Photo } from '../files/photo-encoding';
 import { User } from '../users/user.entity';
 import { DeclinesService } from './declines.service';
 import { DisputesService } from './disputes.service';
+import { RentalEvidence } from './rental-evidence';
 import { RentalFunds } from './rental-funds';
-import { RentalStore, roleIn } from './rental-store';
-import { Rental } from './rental.entity';
+import { RentalStore } from './rental-store';
+import type { Rental } from './rental.entity';
 import type { InspectionConfirmation, InspectionDispute, NewInspection } from './rentals.requests';
 
 const confirmed = (inspection: Inspection | null): Inspection | null =>
@@ -43,30 +41,19 @@ export class HandoversService {
   constructor(
     private readonly db: Database,
     private readonly clock: Clock,
-    private readonly files: FilesService,
+    private readonly evidence: RentalEvidence,
     private readonly store: RentalStore,
     private readonly funds: RentalFunds,
     private readonly declines: DeclinesService,
     private readonly disputes: DisputesService,
   ) {}
 
-  /** Evidence for a record or a claim, which only the two parties and operators can open. */
-  async savePhoto(userId: string, rentalId: string, photo: Photo): Promise<string> {
-    const rental = await this.db.get(Rental, rentalId);
-    const situation = { rental, role: roleIn(rental, userId), now: this.clock.now() };
-    if (!mayDo('inspect', situation) && !mayDo('claim', situation)) {
-      throw new Refusal('WRONG_STATUS', { status: rental.status });
-    }
-    return this.files.save(userId, photo, [rental.renterId, rental.ownerId]);
-  }
-
   /** Recording again corrects one's own record, until the other side has confirmed it. */
   record(userId: string, rentalId: string, given: NewInspection): Promise<Rental> {
     const { stage, photoUrls, fuelPercent, note } = given;
     return this.store.act(userId, rentalId, 'inspect', async (rental, role) => {
       if (stage !== stageOf(rental)) throw new Refusal('WRONG_STATUS', { status: rental.status });
-      const other = otherRole(role);
-      await this.files.assertSharedWith(userId, rental[`${other}Id`], photoUrls, 'photoUrls');
+      await this.evidence.assertUploadedBy(role, rental, photoUrls);
       await this.checkLicence(rental, role, given.licenceSeen);
 
       const now = this.clock.now();
@@ -83,7 +70,7 @@ export class HandoversService {
       };
       if (stage === 'return') await this.declines.dropExtension(rental, 'withdrawn');
       await this.store.update(rental, { [stage]: inspection }, `${stage}_recorded`);
-      await this.store.tell(rental, { [other]: `rental_${stage}_recorded` });
+      await this.store.tell(rental, { [otherRole(role)]: `rental_${stage}_recorded` });
     });
   }
 
@@ -99,7 +86,7 @@ export class HandoversService {
     return this.store.act(userId, rentalId, 'dispute_inspection', async (rental, role) => {
       const { stage, inspection } = seenRecord(rental, answer.inspectionId);
       await this.store.update(rental, { [stage]: { ...inspection, status: 'disputed' } });
-      await this.disputes.raise(rental, role, `${stage}_disputed`, answer.note);
+      await this.disputes.raise(rental, role, `${stage}_disputed`, answer);
     });
   }
 

@@ -1,5 +1,5 @@
 import { Refusal } from '@intercity/domain/refusal';
-import type { Inspection, RentalRole } from '@intercity/domain/rentals';
+import type { Inspection } from '@intercity/domain/rentals';
 import { Injectable } from '@nestjs/common';
 import { Database } from '../database/database';
 import { EventBus } from '../events/event-bus';
@@ -19,9 +19,8 @@ const LOCK_CARS = `
   ORDER BY id FOR NO KEY UPDATE`;
 
 /** Free text can name either person, whoever wrote it. Photos go with whoever took them. */
-function forgetting(role: RentalRole, inspection: Inspection | null): Inspection | null {
-  if (!inspection) return null;
-  return { ...inspection, note: '', ...(inspection.recordedBy === role && { photoUrls: [] }) };
+function scrubbed<Evidence extends object>(evidence: Evidence, isTheirs: boolean): Evidence {
+  return { ...evidence, note: '', ...(isTheirs && { photoUrls: [] }) };
 }
 
 /** What suspending or deleting an account means for its rentals. */
@@ -66,12 +65,15 @@ export class RentalAccounts {
     const all = `SELECT * ${THEIRS} ORDER BY id FOR NO KEY UPDATE`;
     for (const rental of await this.db.rows<Rental>(all, [userId])) {
       const role = roleIn(rental, userId);
-      const { car, claim } = rental;
+      const { car, claim, complaints } = rental;
+      const record = (inspection: Inspection | null): Inspection | null =>
+        inspection && scrubbed(inspection, inspection.recordedBy === role);
       await this.store.update(rental, {
         car: role === 'owner' ? { ...car, plate: null, handoverAddress: null } : car,
-        handover: forgetting(role, rental.handover),
-        return: forgetting(role, rental.return),
-        claim: claim && { ...claim, note: '', ...(role === 'owner' && { photoUrls: [] }) },
+        handover: record(rental.handover),
+        return: record(rental.return),
+        claim: claim && scrubbed(claim, role === 'owner'),
+        complaints: complaints.map((complaint) => scrubbed(complaint, complaint.by === role)),
         resolution: null,
       });
     }

@@ -5,6 +5,7 @@ import type { RentalAlert } from '@intercity/domain/rental-deadlines';
 import type { RentalTerms } from '@intercity/domain/rental-terms';
 import {
   type Claim,
+  type Complaint,
   type Extension,
   type Inspection,
   RENTAL_TRANSITIONS,
@@ -74,6 +75,8 @@ export class Rental extends StoredRecord implements RentalState {
   @Column('boolean') licenceSeen!: boolean;
   @Column('jsonb', { nullable: true }) claim!: Claim | null;
   @Column('text', { array: true }) disputes!: DisputeReason[];
+  /** The latest for each reason. They stay after the dispute, as evidence for a later one. */
+  @Column('jsonb', { default: [] }) complaints!: Complaint[];
   /** The operator's reasons for the last ruling, which both sides read. */
   @Column('text', { nullable: true }) resolution!: string | null;
 

@@ -69,8 +69,8 @@ export class RentalsController {
   reportRentalNoShow(
     @Me() me: SignedInUser,
     @IdParam() id: string,
-    @Body() { note }: RentalComplaint,
+    @Body() complaint: RentalComplaint,
   ): Promise<RentalDetails> {
-    return this.queries.after(this.cancellations.reportNoShow(me.id, id, note));
+    return this.queries.after(this.cancellations.reportNoShow(me.id, id, complaint));
   }
 }

@@ -13,6 +13,7 @@ import { HandoversController } from './handovers.controller';
 import { HandoversService } from './handovers.service';
 import { RentalAccounts } from './rental-accounts';
 import { RentalDeadlines } from './rental-deadlines';
+import { RentalEvidence } from './rental-evidence';
 import { RentalFunds } from './rental-funds';
 import { RentalStore } from './rental-store';
 import { RentalQueries } from './rental.queries';
@@ -33,6 +34,7 @@ import { RulingsService } from './rulings.service';
   providers: [
     RentalStore,
     RentalFunds,
+    RentalEvidence,
     RentalQueries,
     DeclinesService,
     DisputesService,

@@ -52,6 +52,7 @@ export class MyRentalsQuery extends PageQuery {
 
 export class RentalComplaint {
   @In.Text(REPORT_NOTE_LENGTH) note!: string;
+  @In.FileUrl({ list: EVIDENCE_PHOTOS, optional: true }) photoUrls: string[] = [];
 }
 
 class LicenceCheck {

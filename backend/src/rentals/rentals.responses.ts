@@ -8,6 +8,7 @@ import type { RentalTerms } from '@intercity/domain/rental-terms';
 import {
   type Claim,
   CLAIM_STATUSES,
+  type Complaint,
   type Extension,
   type Inspection,
   INSPECTION_STATUSES,
@@ -82,6 +83,13 @@ class ClaimView implements Claim {
   @Out.Instant() answerBy!: Instant;
 }
 
+class ComplaintView implements Complaint {
+  @Out.Choice(DISPUTE_REASONS) reason!: DisputeReason;
+  @Out.Choice(RENTAL_ROLES) by!: RentalRole;
+  @Out.Text() note!: string;
+  @Out.Text({ list: true }) photoUrls!: string[];
+}
+
 export class RentalView implements RentalState {
   @Out.Id() id!: string;
   @Out.Id() carId!: string;
@@ -113,6 +121,7 @@ export class RentalView implements RentalState {
   @Out.Flag() licenceSeen!: boolean;
   @Out.Nested(ClaimView, NULLABLE) claim!: ClaimView | null;
   @Out.Choice(DISPUTE_REASONS, { list: true }) disputes!: DisputeReason[];
+  @Out.Nested(ComplaintView, { list: true }) complaints!: ComplaintView[];
   @Out.Text(NULLABLE) resolution!: string | null;
 }
 
@@ -168,6 +177,7 @@ export function toRentalView(row: RentalRow, now: Date): RentalView {
     licenceSeen: row.licenceSeen,
     claim: row.claim,
     disputes: row.disputes,
+    complaints: row.complaints,
     resolution: row.resolution,
   };
 }

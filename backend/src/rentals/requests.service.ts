@@ -37,6 +37,7 @@ const JUST_REQUESTED = {
   licenceSeen: false,
   claim: null,
   disputes: [],
+  complaints: [],
   resolution: null,
   confirmedAt: null,
   endedAt: null,

@@ -43,7 +43,8 @@ export function lateDaysOf(rental: RentalState): number {
 }
 
 export function kmDrivenOf(rental: RentalState): number | null {
-  return rental.handover && rental.return && rental.return.odometer - rental.handover.odometer;
+  if (!rental.handover || !rental.return) return null;
+  return rental.return.odometer - rental.handover.odometer;
 }
 
 /** A late day that is paid for brings its kilometres with it. */

@@ -87,6 +87,14 @@ export interface Claim extends ClaimItems {
   paid: Piastres;
 }
 
+/** One side's account of a dispute, which the other side and operators read. */
+export interface Complaint {
+  reason: DisputeReason;
+  by: RentalRole;
+  note: string;
+  photoUrls: string[];
+}
+
 /** What a timeline shows. */
 export type RentalEvent =
   | RentalStatus

@@ -73,8 +73,14 @@ const Evidence = ({ rental }: { rental: RentalDetails }): ReactNode => {
             <Photos of={appText('rentals.claim.photos')} fileUrls={claim.photoUrls} />
           </Card>
         )}
-        {rental.disputes.length > 0 && <RentalCaseRuling key={rental.status} rental={rental} />}
+        {rental.complaints.map(({ reason, by, note, photoUrls }) => (
+          <Card key={reason} title={appText(`rentals.events.${reason}`)}>
+            <p>{appText(`rentals.complaint.by.${by}`, { note })}</p>
+            <Photos of={appText(`rentals.roles.${by}`)} fileUrls={photoUrls} />
+          </Card>
+        ))}
       </div>
+      {rental.disputes.length > 0 && <RentalCaseRuling key={rental.status} rental={rental} />}
       <div className="columns">
         <Card title={carName(rental.car)} aside={<Badge label={licenceText(rental)} />}>
           <Facts

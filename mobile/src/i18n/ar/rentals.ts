@@ -150,7 +150,9 @@ export const rentals: Translation<typeof english, typeof RENTALS_ERRORS> = {
     statuses: { pending: 'لم يُؤكَّد بعد', confirmed: 'مؤكَّد', disputed: 'عليه اعتراض' },
   },
   complaint: {
-    hint: 'يقرأ فريقنا كلامك مع الصور والمحادثة ثم يقرر، ويبقى المبلغ محجوزًا حتى ذلك الحين.',
+    hint: 'سيقرأ كلامك فريقنا والطرف الآخر، ويبقى المبلغ محجوزًا حتى نقرر أو تتفقا.',
+    photos: 'صور من عندك',
+    by: { renter: 'يقول المستأجر: {{note, isolated}}', owner: 'يقول المالك: {{note, isolated}}' },
     note: 'ماذا حدث؟',
     send: 'أرسل إلى فريقنا',
   },

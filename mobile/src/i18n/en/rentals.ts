@@ -149,7 +149,12 @@ export const rentals = {
     statuses: { pending: 'Unconfirmed', confirmed: 'Confirmed', disputed: 'Disputed' },
   },
   complaint: {
-    hint: 'Our team reads this with the photos and your chat, then decides. The money stays held until then.',
+    hint: 'The other side and our team read this. The money stays held until we decide or you two agree.',
+    photos: 'Your own photos',
+    by: {
+      renter: 'The renter says: {{note, isolated}}',
+      owner: 'The owner says: {{note, isolated}}',
+    },
     note: 'What happened?',
     send: 'Send to our team',
   },

@@ -3,7 +3,7 @@ import { isBlank, readWholeNumber } from '@intercity/domain/input';
 import type { Range } from '@intercity/domain/limits';
 import { type Pounds, pounds } from '@intercity/domain/money';
 import { attempt, Refusal } from '@intercity/domain/refusal';
-import { EVIDENCE_PHOTOS, readConditionNote } from '@intercity/domain/rental-inspections';
+import { readConditionNote } from '@intercity/domain/rental-inspections';
 import {
   claimItemsOf,
   DAMAGE_CLAIM_POUNDS,
@@ -11,11 +11,10 @@ import {
   largestAward,
 } from '@intercity/domain/rental-money';
 import { type ReactNode, useState } from 'react';
-import { makeClaim, uploadRentalPhoto } from '../../api/rentals';
+import { makeClaim } from '../../api/rentals';
 import { ActionButton } from '../../components/ActionButton';
 import { Callout } from '../../components/Callout';
 import { Fact } from '../../components/Fact';
-import { PhotosField } from '../../components/inputs/PhotosField';
 import { PoundsField } from '../../components/inputs/PoundsField';
 import { TextField } from '../../components/inputs/TextField';
 import { Toggle } from '../../components/inputs/Toggle';
@@ -27,6 +26,7 @@ import { formatMoney } from '../../i18n/format';
 import type { ScreenProps } from '../../navigation/screenTable';
 import { carName } from '../Cars/carText';
 import { draftOr, useDraft } from './drafts';
+import { EvidenceField } from './EvidenceField';
 import { formatKm } from './rentalLines';
 import { WithRental } from './WithRental';
 
@@ -102,12 +102,10 @@ const ClaimForm = ({ rental }: { rental: RentalView }): ReactNode => {
         <Callout tone="warning" message={t('rentals.claim.beyondDeposit', { limit })} />
       )}
       <TextField {...form.bind('note')} multiline label={t('rentals.complaint.note')} />
-      <PhotosField
+      <EvidenceField
         {...form.bind('photoUrls')}
-        isPrivate
+        rentalId={id}
         label={t('common.optional', { label: t('rentals.claim.photos') })}
-        max={EVIDENCE_PHOTOS.max}
-        upload={(body, options) => uploadRentalPhoto({ id, body }, options)}
         onBusyChange={setUploading}
       />
     </Screen>

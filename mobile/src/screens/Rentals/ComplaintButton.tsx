@@ -1,3 +1,4 @@
+import type { RentalComplaint } from '@intercity/api-client';
 import { REPORT_NOTE_LENGTH } from '@intercity/domain/cases';
 import { readText } from '@intercity/domain/input';
 import { type ReactNode, useState } from 'react';
@@ -8,26 +9,44 @@ import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { useForm } from '../../hooks/useForm';
 import { t } from '../../i18n';
+import { EvidenceField } from './EvidenceField';
 
 interface ComplaintButtonProps {
+  rentalId: string;
   label: string;
-  onSend(complaint: { note: string }): Promise<unknown>;
+  onSend(complaint: RentalComplaint): Promise<unknown>;
   grow?: boolean;
 }
 
 /** Asks what happened, and puts the rental before an operator. */
-export const ComplaintButton = ({ label, onSend, grow }: ComplaintButtonProps): ReactNode => {
+export const ComplaintButton = ({
+  rentalId,
+  label,
+  onSend,
+  grow,
+}: ComplaintButtonProps): ReactNode => {
   const [isOpen, setOpen] = useState(false);
+  const [isUploading, setUploading] = useState(false);
   const close = (): void => setOpen(false);
-  const form = useForm({ note: '' }, { note: (note) => readText(note, REPORT_NOTE_LENGTH) });
+  const form = useForm(
+    { note: '', photoUrls: [] as string[] },
+    { note: (note) => readText(note, REPORT_NOTE_LENGTH) },
+  );
   return (
     <>
       <Button grow={grow} variant="secondary" label={label} onPress={() => setOpen(true)} />
       <Sheet title={label} isOpen={isOpen} onClose={close}>
         <Text tone="muted">{t('rentals.complaint.hint')}</Text>
         <TextField {...form.bind('note')} multiline label={t('rentals.complaint.note')} />
+        <EvidenceField
+          {...form.bind('photoUrls')}
+          rentalId={rentalId}
+          label={t('common.optional', { label: t('rentals.complaint.photos') })}
+          onBusyChange={setUploading}
+        />
         <ActionButton
           label={t('rentals.complaint.send')}
+          disabledReason={isUploading ? t('common.photo.wait') : undefined}
           onPress={() => form.submit((complaint) => onSend(complaint).then(close))}
         />
       </Sheet>

@@ -113,9 +113,10 @@ const Verdict = ({
         <ActionButton grow label={t(`rentals.stages.${stage}.confirm`)} onPress={agree} />
         {mayDo('dispute_inspection', situation) && (
           <ComplaintButton
+            rentalId={id}
             label={t('rentals.dispute')}
-            onSend={({ note }) =>
-              disputeInspection({ id, body: { inspectionId, note } }).then(leave)
+            onSend={(complaint) =>
+              disputeInspection({ id, body: { inspectionId, ...complaint } }).then(leave)
             }
           />
         )}

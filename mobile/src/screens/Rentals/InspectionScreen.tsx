@@ -1,6 +1,5 @@
 import { readWholeNumber } from '@intercity/domain/input';
 import {
-  EVIDENCE_PHOTOS,
   FUEL_PERCENT,
   mustSeeLicence,
   readConditionNote,
@@ -12,10 +11,9 @@ import {
 import type { InspectionStage } from '@intercity/domain/rentals';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
-import { recordInspection, uploadRentalPhoto } from '../../api/rentals';
+import { recordInspection } from '../../api/rentals';
 import { ActionButton } from '../../components/ActionButton';
 import { ChoiceField } from '../../components/inputs/ChoiceField';
-import { PhotosField } from '../../components/inputs/PhotosField';
 import { TextField } from '../../components/inputs/TextField';
 import { Toggle } from '../../components/inputs/Toggle';
 import { Screen } from '../../components/Screen';
@@ -25,6 +23,7 @@ import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/screenTable';
 import { carName } from '../Cars/carText';
 import { draftOr, useDraft } from './drafts';
+import { EvidenceField } from './EvidenceField';
 import { formatFuel, formatKm } from './rentalLines';
 import type { SituationProps } from './situation';
 import { backToRental, WithRental } from './WithRental';
@@ -80,13 +79,10 @@ const InspectionForm = ({
       }
     >
       <Text tone="muted">{t(`rentals.stages.${stage}.advice`)}</Text>
-      <PhotosField
+      <EvidenceField
         {...form.bind('photoUrls')}
-        isPrivate
+        rentalId={id}
         label={t('rentals.condition.photos')}
-        hint={t('rentals.condition.private')}
-        max={EVIDENCE_PHOTOS.max}
-        upload={(body, options) => uploadRentalPhoto({ id, body }, options)}
         onBusyChange={setUploading}
       />
       <TextField

@@ -1,5 +1,5 @@
 import type { RentalView } from '@intercity/api-client';
-import { RENTAL_ROLES, type RentalRole } from '@intercity/domain/rentals';
+import { RENTAL_ROLES, type RentalRole, type RentalStatus } from '@intercity/domain/rentals';
 import type { ReactElement, ReactNode } from 'react';
 import { useMe } from '../../api/account';
 import { useMyRentals } from '../../api/rentals';
@@ -20,6 +20,8 @@ import { CarEarnings, useEarningsByCar } from './CarEarnings';
 import { RentalCard } from './RentalCard';
 
 const PERIODS = ['current', 'past'] as const;
+
+type CurrentStatus = Exclude<RentalStatus, 'declined' | 'cancelled'>;
 
 interface CarChoiceProps {
   carId: string | undefined;
@@ -49,7 +51,7 @@ const underItsStatus = (rental: RentalView, previous: RentalView | undefined): R
   <Stack gap="sm">
     {rental.status !== previous?.status && (
       <Text role="heading" aria-level={2} variant="heading">
-        {t(`rentals.mine.groups.${rental.status as 'requested'}`)}
+        {t(`rentals.mine.groups.${rental.status as CurrentStatus}`)}
       </Text>
     )}
     <RentalCard rental={rental} />

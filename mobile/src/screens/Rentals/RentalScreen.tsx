@@ -7,11 +7,13 @@ import {
   type RentalEvent,
 } from '@intercity/domain/rentals';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { reportRentalNoShow, useRental } from '../../api/rentals';
 import { Callout } from '../../components/Callout';
 import { Card } from '../../components/Card';
 import { Row } from '../../components/Layout';
 import { Loaded } from '../../components/Loaded';
+import { Photo } from '../../components/Photo';
 import { Screen } from '../../components/Screen';
 import { Timeline } from '../../components/Timeline';
 import { t } from '../../i18n';
@@ -48,6 +50,7 @@ const RentalBody = ({
   const other = otherRole(role);
   const wasAgreed = timeline.some((entry) => entry.status === 'confirmed');
   const needsAnotherCar = role === 'renter' && ending && !RENTERS_OWN_DOING.includes(ending);
+  const hasOpenClaim = rental.claim !== null && rental.claimBy !== null;
   const history = timeline.map((entry) => ({
     title: t(`rentals.events.${entry.status as RentalEvent}`),
     detail: formatDateTime(entry.at),
@@ -62,8 +65,13 @@ const RentalBody = ({
       {needsAnotherCar && <SimilarCars carId={rental.carId} range={rental} />}
       <ExtensionCard situation={situation} />
       <ClaimCard situation={situation} />
-      {status === 'returned' && <RatePrompt deal={{ rentalId: id }} person={rental[other]} />}
+      {status === 'returned' && !hasOpenClaim && (
+        <RatePrompt deal={{ rentalId: id }} person={rental[other]} />
+      )}
       <Card>
+        {rental.car.photoUrl && (
+          <Photo fileUrl={rental.car.photoUrl} label="" style={styles.cover} />
+        )}
         <Facts lines={[...planLines(rental), ...whereaboutsLines(rental)]} />
       </Card>
       <Card title={t(`rentals.roles.${other}`)}>
@@ -76,6 +84,7 @@ const RentalBody = ({
         {wasAgreed && <ChatButton kind="rental" id={id} />}
         {mayDo('report_no_show', situation) && (
           <ComplaintButton
+            rentalId={id}
             label={t(`rentals.noShow.${other}`)}
             onSend={(body) => reportRentalNoShow({ id, body })}
           />
@@ -114,3 +123,7 @@ export const RentalScreen = ({ route: { params } }: ScreenProps<'Rental'>): Reac
     </WithRental>
   );
 };
+
+const styles = StyleSheet.create({
+  cover: { width: '100%', aspectRatio: 2.4 },
+});

@@ -3,8 +3,7 @@ import { mayDo, type RentalAction } from '@intercity/domain/rental-actions';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { type ReactNode, useEffect } from 'react';
 import { useRental } from '../../api/rentals';
-import { Loaded } from '../../components/Loaded';
-import { Screen } from '../../components/Screen';
+import { LoadedScreen } from '../../components/LoadedScreen';
 import { t } from '../../i18n';
 import { type RentalSituation, useSituation } from './situation';
 
@@ -33,12 +32,8 @@ const WhilePossible = ({
 };
 
 /** Loads a rental for a screen that cannot be laid out without it. */
-export const WithRental = ({ rentalId, ...screen }: WithRentalProps): ReactNode => {
-  const query = useRental({ id: rentalId });
-  if (query.data) return <WhilePossible rental={query.data} {...screen} />;
-  return (
-    <Screen title={t('rentals.title')}>
-      <Loaded query={query}>{() => null}</Loaded>
-    </Screen>
-  );
-};
+export const WithRental = ({ rentalId, ...screen }: WithRentalProps): ReactNode => (
+  <LoadedScreen title={t('rentals.title')} query={useRental({ id: rentalId })}>
+    {(rental) => <WhilePossible rental={rental} {...screen} />}
+  </LoadedScreen>
+);

@@ -26,6 +26,7 @@ export const ClaimAnswer = ({ situation }: SituationProps): ReactNode => {
       <Button grow label={t('rentals.claim.accept')} onPress={() => setPaying(true)} />
       {mayDo('dispute_claim', situation) && (
         <ComplaintButton
+          rentalId={id}
           grow
           label={t('rentals.dispute')}
           onSend={(body) => disputeClaim({ id, body })}

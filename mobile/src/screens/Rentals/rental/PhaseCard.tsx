@@ -1,31 +1,56 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useContext, useEffect, useRef } from 'react';
+import { View } from 'react-native';
 import { Callout } from '../../../components/Callout';
 import { Card } from '../../../components/Card';
 import { Stack } from '../../../components/Layout';
+import { Reveal } from '../../../components/ScrollArea';
 import { Text } from '../../../components/Text';
 import { t } from '../../../i18n';
+import { EvidencePhotos } from '../EvidencePhotos';
 import { phaseOf, type SituationProps } from '../situation';
 
-/** Where the rental stands, and what happens next. */
-export const PhaseCard = ({ situation }: SituationProps): ReactNode => {
-  const { disputes, resolution } = situation.rental;
-  const { name, tone, at = '' } = phaseOf(situation);
-  return (
-    <Card tone={tone}>
-      <Stack gap="xs" aria-live="polite">
-        <Text role="heading" aria-level={2} variant="heading" tone={tone}>
-          {t(`rentals.phases.${name}.title`)}
-        </Text>
-        {disputes.map((reason) => (
-          <Text key={reason} variant="strong">
-            {t(`rentals.events.${reason}`)}
-          </Text>
-        ))}
-        <Text>{t(`rentals.phases.${name}.${situation.role}`, { at })}</Text>
+const OpenDisputes = ({ situation: { rental } }: SituationProps): ReactNode =>
+  rental.disputes.map((reason) => {
+    const complaint = rental.complaints.find((made) => made.reason === reason);
+    return (
+      <Stack key={reason} gap="xs">
+        <Text variant="strong">{t(`rentals.events.${reason}`)}</Text>
+        {complaint && (
+          <>
+            <Text tone="muted">
+              {t(`rentals.complaint.by.${complaint.by}`, { note: complaint.note })}
+            </Text>
+            <EvidencePhotos fileUrls={complaint.photoUrls} />
+          </>
+        )}
       </Stack>
-      {resolution !== null && (
-        <Callout tone="neutral" icon="scale" message={t('rentals.resolution', { resolution })} />
-      )}
-    </Card>
+    );
+  });
+
+/** Where the rental stands, and what happens next. It scrolls into view whenever that changes. */
+export const PhaseCard = ({ situation }: SituationProps): ReactNode => {
+  const { resolution } = situation.rental;
+  const { name, tone, at = '' } = phaseOf(situation);
+  const view = useRef<View>(null);
+  const reveal = useContext(Reveal);
+  useEffect(() => {
+    if (view.current) reveal(view.current);
+  }, [name, reveal]);
+
+  return (
+    <View ref={view} collapsable={false}>
+      <Card tone={tone}>
+        <Stack gap="xs" aria-live="polite">
+          <Text role="heading" aria-level={2} variant="heading" tone={tone}>
+            {t(`rentals.phases.${name}.title`)}
+          </Text>
+          <Text>{t(`rentals.phases.${name}.${situation.role}`, { at })}</Text>
+        </Stack>
+        <OpenDisputes situation={situation} />
+        {resolution !== null && name !== 'disputed' && (
+          <Callout tone="neutral" message={t('rentals.resolution', { resolution })} />
+        )}
+      </Card>
+    </View>
   );
 };
