@@ -63,7 +63,7 @@ describe('shared cost', () => {
 });
 
 describe('companions', () => {
-  test('a companion takes over the price of one seat, and gets the ticket', async () => {
+  test('a companion takes over the price of one seat, and gets the ticket and the live trip', async () => {
     const { trip, rider, booking, companion } = await withCompanion(await acceptedBooking(server));
 
     for (const payer of [rider, companion]) {
@@ -79,6 +79,7 @@ describe('companions', () => {
         { role: 'companion', cancellation: null, trip: { car: { plate: trip.car.plate } } },
       ]);
     }
+    await ok(companion.get(`/trips/${trip.id}/live`));
     expect((await refused(act(companion, 'cancel', booking))).status).toBe(403);
   });
 

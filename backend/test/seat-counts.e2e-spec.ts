@@ -12,7 +12,7 @@ import {
 } from './support/bookings';
 import { ok } from './support/client';
 import { describeOnPostgres, useTestServer } from './support/test-server';
-import { driverWithTrip } from './support/trips';
+import { driverWithTrip, postTrip } from './support/trips';
 
 const server = useTestServer();
 
@@ -179,6 +179,33 @@ describeOnPostgres('at the same moment', () => {
       const isPaid = (await ticketOf(rider, booking)).status === 'completed';
       expect(await rider.wallet()).toEqual({ balance: isPaid ? 50_000 : 100_000, held: 0 });
       expect((await driver.wallet()).balance).toBe(isPaid ? 45_000 : 0);
+    }));
+
+  test('two drivers who ride with each other are both paid', () =>
+    several(10, async () => {
+      const drivers = await several(2, () => server.person({ verified: 'driver', pounds: 250 }));
+      const trips = await Promise.all(
+        drivers.map((driver) => postTrip(server, driver, { autoAccept: true })),
+      );
+
+      await Promise.all(drivers.map((driver, side) => ok(requestSeats(driver, trips[1 - side]))));
+      await Promise.all(drivers.map((driver, side) => driveToTheEnd(driver, trips[side])));
+
+      for (const driver of drivers)
+        expect(await driver.wallet()).toEqual({ balance: 22_500, held: 0 });
+    }));
+
+  test('either the booking is made or the account is deleted', () =>
+    several(10, async () => {
+      const { trip } = await driverWithTrip(server);
+      const rider = await server.person({ pounds: 250 });
+
+      const answers = await Promise.all([
+        requestSeats(rider, trip),
+        rider.delete('/me?giveUp=25000'),
+      ]);
+
+      expect(answers.map(({ statusType }) => statusType).sort()).toEqual([2, 4]);
     }));
 
   test('the sweep and a withdrawal release a lapsing request once', async () => {

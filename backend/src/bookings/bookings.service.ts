@@ -28,12 +28,7 @@ import type { BookingCancellation, BookingDecline, NewBooking } from './bookings
 
 export type Rider = Standing & Identified;
 
-function draftBooking(
-  trip: Trip,
-  passenger: Rider,
-  request: NewBooking,
-  now: Date,
-): Omit<Booking, 'holdId'> {
+function draftBooking(trip: Trip, passenger: Rider, request: NewBooking, now: Date): Booking {
   assertMayRide(trip, passenger);
   const quote = quoteSeats(trip, request);
   const departAt = timeAtStop(trip, quote.fromIndex);
@@ -51,6 +46,7 @@ function draftBooking(
     seats: request.seats,
     note: request.note ?? '',
     ...quote,
+    holdId: newId(),
     fromPlaceId: stopAt(trip.stops, quote.fromIndex).placeId,
     toPlaceId: stopAt(trip.stops, quote.toIndex).placeId,
     departAt,
@@ -82,12 +78,11 @@ export class BookingsService {
   book(passenger: Rider, request: NewBooking): Promise<Booking> {
     return this.db.transaction(async () => {
       const trip = await this.db.lock(Trip, request.tripId);
-      const draft = draftBooking(trip, passenger, request, this.clock.now());
-      const cause = { purpose: 'seats', refKind: 'booking', refId: draft.id } as const;
-      const holdId = await this.holds.place(passenger.id, draft.amount, cause);
       const booking = await this.db
-        .insert(Booking, { ...draft, holdId })
+        .insert(Booking, draftBooking(trip, passenger, request, this.clock.now()))
         .catch(onBreachOf(ONE_LIVE_BOOKING, () => new Refusal('ALREADY_BOOKED')));
+      const cause = { purpose: 'seats', refKind: 'booking', refId: booking.id } as const;
+      await this.holds.place(passenger.id, booking.amount, cause, booking.holdId);
 
       if (trip.autoAccept) await this.takeSeats(trip, booking);
       const notice = trip.autoAccept ? 'booking_made' : 'booking_requested';

@@ -31,14 +31,14 @@ export class Holds {
   ) {}
 
   /** Returns the hold's id, or refuses with INSUFFICIENT_BALANCE. */
-  async place(payerId: string, amount: Piastres, cause: Cause): Promise<string> {
+  async place(payerId: string, amount: Piastres, cause: Cause, id = newId()): Promise<string> {
     await this.ledger.post(
       cause,
       [{ from: spendableOf(payerId), to: heldOf(payerId), amount }],
       [{ userId: payerId, type: 'hold', amount }],
+      [{ id, payerId, amount }],
     );
-    const hold = { id: newId(), createdAt: this.clock.now(), payerId, amount, endedAt: null };
-    return (await this.db.insert(Hold, { ...cause, ...hold })).id;
+    return id;
   }
 
   /** Gives part back, and leaves the hold open. */

@@ -5,6 +5,7 @@ import { Clock } from '../clock/clock';
 import { newId } from '../database/columns';
 import { onBreachOf } from '../database/constraints';
 import { Database } from '../database/database';
+import type { Hold } from './hold.entity';
 import type { AccountKind } from './ledger-entry.entity';
 import type { Cause } from './movement';
 import type { Transaction } from './transaction.entity';
@@ -27,13 +28,15 @@ interface Transfer {
 type Line = Pick<Transaction, 'userId' | 'type' | 'amount'> &
   Partial<Pick<Transaction, 'status' | 'reportableUntil'>>;
 
-// One statement, so that entries, statement lines and wallet totals cannot disagree.
+// One statement, so that entries, statement lines, holds and wallet totals cannot disagree.
 const POST = `
   WITH entries AS (
     INSERT INTO ledger_entries
     SELECT * FROM json_populate_recordset(NULL::ledger_entries, $1)
   ), lines AS (
     INSERT INTO transactions SELECT * FROM json_populate_recordset(NULL::transactions, $2)
+  ), new_holds AS (
+    INSERT INTO holds SELECT * FROM json_populate_recordset(NULL::holds, $6)
   )
   UPDATE wallets SET
     balance = balance + ($4::bigint[])[array_position($3::uuid[], "userId")],
@@ -58,6 +61,7 @@ export class Ledger {
     { purpose, refKind, refId }: Cause,
     transfers: Transfer[],
     lines: Line[],
+    newHolds: Pick<Hold, 'id' | 'payerId' | 'amount'>[] = [],
   ): Promise<void> {
     const createdAt = this.clock.now();
     const toJson = (rows: { amount: Piastres }[]): string =>
@@ -87,6 +91,7 @@ export class Ledger {
         userIds,
         userIds.map((userId) => changeIn(spendableOf(userId), transfers)),
         userIds.map((userId) => changeIn(heldOf(userId), transfers)),
+        toJson(newHolds),
       ])
       .catch(
         onBreachOf(BALANCE_NOT_NEGATIVE, () => new Refusal('INSUFFICIENT_BALANCE').at('amount')),
