@@ -99,6 +99,7 @@ test('a rider short of money books part of a route, keeps the ticket offline and
   const phone = await open(rider, `trips/${trip.id}`);
 
   await phone.tap(t('bookings.trip.book'));
+  await phone.text(t('bookings.sheet.changeStops')).click();
   await phone.page
     .getByRole('radio', { name: formatPlace('tanta') })
     .first()
@@ -128,6 +129,7 @@ test('a rider short of money books part of a route, keeps the ticket offline and
   const online = await open(rider, `bookings/${id}`);
   await online.tap(t('bookings.cancel.open'));
   await online.seesFact(t('bookings.cancel.refund'), formatPounds(price / 2));
+  await online.control(t('bookings.cancel.confirm')).hover();
   await online.review('booking-cancel');
   await online.tapInDialog(t('bookings.cancel.confirm'));
   await online.seesFact(t('bookings.payment.returned'), formatPounds(price / 2));

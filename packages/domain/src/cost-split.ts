@@ -14,7 +14,7 @@ export interface Seat extends Part {
   seatPrice: Pounds;
 }
 
-export interface CostSplit {
+interface CostSplit {
   cost: Pounds;
   seatShare: Pounds;
   driverShare: Pounds;

@@ -51,6 +51,7 @@ export const bookings: Translation<typeof english, typeof BOOKINGS_ERRORS> = {
       'تسترد المبلغ كله إذا لم يُقبل طلبك، أو ألغى السائق، أو غيّر الموعد أو السيارة، أو تأخر {{minutes}} دقيقة.',
   },
   sheet: {
+    changeStops: 'غيّر محطة الركوب أو النزول',
     from: 'الركوب من',
     to: 'النزول في',
     seats: 'عدد المقاعد',
@@ -63,8 +64,6 @@ export const bookings: Translation<typeof english, typeof BOOKINGS_ERRORS> = {
   },
   ticket: {
     title: 'الحجز',
-    seats: 'المقاعد',
-    car: 'السيارة',
     plate: 'رقم اللوحة',
     plateLater: 'يظهر بعد القبول',
     reason: 'ردّ السائق: {{reason, isolated}}',

@@ -44,6 +44,7 @@ export const bookings = {
       'You get everything back if the request is not accepted, or if the driver cancels, changes the time or car, or is {{minutes}} minutes late.',
   },
   sheet: {
+    changeStops: 'Change where you get in or out',
     from: 'Get in at',
     to: 'Get out at',
     seats: 'Seats',
@@ -56,8 +57,6 @@ export const bookings = {
   },
   ticket: {
     title: 'Booking',
-    seats: 'Seats',
-    car: 'Car',
     plate: 'Plate',
     plateLater: 'Shown once accepted',
     reason: 'The driver said: {{reason, isolated}}',

@@ -4,11 +4,9 @@ import type { ReactNode } from 'react';
 import { Card } from '../../components/Card';
 import { Row, Stack } from '../../components/Layout';
 import { PersonRow } from '../../components/PersonRow';
-import { Pill } from '../../components/Pill';
 import { Text } from '../../components/Text';
-import { t } from '../../i18n';
 import { formatDateTime, formatMoney, formatRoute } from '../../i18n/format';
-import { BookingStatusPill } from './BookingStatusPill';
+import { BookingPills } from './BookingPills';
 import { ownMoney } from './ticket/ownMoney';
 
 /** A booking in its rider's list. */
@@ -30,8 +28,7 @@ export const BookingCard = ({ booking }: { booking: Ticket }): ReactNode => {
       </Row>
       <PersonRow person={booking.trip.driver} />
       <Row wrap>
-        <BookingStatusPill booking={booking} />
-        <Pill icon="person" label={t('common.units.seats', { count: booking.seats })} />
+        <BookingPills booking={booking} />
       </Row>
     </Card>
   );

@@ -2,13 +2,10 @@ import type { TripView } from '@intercity/api-client';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { Callout } from '../../components/Callout';
 import { Card } from '../../components/Card';
-import { Icon } from '../../components/Icon';
-import { Row } from '../../components/Layout';
-import { Text } from '../../components/Text';
 import { TripRulePills } from '../../components/trips/TripRulePills';
 import { isolated } from '../../i18n/format';
 import { PersonLink } from '../Ratings/PersonLink';
-import { formatCar } from './formatCar';
+import { VehicleSummary } from '../Trips/VehicleSummary';
 
 /** Who drives, in what, and under which rules. */
 export const DriverCard = ({
@@ -17,10 +14,7 @@ export const DriverCard = ({
 }: PropsWithChildren<{ trip: TripView }>): ReactNode => (
   <Card>
     <PersonLink person={trip.driver} />
-    <Row>
-      <Icon name="car" tone="muted" />
-      <Text grow>{formatCar(trip.car)}</Text>
-    </Row>
+    <VehicleSummary car={trip.car} />
     <TripRulePills trip={trip} />
     {trip.notes !== '' && <Callout tone="neutral" icon="chatbox" message={isolated(trip.notes)} />}
     {children}

@@ -5,7 +5,6 @@ import { Callout } from '../../components/Callout';
 import { Card } from '../../components/Card';
 import { Fact } from '../../components/Fact';
 import { Row, Stack } from '../../components/Layout';
-import { Pill } from '../../components/Pill';
 import { Text } from '../../components/Text';
 import { t } from '../../i18n';
 import { formatDateTime, formatMoney, formatRoute, isolated } from '../../i18n/format';
@@ -13,7 +12,7 @@ import { ChatButton } from '../Chat/ChatButton';
 import { ReportButton } from '../Operations/ReportButton';
 import { PersonLink } from '../Ratings/PersonLink';
 import { RatePrompt } from '../Ratings/RatePrompt';
-import { BookingStatusPill } from './BookingStatusPill';
+import { BookingPills } from './BookingPills';
 import { RequestAnswer } from './RequestAnswer';
 
 /** A booking as its driver sees it, with whatever they can do about it. */
@@ -29,8 +28,7 @@ export const PassengerCard = ({ booking }: { booking: Ticket }): ReactNode => {
           <Text variant="caption">{formatDateTime(booking.departAt)}</Text>
         </Stack>
         <Row wrap>
-          <BookingStatusPill booking={booking} />
-          <Pill icon="person" label={t('common.units.seats', { count: booking.seats })} />
+          <BookingPills booking={booking} />
         </Row>
         {note !== '' && <Callout tone="neutral" icon="chatbox" message={isolated(note)} />}
         {companions.length > 0 && (

@@ -6,6 +6,7 @@ import { refreshEverything } from '../../api/queryClient';
 import { useTrip } from '../../api/trips';
 import { Card } from '../../components/Card';
 import { Loaded } from '../../components/Loaded';
+import { LoadedScreen } from '../../components/LoadedScreen';
 import { Screen } from '../../components/Screen';
 import { t } from '../../i18n';
 import { formatDateTime, formatRoute } from '../../i18n/format';
@@ -64,7 +65,6 @@ export const TripDetailScreen = ({ route, navigation }: ScreenProps<'TripDetail'
   const [isPaying, setPaying] = useState(false);
   // Reloading meanwhile would tell the person who is taking the last seat that it has gone.
   const query = useTrip({ id: route.params.tripId }, { enabled: !isPaying });
-  const trip = query.data;
 
   const book = async (body: NewBooking): Promise<void> => {
     setPaying(true);
@@ -79,14 +79,11 @@ export const TripDetailScreen = ({ route, navigation }: ScreenProps<'TripDetail'
     }
   };
 
-  if (trip) {
-    return (
-      <TripDetail key={trip.id} trip={trip} query={query} searched={route.params} onBook={book} />
-    );
-  }
   return (
-    <Screen title={t('bookings.trip.title')}>
-      <Loaded query={query}>{() => null}</Loaded>
-    </Screen>
+    <LoadedScreen title={t('bookings.trip.title')} query={query}>
+      {(trip) => (
+        <TripDetail key={trip.id} trip={trip} query={query} searched={route.params} onBook={book} />
+      )}
+    </LoadedScreen>
   );
 };

@@ -16,7 +16,12 @@ export const VehicleSummary = ({ car, icon }: VehicleSummaryProps): ReactNode =>
     <Icon name="car-sport" size={26} tone="accent" />
     <Stack gap="none" grow>
       <Text variant="strong">{isolated(`${car.make} ${car.model} ${car.year}`)}</Text>
-      <Text variant="caption">{[car.color, car.plate ?? ''].map(isolated).join(' · ')}</Text>
+      <Text variant="caption">
+        {[car.color, car.plate]
+          .filter((fact) => fact !== null)
+          .map(isolated)
+          .join(' · ')}
+      </Text>
     </Stack>
     {icon && <Icon name={icon} tone="accent" />}
   </Row>

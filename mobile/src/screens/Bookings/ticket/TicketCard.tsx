@@ -8,8 +8,8 @@ import { Text } from '../../../components/Text';
 import { Timeline, type TimelineStep } from '../../../components/Timeline';
 import { t } from '../../../i18n';
 import { formatClock, formatDate, formatPlace, isolated } from '../../../i18n/format';
-import { BookingStatusPill } from '../BookingStatusPill';
-import { formatCar } from '../formatCar';
+import { VehicleSummary } from '../../Trips/VehicleSummary';
+import { BookingPills } from '../BookingPills';
 
 /** All that a rider needs at the roadside: when, where, how many seats and which car. */
 export const TicketCard = ({ booking }: { booking: Ticket }): ReactNode => {
@@ -27,18 +27,16 @@ export const TicketCard = ({ booking }: { booking: Ticket }): ReactNode => {
           <Text variant="title">{formatClock(departAt)}</Text>
           <Text tone="muted">{formatDate(departAt)}</Text>
         </Stack>
-        <BookingStatusPill booking={booking} />
+        <Stack gap="xs" align="flex-end">
+          <BookingPills booking={booking} />
+        </Stack>
       </Row>
       <Timeline
         steps={[stop(booking.fromPlaceId, departAt), stop(booking.toPlaceId, booking.arriveAt)]}
       />
       <Divider />
       <Stack gap="xs">
-        <Fact
-          label={t('bookings.ticket.seats')}
-          value={t('common.units.seats', { count: booking.seats })}
-        />
-        <Fact label={t('bookings.ticket.car')} value={formatCar(trip.car)} />
+        <VehicleSummary car={{ ...trip.car, plate: null }} />
         {plate !== null && (
           <Fact isTotal label={t('bookings.ticket.plate')} value={isolated(plate)} />
         )}

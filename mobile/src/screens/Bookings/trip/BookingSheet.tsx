@@ -9,10 +9,11 @@ import { ChoiceField } from '../../../components/inputs/ChoiceField';
 import { Stepper } from '../../../components/inputs/Stepper';
 import { TextField } from '../../../components/inputs/TextField';
 import { Divider } from '../../../components/Layout';
+import { MenuRow } from '../../../components/MenuRow';
 import { PayButton } from '../../../components/PayButton';
 import { Sheet } from '../../../components/Sheet';
 import { t } from '../../../i18n';
-import { formatDateTime, formatPlace } from '../../../i18n/format';
+import { formatDateTime, formatPlace, formatRoute } from '../../../i18n/format';
 import { problemText } from '../../../i18n/problems';
 import { CancellationDeadline } from '../CancellationTerms';
 import { FindTripsButton } from '../FindTripsButton';
@@ -33,7 +34,20 @@ interface BookingSheetProps extends CheckoutProps {
   onClose(): void;
 }
 
-const StopFields = ({ trip, choice: { form, ride, seat } }: ChoiceProps): ReactNode => {
+const StopFields = ({ trip, choice }: ChoiceProps): ReactNode => {
+  const { form, ride, seat, seatsLeft } = choice;
+  const [isOpen, setOpen] = useState(seatsLeft === 0);
+  // Most people keep the stops that they searched for, and need the room to see the total.
+  if (!isOpen) {
+    return (
+      <MenuRow
+        icon="git-commit-outline"
+        label={formatRoute(ride.fromPlaceId, ride.toPlaceId)}
+        detail={t('bookings.sheet.changeStops')}
+        onPress={() => setOpen(true)}
+      />
+    );
+  }
   const placeIds = trip.stops.map(({ placeId }) => placeId);
   return (
     <>

@@ -19,7 +19,13 @@ function shownStatus({ status, ending, trip }: Ticket): keyof typeof TONES {
   return status === 'accepted' && trip.status === 'started' ? 'started' : status;
 }
 
-export const BookingStatusPill = ({ booking }: { booking: Ticket }): ReactNode => {
+/** Its status and its seats. */
+export const BookingPills = ({ booking }: { booking: Ticket }): ReactNode => {
   const status = shownStatus(booking);
-  return <Pill tone={TONES[status]} label={t(`bookings.status.${status}`)} />;
+  return (
+    <>
+      <Pill tone={TONES[status]} label={t(`bookings.status.${status}`)} />
+      <Pill icon="person" label={t('common.units.seats', { count: booking.seats })} />
+    </>
+  );
 };
