@@ -43,7 +43,13 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'dark',
   backgroundColor: CANVAS,
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: 'eg.intercity.app', infoPlist: REASONS.en },
+  ios: {
+    bundleIdentifier: 'eg.intercity.app',
+    infoPlist: {
+      ...REASONS.en,
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
+  },
   android: {
     package: 'eg.intercity.app',
     adaptiveIcon: { foregroundImage: MARK, backgroundColor: CANVAS },

@@ -5,8 +5,6 @@ const SHIPPED_UNCOMPILED = [
   '@expo',
   '@react-navigation',
   '@gorhom',
-  'd3-',
-  'internmap',
 ];
 
 /** Every test runs as each phone platform. */

@@ -43,10 +43,8 @@ export class ChatQueries {
 
   async chat(userId: string, { kind, id }: Thread): Promise<ChatView> {
     const deal = await this.deals.getFor(userId, kind, id);
-    return {
-      state: chatStateOf(deal, this.clock.now()),
-      other: await this.users.publicProfileOf(deal.otherId),
-    };
+    const other = await this.users.publicProfileOf(deal.otherId);
+    return { other, state: other.isDeleted ? 'read_only' : chatStateOf(deal, this.clock.now()) };
   }
 
   async messages(userId: string, thread: Thread, query: PageQuery): Promise<Page<MessageView>> {

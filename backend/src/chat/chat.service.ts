@@ -1,6 +1,5 @@
 import { type Instant, toInstant } from '@intercity/domain/cairo-time';
 import {
-  type ChatState,
   chatStateOf,
   MAX_MESSAGES_PER_MINUTE,
   nameOfThread,
@@ -8,7 +7,6 @@ import {
   type ThreadName,
   threadNamedBy,
 } from '@intercity/domain/chat';
-import type { ErrorCode } from '@intercity/domain/codes';
 import { MINUTE } from '@intercity/domain/durations';
 import type { Notice } from '@intercity/domain/notice';
 import { Refusal } from '@intercity/domain/refusal';
@@ -23,6 +21,7 @@ import { PushSender } from '../notifications/push-sender';
 import { type RateLimit, RateLimiter } from '../rate-limits/rate-limiter';
 import { Realtime } from '../realtime/realtime';
 import { AccountDeleted } from '../users/account.events';
+import { User } from '../users/user.entity';
 import type { MessagesSeen, NewMessage } from './chat.requests';
 import { type MessageView, toMessageView } from './chat.responses';
 import type { Message } from './message.entity';
@@ -36,17 +35,12 @@ export interface ReadReceipt extends ThreadName {
 
 const SENDING: RateLimit = { name: 'messages', max: MAX_MESSAGES_PER_MINUTE, per: MINUTE };
 
-/** In an open thread, only a suspension keeps a new message out. */
-const REFUSALS = {
-  waiting: 'CHAT_NOT_OPEN',
-  read_only: 'CHAT_READ_ONLY',
-  open: 'ACCOUNT_SUSPENDED',
-} as const satisfies Record<ChatState, ErrorCode>;
-
-// A socket outlives its handshake, so the sender's standing is read again here.
+// A socket outlives its handshake, so both accounts are checked here.
 const STORE = `
   INSERT INTO messages (id, "dealKind", "dealId", "senderId", "recipientId", "clientId", body, "sentAt")
-  SELECT $1, $2, $3, id, $5, $6, $7, $8 FROM users WHERE id = $4 AND "suspendedAt" IS NULL
+  SELECT $1, $2, $3, sender.id, recipient.id, $6, $7, $8 FROM users sender, users recipient
+  WHERE sender.id = $4 AND sender."suspendedAt" IS NULL
+    AND recipient.id = $5 AND recipient."deletedAt" IS NULL
   ON CONFLICT DO NOTHING
   RETURNING NOT EXISTS (
     SELECT FROM messages WHERE "recipientId" = $5 AND "dealId" = $3 AND "readAt" IS NULL
@@ -105,8 +99,9 @@ export class ChatService {
     if (state === 'open' && (await this.deliver(message))) return toMessageView(message);
 
     const earlier = await this.db.row<Message>(SENT_BEFORE, [senderId, deal.id, clientId]);
-    if (!earlier) throw new Refusal(REFUSALS[state]);
-    return toMessageView(earlier);
+    if (earlier) return toMessageView(earlier);
+    if ((await this.db.get(User, senderId)).suspendedAt) throw new Refusal('ACCOUNT_SUSPENDED');
+    throw new Refusal(state === 'waiting' ? 'CHAT_NOT_OPEN' : 'CHAT_READ_ONLY');
   }
 
   async markRead(readerId: string, { upToId, ...name }: MessagesSeen): Promise<ReadReceipt> {

@@ -17,3 +17,7 @@ export const CAIRO_TO_ALEXANDRIA = {
   pricePerSeat: pounds(250),
   autoAccept: false,
 };
+
+/** Two points on the road from Cairo to Alexandria, before and after Tanta. */
+export const NEAR_BANHA = { lat: 30.46, lon: 31.18 };
+export const NEAR_DAMANHOUR = { lat: 31.03, lon: 30.47 };

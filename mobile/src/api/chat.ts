@@ -30,7 +30,7 @@ export function markMessagesRead(thread: Thread, upToId: string): void {
 }
 
 export function recountUnread(): void {
-  for (const call of ['listUnreadChats', 'countUnreadNotifications']) {
+  for (const call of ['listUnreadChats', 'countUnreadNotifications', 'listNotifications']) {
     void queryClient.invalidateQueries({ queryKey: [call] });
   }
 }

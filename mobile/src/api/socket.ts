@@ -1,4 +1,4 @@
-import { ApiError } from '@intercity/api-client';
+import { ApiError, type NotificationView } from '@intercity/api-client';
 import type { ErrorBody } from '@intercity/domain/refusal';
 import { onlineManager } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
@@ -39,7 +39,10 @@ socket.on('connect_error', (error: Error & { data?: ErrorBody }) => {
   // Socket.IO does not retry by itself when the server turned it away.
   if (!socket.active) setTimeout(connectIfSignedIn, RETRY_DELAY);
 });
-socket.on('notify', refreshEverything);
+socket.on('notify', ({ type }: NotificationView) => {
+  // A message comes whole in an event of its own, and changes nothing else.
+  if (type !== 'new_message') void refreshEverything();
+});
 socket.on('refresh', refreshEverything);
 
 // A read that gets no answer says so sooner than the socket's own timeout.

@@ -29,13 +29,18 @@ const sendWaiting = createCourier<Alert>({
       await api.call('raiseSos', { id: tripId, body: { position } }, { idempotencyKey });
       settle(alert, 'delivered');
     } catch (error) {
-      if (!(error instanceof ApiError) || error.isRetryable) throw error;
+      // Only our own refusal ends it. A carrier's "out of credit" page can be a 4xx too.
+      if (!(error instanceof ApiError) || error.body.code !== 'NOT_FOUND') throw error;
       settle(alert, 'refused');
     }
   },
 });
 
-export function queueSos(tripId: string, position?: Point): void {
+/** Without a position, it keeps any that is still waiting to be sent. */
+export function queueSos(
+  tripId: string,
+  position = useSosAlerts.getState()[tripId]?.position,
+): void {
   const alert: Alert = { tripId, position, idempotencyKey: randomId(), state: 'waiting' };
   useSosAlerts.setState({ [tripId]: alert });
   void sendWaiting();

@@ -19,7 +19,7 @@ async function reportFor(tripId: string, point: Point): Promise<void> {
     await api.call('reportPosition', { id: tripId, body: point });
   } catch (error) {
     // A lost position is not sent again, since the next one is better.
-    if (!(error instanceof ApiError) || error.isRetryable) return;
+    if (!(error instanceof ApiError) || error.body.code !== 'TRIP_NOT_UNDER_WAY') return;
     useTrackedTrips.setState(({ tripIds }) => ({ tripIds: tripIds.filter((id) => id !== tripId) }));
   }
 }

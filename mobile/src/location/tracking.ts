@@ -12,14 +12,15 @@ import { tracker } from './tracker';
 /** True when a trip is under way and this phone cannot say where the car is. */
 export const useIsTrackingBlocked = create(() => false);
 
+const isDriving = (): boolean => useTrackedTrips.getState().tripIds.length > 0;
+
 /** Starts or stops to suit the tracked trips. It never prompts, so it is safe to repeat. */
 export async function resumeTracking(): Promise<void> {
-  const { granted } = await getForegroundPermissionsAsync();
-  const isDriving = useTrackedTrips.getState().tripIds.length > 0;
-  const [{ status }] = await Promise.allSettled([
-    isDriving && granted ? tracker.start() : tracker.stop(),
-  ]);
-  useIsTrackingBlocked.setState(isDriving && (!granted || status === 'rejected'), true);
+  const isAllowed = isDriving() && (await getForegroundPermissionsAsync()).granted;
+  // Asked again, since the trip can end while the phone answers.
+  const change = isAllowed && isDriving() ? tracker.start() : tracker.stop();
+  const [{ status }] = await Promise.allSettled([change]);
+  useIsTrackingBlocked.setState(isDriving() && (!isAllowed || status === 'rejected'), true);
 }
 
 /** Shares the driver's position for as long as the server has a started trip of theirs. */

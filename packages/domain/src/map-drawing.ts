@@ -35,7 +35,8 @@ interface Area {
 type Line = [lon: number, lat: number][];
 type Projection = (point: Point) => Pixel;
 
-const MARGIN = 48;
+/** Room for a name beside the outermost stop. */
+const MARGIN: Pixel = { x: 56, y: 36 };
 const SMALLEST_SPAN_DEGREES = 0.4;
 // Egypt is small enough for one ratio, that of its middle latitude, to serve everywhere.
 const LON_TO_LAT_LENGTH = 0.88;
@@ -65,8 +66,8 @@ export function areaAround(points: readonly Point[]): Area {
 
 function fit({ centre, span }: Area, { width, height }: Size): Projection {
   const scale = Math.min(
-    (width - 2 * MARGIN) / (span.lon * LON_TO_LAT_LENGTH),
-    (height - 2 * MARGIN) / span.lat,
+    (width - 2 * MARGIN.x) / (span.lon * LON_TO_LAT_LENGTH),
+    (height - 2 * MARGIN.y) / span.lat,
   );
   return ({ lat, lon }) => ({
     x: Math.round(width / 2 + (lon - centre.lon) * LON_TO_LAT_LENGTH * scale),
@@ -95,7 +96,12 @@ function visiblePart(line: Pixel[], { width, height }: Size): Pixel[] {
 }
 
 /** The ends come first, then other stops, then capitals. A name that would overlap is left out. */
-function placeLabels(stops: readonly Place[], project: Projection, size: Size): MapLabel[] {
+function placeLabels(
+  stops: readonly Place[],
+  marked: readonly Point[],
+  project: Projection,
+  size: Size,
+): MapLabel[] {
   const named = [...stops.slice(-1), ...stops.slice(0, -1)].map((place) => {
     const { x, y } = project(place);
     return { place, isStop: true, x, y: y + (y < size.height / 2 ? -1 : 1) * LABEL.offset };
@@ -106,7 +112,7 @@ function placeLabels(stops: readonly Place[], project: Projection, size: Size): 
     (label) =>
       Math.abs(label.x - size.width / 2) < (size.width - LABEL.width) / 2 &&
       Math.abs(label.y - size.height / 2) < (size.height - LABEL.height) / 2 &&
-      !stops.map(project).some(overlaps(label)),
+      !marked.map(project).some(overlaps(label)),
   );
   return [...named, ...landmarks].reduce<MapLabel[]>(
     (placed, label) => (placed.some(overlaps(label)) ? placed : [...placed, label]),
@@ -115,7 +121,8 @@ function placeLabels(stops: readonly Place[], project: Projection, size: Size): 
 }
 
 export function drawMap(stops: readonly Place[], car: Point | undefined, size: Size): MapDrawing {
-  const project = fit(areaAround(car ? [...stops, car] : stops), size);
+  const marked = car ? [...stops, car] : stops;
+  const project = fit(areaAround(marked), size);
   const trace = (...kinds: string[]): string =>
     linesOf(...kinds)
       .map((line) => line.map(([lon, lat]) => project({ lat, lon })))
@@ -131,6 +138,6 @@ export function drawMap(stops: readonly Place[], car: Point | undefined, size: S
     },
     stops: stops.map(project),
     car: car && project(car),
-    labels: placeLabels(stops, project, size),
+    labels: placeLabels(stops, marked, project, size),
   };
 }
