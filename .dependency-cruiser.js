@@ -43,8 +43,11 @@ module.exports = {
       from: { path: '^admin/' },
       to: {
         path: '^(backend|mobile)/',
-        pathNot:
-          '^mobile/src/(i18n/(index|format|problems|records|translation)|hooks/use(Action|Form))\\.ts$',
+        pathNot: [
+          '^mobile/src/i18n/',
+          '^mobile/src/hooks/use(Action|Form)\\.ts$',
+          '^mobile/src/screens/\\w+/(carText|rentalLines)\\.ts$',
+        ],
       },
     },
     {

@@ -1,6 +1,7 @@
 import { DAY, HOUR } from '@intercity/domain/durations';
 import { acceptedBooking, act, driveToTheEnd, pendingBooking } from './support/bookings';
 import { type Client, nextEvent, ok, refused } from './support/client';
+import { confirmedRental, passUntil, ruling } from './support/rentals';
 import { acceptedJob } from './support/services';
 import { describeOnPostgres, useTestServer } from './support/test-server';
 
@@ -191,6 +192,24 @@ test('an SOS reaches operators at once, and is listed above older reports on eve
     kind: 'sos',
     position: { nearPlaceId: 'tanta' },
     parties: [{ id: rider.id }, { id: driver.id }],
+  });
+});
+
+test('a dispute is closed only by a ruling, so its money cannot be left held', async () => {
+  const { rental, owner, renter } = await confirmedRental(server);
+  await passUntil(server, rental.pickupAt, DAY);
+  operator = await server.operator();
+  const { items } = await ok(operator.get('/admin/cases'));
+  const { id } = items.find(({ subjectId }: { subjectId: string }) => subjectId === rental.id);
+  const closing = operator.post(`/admin/cases/${id}/resolve`, { resolution: 'Closed' });
+  expect((await refused(closing)).code).toBe('DISPUTE_NEEDS_RULING');
+
+  await ok(ruling(operator, rental.id, { ruling: 'renter_absent' }));
+  expect(await ok(operator.get(`/admin/cases/${id}`))).toMatchObject({
+    status: 'resolved',
+    resolvedBy: 'Operator',
+    parties: [{ id: renter.id }, { id: owner.id }],
+    payments: [{ payer: { id: renter.id }, refundable: 150_000 }],
   });
 });
 

@@ -1,9 +1,11 @@
+import { HOUR } from '@intercity/domain/durations';
 import { piastres } from '@intercity/domain/money';
+import { Client } from '../../backend/test/support/client';
 import { bookSeats } from '../support/bookings';
+import { listCar } from '../support/cars';
 import { appText, expect, formatMoney, formatPlace, t, test as base } from '../support/console';
 import type { Person } from '../support/people';
 import { postTrip } from '../support/trips';
-import { Client } from '../../backend/test/support/client';
 
 const NOTE = 'انتظرت نصف ساعة في رمسيس والسائق تحرك من غيري';
 const TANTA = { lat: 30.7885, lon: 31.0019 };
@@ -102,6 +104,11 @@ test('an SOS interrupts any page, and leads to suspending the driver', async ({
   await desk.fill(t('people.search'), 'هانى');
   await expect(desk.row(rider.name)).toHaveCount(0);
   await desk.tap(driver.name);
+  await desk.tap(t('people.documents'));
+  await desk.tap(t('common.photo.enlarge', { label: appText('account.documents.selfie.name') }));
+  await desk.press('Escape');
+  await expect(desk.page.getByRole('dialog')).toHaveCount(1);
+  await desk.press('Escape');
   await desk.tap(t('people.waive'));
   await desk.fill(t('common.reason'), 'We told him to stop');
   await desk.tapInDialog(t('people.waive'));
@@ -118,4 +125,30 @@ test('an SOS interrupts any page, and leads to suspending the driver', async ({
   await expect(desk.page.getByRole('region', { name: t('people.account') })).toContainText(
     formatMoney(piastres(100_000)),
   );
+});
+
+test('a dispute over an absent owner is closed by a ruling', async ({
+  server,
+  person,
+  pass,
+  openConsole,
+}) => {
+  const owner = await person({ name: 'مصطفى كامل', verified: 'driver' });
+  const renter = await person({ name: 'Dina Samir', pounds: 5000 });
+  const day = { startDate: server.date(1), endDate: server.date(1) };
+  const { id, pickupAt } = await renter.call('requestRental', {
+    body: { carId: (await listCar(owner)).id, ...day },
+  });
+  await owner.call('acceptRental', { id });
+  await pass(Date.parse(pickupAt) + HOUR - server.now().getTime());
+  await renter.call('reportRentalNoShow', { id, body: { note: 'I waited for an hour.' } });
+
+  const desk = await openConsole('cases');
+  await desk.tap(t('cases.reasons.owner_no_show'));
+  await desk.page.getByRole('radio', { name: t('rentalCase.rulings.owner_absent') }).click();
+  await desk.fill(t('rentalCase.reasons'), 'The owner did not answer our calls.');
+  await desk.review('case-dispute');
+  await desk.tap(t('rentalCase.decide'));
+  await desk.sees(t('cases.status.resolved'));
+  expect(await renter.call('getWallet', {})).toMatchObject({ balance: 500_000, held: 0 });
 });

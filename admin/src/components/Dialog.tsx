@@ -1,4 +1,11 @@
-import { type PropsWithChildren, type ReactNode, useLayoutEffect, useRef, useState } from 'react';
+import {
+  type PropsWithChildren,
+  type ReactNode,
+  type SyntheticEvent,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
 import { appText } from '../i18n';
 import { Button, type ButtonProps } from './Button';
 import { Toast } from './Toast';
@@ -17,12 +24,21 @@ export const Dialog = ({ title, onClose, wide, children }: DialogProps): ReactNo
     dialog?.showModal();
     return () => dialog?.close();
   }, []);
+
+  const dismiss = (event: SyntheticEvent): void => {
+    event.preventDefault();
+    event.stopPropagation();
+    const hasWriting = Boolean(element.current?.querySelector('textarea')?.value);
+    if (!hasWriting || window.confirm(appText('common.discard.title'))) onClose();
+  };
+
   return (
     <dialog
       ref={element}
       className={wide ? 'card wide' : 'card'}
       aria-label={title}
-      onCancel={onClose}
+      onCancel={dismiss}
+      onClose={({ target }) => target === element.current && onClose()}
     >
       <div className="stack">
         <h2>{title}</h2>
@@ -32,7 +48,7 @@ export const Dialog = ({ title, onClose, wide, children }: DialogProps): ReactNo
         type="button"
         className="button close"
         aria-label={appText('common.close')}
-        onClick={onClose}
+        onClick={dismiss}
       >
         ×
       </button>

@@ -9,11 +9,14 @@ import { Page } from '../components/Page';
 import { PersonLink } from '../components/PersonLink';
 import { Table } from '../components/Table';
 import { useAddressParam } from '../components/useAddressParam';
-import { formatDateTime, formatMoney, isolated, t } from '../i18n';
+import { formatClock, formatDateParts, formatMoney, isolated, t } from '../i18n';
 import { documentName } from './verification/DocumentCard';
 
 const SCOPES = ['everything', 'decisions'] as const;
 const IN_PIASTRES = ['amount', 'fuelPerLitre', 'wearPerKm'];
+
+const momentText = ({ createdAt }: AuditEntryView): string =>
+  `${formatDateParts(createdAt, { dateStyle: 'long' })} · ${formatClock(createdAt)}`;
 
 const Action = ({ action, subjectId }: AuditEntryView): ReactNode => {
   const words = t(`audit.actions.${action}`, action);
@@ -72,7 +75,7 @@ export const AuditPage = (): ReactNode => {
         })}
         empty={t('audit.empty')}
         columns={[
-          [t('common.when'), ({ createdAt }) => formatDateTime(createdAt)],
+          [t('common.when'), momentText],
           [t('audit.operator'), ({ operatorName }) => operatorName],
           [t('audit.action'), Action],
           [t('common.person'), ({ person }) => person && <PersonLink person={person} />],

@@ -16,6 +16,7 @@ export const Shell = (): ReactNode => {
   useEffect(() => void window.scrollTo(0, 0), [pathname]);
   const queues = useAnswer('getQueueSizes', {}).data;
   const sosIds = queues?.sosIds ?? [];
+  const newestSos = `/cases/${sosIds[0]}`;
   const alarm = sosIds.length > 0 && t('common.sosWaiting', { total: sosIds.length });
   return (
     <div className="shell">
@@ -25,9 +26,11 @@ export const Shell = (): ReactNode => {
         <div className="alerts stack">
           {alarm && (
             <Callout tone="danger" message={alarm}>
-              <Link className="button button-danger" to={`/cases/${sosIds[0]}`}>
-                {t('common.openSos')}
-              </Link>
+              {pathname !== newestSos && (
+                <Link className="button" to={newestSos}>
+                  {t('common.openSos')}
+                </Link>
+              )}
             </Callout>
           )}
           {!useIsOnline() && <Callout tone="warning" message={t('common.offline')} />}

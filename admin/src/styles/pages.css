@@ -28,6 +28,17 @@
   display: none;
 }
 
+.alerts [role='alert'] {
+  background: var(--danger);
+  color: var(--text);
+  font-size: 16px;
+}
+
+/* An SOS must be seen from inside a dialog too. */
+.shell:has(.alerts [role='alert']) dialog::backdrop {
+  background: none;
+}
+
 .sidebar {
   position: sticky;
   top: 0;

@@ -9,7 +9,7 @@ import { Database } from '../database/database';
 import { EventBus } from '../events/event-bus';
 import { History } from '../history/history';
 import { Realtime } from '../realtime/realtime';
-import { AccountDeleted, AccountDeletionAsked } from '../users/account.events';
+import { AccountDeletionAsked } from '../users/account.events';
 import { Case } from './case.entity';
 
 export interface NewCase {
@@ -56,7 +56,6 @@ export class CasesService {
     events.on(AccountDeletionAsked, async ({ userId }) => {
       if (await this.isReported(userId)) throw new Refusal('REPORT_UNDER_REVIEW');
     });
-    events.on(AccountDeleted, ({ userId }) => this.forget(userId));
   }
 
   /** Opening it again while it is open gives the same case, with any newer position. */
@@ -131,14 +130,5 @@ export class CasesService {
   /** Removes where people were when they pressed SOS on this trip. */
   async forgetPositions(tripId: string): Promise<void> {
     await this.db.rows('UPDATE cases SET position = NULL WHERE "subjectId" = $1', [tripId]);
-  }
-
-  /** Free text about a person can hold their name or phone, whoever wrote it. */
-  private async forget(userId: string): Promise<void> {
-    await this.db.rows(
-      `UPDATE cases SET note = '', resolution = NULL, position = NULL
-       WHERE "reporterId" = $1 OR "againstId" = $1`,
-      [userId],
-    );
   }
 }

@@ -9,6 +9,7 @@ import {
 } from '@nestjs/common';
 import { from, lastValueFrom, type Observable } from 'rxjs';
 import { Clock } from '../clock/clock';
+import { Secret } from '../config/secret';
 import { Database } from '../database/database';
 import { Deadlines } from '../deadlines/deadlines';
 import type { PhotoRequest } from '../files/photo-upload';
@@ -35,6 +36,7 @@ export class IdempotencyInterceptor implements NestInterceptor {
   constructor(
     private readonly db: Database,
     private readonly clock: Clock,
+    private readonly secret: Secret,
     deadlines: Deadlines,
   ) {
     deadlines.expire(IdempotencyKey, '"expiresAt" <= $1');
@@ -47,7 +49,9 @@ export class IdempotencyInterceptor implements NestInterceptor {
     if (key.length > MAX_KEY_LENGTH)
       throw new Refusal('TOO_LONG', { max: MAX_KEY_LENGTH }).at(HEADER);
 
-    const claim = { callerId: request.caller.id, key, fingerprint: fingerprintOf(request) };
+    // Keyed, since a request can hold a password.
+    const fingerprint = this.secret.hash(fingerprintOf(request));
+    const claim = { callerId: request.caller.id, key, fingerprint };
     return from(this.db.transaction(() => this.runOnce(claim, next)));
   }
 

@@ -47,6 +47,7 @@ export const cases: Arabic<typeof english> = {
     done: 'تم النقل',
     cancelled: 'تم الإلغاء',
   },
+  raisedIt: 'صاحب البلاغ',
   reported: 'مُبلَّغ عنه',
   timesReported: 'البلاغات ضده',
   position: 'آخر موقع',

@@ -7,7 +7,7 @@ export const books = {
   moneyOwed: 'Owed to users',
   fees: 'Our fees',
   checks: 'Recomputed from every ledger entry',
-  passes: 'Holds',
+  passes: 'Passes',
   fails: 'Fails',
   equation: 'Money in equals money out, plus money owed, plus fees.',
   difference: 'Out by {{difference, money}}',

@@ -44,6 +44,7 @@ export const cases = {
     done: 'Job done',
     cancelled: 'Cancelled',
   },
+  raisedIt: 'Raised this',
   reported: 'Reported',
   timesReported: 'Reports so far',
   position: 'Last position',

@@ -68,12 +68,10 @@ const CaseDetails = ({ file }: { file: CaseFile }): ReactNode => (
       <div className="stack">
         {file.subjectKind !== 'rental' && <CaseSubject file={file} />}
         {file.subjectKind !== 'trip' && <CasePayments file={file} />}
+        {file.parties.map((party) => (
+          <CaseParty key={party.id} file={file} party={party} />
+        ))}
       </div>
-    </div>
-    <div className="columns">
-      {file.parties.map((party) => (
-        <CaseParty key={party.id} file={file} party={party} />
-      ))}
     </div>
   </Page>
 );

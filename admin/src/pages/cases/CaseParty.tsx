@@ -20,6 +20,7 @@ export const CaseParty = ({ file, party }: CasePartyProps): ReactNode => (
     aside={
       <>
         {party.id === file.against?.id && <Badge tone="warning" label={t('cases.reported')} />}
+        {party.id === file.reporter?.id && <Badge tone="info" label={t('cases.raisedIt')} />}
         <Standing user={party} />
       </>
     }

@@ -2,21 +2,14 @@ import type { CaseFile } from '@intercity/api-client';
 import type { ReactNode } from 'react';
 import { Card } from '../../components/Card';
 import { Fact } from '../../components/Fact';
-import { PersonLink } from '../../components/PersonLink';
 import { formatDate, formatDateTime, formatMoney, formatPlace, t } from '../../i18n';
 
 const MILESTONES = ['accepted', 'changed', 'started', 'completed', 'done', 'cancelled'] as const;
 
 export const CaseSubject = ({ file }: { file: CaseFile }): ReactNode => {
   const { placeIds, startsAt, endsAt, description, plate, amount, timeline } = file.subject;
-  const reporter = file.parties.find(({ id }) => id === file.reporter?.id);
   return (
     <Card title={t(`cases.subjects.${file.subjectKind}.name`)}>
-      {reporter && (
-        <Fact label={t('cases.from')}>
-          <PersonLink person={reporter} />
-        </Fact>
-      )}
       <Fact label={t('cases.where')}>{placeIds.map(formatPlace).join(' – ')}</Fact>
       <Fact label={t('cases.starts')}>
         {endsAt ? formatDateTime(startsAt) : formatDate(startsAt)}

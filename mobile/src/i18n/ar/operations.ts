@@ -6,7 +6,7 @@ export const operations: Translation<typeof english, typeof OPERATIONS_ERRORS> =
   report: {
     open: 'أبلغ عن مشكلة',
     intro: 'لا يقرأ بلاغك إلا فريق الدعم، ولن يرى الطرف الآخر ما تكتبه.',
-    emergency: 'لو كان أحد في خطر الآن، اتصل بالنجدة على 122 أولًا.',
+    emergency: 'في خطر الآن؟ اتصل بالنجدة {{number}} أولًا.',
     reason: 'ما المشكلة؟',
     note: 'احكِ لنا ما حدث',
     noteHint: 'اذكر الوقت والمكان. المحادثة وتفاصيل الدفع عندنا بالفعل.',

@@ -1,5 +1,6 @@
 import { REPORT_NOTE_LENGTH, REPORT_REASONS, type ReportReason } from '@intercity/domain/cases';
 import { readChoice, readText } from '@intercity/domain/input';
+import { EMERGENCY_NUMBER } from '@intercity/domain/tracking';
 import { type ReactNode, useState } from 'react';
 import { fileReport, useReporting } from '../../api/reports';
 import { ActionButton } from '../../components/ActionButton';
@@ -50,6 +51,11 @@ export const ReportScreen = ({ route }: ScreenProps<'Report'>): ReactNode => {
       <Loaded query={reporting}>{({ against }) => <PersonRow person={against} />}</Loaded>
       {isWriting && (
         <>
+          <Callout
+            tone="warning"
+            icon="call"
+            message={t('operations.report.emergency', { number: EMERGENCY_NUMBER })}
+          />
           <ChoiceField
             {...form.bind('reason')}
             label={t('operations.report.reason')}
@@ -63,7 +69,6 @@ export const ReportScreen = ({ route }: ScreenProps<'Report'>): ReactNode => {
             multiline
           />
           <Text variant="caption">{t('operations.report.intro')}</Text>
-          <Callout tone="warning" icon="call" message={t('operations.report.emergency')} />
         </>
       )}
       {!isWriting && latest && <FiledReport report={latest} />}
