@@ -1,8 +1,7 @@
 import { Body, Controller, Get, Patch } from '@nestjs/common';
 import { Me } from '../access/access.decorators';
 import type { SignedInUser } from '../access/caller';
-import { IdParam, Returns } from '../http/routes';
-import { PublicProfile } from './public-profile';
+import { Returns } from '../http/routes';
 import { ProfileChanges } from './users.requests';
 import { Account, toAccount } from './users.responses';
 import { UsersService } from './users.service';
@@ -21,11 +20,5 @@ export class UsersController {
   @Returns(Account)
   async updateMe(@Me() me: SignedInUser, @Body() changes: ProfileChanges): Promise<Account> {
     return toAccount(await this.users.updateProfile(me.id, changes));
-  }
-
-  @Get('users/:id')
-  @Returns(PublicProfile)
-  getPublicProfile(@IdParam() id: string): Promise<PublicProfile> {
-    return this.users.publicProfileOf(id);
   }
 }

@@ -1,4 +1,4 @@
-import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { BottomSheetModal, BottomSheetScrollView, useBottomSheet } from '@gorhom/bottom-sheet';
 import { type PropsWithChildren, type ReactNode, useContext, useEffect, useRef } from 'react';
 import { BackHandler, Pressable, StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -22,14 +22,17 @@ interface SheetProps extends PropsWithChildren {
 const Background = ({ style }: ViewProps): ReactNode => <View style={[style, styles.background]} />;
 const Handle = (): ReactNode => <View style={styles.handle} />;
 
-const Backdrop = ({ onPress }: { onPress(): void }): ReactNode => (
-  <Pressable
-    aria-hidden
-    tabIndex={-1}
-    onPress={onPress}
-    style={[StyleSheet.absoluteFill, styles.backdrop]}
-  />
-);
+const Backdrop = (): ReactNode => {
+  const { close } = useBottomSheet();
+  return (
+    <Pressable
+      aria-hidden
+      tabIndex={-1}
+      onPress={() => close()}
+      style={[StyleSheet.absoluteFill, styles.backdrop]}
+    />
+  );
+};
 
 const OpenSheet = ({ title, onClose, children }: SheetProps): ReactNode => {
   const sheet = useRef<BottomSheetModal>(null);
@@ -52,7 +55,7 @@ const OpenSheet = ({ title, onClose, children }: SheetProps): ReactNode => {
       accessible={false}
       accessibilityRole="none"
       accessibilityLabel={null}
-      backdropComponent={() => <Backdrop onPress={() => onClose()} />}
+      backdropComponent={Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
     >

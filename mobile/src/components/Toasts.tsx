@@ -25,4 +25,4 @@ export const Toasts = (): ReactNode => (
   </View>
 );
 
-const styles = StyleSheet.create({ toast: { padding: space.md } });
+const styles = StyleSheet.create({ toast: { padding: space.md, pointerEvents: 'none' } });
