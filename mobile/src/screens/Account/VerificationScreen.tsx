@@ -24,6 +24,12 @@ const SECTIONS = [
   ['driving', DRIVING_DOCUMENTS],
 ] as const;
 
+const NEEDED_TO = {
+  travel: IDENTITY_DOCUMENTS,
+  rent: [...IDENTITY_DOCUMENTS, 'driving_licence'],
+  drive: DOCUMENT_TYPES,
+} as const;
+
 export const VerificationScreen = ({
   route,
   navigation,
@@ -34,8 +40,10 @@ export const VerificationScreen = ({
   const isSending = useIsSendingPhoto();
 
   const sent = documents.data?.items ?? [];
-  const wantsToDrive = route.params?.goal === 'drive';
-  const [next] = stillToSend(wantsToDrive ? DOCUMENT_TYPES : IDENTITY_DOCUMENTS, sent);
+  const goal = route.params?.goal;
+  // The goal comes from an address, which may hold anything.
+  const needed = NEEDED_TO[goal === 'drive' || goal === 'rent' ? goal : 'travel'];
+  const [next] = stillToSend([...needed, ...sent.map(({ type }) => type)], sent);
   const isInReview = !next && sent.some(({ status }) => status === 'pending');
 
   const mainAction = next ? (
@@ -55,7 +63,7 @@ export const VerificationScreen = ({
       onRefresh={documents.refetch}
       footer={documents.data && mainAction}
     >
-      {next && wantsToDrive && <Callout message={t('account.verification.toDrive')} />}
+      {next && goal === 'drive' && <Callout message={t('account.verification.toDrive')} />}
       {isInReview && (
         <Callout tone="warning" icon="time" message={t('account.verification.inReview')} />
       )}

@@ -84,7 +84,7 @@ export const RentalBookingSheet = ({
           variant="link"
           icon="flash"
           label={t('rentals.book.verifyLicence')}
-          onPress={() => navigation.navigate('Verification')}
+          onPress={() => navigation.navigate('Verification', { goal: 'rent' })}
         />
       )}
     </Sheet>

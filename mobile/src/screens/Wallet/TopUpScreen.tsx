@@ -22,7 +22,7 @@ import { formatMoney, formatPounds } from '../../i18n/format';
 import type { ScreenProps } from '../../navigation/screenTable';
 import { PaymentSheet } from './topUp/PaymentSheet';
 
-const USUAL_AMOUNTS = [100, 250, 500, 1000].map(pounds);
+const USUAL_AMOUNTS = [250, 500, 1000].map(pounds);
 const LIMITS = { min: pounds(TOP_UP_POUNDS.min), max: pounds(TOP_UP_POUNDS.max) };
 
 export const TopUpScreen = ({ route, navigation }: ScreenProps<'TopUp'>): ReactNode => {
