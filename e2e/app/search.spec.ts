@@ -54,8 +54,8 @@ test('a rider finds, sorts and filters trips, and still has them offline after a
   await phone.tap(t('search.sorts.price'));
   await listsDrivers(phone, ['Mina', 'Karim', 'Omar']);
   await phone.tap(t('search.filters.title'));
-  await phone.tap(t('trips.rules.autoAccept'));
   await phone.tap(t('search.filters.times.morning'));
+  await phone.tap(t('trips.rules.autoAccept'));
   await phone.review('search-filters');
   await phone.tapInDialog(t('search.filters.apply'));
   await phone.sees(t('search.filters.noMatch'));

@@ -1,6 +1,6 @@
 import { matchPlaces, PLACE_QUERY_LENGTH, type PlaceMatch } from '@intercity/domain/place-matcher';
 import { placeOf } from '@intercity/domain/places';
-import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { FlatList, KeyboardAvoidingView, Modal, StyleSheet } from 'react-native';
 import { isRtl, t } from '../../i18n';
 import { formatPlace, isolated } from '../../i18n/format';
@@ -68,8 +68,7 @@ export const PlacePickerModal = ({
   onChoose,
   onClose,
 }: PlacePickerProps): ReactNode => {
-  const [typed, setTyped] = useState('');
-  const query = useDeferredValue(typed);
+  const [query, setQuery] = useState('');
   const recentIds = useRecentPlaces(({ placeIds }) => placeIds);
   const suggestions = useMemo(
     () => suggest(query, recentIds).filter(({ place }) => governorates || place.kind === 'city'),
@@ -93,8 +92,8 @@ export const PlacePickerModal = ({
             maxLength={PLACE_QUERY_LENGTH.max}
             label={t(governorates ? 'search.picker.cityOrGovernorate' : 'search.picker.city')}
             placeholder={t('search.picker.example')}
-            value={typed}
-            onChange={setTyped}
+            value={query}
+            onChange={setQuery}
             onSubmitEditing={() => query && suggestions[0] && choose(suggestions[0])}
           />
           <FlatList

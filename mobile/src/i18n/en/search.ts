@@ -24,10 +24,9 @@ export const search = {
       riding: 'Your next trip',
       pending: 'Waiting for the driver',
       driving: 'You are driving',
+      asked: 'A rider is waiting for your answer',
       started: 'On the road now',
     },
-    requests_one: '1 request is waiting for you',
-    requests_other: '{{count}} requests are waiting for you',
   },
   form: {
     originPlaceId: { label: 'From', question: 'Where from?' },
