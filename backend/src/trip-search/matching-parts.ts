@@ -69,19 +69,27 @@ function grantsWishes(wishes: TripWish[], bind: Bind): string[] {
   return [`ARRAY[${granted.join()}] @> ${bind(wishes, 'text[]')}`];
 }
 
+/**
+ * True when every condition is. Written this way, the planner expects nearly every row to pass, so
+ * it reads the index that is in the wanted order and stops early, rather than sorting a whole day.
+ */
+const allOf = (conditions: string[]): string =>
+  `nullif(${conditions.join(' AND ')}, false) IS NOT NULL`;
+
 /** `FROM` and `WHERE` for the parts that a rider could book, in an outer query's `lane` and `day`. */
 export function matchingParts({ criteria, lanes, seesWomenOnly, now }: Search, bind: Bind): string {
   const seats = bind(criteria.seats, 'int');
-  const conditions = [
-    ...isInLane(lanes),
-    // As a range, this cannot tempt the planner away from the index that gives the wanted order.
-    `tstzrange(day.since, day.until) * tstzrange(${bind(now, 'timestamptz')}, NULL, '()') @> part."departAt"`,
+  const partSuits = allOf([
+    'part."departAt" >= day.since AND part."departAt" < day.until',
+    `part."departAt" > ${bind(now, 'timestamptz')}`,
     `part.price <= ${bind(criteria.maxPrice ?? SEAT_PRICE_POUNDS.max, 'int')}`,
+  ]);
+  const tripSuits = allOf([
     `${seats} <= ALL(${legSeatsSql('part')})`,
     `(NOT trip."womenOnly" OR ${bind(seesWomenOnly, 'boolean')})`,
     ...grantsWishes(criteria.wishes, bind),
     ...isBestPartOfTrip(lanes, seats, bind),
-  ];
+  ]);
   return `FROM trip_parts part JOIN trips trip ON trip.id = part."tripId"
-    WHERE ${conditions.join(' AND ')}`;
+    WHERE ${[...isInLane(lanes), partSuits, tripSuits].join(' AND ')}`;
 }

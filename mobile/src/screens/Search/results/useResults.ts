@@ -9,6 +9,7 @@ import { useToday } from '../days';
 import { type Filters, readParams } from './params';
 
 const DAYS_EITHER_SIDE = 2;
+const NEARBY_AT_ONCE = 5;
 
 export type TripPages = ReturnType<typeof useTripSearch>;
 
@@ -41,7 +42,7 @@ export function useResults({ route, navigation }: ScreenProps<'TripResults'>): R
   const query = { ...criteria, date, sort };
   const trips = useTripSearch({ query }, { enabled: isDateKnown });
   const nearby = useTripSearch(
-    { query: { ...query, nearby: true } },
+    { query: { ...query, nearby: true, limit: NEARBY_AT_ONCE } },
     { enabled: trips.isSuccess && !trips.hasNextPage },
   );
 
