@@ -11,7 +11,8 @@ const [PASSENGER, DRIVER, APPLICANT] = SAMPLE_SIGN_INS.match(/01\d{9}/g)!;
 
 const replenish = () => server.app.get(SampleData).replenish(clock);
 const census = () =>
-  server.db.one(`SELECT (SELECT count(*) FROM trips) AS trips, (SELECT count(*) FROM users) AS users,
+  server.db
+    .one(`SELECT (SELECT count(*) FROM trips) AS trips, (SELECT count(*) FROM users) AS users,
     (SELECT count(*) FROM ledger_entries) AS entries, (SELECT count(*) FROM files) AS files`);
 
 async function signIn(phone: string) {

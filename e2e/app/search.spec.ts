@@ -17,7 +17,11 @@ async function tripBy(server: Server, name: string, changes: Partial<NewTrip>) {
 const listsDrivers = (phone: Phone, names: string[]) =>
   expect(phone.text(/^(Karim|Mina|Omar)$/)).toHaveText(names);
 
-test('a rider finds, sorts and filters trips, and still has them offline after a restart', async ({ server, person, open }) => {
+test('a rider finds, sorts and filters trips, and still has them offline after a restart', async ({
+  server,
+  person,
+  open,
+}) => {
   const tomorrow = server.date(1);
   await tripBy(server, 'Karim', { stops: [{ placeId: 'tanta' }] });
   await tripBy(server, 'Omar', { originPlaceId: 'giza' });
@@ -80,7 +84,11 @@ test('a rider finds, sorts and filters trips, and still has them offline after a
   await phone.review('search-offline');
 });
 
-test('a rider asks for an alert, a driver sees the demand, and the new trip reaches her', async ({ server, person, open }) => {
+test('a rider asks for an alert, a driver sees the demand, and the new trip reaches her', async ({
+  server,
+  person,
+  open,
+}) => {
   const rider = await open(await person(), `search/mansoura/cairo?date=${server.date(2)}`);
   await rider.tap(t('search.alerts.set'));
   await rider.sees(t('search.alerts.isOn'));
@@ -109,10 +117,22 @@ test('a rider asks for an alert, a driver sees the demand, and the new trip reac
   await rider.sees(t('bookings.trip.book'));
 });
 
-test("a week later, last week's route is booked in four taps from Home", async ({ server, person, open, pass }) => {
-  await tripBy(server, 'Mina', { ...MANSOURA_TO_CAIRO, departAt: `${server.date(9)}T07:00`, autoAccept: true });
+test("a week later, last week's route is booked in four taps from Home", async ({
+  server,
+  person,
+  open,
+  pass,
+}) => {
+  await tripBy(server, 'Mina', {
+    ...MANSOURA_TO_CAIRO,
+    departAt: `${server.date(9)}T07:00`,
+    autoAccept: true,
+  });
   const phone = await open(await person({ pounds: 500, verified: 'identity' }));
-  await phone.page.getByRole('button').filter({ hasText: formatPlace('mansoura') }).click();
+  await phone.page
+    .getByRole('button')
+    .filter({ hasText: formatPlace('mansoura') })
+    .click();
   await phone.sees(t('search.empty.title'));
 
   await pass(7 * DAY);
