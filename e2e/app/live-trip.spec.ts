@@ -30,6 +30,7 @@ test("a passenger follows the driver's phone until the trip ends", async ({
   await phone.sees(t('tracking.noPosition'));
   const driverPhone = await open(driver, address, { ...at(NEAR_BANHA), permissions: [] });
   await driverPhone.sees(t('tracking.blocked.message'));
+  await driverPhone.doesNotSee(t('tracking.blocked.toast'));
   await driverPhone.review('live-blocked');
   await driverPhone.page.context().grantPermissions(['geolocation']);
   await driverPhone.tap(t('tracking.blocked.allow'));

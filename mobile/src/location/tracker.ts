@@ -40,7 +40,6 @@ const backgroundTracker: Tracker = {
   },
 };
 
-// Defined as the bundle loads, since the phone may run it without ever drawing a screen.
 defineTask<{ locations: Location.LocationObject[] } | null>(TASK, async ({ data }) => {
   const latest = data?.locations.at(-1);
   // iOS ignores the interval while the app is open, and calls every second.
