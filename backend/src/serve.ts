@@ -11,7 +11,10 @@ export async function serve(settings: Settings): Promise<void> {
   app.enableShutdownHooks();
   const operator = await app.get(OperatorsService).addFirstIfNone();
   if (operator) console.log(`Console sign-in, shown once: ${operator.email} ${operator.password}`);
-  if (sampleClock) await app.get(SampleData).replenish(sampleClock);
+  if (sampleClock) {
+    console.log('Adding sample data…');
+    await app.get(SampleData).replenish(sampleClock);
+  }
 
   await app.listen(settings.port, settings.host);
   app.get(Deadlines).start();

@@ -36,7 +36,8 @@ test('a rider finds, sorts and filters trips, and still has them offline after a
   await phone.review('search-home-new');
 
   await phone.tap(t('search.form.submit'));
-  await phone.fill(t('search.picker.cityOrGovernorate'), 'الاس');
+  await expect(phone.field(t('search.picker.cityOrGovernorate'))).toBeFocused();
+  await phone.page.keyboard.type('الاس');
   await phone.sees(formatPlace('ismailia'));
   await phone.review('search-picker');
   await pickPlace(phone, 'alexandria', 'اسكندريه');

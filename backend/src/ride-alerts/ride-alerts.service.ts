@@ -10,7 +10,7 @@ import { EventBus } from '../events/event-bus';
 import { type Page, pageOf, type PageQuery } from '../paging/paging';
 import type { WantedSeats } from '../trip-search/trip-search.requests';
 import { AccountDeleted, AccountSuspended } from '../users/account.events';
-import { User } from '../users/user.entity';
+import { UsersService } from '../users/users.service';
 import { RideAlert } from './ride-alert.entity';
 import { type RideAlertView, toRideAlertView } from './ride-alerts.responses';
 
@@ -19,6 +19,7 @@ export class RideAlertsService {
   constructor(
     private readonly db: Database,
     private readonly clock: Clock,
+    private readonly users: UsersService,
     deadlines: Deadlines,
     events: EventBus,
   ) {
@@ -38,7 +39,7 @@ export class RideAlertsService {
     if (expiresAt <= now) throw new Refusal('ALERT_DATE_PASSED').at('date');
 
     return this.db.transaction(async () => {
-      await this.db.lock(User, userId);
+      await this.users.lockLive(userId);
       const alert = await this.db.one<RideAlert>(
         `INSERT INTO ride_alerts
            (id, "createdAt", "userId", "originPlaceId", "destPlaceId", date, seats, "expiresAt")

@@ -69,6 +69,8 @@ export const PlacePickerModal = ({
   onClose,
 }: PlacePickerProps): ReactNode => {
   const [query, setQuery] = useState('');
+  // Android raises no keyboard for a field that takes focus before its modal is shown.
+  const [isShown, setShown] = useState(false);
   const recentIds = useRecentPlaces(({ placeIds }) => placeIds);
   const suggestions = useMemo(
     () => suggest(query, recentIds).filter(({ place }) => governorates || place.kind === 'city'),
@@ -81,21 +83,29 @@ export const PlacePickerModal = ({
   };
 
   return (
-    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      aria-label={title}
+      onShow={() => setShown(true)}
+      onRequestClose={onClose}
+    >
       <AppFrame>
         <Header title={title} onBack={onClose} />
         <KeyboardAvoidingView behavior="padding" style={styles.body}>
-          <TextField
-            autoFocus
-            autoCorrect={false}
-            returnKeyType="search"
-            maxLength={PLACE_QUERY_LENGTH.max}
-            label={t(governorates ? 'search.picker.cityOrGovernorate' : 'search.picker.city')}
-            placeholder={t('search.picker.example')}
-            value={query}
-            onChange={setQuery}
-            onSubmitEditing={() => query && suggestions[0] && choose(suggestions[0])}
-          />
+          {isShown && (
+            <TextField
+              autoFocus
+              autoCorrect={false}
+              returnKeyType="search"
+              maxLength={PLACE_QUERY_LENGTH.max}
+              label={t(governorates ? 'search.picker.cityOrGovernorate' : 'search.picker.city')}
+              placeholder={t('search.picker.example')}
+              value={query}
+              onChange={setQuery}
+              onSubmitEditing={() => query && suggestions[0] && choose(suggestions[0])}
+            />
+          )}
           <FlatList
             data={suggestions}
             keyExtractor={({ place }) => place.id}

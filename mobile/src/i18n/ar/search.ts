@@ -73,6 +73,7 @@ export const search: Translation<typeof english, typeof SEARCH_ERRORS> = {
     noMatchHint: 'قلّل الشروط، أو جرّب يومًا آخر.',
   },
   card: {
+    about: '{{minutes, duration}} تقريبًا',
     perSeat: 'للمقعد',
     perSeatAtMost: 'بحد أقصى',
     sharedCost: 'السعر يقل مع كل راكب',

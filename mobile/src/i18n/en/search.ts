@@ -65,6 +65,7 @@ export const search = {
     noMatchHint: 'Try fewer filters, or another day.',
   },
   card: {
+    about: '~{{minutes, duration}}',
     perSeat: 'per seat',
     perSeatAtMost: 'at most',
     sharedCost: 'Price falls as the car fills',

@@ -1,5 +1,5 @@
 import type { TripMatch } from '@intercity/api-client';
-import type { Instant } from '@intercity/domain/cairo-time';
+import { dateOf, type Instant } from '@intercity/domain/cairo-time';
 import { MINUTE } from '@intercity/domain/durations';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -11,13 +11,7 @@ import { PersonRow } from '../../../components/PersonRow';
 import { Pill } from '../../../components/Pill';
 import { Text } from '../../../components/Text';
 import { t } from '../../../i18n';
-import {
-  formatClock,
-  formatDuration,
-  formatPlace,
-  formatPounds,
-  isolated,
-} from '../../../i18n/format';
+import { formatClock, formatDate, formatPlace, formatPounds, isolated } from '../../../i18n/format';
 import type { Search } from '../../../storage/recentSearches';
 import { typography } from '../../../theme/typography';
 import { RouteRail } from '../RouteRail';
@@ -27,10 +21,17 @@ interface TripCardProps {
   search: Search;
 }
 
-const StopLine = ({ at, placeId }: { at: Instant; placeId: string }): ReactNode => (
+interface StopLineProps {
+  at: Instant;
+  placeId: string;
+  isOnLaterDay?: boolean;
+}
+
+const StopLine = ({ at, placeId, isOnLaterDay }: StopLineProps): ReactNode => (
   <Row wrap style={styles.stop}>
     <Text variant="heading">{formatClock(at)}</Text>
     <Text variant="strong">{formatPlace(placeId)}</Text>
+    {isOnLaterDay && <Text variant="caption">{formatDate(at)}</Text>}
   </Row>
 );
 
@@ -80,14 +81,18 @@ export const TripCard = ({ trip, search }: TripCardProps): ReactNode => {
           </Row>
           <Row>
             <Text variant="caption" numberOfLines={1} grow>
-              {formatDuration(minutes)}
+              {t('search.card.about', { minutes })}
               {trip.pickupText && ` · ${isolated(trip.pickupText)}`}
             </Text>
             <Text variant="caption">
               {t(trip.sharedCost === null ? 'search.card.perSeat' : 'search.card.perSeatAtMost')}
             </Text>
           </Row>
-          <StopLine at={arriveAt} placeId={toPlaceId} />
+          <StopLine
+            at={arriveAt}
+            placeId={toPlaceId}
+            isOnLaterDay={dateOf(arriveAt) !== dateOf(departAt)}
+          />
         </Stack>
       </Row>
       <Divider />
