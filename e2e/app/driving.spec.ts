@@ -61,13 +61,27 @@ test('check 9: with location denied, Start explains why and the trip stays open'
   await phone.sees(t('tracking.permission.denied'));
   await phone.tapInDialog(t('common.goBack'));
   expect(await driver.call('getTrip', { id })).toMatchObject({ status: 'open' });
+});
 
-  await test.step('My trips still shows it without a connection', async () => {
-    await phone.tap(t('common.back'));
-    await phone.restartOffline();
-    await phone.sees(t('common.offline.badge'));
-    await phone.sees(t('trips.status.open'));
-  });
+test('My trips and the passenger list open without a connection', async ({
+  open,
+  person,
+  server,
+}) => {
+  const driver = await person({ verified: 'driver' });
+  const trip = await postTrip(server, driver, { autoAccept: true });
+  await bookSeats(await person({ name: 'منى حسن', pounds: 500 }), trip);
+  const phone = await open(driver);
+  await Promise.all([
+    phone.page.waitForResponse(`**/trips/${trip.id}/bookings*`),
+    phone.tap(t('trips.mine.title')),
+  ]);
+
+  await phone.restartOffline();
+  await phone.sees(t('common.offline.badge'));
+  await phone.tap(formatRoute('cairo', 'alexandria'));
+  await phone.sees('منى حسن');
+  await expect(phone.control(t('trips.manage.start'))).toBeDisabled();
 });
 
 test('a driver edits a trip with passengers aboard, then cancels its series', async ({

@@ -139,7 +139,8 @@ test('a commuter posts a weekly series with a stop and a return, and mends a cla
   await next(phone);
 
   await phone.tap(t('trips.post.publishAll'));
-  await phone.sees(t('errors.TRIPS_OVERLAP', { date: '2027-03-10', time: '07:00' }));
+  const clash = t('errors.TRIPS_OVERLAP', { date: '2027-03-10', time: '07:00' });
+  await expect(phone.text(clash)).toBeInViewport({ ratio: 1 });
   await phone.review('post-clash');
   await phone.tap(t('trips.post.change', { title: t('trips.post.steps.time') }));
   await phone.tap(formatWeekday(WEDNESDAY));
@@ -185,4 +186,14 @@ test('a returning driver reposts a trip for a new date in five taps', async ({
       pets: true,
     },
   ]);
+
+  await test.step('and removes the vehicle afterwards', async () => {
+    await phone.goTo('vehicles');
+    await phone.sees('Elantra');
+    await phone.review('vehicles');
+    await phone.text('Elantra').click();
+    await phone.tap(t('trips.vehicles.remove'));
+    await phone.tapInDialog(t('common.remove'));
+    await phone.sees(t('trips.vehicles.emptyTitle'));
+  });
 });

@@ -46,7 +46,7 @@ export class Trip extends StoredRecord implements TripRules, Fares {
   /** Null on a fixed-price trip. */
   @Column('int', { nullable: true }) sharedCost!: Pounds | null;
   @Column('int') tolls!: Pounds;
-  /** Fuel, wear and tolls by the price guide, when the trip was posted. */
+  /** Fuel, wear and tolls by the price guide, when the trip was posted or edited. */
   @Column('int') estimatedCost!: Pounds;
 
   @Column('boolean') autoAccept!: boolean;

@@ -19,18 +19,14 @@ import { REPEAT_WEEKS, type WeeklyRepeat } from '@intercity/domain/trip-schedule
 import * as In from '../http/request-fields';
 import { PageQuery } from '../paging/paging';
 
-const optional = true;
-const omittable = true;
-const clearable = true;
-
 const WEEKDAY = { min: 0, max: 6 };
 const LEGS = { min: 1, max: STOPS_BETWEEN.max + 1 };
 
 class StopRequest implements Waypoint {
   @In.CityId() placeId!: string;
-  @In.Text(MEETING_POINT_LENGTH, { optional }) meetingPoint?: string;
+  @In.Text(MEETING_POINT_LENGTH, { optional: true }) meetingPoint?: string;
   @In.WholeNumber(EXTRA_MINUTES, {
-    optional,
+    optional: true,
     description: 'For traffic or a break on the way here.',
   })
   extraMinutes?: number;
@@ -44,21 +40,25 @@ class RepeatRequest implements WeeklyRepeat {
 
 /** What a driver may leave out, both when posting and when editing. */
 class TripOptions {
-  @In.Text(MEETING_POINT_LENGTH, { clearable }) dropoffText?: string | null;
-  @In.Nested(StopRequest, { optional, list: STOPS_BETWEEN }) stops?: readonly StopRequest[];
-  @In.Pounds(LEG_PRICE_POUNDS, { optional, list: LEGS, description: 'By distance, if left out.' })
+  @In.Text(MEETING_POINT_LENGTH, { clearable: true }) dropoffText?: string | null;
+  @In.Nested(StopRequest, { optional: true, list: STOPS_BETWEEN }) stops?: readonly StopRequest[];
+  @In.Pounds(LEG_PRICE_POUNDS, {
+    optional: true,
+    list: LEGS,
+    description: 'By distance, if left out.',
+  })
   legPrices?: Pounds[];
-  @In.Pounds(SHARED_COST_POUNDS, { clearable }) sharedCost?: Pounds | null;
-  @In.Pounds(TOLLS_POUNDS, { optional }) tolls?: Pounds;
-  @In.Flag({ optional }) autoAccept?: boolean;
-  @In.Text(TRIP_NOTES_LENGTH, { clearable }) notes?: string | null;
-  @In.Choice(LUGGAGE_SIZES, { optional }) luggage?: LuggageSize;
-  @In.Flag({ optional }) smoking?: boolean;
-  @In.Flag({ optional }) pets?: boolean;
-  @In.Flag({ optional }) airConditioning?: boolean;
-  @In.Flag({ optional }) twoInBack?: boolean;
-  @In.Flag({ optional }) verifiedOnly?: boolean;
-  @In.Flag({ optional }) womenOnly?: boolean;
+  @In.Pounds(SHARED_COST_POUNDS, { clearable: true }) sharedCost?: Pounds | null;
+  @In.Pounds(TOLLS_POUNDS, { optional: true }) tolls?: Pounds;
+  @In.Flag({ optional: true }) autoAccept?: boolean;
+  @In.Text(TRIP_NOTES_LENGTH, { clearable: true }) notes?: string | null;
+  @In.Choice(LUGGAGE_SIZES, { optional: true }) luggage?: LuggageSize;
+  @In.Flag({ optional: true }) smoking?: boolean;
+  @In.Flag({ optional: true }) pets?: boolean;
+  @In.Flag({ optional: true }) airConditioning?: boolean;
+  @In.Flag({ optional: true }) twoInBack?: boolean;
+  @In.Flag({ optional: true }) verifiedOnly?: boolean;
+  @In.Flag({ optional: true }) womenOnly?: boolean;
 }
 
 /** One trip, as its driver describes it. */
@@ -73,22 +73,28 @@ export class TripOffer extends TripOptions {
 }
 
 export class NewTrip extends TripOffer {
-  @In.Moment({ optional, description: 'Also posts the way back, which leaves from `dropoffText`.' })
+  @In.Moment({
+    optional: true,
+    description: 'Also posts the way back, which leaves from `dropoffText`.',
+  })
   returnAt?: Date;
-  @In.Nested(RepeatRequest, { optional }) repeat?: RepeatRequest;
+  @In.Nested(RepeatRequest, { optional: true }) repeat?: RepeatRequest;
 }
 
 export class TripChanges extends TripOptions implements Partial<TripOffer> {
-  @In.Id({ omittable }) vehicleId?: string;
-  @In.CityId({ omittable }) originPlaceId?: string;
-  @In.CityId({ omittable }) destPlaceId?: string;
-  @In.Text(MEETING_POINT_LENGTH, { omittable }) pickupText?: string;
-  @In.Moment({ omittable }) departAt?: Date;
-  @In.WholeNumber(SEATS, { omittable }) seatsTotal?: number;
-  @In.Pounds(SEAT_PRICE_POUNDS, { omittable }) pricePerSeat?: Pounds;
+  @In.Id({ omittable: true }) vehicleId?: string;
+  @In.CityId({ omittable: true }) originPlaceId?: string;
+  @In.CityId({ omittable: true }) destPlaceId?: string;
+  @In.Text(MEETING_POINT_LENGTH, { omittable: true }) pickupText?: string;
+  @In.Moment({ omittable: true }) departAt?: Date;
+  @In.WholeNumber(SEATS, { omittable: true }) seatsTotal?: number;
+  @In.Pounds(SEAT_PRICE_POUNDS, { omittable: true }) pricePerSeat?: Pounds;
 }
 
 export class MyTripsQuery extends PageQuery {
-  @In.Choice(['upcoming', 'past'], { optional, description: 'Otherwise all, last posted first.' })
+  @In.Choice(['upcoming', 'past'], {
+    optional: true,
+    description: 'Otherwise all, last posted first.',
+  })
   when?: 'upcoming' | 'past';
 }

@@ -15,14 +15,14 @@ export interface RunningCosts {
   wearPerKm: Piastres;
 }
 
-export interface TripCost {
+interface TripCost {
   fuel: Pounds;
   wear: Pounds;
   tolls: Pounds;
   total: Pounds;
 }
 
-export type PriceLevel = 'low' | 'fair' | 'high';
+type PriceLevel = 'low' | 'fair' | 'high';
 
 /** 92 octane in March 2026. Consumption and wear are assumptions. */
 export const DEFAULT_RUNNING_COSTS: RunningCosts = {

@@ -22,7 +22,7 @@ export interface Waypoint {
   extraMinutes?: number;
 }
 
-export interface RoutePlan {
+interface RoutePlan {
   originPlaceId: string;
   destPlaceId: string;
   pickupText: string;

@@ -47,7 +47,7 @@ export const MEETING_POINT_LENGTH = { max: 120 } as const;
 export const TRIP_NOTES_LENGTH = { max: 500, multiline: true } as const;
 export const SHARED_COST_POUNDS: Range = { min: 20, max: 20_000 };
 
-export const MIN_HOURS_BEFORE_DEPARTURE = 1;
+const MIN_HOURS_BEFORE_DEPARTURE = 1;
 /** Starting earlier than this needs a confirmation. */
 const EARLY_START = 2 * HOUR;
 /** How long after departure a trip may wait before its passengers cancel free. */

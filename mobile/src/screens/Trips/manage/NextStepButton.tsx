@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { completeTrip, startTrip } from '../../../api/trips';
 import { ActionButton } from '../../../components/ActionButton';
 import { confirm } from '../../../components/ConfirmModal';
+import { useNow } from '../../../hooks/useNow';
 import { t } from '../../../i18n';
 import { askForLocation } from '../../../location/askForLocation';
 import { PostAgainButton } from './PostAgainButton';
@@ -44,6 +45,7 @@ export const NextStepButton = ({
   compact?: boolean;
 }): ReactNode => {
   const navigation = useNavigation();
+  const isEarly = isEarlyStart(new Date(trip.departAt), useNow());
   if (hasTripEnded(trip.status)) return <PostAgainButton tripId={trip.id} compact={compact} />;
 
   const step = trip.status === 'started' ? 'complete' : 'start';
@@ -57,6 +59,7 @@ export const NextStepButton = ({
   return (
     <ActionButton
       compact={compact}
+      variant={step === 'start' && isEarly ? 'secondary' : 'primary'}
       icon={icon}
       label={t(`trips.manage.${step}`)}
       onPress={proceed}

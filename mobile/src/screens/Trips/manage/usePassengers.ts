@@ -1,7 +1,7 @@
 import type { Ticket, TicketPage } from '@intercity/api-client';
 import { PAGE_SIZE } from '@intercity/domain/limits';
 import { useTripBookings } from '../../../api/bookings';
-import { itemsOf, type PagedQuery } from '../../../api/queries';
+import { itemsOf, type PagedQuery, type QueryOptions } from '../../../api/queries';
 
 export interface Passengers {
   query: PagedQuery<TicketPage>;
@@ -12,8 +12,8 @@ export interface Passengers {
   gone: Ticket[];
 }
 
-export function usePassengers(tripId: string): Passengers {
-  const query = useTripBookings({ id: tripId, query: { limit: PAGE_SIZE.max } });
+export function usePassengers(tripId: string, options?: QueryOptions): Passengers {
+  const query = useTripBookings({ id: tripId, query: { limit: PAGE_SIZE.max } }, options);
   const withStatus = (...statuses: Ticket['status'][]): Ticket[] =>
     itemsOf(query.data).filter(({ status }) => statuses.includes(status));
   return {

@@ -1,9 +1,10 @@
 import type { TripView } from '@intercity/api-client';
 import { cairoDate } from '@intercity/domain/cairo-time';
-import { isAwaitingStart, startOpensOn } from '@intercity/domain/trip';
+import { hasTripEnded, isAwaitingStart, startOpensOn } from '@intercity/domain/trip';
 import { seatsTaken } from '@intercity/domain/trip-edits';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useTrip } from '../../../api/trips';
 import { Card } from '../../../components/Card';
 import { Row, Stack } from '../../../components/Layout';
 import { Pill } from '../../../components/Pill';
@@ -13,12 +14,22 @@ import { TripStatusPill } from '../../../components/trips/TripStatusPill';
 import { t } from '../../../i18n';
 import { formatDateTime, formatPlace, formatPounds, formatRoute } from '../../../i18n/format';
 import { NextStepButton } from '../manage/NextStepButton';
+import { usePassengers } from '../manage/usePassengers';
+
+/** Loads a booked trip ahead of time, so that its passenger list opens without a signal. */
+function useKeptForTheRoad(trip: TripView, isNear: boolean): void {
+  const enabled = isNear && !hasTripEnded(trip.status) && seatsTaken(trip) > 0;
+  useTrip({ id: trip.id }, { enabled });
+  usePassengers(trip.id, { enabled });
+}
 
 export const DrivenTripCard = ({ trip }: { trip: TripView }): ReactNode => {
   const navigation = useNavigation();
   const towns = trip.stops.slice(1, -1).map(({ placeId }) => formatPlace(placeId));
   const isFarOff =
     isAwaitingStart(trip.status) && cairoDate(new Date()) < startOpensOn(new Date(trip.departAt));
+  useKeptForTheRoad(trip, !isFarOff);
+
   return (
     <Card tone={trip.status === 'started' ? 'warning' : undefined}>
       <Touchable onPress={() => navigation.navigate('DriverTrip', { tripId: trip.id })}>

@@ -1,6 +1,7 @@
 import { SEAT_PRICE_POUNDS } from '@intercity/domain/limits';
 import { pounds } from '@intercity/domain/money';
-import { defaultLegPrices, legsOf, planStops } from '@intercity/domain/trip-route';
+import type { Stop } from '@intercity/domain/trip-legs';
+import { defaultLegPrices, legsOf } from '@intercity/domain/trip-route';
 import type { ReactNode } from 'react';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
@@ -12,9 +13,8 @@ import { ifValid } from './draft';
 import type { StepProps } from './steps';
 import { readSeatPrice } from './useTripForm';
 
-export const LegPricesField = ({ form }: StepProps): ReactNode => {
+export const LegPricesField = ({ form, stops }: StepProps & { stops: Stop[] }): ReactNode => {
   const { value: typed, onChange, error } = form.bind('legPrices');
-  const stops = planStops(form.values);
   const legs = legsOf(stops);
   const byDistance = ifValid(() =>
     defaultLegPrices(stops, readSeatPrice(form.values.pricePerSeat)),

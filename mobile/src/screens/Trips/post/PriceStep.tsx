@@ -1,12 +1,14 @@
 import { FEE_PERCENT, type Pounds, pounds } from '@intercity/domain/money';
 import { priceLevel, suggestedSeatPrice, tripCost } from '@intercity/domain/price-guide';
-import { stopAt } from '@intercity/domain/trip-legs';
+import { attempt, Refusal } from '@intercity/domain/refusal';
+import { type Stop, stopAt } from '@intercity/domain/trip-legs';
 import { planStops } from '@intercity/domain/trip-route';
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { usePriceGuide } from '../../../api/trips';
 import { Button } from '../../../components/Button';
 import { Callout } from '../../../components/Callout';
 import { Card } from '../../../components/Card';
+import { ErrorCallout } from '../../../components/ErrorCallout';
 import { Fact } from '../../../components/Fact';
 import { PoundsField } from '../../../components/inputs/PoundsField';
 import { Toggle } from '../../../components/inputs/Toggle';
@@ -39,7 +41,7 @@ const Suggestion = ({ form, suggested }: StepProps & { suggested: Pounds }): Rea
       icon="pricetag"
       message={t(`trips.price.levels.${level}`, { suggested })}
     >
-      {level !== 'fair' && (
+      {level !== 'fair' && price.value !== String(suggested) && (
         <Button
           compact
           variant="secondary"
@@ -51,10 +53,10 @@ const Suggestion = ({ form, suggested }: StepProps & { suggested: Pounds }): Rea
   );
 };
 
-export const PriceStep = ({ form }: StepProps): ReactNode => {
+const Prices = ({ form, stops }: StepProps & { stops: Stop[] }): ReactNode => {
   const draft = form.values;
   const guide = usePriceGuide();
-  const { km } = stopAt(planStops(draft), -1);
+  const { km } = stopAt(stops, -1);
   const cost =
     guide.data && tripCost(guide.data, km, ifValid(() => readTolls(draft.tolls)) ?? pounds(0));
   const { value: sharedCost, ...sharing } = form.bind('sharedCost');
@@ -83,7 +85,7 @@ export const PriceStep = ({ form }: StepProps): ReactNode => {
       {isShared && (
         <PoundsField {...sharing} value={sharedCost} label={t('trips.price.sharedCost')} />
       )}
-      {draft.stops.length > 0 && <LegPricesField form={form} />}
+      {draft.stops.length > 0 && <LegPricesField form={form} stops={stops} />}
       <Card title={t('trips.price.guide')}>
         <PoundsField
           {...form.bind('tolls')}
@@ -101,5 +103,15 @@ export const PriceStep = ({ form }: StepProps): ReactNode => {
         </Loaded>
       </Card>
     </>
+  );
+};
+
+export const PriceStep = ({ form }: StepProps): ReactNode => {
+  // The review leads here even when the route was left half changed.
+  const stops = attempt(() => planStops(form.values));
+  return stops instanceof Refusal ? (
+    <ErrorCallout error={stops} />
+  ) : (
+    <Prices form={form} stops={stops} />
   );
 };
