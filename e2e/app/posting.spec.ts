@@ -124,6 +124,7 @@ test('a commuter posts a weekly series with a stop and a return, and mends a cla
   await phone.tap(t('trips.post.repeat'));
   await phone.tap(formatWeekday(WEDNESDAY));
   await phone.tap(t('common.decrease', { label: t('trips.post.weeks') }));
+  await phone.sees(t('trips.count', { count: 12 }));
   await phone.review('post-series');
   await next(phone);
   await phone.sees(t('trips.post.seats'));

@@ -9,9 +9,8 @@ import { Toggle } from '../../../components/inputs/Toggle';
 import { Row } from '../../../components/Layout';
 import { t } from '../../../i18n';
 import { formatWeekday } from '../../../i18n/format';
-import { departuresIn, ifValid, type TripDraft } from './draft';
+import { departuresIn, ifValid, repeatDaysOf, type TripDraft } from './draft';
 import type { StepProps } from './steps';
-import { repeatDaysOf } from './useTripForm';
 
 const A_MONTH = { weekdays: [], weeks: 4 };
 

@@ -1,4 +1,4 @@
-import type { StopView, TripView } from '@intercity/api-client';
+import type { NewTrip, StopView, TripView } from '@intercity/api-client';
 import {
   cairoDate,
   type ClockTime,
@@ -6,7 +6,7 @@ import {
   dateOf,
   toInstant,
 } from '@intercity/domain/cairo-time';
-import { addDays, type CalendarDate } from '@intercity/domain/calendar';
+import { addDays, type CalendarDate, weekdayOf } from '@intercity/domain/calendar';
 import { readMoment } from '@intercity/domain/input';
 import { attempt, Refusal } from '@intercity/domain/refusal';
 import { DEFAULT_TRIP_RULES, rulesOf, type TripRules } from '@intercity/domain/trip';
@@ -106,10 +106,21 @@ export function timedStopsOf(draft: TripDraft): StopView[] {
   return trip.stops.map((stop, index) => ({ ...stop, at: toInstant(timeAtStop(trip, index)) }));
 }
 
-export function departuresIn({ departAt, returnAt, repeat }: TripDraft): Departure[] {
+/** The day of the first trip is always among them. */
+export function repeatDaysOf({ departAt, repeat }: TripDraft): number[] {
+  const firstDay = departAt.date ? [weekdayOf(departAt.date)] : [];
+  return [...new Set([...firstDay, ...(repeat?.weekdays ?? [])])];
+}
+
+export function repeatOf(draft: TripDraft): NewTrip['repeat'] {
+  return draft.repeat ? { ...draft.repeat, weekdays: repeatDaysOf(draft) } : undefined;
+}
+
+export function departuresIn(draft: TripDraft): Departure[] {
+  const { departAt, returnAt } = draft;
   return departuresOf({
     departAt: momentOf(departAt),
     returnAt: returnAt ? momentOf(returnAt) : undefined,
-    repeat: repeat ?? undefined,
+    repeat: repeatOf(draft),
   });
 }

@@ -1,5 +1,4 @@
 import type { NewTrip } from '@intercity/api-client';
-import { weekdayOf } from '@intercity/domain/calendar';
 import { optional, readFigures, readText, readWholeNumber } from '@intercity/domain/input';
 import { type Range, SEAT_PRICE_POUNDS } from '@intercity/domain/limits';
 import { type Pounds, pounds } from '@intercity/domain/money';
@@ -19,7 +18,15 @@ import {
 } from '@intercity/domain/trip-route';
 import { assertReturnsAfterArrival } from '@intercity/domain/trip-schedule';
 import { type Form, useForm } from '../../../hooks/useForm';
-import { type DateAndTime, ifValid, momentOf, textOf, timedStopsOf, type TripDraft } from './draft';
+import {
+  type DateAndTime,
+  ifValid,
+  momentOf,
+  repeatOf,
+  textOf,
+  timedStopsOf,
+  type TripDraft,
+} from './draft';
 
 export type TripForm = Form<TripDraft, NewTrip>;
 
@@ -40,12 +47,6 @@ function readReturn(typed: DateAndTime, draft: TripDraft): string {
   const [returnAt, stops] = [momentOf(typed), ifValid(() => timedStopsOf(draft))];
   if (stops) assertReturnsAfterArrival(returnAt, new Date(stopAt(stops, -1).at));
   return textOf(typed);
-}
-
-/** The day of the first trip is always among them. */
-export function repeatDaysOf({ departAt, repeat }: TripDraft): number[] {
-  const firstDay = departAt.date ? [weekdayOf(departAt.date)] : [];
-  return [...new Set([...firstDay, ...(repeat?.weekdays ?? [])])];
 }
 
 /** A trip that is being edited may keep its `postedDeparture`, however near that has come. */
@@ -71,7 +72,7 @@ export function useTripForm(initial: TripDraft, postedDeparture?: string): TripF
       return textOf(typed);
     },
     returnAt: (typed, draft) => (typed ? readReturn(typed, draft) : undefined),
-    repeat: (repeat, draft) => (repeat ? { ...repeat, weekdays: repeatDaysOf(draft) } : undefined),
+    repeat: (_, draft) => repeatOf(draft),
     vehicleId(vehicleId) {
       if (!vehicleId) throw new Refusal('UNKNOWN_VEHICLE');
       return vehicleId;
