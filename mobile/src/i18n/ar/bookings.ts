@@ -179,7 +179,7 @@ export const bookings: Translation<typeof english, typeof BOOKINGS_ERRORS> = {
     companion_left:
       'لن يتمكن أحد المرافقين من السفر إلى {{toPlaceId, place}}. المقاعد الباقية في الحجز: {{seats}}.',
     ride_changed:
-      'تغيّر الموعد أو السيارة في رحلتك إلى {{toPlaceId, place}}. التحرك {{departAt, moment}}، والإلغاء مجاني.',
+      'تغيّر الموعد أو مكان اللقاء أو السيارة في رحلتك إلى {{toPlaceId, place}}. التحرك {{departAt, moment}}، والإلغاء مجاني.',
     ride_reminder: 'رحلتك إلى {{toPlaceId, place}} تتحرك الساعة {{departAt, clock}}.',
     ride_started: 'تحرّك سائقك إلى {{toPlaceId, place}}. تابع الرحلة على الخريطة.',
     ride_started_early:

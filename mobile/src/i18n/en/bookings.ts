@@ -177,7 +177,7 @@ export const bookings = {
     companion_left:
       'A companion can no longer travel to {{toPlaceId, place}}. Seats still booked: {{seats}}.',
     ride_changed:
-      'The time or car of your trip to {{toPlaceId, place}} changed. It leaves {{departAt, moment}}, and cancelling is free.',
+      'The time, meeting point or car of your trip to {{toPlaceId, place}} changed. It leaves {{departAt, moment}}, and cancelling is free.',
     ride_reminder: 'Your ride to {{toPlaceId, place}} leaves at {{departAt, clock}}.',
     ride_started: 'Your driver to {{toPlaceId, place}} has set off. Follow the trip live.',
     ride_started_early:
