@@ -48,7 +48,7 @@ export const bookings: Translation<typeof english, typeof BOOKINGS_ERRORS> = {
     freeUntil: 'الإلغاء مجاني حتى {{until, moment}}، وبعدها تسترد {{percent}}%.',
     late: 'الرحلة خلال {{hours}} ساعة، فإذا ألغيت بعد القبول تسترد {{percent}}%.',
     always:
-      'تسترد المبلغ كله إذا لم يُقبل طلبك، أو ألغى السائق، أو غيّر الموعد أو السيارة، أو تأخر {{minutes}} دقيقة.',
+      'تسترد المبلغ كله إذا لم يُقبل طلبك، أو ألغى السائق، أو غيّر الموعد أو مكان اللقاء أو السيارة، أو تأخر {{minutes}} دقيقة.',
   },
   sheet: {
     changeStops: 'غيّر محطة الركوب أو النزول',
@@ -67,7 +67,7 @@ export const bookings: Translation<typeof english, typeof BOOKINGS_ERRORS> = {
     plate: 'رقم اللوحة',
     plateLater: 'يظهر بعد القبول',
     reason: 'ردّ السائق: {{reason, isolated}}',
-    changed: 'غيّر السائق الموعد أو السيارة. إذا لم يعد يناسبك فالإلغاء مجاني.',
+    changed: 'غيّر السائق الموعد أو مكان اللقاء أو السيارة. إذا لم يعد يناسبك فالإلغاء مجاني.',
     bookAgain: 'احجز مرة أخرى',
   },
   state: {

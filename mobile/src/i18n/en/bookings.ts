@@ -41,7 +41,7 @@ export const bookings = {
     freeUntil: 'Cancel free until {{until, moment}}. After that, {{percent}}% comes back.',
     late: 'It leaves within {{hours}} hours, so cancelling once accepted returns {{percent}}%.',
     always:
-      'You get everything back if the request is not accepted, or if the driver cancels, changes the time or car, or is {{minutes}} minutes late.',
+      'You get everything back if the request is not accepted, or if the driver cancels, changes the time, meeting point or car, or is {{minutes}} minutes late.',
   },
   sheet: {
     changeStops: 'Change where you get in or out',
@@ -61,7 +61,7 @@ export const bookings = {
     plateLater: 'Shown once accepted',
     reason: 'The driver said: {{reason, isolated}}',
     changed:
-      'The driver changed the time or the car. If it no longer suits you, cancelling is free.',
+      'The driver changed the time, a meeting point or the car. If it no longer suits you, cancelling is free.',
     bookAgain: 'Book again',
   },
   state: {
