@@ -1,6 +1,6 @@
 import { HOUR } from '@intercity/domain/durations';
 import { listCar } from '../support/cars';
-import { confirmedRental, ownerWithCar, timeUntil } from '../support/rentals';
+import { changeHands, confirmedRental, ownerWithCar, timeUntil } from '../support/rentals';
 import { expect, formatPounds, t, test } from '../support/test';
 import { payTopUp } from '../support/wallet';
 
@@ -66,4 +66,24 @@ test('an absent owner is reported and cancels, and the renter is offered a simil
   await phone.restartOffline();
   await phone.sees(t('common.offline.badge'));
   await phone.seesFact(t('rentals.money.refund'), formatPounds(3000));
+});
+
+test('a renter sees what a claim takes beyond the deposit before accepting it', async ({
+  open,
+  server,
+  pass,
+}) => {
+  const deal = await confirmedRental(server);
+  await pass(timeUntil(server, deal.rental.pickupAt));
+  await changeHands(deal, 'handover', 50_000);
+  await changeHands(deal, 'return', 50_800);
+  await deal.owner.call('makeClaim', { id: deal.id, body: { forExtraKm: true } });
+  const phone = await open(deal.renter, `rentals/${deal.id}`);
+
+  await phone.tap(t('rentals.claim.accept'));
+  await phone.seesFact(t('rentals.claim.fromDeposit'), formatPounds(2000));
+  await phone.seesFact(t('rentals.claim.fromBalance'), formatPounds(500));
+  await phone.tapInDialog(t('rentals.claim.pay', { amount: 250_000 }));
+  await phone.seesFact(t('rentals.money.paid'), formatPounds(5500));
+  await expect(phone.page.getByRole('dialog')).toHaveCount(0);
 });

@@ -36,7 +36,7 @@ export type RentalStep =
   | 'release_deposit'
   | 'refer_claim';
 
-export interface RentalDeadline {
+interface RentalDeadline {
   step: RentalStep;
   at: Date;
 }

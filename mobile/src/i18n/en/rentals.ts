@@ -125,7 +125,7 @@ export const rentals = {
       confirm: 'Confirm return',
       advice:
         'Take the same photos as at handover, in the same order. Days that were not used are not refunded.',
-      effect: 'Confirming ends the rental, and its rent of {{amount, money}} is paid.',
+      effect: 'This ends the rental and pays its {{amount, money}}.',
     },
   },
   condition: {

@@ -7,20 +7,27 @@ import { t } from '../../../i18n';
 import type { SituationProps } from '../situation';
 import { ExtensionSheet } from './ExtensionSheet';
 
+const ExtendRow = ({ situation }: SituationProps): ReactNode => {
+  const [isOpen, setOpen] = useState(false);
+  return (
+    <>
+      <MenuRow
+        icon="calendar"
+        label={t('rentals.extension.ask')}
+        detail={t('rentals.extension.rate', { rate: situation.rental.terms.dailyRate })}
+        onPress={() => setOpen(true)}
+      />
+      {isOpen && <ExtensionSheet situation={situation} onClose={() => setOpen(false)} />}
+    </>
+  );
+};
+
 export const RentalMenu = ({ situation }: SituationProps): ReactNode => {
   const { rental, role } = situation;
   const navigation = useNavigation();
-  const [isExtending, setExtending] = useState(false);
   return (
     <Card>
-      {mayDo('extend', situation) && (
-        <MenuRow
-          icon="calendar"
-          label={t('rentals.extension.ask')}
-          detail={t('rentals.extension.rate', { rate: rental.terms.dailyRate })}
-          onPress={() => setExtending(true)}
-        />
-      )}
+      {mayDo('extend', situation) && <ExtendRow situation={situation} />}
       {(rental.handover ?? rental.return) && (
         <MenuRow
           icon="images"
@@ -38,7 +45,6 @@ export const RentalMenu = ({ situation }: SituationProps): ReactNode => {
         )}
         onPress={() => navigation.navigate('CarDetail', { carId: rental.carId })}
       />
-      {isExtending && <ExtensionSheet situation={situation} onClose={() => setExtending(false)} />}
     </Card>
   );
 };
