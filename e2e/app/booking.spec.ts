@@ -99,13 +99,14 @@ test('a rider short of money books part of a route, keeps the ticket offline and
   const phone = await open(rider, `trips/${trip.id}`);
 
   await phone.tap(t('bookings.trip.book'));
-  await phone.text(t('bookings.sheet.changeStops')).click();
+  await phone.control(t('wallet.topUp.title')).hover();
+  await phone.review('booking-sheet-short');
+  await phone.tap(t('bookings.sheet.changeStops'));
   await phone.page
     .getByRole('radio', { name: formatPlace('tanta') })
     .first()
     .click();
   await phone.seesFact(t('wallet.pay.total'), formatPounds(price));
-  await phone.review('booking-sheet-short');
   await phone.tapInDialog(t('wallet.topUp.title'));
   await expect(phone.field(t('wallet.amount'))).toHaveValue(String(price - 50));
   await phone.tap(t('common.continue'));

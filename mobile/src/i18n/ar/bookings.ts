@@ -129,7 +129,8 @@ export const bookings: Translation<typeof english, typeof BOOKINGS_ERRORS> = {
     paid: 'تم الدفع',
     waiting: 'الرابط {{number}}: لم يُدفع بعد',
     shareAgain: 'أعد الإرسال',
-    withdraw: 'اسحب الرابط',
+    withdraw: 'ألغِ الرابط',
+    bookedBy: 'الحجز باسم {{name, isolated}}',
     message:
       'حجزت لنا: {{route}}، {{departAt, moment}}. ثمن مقعدك {{price, pounds}}. ادفعه من هنا:',
   },

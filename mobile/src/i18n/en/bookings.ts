@@ -124,7 +124,8 @@ export const bookings = {
     paid: 'Paid',
     waiting: 'Link {{number}}: not paid yet',
     shareAgain: 'Send again',
-    withdraw: 'Withdraw',
+    withdraw: 'Cancel link',
+    bookedBy: 'Booked by {{name, isolated}}',
     message:
       'I booked us seats: {{route}}, {{departAt, moment}}. Yours is {{price, pounds}}. Pay here:',
   },

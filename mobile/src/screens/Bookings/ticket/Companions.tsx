@@ -72,7 +72,7 @@ export const Companions = ({ booking }: { booking: Ticket }): ReactNode => {
     <Card title={t('bookings.companions.title')}>
       {role === 'companion' && (
         <Text tone="muted">
-          {t('bookings.invitation.onlyBooker', { name: formatName(passenger) })}
+          {t('bookings.companions.bookedBy', { name: formatName(passenger) })}
         </Text>
       )}
       {companions.map((companion) => (
