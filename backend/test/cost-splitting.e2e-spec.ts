@@ -161,6 +161,14 @@ describe('companions', () => {
     }
   });
 
+  test('an invitation ends with its unanswered request, even before the sweep', async () => {
+    const ride = await pendingBooking(server);
+    const token = await invite(ride);
+    server.clock.set(ride.booking.answerBy);
+    const latecomer = await server.person({ pounds: 1000 });
+    expect((await refused(join(latecomer, token))).code).toBe('INVITATION_ENDED');
+  });
+
   test("a suspended companion is refunded, and the booker's own seat stays", async () => {
     const { rider, booking, companion } = await withCompanion(await acceptedBooking(server));
     const operator = await server.operator();

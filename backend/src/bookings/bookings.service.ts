@@ -5,7 +5,8 @@ import {
   quoteCancellation,
   quoteSeats,
 } from '@intercity/domain/booking-terms';
-import { bookingDeadlines } from '@intercity/domain/bookings';
+import { bookingDeadlines, hasLapsed } from '@intercity/domain/bookings';
+import { earliest } from '@intercity/domain/durations';
 import type { Standing } from '@intercity/domain/people';
 import { Refusal } from '@intercity/domain/refusal';
 import { assertPriceShown, assertRefundShown } from '@intercity/domain/shown-amount';
@@ -32,7 +33,7 @@ function draftBooking(trip: Trip, passenger: Rider, request: NewBooking, now: Da
   assertMayRide(trip, passenger);
   const quote = quoteSeats(trip, request);
   const departAt = timeAtStop(trip, quote.fromIndex);
-  assertBookingOpen(trip.status, departAt, now);
+  assertBookingOpen(trip.status, earliest(departAt, trip.closesAt), now);
   assertPriceShown(request.expectedAmount, quote.amount);
 
   const status = trip.autoAccept ? 'accepted' : 'pending';
@@ -96,7 +97,7 @@ export class BookingsService {
       const { trip, booking } = await this.store.lockAs('driverId', driverId, bookingId);
       const now = this.clock.now();
       assertTransition(Booking.transitions, booking.status, 'accepted');
-      if (now >= booking.answerBy) throw new Refusal('BOOKING_LAPSED');
+      if (hasLapsed(booking, now)) throw new Refusal('BOOKING_LAPSED');
 
       const { remindAt } = bookingDeadlines({ ...booking, status: 'accepted' }, now);
       await this.history.move(Booking, booking, 'accepted', { acceptedAt: now, remindAt });

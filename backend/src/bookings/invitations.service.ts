@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { assertMayRide, takesCompanions } from '@intercity/domain/booking-terms';
+import { hasLapsed } from '@intercity/domain/bookings';
 import { toInstant } from '@intercity/domain/cairo-time';
 import { toPiastres } from '@intercity/domain/money';
 import { Refusal } from '@intercity/domain/refusal';
@@ -21,12 +22,6 @@ import type { Rider } from './bookings.service';
 import { Invitation } from './invitation.entity';
 
 const TOKEN_BYTES = 16;
-
-function assertMayAccept(rider: Rider, invitation: Invitation, trip: Trip, booking: Booking): void {
-  if (!takesCompanions(booking, trip)) throw new Refusal('INVITATION_ENDED');
-  if (invitation.companionId) throw new Refusal('INVITATION_TAKEN');
-  assertMayRide(trip, rider);
-}
 
 /** Lets each extra seat of a booking be paid for by the person who will sit in it. */
 @Injectable()
@@ -75,7 +70,7 @@ export class InvitationsService {
     const booking = await this.store.get(invitation.bookingId);
     const trip = await this.db.get(Trip, booking.tripId);
     const isAboard = riderIdsOf(booking).includes(rider.id);
-    if (!isAboard) assertMayAccept(rider, invitation, trip, booking);
+    if (!isAboard) this.assertMayAccept(rider, invitation, trip, booking);
 
     const driver = await this.users.publicProfileOf(trip.driverId);
     return {
@@ -98,7 +93,7 @@ export class InvitationsService {
       const invitation = await this.find(token);
       const aboard = (await this.store.liveOn(trip.id)).flatMap(riderIdsOf);
       if (aboard.includes(rider.id)) throw new Refusal('ALREADY_BOOKED');
-      assertMayAccept(rider, invitation, trip, booking);
+      this.assertMayAccept(rider, invitation, trip, booking);
 
       const amount = toPiastres(booking.seatPrice);
       const cause = { purpose: 'companion_seat', refKind: 'booking', refId: booking.id } as const;
@@ -110,6 +105,19 @@ export class InvitationsService {
       this.realtime.refresh([booking.driverId]);
       return booking;
     });
+  }
+
+  private assertMayAccept(
+    rider: Rider,
+    invitation: Invitation,
+    trip: Trip,
+    booking: Booking,
+  ): void {
+    if (!takesCompanions(booking, trip) || hasLapsed(booking, this.clock.now())) {
+      throw new Refusal('INVITATION_ENDED');
+    }
+    if (invitation.companionId) throw new Refusal('INVITATION_TAKEN');
+    assertMayRide(trip, rider);
   }
 
   private async find(token: string): Promise<Invitation> {

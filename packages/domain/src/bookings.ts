@@ -41,6 +41,11 @@ export function isLive({ status }: { status: BookingStatus }): boolean {
   return status === 'pending' || status === 'accepted';
 }
 
+/** True from the deadline on, even if no sweep has ended the request yet. */
+export function hasLapsed(booking: { status: BookingStatus; answerBy: Date }, now: Date): boolean {
+  return booking.status === 'pending' && now >= booking.answerBy;
+}
+
 export function bookingDeadlines(
   { status, createdAt, departAt }: { status: BookingStatus; createdAt: Date; departAt: Date },
   now: Date,
