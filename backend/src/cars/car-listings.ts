@@ -1,10 +1,9 @@
 import type { CalendarDate, DateRange } from '@intercity/domain/calendar';
-import { assertWithinCalendar } from '@intercity/domain/car-calendar';
+import { assertWithinCalendar, calendarWindow } from '@intercity/domain/car-calendar';
 import { MAX_CARS_PER_OWNER } from '@intercity/domain/cars';
-import { readWholeNumber } from '@intercity/domain/input';
-import { attempt, Refusal } from '@intercity/domain/refusal';
+import { Refusal } from '@intercity/domain/refusal';
 import { assertReturnFollowsPickup, DEFAULT_TERMS } from '@intercity/domain/rental-terms';
-import { modelYears } from '@intercity/domain/vehicle';
+import { assertModelYear } from '@intercity/domain/vehicle';
 import { Injectable } from '@nestjs/common';
 import { assertDriverVerified } from '../access/caller';
 import { Clock } from '../clock/clock';
@@ -12,7 +11,7 @@ import { newId } from '../database/columns';
 import { Database } from '../database/database';
 import { EventBus } from '../events/event-bus';
 import { AccountDeleted, AccountSuspended } from '../users/account.events';
-import { User } from '../users/user.entity';
+import { UsersService } from '../users/users.service';
 import { CarCalendar } from './car-calendar';
 import { CarPhotos } from './car-photos';
 import { Car } from './car.entity';
@@ -45,11 +44,6 @@ function withoutRepeats<Given extends CarChanges>(given: Given): Given {
   };
 }
 
-function checkField(field: keyof NewCar, rule: () => unknown): void {
-  const outcome = attempt(rule);
-  if (outcome instanceof Refusal) throw outcome.at(field);
-}
-
 /** Everything that an owner does to a listing. */
 @Injectable()
 export class CarListings {
@@ -57,6 +51,7 @@ export class CarListings {
     private readonly db: Database,
     private readonly clock: Clock,
     private readonly events: EventBus,
+    private readonly users: UsersService,
     private readonly calendar: CarCalendar,
     private readonly photos: CarPhotos,
   ) {
@@ -146,8 +141,8 @@ export class CarListings {
 
   /** The lock keeps a car from entering search while its owner is being suspended or deleted. */
   private async lockOwnerInGoodStanding(ownerId: string): Promise<void> {
-    const owner = await this.db.lock(User, ownerId);
-    if (owner.suspendedAt || owner.deletedAt) throw new Refusal('ACCOUNT_SUSPENDED');
+    const owner = await this.users.lockLive(ownerId);
+    if (owner.suspendedAt) throw new Refusal('ACCOUNT_SUSPENDED');
     assertDriverVerified(owner);
   }
 
@@ -161,10 +156,11 @@ export class CarListings {
   /** The rules that need the clock, or more than one field. */
   private assertSound(car: Car, blockedDates: CalendarDate[] = []): void {
     const now = this.clock.now();
-    checkField('year', () => readWholeNumber(car.year, modelYears(now)));
+    assertModelYear(car.year, now);
     assertReturnFollowsPickup(car);
-    for (const day of blockedDates) {
-      checkField('blockedDates', () => assertWithinCalendar({ startDate: day, endDate: day }, now));
+    const { startDate, endDate } = calendarWindow(now);
+    if (blockedDates.some((date) => date < startDate || date > endDate)) {
+      throw new Refusal('BEYOND_CAR_CALENDAR').at('blockedDates');
     }
   }
 }

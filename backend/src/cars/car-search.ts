@@ -7,7 +7,7 @@ import { Injectable } from '@nestjs/common';
 import { Clock } from '../clock/clock';
 import { Database } from '../database/database';
 import { type Page, pageOf } from '../paging/paging';
-import { carSearchSql, ORDERS } from './car-search.sql';
+import { carSearchStatement, ORDERS } from './car-search.sql';
 import { Car } from './car.entity';
 import { CarQuery } from './cars.requests';
 import type { CarMatch, CarSummary } from './cars.responses';
@@ -39,7 +39,7 @@ export class CarSearch {
       distanceKm: distances.get(car.cityPlaceId) ?? null,
     });
     const cars = await this.inPlaceThenNearby(query, [...distances.keys()]);
-    return pageOf(cars, query, toMatch, (car) => car[ORDERS[query.sort].column]);
+    return pageOf(cars, query, toMatch, ORDERS[query.sort].rankOf);
   }
 
   /** Other people's free cars that could stand in for this one. */
@@ -70,20 +70,6 @@ export class CarSearch {
 
   /** Without cities, anywhere. */
   private inCities(cityIds: string[] | undefined, query: CarQuery): Promise<CarSummary[]> {
-    const { sort, startDate, cursor = ORDERS[sort].start } = query;
-    return this.db.rows<CarSummary>(carSearchSql(sort, cityIds !== undefined), [
-      cursor.rank,
-      cursor.id,
-      query.limit + 1,
-      query.minRate,
-      query.maxRate,
-      query.seats,
-      query.transmission,
-      query.instantBooking,
-      startDate,
-      query.endDate,
-      startDate && earliestPickupOn(startDate, this.clock.now()),
-      ...(cityIds ? [cityIds] : []),
-    ]);
+    return this.db.rows<CarSummary>(...carSearchStatement(query, cityIds, this.clock.now()));
   }
 }

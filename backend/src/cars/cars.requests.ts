@@ -5,15 +5,13 @@ import * as cars from '@intercity/domain/cars';
 import type { CarFeature, CarSort, FuelType, Transmission } from '@intercity/domain/cars';
 import type { Pounds } from '@intercity/domain/money';
 import { MIN_DAYS_CHOICE } from '@intercity/domain/rental-terms';
-import { readPlate, VEHICLE_SEATS } from '@intercity/domain/vehicle';
+import { ANY_YEAR, readPlate, VEHICLE_SEATS } from '@intercity/domain/vehicle';
 import { PartialType } from '@nestjs/swagger';
 import * as In from '../http/request-fields';
 import { PageQuery } from '../paging/paging';
 
 const optional = { optional: true };
 const clearable = { clearable: true };
-// The service narrows it, since the newest model year depends on the clock.
-const ANY_YEAR = { min: 0, max: 9999 };
 
 export class NewCar {
   @In.Text(cars.CAR_MODEL_LENGTH) model!: string;

@@ -1,13 +1,11 @@
 import {
+  ANY_YEAR,
   readPlate,
   VEHICLE_SEATS,
   VEHICLE_TEXT_LENGTH,
   type VehicleDetails,
 } from '@intercity/domain/vehicle';
 import * as In from '../http/request-fields';
-
-// The service narrows this by today's date.
-const ANY_YEAR = { min: 0, max: 9999 };
 
 export class VehicleRequest implements VehicleDetails {
   @In.Text(VEHICLE_TEXT_LENGTH) make!: string;

@@ -1,5 +1,4 @@
-import { Refusal } from '@intercity/domain/refusal';
-import { modelYears, type VehicleDetails } from '@intercity/domain/vehicle';
+import { assertModelYear, type VehicleDetails } from '@intercity/domain/vehicle';
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../clock/clock';
 import { newId } from '../database/columns';
@@ -37,7 +36,7 @@ export class VehiclesService {
   }
 
   add(ownerId: string, details: VehicleDetails): Promise<Vehicle> {
-    this.assertRealYear(details);
+    assertModelYear(details.year, this.clock.now());
     return this.db.insert(Vehicle, {
       ...details,
       id: newId(),
@@ -47,7 +46,7 @@ export class VehiclesService {
   }
 
   async replace(ownerId: string, id: string, details: VehicleDetails): Promise<Vehicle> {
-    this.assertRealYear(details);
+    assertModelYear(details.year, this.clock.now());
     const vehicle = await this.db.one<Vehicle>(`SELECT * ${OWNED}`, [ownerId, id]);
     await this.db.update(Vehicle, vehicle, details);
     return vehicle;
@@ -55,10 +54,5 @@ export class VehiclesService {
 
   async remove(ownerId: string, id: string): Promise<void> {
     await this.db.one(`DELETE ${OWNED} RETURNING id`, [ownerId, id]);
-  }
-
-  private assertRealYear({ year }: VehicleDetails): void {
-    const { min, max } = modelYears(this.clock.now());
-    if (year < min || year > max) throw new Refusal('OUT_OF_RANGE', { min, max }).at('year');
   }
 }

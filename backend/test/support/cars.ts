@@ -1,3 +1,4 @@
+import { addDays } from '@intercity/domain/calendar';
 import { type Client, ok } from './client';
 
 export const A_CAR = {
@@ -14,3 +15,9 @@ export const A_CAR = {
 export function listCar(owner: Client, details: object = {}) {
   return ok(owner.post('/cars', { ...A_CAR, ...details }));
 }
+
+/** Days of the month in which the test clock starts. */
+export const march = (first: number, last: number) => ({
+  startDate: addDays('2027-02-28', first),
+  endDate: addDays('2027-02-28', last),
+});

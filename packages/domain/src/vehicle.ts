@@ -6,6 +6,8 @@ import { withLatinDigits } from './text';
 export const VEHICLE_TEXT_LENGTH = { max: 40 } as const;
 /** The driver's seat included. */
 export const VEHICLE_SEATS: Range = { min: 2, max: 15 };
+/** For reading a request without the clock. `assertModelYear` narrows it. */
+export const ANY_YEAR: Range = { min: 0, max: 9999 };
 const PLATE_LENGTH = { max: 20 };
 const SEATS_WITH_A_MIDDLE_ONE = 5;
 const OLDEST_MODEL_YEAR = 1970;
@@ -22,6 +24,11 @@ export interface VehicleDetails {
 /** Next year's models go on sale this year. */
 export function modelYears(now: Date): Range {
   return { min: OLDEST_MODEL_YEAR, max: now.getUTCFullYear() + 1 };
+}
+
+export function assertModelYear(year: number, now: Date): void {
+  const { min, max } = modelYears(now);
+  if (year < min || year > max) throw new Refusal('OUT_OF_RANGE', { min, max }).at('year');
 }
 
 /** `س ص ع 1234` or `ABC 123`. Arabic letters stand apart, as they do on the plate. */

@@ -45,7 +45,8 @@ function pyramid({ far, shade }: Light, x: number, height: number): string {
 function palm({ leaves, shade }: Light, x: number, scale: number): string {
   const fronds = [-65, -30, 5, 40].flatMap((angle) =>
     [1, -1].map(
-      (side) => `<path transform="scale(${side} 1) rotate(${angle})" d="M0 0q60-42 118 18Q58-12 0 0"/>`,
+      (side) =>
+        `<path transform="scale(${side} 1) rotate(${angle})" d="M0 0q60-42 118 18Q58-12 0 0"/>`,
     ),
   );
   return `<g transform="translate(${x} 50) scale(${scale})">

@@ -24,7 +24,9 @@ const painted = (outline: string, paint: string): string =>
 export function sideView(body: Body, paint: string): string {
   const { outline, windows, doorEdges, waist, wheelRadius, axles, tail } = body;
   const [back, middle, front] = doorEdges;
-  const arches = axles.map((x) => `<circle cx="${x}" cy="${-wheelRadius}" r="${wheelRadius + 13}"/>`);
+  const arches = axles.map(
+    (x) => `<circle cx="${x}" cy="${-wheelRadius}" r="${wheelRadius + 13}"/>`,
+  );
   return `<g transform="translate(190 672)">
     <clipPath id="body"><path d="${outline}"/></clipPath>
     <clipPath id="windows"><path d="${windows}"/></clipPath>
