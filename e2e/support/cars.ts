@@ -2,6 +2,8 @@ import type { Api, NewCar } from '@intercity/api-client';
 import { cairoDate } from '@intercity/domain/cairo-time';
 import { addDays, type CalendarDate, type DateRange } from '@intercity/domain/calendar';
 import { monthStart } from '@intercity/domain/months';
+import sharp from 'sharp';
+import { drawCar } from '../../backend/src/sample-data/car-pictures/car-pictures';
 import { A_CAR } from '../../backend/test/support/cars';
 import type { Phone } from './phone';
 import type { Server } from './server';
@@ -10,6 +12,20 @@ import { formatDate, formatMonth, t } from './test';
 /** The owner must be a verified driver. */
 export function listCar(owner: Api, details: Partial<Record<keyof NewCar, unknown>> = {}) {
   return owner.call('createCar', { body: { ...A_CAR, ...details } as NewCar });
+}
+
+export function drawnCar() {
+  const views = drawCar({ body: 'sedan', paint: '#F1F3F5', landmark: 'city', light: 'sunset' });
+  return Promise.all(views.map((svg) => sharp(Buffer.from(svg)).jpeg().toBuffer()));
+}
+
+export async function uploadDrawnCar(owner: Api) {
+  const uploads = (await drawnCar()).map(async (picture) => {
+    const body = new FormData();
+    body.append('file', new Blob([picture]));
+    return (await owner.call('uploadPhoto', { body })).fileUrl;
+  });
+  return Promise.all(uploads);
 }
 
 export function daysOfNextMonth(server: Server, first: number, last: number): DateRange {
