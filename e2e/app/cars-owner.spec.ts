@@ -8,7 +8,11 @@ import { expect, formatDate, formatDateRange, formatPounds, t, test } from '../s
 const photo = (number: number) => t('common.photo.numbered', { number });
 const optional = (label: string) => t('common.optional', { label });
 
-test('an owner lists a car, through a failed upload and a restart', async ({ person, open, server }) => {
+test('an owner lists a car, through a failed upload and a restart', async ({
+  person,
+  open,
+  server,
+}) => {
   const owner = await person({ verified: 'driver' });
   const phone = await open(owner, 'cars');
   await phone.tap(t('cars.mine.title'));
@@ -23,7 +27,10 @@ test('an owner lists a car, through a failed upload and a restart', async ({ per
   await phone.tap(t('common.continue'));
 
   await phone.page.route('**/photos', (route) => route.abort(), { times: 1 });
-  await phone.choosePhoto(t('common.photo.library'), await blankImage(4000, 3000).jpeg().toBuffer());
+  await phone.choosePhoto(
+    t('common.photo.library'),
+    await blankImage(4000, 3000).jpeg().toBuffer(),
+  );
   await phone.sees(t('errors.UNREACHABLE'));
   await phone.review('list-car-upload-failed');
   await phone.tap(t('common.photo.retry'));
@@ -72,7 +79,11 @@ test('an owner lists a car, through a failed upload and a restart', async ({ per
   expect((await sharp(await largePhoto.arrayBuffer()).metadata()).width).toBe(1600);
 });
 
-test('an owner blocks and frees days, then edits, pauses and removes the car', async ({ person, open, server }) => {
+test('an owner blocks and frees days, then edits, pauses and removes the car', async ({
+  person,
+  open,
+  server,
+}) => {
   const owner = await person({ verified: 'driver' });
   const renter = await person({ pounds: 6000 });
   const { id: carId, model } = await listCar(owner);
@@ -103,7 +114,9 @@ test('an owner blocks and frees days, then edits, pauses and removes the car', a
   const freed = daysOfNextMonth(server, 24, 25);
   await pickDays(phone, freed);
   await phone.tap(t('cars.blocking.free', { days: formatDateRange(freed) }));
-  await expect(phone.control(formatDate(freed.endDate))).toHaveAccessibleName(formatDate(freed.endDate));
+  await expect(phone.control(formatDate(freed.endDate))).toHaveAccessibleName(
+    formatDate(freed.endDate),
+  );
 
   await phone.tap(t('cars.manage.edit'));
   await phone.fill(t('cars.fields.dailyRate'), '1500');
@@ -118,7 +131,10 @@ test('an owner blocks and frees days, then edits, pauses and removes the car', a
   await phone.tap(t('common.back'));
   await phone.sees(t('cars.mine.paused'));
   await phone.sees(formatPounds(pounds(1500)));
-  expect((await owner.call('getCar', { id: carId })).calendar).toMatchObject([rented, daysOfNextMonth(server, 21, 23)]);
+  expect((await owner.call('getCar', { id: carId })).calendar).toMatchObject([
+    rented,
+    daysOfNextMonth(server, 21, 23),
+  ]);
 
   await renter.call('cancelRental', { id: rental.id, body: {} });
   await phone.text(model).click();

@@ -1,9 +1,21 @@
 import { piastres, pounds } from '@intercity/domain/money';
 import { daysOfNextMonth, listCar, pickDays, uploadDrawnCar } from '../support/cars';
 import { choosePlace } from '../support/places';
-import { expect, formatDate, formatDateRange, formatMoney, formatPounds, t, test } from '../support/test';
+import {
+  expect,
+  formatDate,
+  formatDateRange,
+  formatMoney,
+  formatPounds,
+  t,
+  test,
+} from '../support/test';
 
-test('check 10: the 11th to 13th is rejected when the 10th to 12th is rented', async ({ person, open, server }) => {
+test('check 10: the 11th to 13th is rejected when the 10th to 12th is rented', async ({
+  person,
+  open,
+  server,
+}) => {
   const owner = await person({ name: 'هاني رمزي', verified: 'driver' });
   const car = await listCar(owner, {
     deposit: 2000,
@@ -32,15 +44,24 @@ test('check 10: the 11th to 13th is rejected when the 10th to 12th is rented', a
   await phone.tap(t('cars.chooseDates'));
   await expect(phone.control(t('cars.calendar.nextMonth'))).toBeInViewport();
   await pickDays(phone, overlapping);
-  await phone.sees(t('errors.CAR_DATES_OVERLAP', { days: `${overlapping.startDate}/${rented.endDate}` }));
-  await expect(phone.control(`${formatDate(rented.startDate)}: ${t('cars.calendar.unavailable')}`)).toBeVisible();
+  await phone.sees(
+    t('errors.CAR_DATES_OVERLAP', { days: `${overlapping.startDate}/${rented.endDate}` }),
+  );
+  await expect(
+    phone.control(`${formatDate(rented.startDate)}: ${t('cars.calendar.unavailable')}`),
+  ).toBeVisible();
   await expect(phone.control(t('cars.detail.book'))).toHaveCount(0);
   await phone.review('car-overlap');
-  await expect(renter.call('requestRental', { body: { carId: car.id, ...overlapping } })).rejects.toMatchObject({ body: { code: 'CAR_DATES_OVERLAP' } });
+  await expect(
+    renter.call('requestRental', { body: { carId: car.id, ...overlapping } }),
+  ).rejects.toMatchObject({ body: { code: 'CAR_DATES_OVERLAP' } });
   expect(await renter.call('getWallet', {})).toMatchObject({ balance: 500_000, held: 0 });
 
   await pickDays(phone, daysOfNextMonth(server, 13, 14));
-  const rent = t('rentals.money.rent', { days: t('common.units.days', { count: 2 }), rate: car.dailyRate });
+  const rent = t('rentals.money.rent', {
+    days: t('common.units.days', { count: 2 }),
+    rate: car.dailyRate,
+  });
   await phone.seesFact(rent, formatPounds(pounds(2000)));
   await phone.seesFact(t('rentals.money.deposit'), formatPounds(car.deposit));
   await phone.review('car-dates');
@@ -51,11 +72,21 @@ test('check 10: the 11th to 13th is rejected when the 10th to 12th is rented', a
   await phone.seesFact(t('rentals.money.toHold'), formatPounds(pounds(4000)));
 });
 
-test('a renter narrows cars by place, dates and filters, and keeps them offline', async ({ person, open, server }) => {
+test('a renter narrows cars by place, dates and filters, and keeps them offline', async ({
+  person,
+  open,
+  server,
+}) => {
   const owner = await person({ verified: 'driver' });
   const eid = daysOfNextMonth(server, 10, 12);
   const photoUrls = await uploadDrawnCar(owner);
-  await listCar(owner, { model: 'Sunny', dailyRate: 900, deposit: 2000, instantBooking: true, photoUrls });
+  await listCar(owner, {
+    model: 'Sunny',
+    dailyRate: 900,
+    deposit: 2000,
+    instantBooking: true,
+    photoUrls,
+  });
   await listCar(owner, { model: 'Corolla', blockedDates: [eid.endDate] });
   await listCar(owner, { model: 'Xpander', dailyRate: 1800, seats: 7, cityPlaceId: 'giza' });
   await listCar(owner, { model: 'Tucson', cityPlaceId: 'luxor' });

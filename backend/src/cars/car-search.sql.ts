@@ -41,8 +41,8 @@ const IS_FREE = `$9::date IS NULL OR (
 
 /**
  * Walks an index in the order asked, one city at a time or the whole country at once, and stops
- * when the page is full. The CASE and the inner SELECT hide the filters and the limit from the
- * planner, which would otherwise expect a handful of matches, and check and sort every car.
+ * when the page is full. The CASE and the `(SELECT $n)`s hide their values from the planner, which
+ * would otherwise plan each search anew, expect a handful of matches, and check and sort every car.
  */
 export function carSearchStatement(
   query: CarQuery,
@@ -62,7 +62,7 @@ export function carSearchStatement(
     ORDER BY ${orderBy}`;
   if (!cityIds) return [`${walk('true')} LIMIT $3`, values];
   return [
-    `SELECT found.* FROM unnest($12::text[]) city,
+    `SELECT found.* FROM unnest((SELECT $12::text[])) city,
        LATERAL (${walk('"cityPlaceId" = city')} LIMIT (SELECT $3::int)) found
      ORDER BY ${orderBy} LIMIT $3`,
     [...values, cityIds],

@@ -2,7 +2,7 @@ import type { DateRange } from '@intercity/domain/calendar';
 import { likenessOf } from '@intercity/domain/cars';
 import { citiesNear, cityIdsIn } from '@intercity/domain/place-areas';
 import { Refusal } from '@intercity/domain/refusal';
-import { assertRentalDates, earliestPickupOn, quoteRental } from '@intercity/domain/rental-terms';
+import { assertRentalDates, quoteRental } from '@intercity/domain/rental-terms';
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../clock/clock';
 import { Database } from '../database/database';
