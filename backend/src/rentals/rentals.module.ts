@@ -47,5 +47,6 @@ import { RulingsService } from './rulings.service';
     RentalDeadlines,
     RentalAccounts,
   ],
+  exports: [RequestsService, HandoversService, ClaimsService],
 })
 export class RentalsModule {}

@@ -2,6 +2,7 @@ import { toInstant } from '@intercity/domain/cairo-time';
 import { earliest, later } from '@intercity/domain/durations';
 import { ANSWER_WINDOW } from '@intercity/domain/limits';
 import { piastres } from '@intercity/domain/money';
+import type { Standing } from '@intercity/domain/people';
 import { Refusal } from '@intercity/domain/refusal';
 import {
   assertMayRent,
@@ -14,12 +15,11 @@ import {
 } from '@intercity/domain/rental-terms';
 import { assertPriceShown } from '@intercity/domain/shown-amount';
 import { Injectable } from '@nestjs/common';
-import type { SignedInUser } from '../access/caller';
 import { CarCalendar } from '../cars/car-calendar';
 import { Car } from '../cars/car.entity';
 import { Clock } from '../clock/clock';
 import { newId } from '../database/columns';
-import { Database } from '../database/database';
+import { Database, type Identified } from '../database/database';
 import { DeclinesService } from './declines.service';
 import { RentalFunds } from './rental-funds';
 import { type RentalFacts, RentalStore } from './rental-store';
@@ -62,7 +62,7 @@ export class RequestsService {
     private readonly declines: DeclinesService,
   ) {}
 
-  request(renter: SignedInUser, request: NewRental): Promise<Rental> {
+  request(renter: Standing & Identified, request: NewRental): Promise<Rental> {
     return this.db.transaction(async () => {
       const car = await this.db.lock(Car, request.carId);
       assertMayRent(car, renter);

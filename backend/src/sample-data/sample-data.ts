@@ -2,8 +2,10 @@ import { cairoDate } from '@intercity/domain/cairo-time';
 import { addDays } from '@intercity/domain/calendar';
 import { Injectable } from '@nestjs/common';
 import { RideAlertsService } from '../ride-alerts/ride-alerts.service';
+import { SampleCars } from './sample-cars';
 import { APPLICANT, DRIVER, PASSENGER, REGULARS, WANTED_RIDES } from './sample-cast';
 import type { SampleClock } from './sample-clock';
+import { SAMPLE_GARAGES } from './sample-fleet';
 import { SamplePeople, type SamplePerson } from './sample-people';
 import { SampleReviews } from './sample-reviews';
 import { SAMPLE_RUNS, type SampleRun } from './sample-runs';
@@ -12,7 +14,7 @@ import { unlessRefused } from './unless-refused';
 
 export const SAMPLE_SIGN_INS = `Sample sign-ins (each code is printed here when the app asks for it)
   ${PASSENGER.phone}  passenger, with money and a booked trip
-  ${DRIVER.phone}  driver of that trip, which can be started now
+  ${DRIVER.phone}  driver of that trip, which can be started now, and owner of two cars
   ${APPLICANT.phone}  driver whose documents await review in the console
 `;
 
@@ -23,6 +25,7 @@ export class SampleData {
     private readonly people: SamplePeople,
     private readonly trips: SampleTrips,
     private readonly reviews: SampleReviews,
+    private readonly cars: SampleCars,
     private readonly alerts: RideAlertsService,
   ) {}
 
@@ -30,6 +33,7 @@ export class SampleData {
   async replenish(clock: SampleClock): Promise<void> {
     const steps: (() => Promise<unknown>)[] = [
       ...SAMPLE_RUNS.map((run) => () => this.drive(run, clock)),
+      ...SAMPLE_GARAGES.map((garage) => () => this.cars.stock(garage, clock)),
       ...REGULARS.map((rider) => () => this.waitForRides(rider, clock.now())),
       () => this.bookNextTrip(),
       () => this.people.ensure(APPLICANT),

@@ -50,10 +50,10 @@ export class SamplePeople {
     });
   }
 
-  async ensureFunded(person: SamplePerson): Promise<User> {
+  async ensureFunded(person: SamplePerson, needed = LOW_BALANCE): Promise<User> {
     const user = await this.ensure(person);
     const { balance } = await this.db.manager.findOneByOrFail(Wallet, { userId: user.id });
-    if (balance < LOW_BALANCE) {
+    if (balance < needed) {
       const topUp = await this.topUps.create(user.id, TOP_UP);
       await this.payments.byPayer(user.id, topUp.id, topUp.gateway, 'done');
     }

@@ -76,8 +76,6 @@ export const cars: Translation<typeof english, typeof CARS_ERRORS> = {
     title: 'تفاصيل السيارة',
     about: 'عن السيارة',
     days: 'أيام الإيجار',
-    daysAtRate: '{{days}} × {{rate, pounds}}',
-    deposit: 'تأمين مسترد',
     book: 'احجز',
     verify: 'وثّق هويتك',
     yours: 'هكذا يرى المستأجرون سيارتك.',

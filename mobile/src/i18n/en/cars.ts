@@ -64,8 +64,6 @@ export const cars = {
     title: 'Car details',
     about: 'About this car',
     days: 'Your days',
-    daysAtRate: '{{days}} × {{rate, pounds}}',
-    deposit: 'Refundable deposit',
     book: 'Book',
     verify: 'Verify my identity',
     yours: 'This is how renters see your car.',

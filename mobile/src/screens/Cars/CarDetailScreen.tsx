@@ -2,7 +2,7 @@ import type { Account, CarDetails } from '@intercity/api-client';
 import type { DateRange } from '@intercity/domain/calendar';
 import { assertDaysFree } from '@intercity/domain/car-calendar';
 import { attempt, Refusal } from '@intercity/domain/refusal';
-import { assertMayRent, assertRentalPeriod } from '@intercity/domain/rental-terms';
+import { assertMayRent, assertRentalPeriod, quoteRental } from '@intercity/domain/rental-terms';
 import { type ReactNode, useRef, useState } from 'react';
 import { useMe } from '../../api/account';
 import { useCar } from '../../api/cars';
@@ -13,7 +13,9 @@ import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/screenTable';
 import { PersonLink } from '../Ratings/PersonLink';
 import { CarReviews } from '../Ratings/Reviews';
+import { Facts } from '../Rentals/Facts';
 import { RentalBookingSheet } from '../Rentals/RentalBookingSheet';
+import { priceLines } from '../Rentals/rentalLines';
 import { upcomingRange } from './calendar/upcomingRange';
 import { CarHeadline } from './CarHeadline';
 import { AboutCar } from './detail/AboutCar';
@@ -21,7 +23,7 @@ import { BookingBar } from './detail/BookingBar';
 import { CarTerms } from './detail/CarTerms';
 import { Gallery } from './detail/Gallery';
 import { ObstacleNotice } from './detail/ObstacleNotice';
-import { Quote, RentalDays, type RentalDaysHandle } from './detail/RentalDays';
+import { RentalDays, type RentalDaysHandle } from './detail/RentalDays';
 import { SimilarCars } from './SimilarCars';
 
 /** What the server would answer, known before the tap. */
@@ -73,7 +75,11 @@ export const CarDetailScreen = ({ route, navigation }: ScreenProps<'CarDetail'>)
             </Card>
             <AboutCar car={car} />
             {car.active && <RentalDays ref={days} car={car} range={range} onChange={chooseRange} />}
-            {range && !obstacle && <Quote car={car} range={range} />}
+            {range && !obstacle && (
+              <Card tone="accent">
+                <Facts lines={priceLines({ ...quoteRental(car, range), terms: car })} />
+              </Card>
+            )}
             <CarTerms car={car} />
             <CarReviews carId={carId} />
             {range && isUnavailable && <SimilarCars carId={carId} range={range} />}

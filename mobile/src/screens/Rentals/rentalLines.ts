@@ -24,7 +24,8 @@ export interface Line {
   isTotal?: boolean;
 }
 
-type Plan = Pick<RentalView, 'pickupAt' | 'returnAt' | 'days' | 'amount' | 'terms'>;
+type Price = Pick<RentalView, 'days' | 'amount' | 'terms'>;
+type Plan = Price & Pick<RentalView, 'pickupAt' | 'returnAt'>;
 
 export const formatKm = (km: number): string =>
   t('common.units.km', { km: km.toLocaleString('en-US') });
@@ -64,12 +65,12 @@ export function whereaboutsLines({ car }: RentalView): Line[] {
   );
 }
 
-export function rentLine({ days, amount, terms }: Pick<Plan, 'days' | 'amount' | 'terms'>): Line {
+export function rentLine({ days, amount, terms }: Price): Line {
   const label = t('rentals.money.rent', { days: formatDays(days), rate: terms.dailyRate });
   return { label, value: formatMoney(amount) };
 }
 
-export function priceLines(plan: Plan): Line[] {
+export function priceLines(plan: Price): Line[] {
   const { deposit } = plan.terms;
   return [
     rentLine(plan),

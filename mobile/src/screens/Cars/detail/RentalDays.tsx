@@ -1,13 +1,9 @@
 import type { CarDetails } from '@intercity/api-client';
 import type { DateRange } from '@intercity/domain/calendar';
-import { quoteRental } from '@intercity/domain/rental-terms';
 import { type ReactNode, type Ref, useContext, useImperativeHandle, useRef } from 'react';
 import { View } from 'react-native';
-import { Card } from '../../../components/Card';
-import { Fact } from '../../../components/Fact';
 import { Reveal } from '../../../components/ScrollArea';
 import { t } from '../../../i18n';
-import { formatMoney } from '../../../i18n/format';
 import { RangeCalendar } from '../calendar/RangeCalendar';
 import { Section } from '../Section';
 
@@ -21,23 +17,6 @@ interface RentalDaysProps {
   onChange(range: DateRange | undefined): void;
   ref: Ref<RentalDaysHandle>;
 }
-
-export const Quote = ({ car, range }: { car: CarDetails; range: DateRange }): ReactNode => {
-  const { days, amount, deposit } = quoteRental(car, range);
-  return (
-    <Card>
-      <Fact
-        isTotal
-        label={t('cars.detail.daysAtRate', {
-          days: t('common.units.days', { count: days }),
-          rate: car.dailyRate,
-        })}
-        value={formatMoney(amount)}
-      />
-      {deposit > 0 && <Fact label={t('cars.detail.deposit')} value={formatMoney(deposit)} />}
-    </Card>
-  );
-};
 
 export const RentalDays = ({ car, range, onChange, ref }: RentalDaysProps): ReactNode => {
   const view = useRef<View>(null);
