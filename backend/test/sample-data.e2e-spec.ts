@@ -47,6 +47,14 @@ test('samples fill two weeks with rated drivers, and leave someone to review', a
   expect((await ok((await signIn(PASSENGER)).get('/wallet'))).balance).toBeGreaterThan(100_000);
 });
 
+test('sample cars stand in several cities, with pictures and earned ratings', async () => {
+  const { items } = await ok((await server.person()).get('/cars', { sort: 'rating' }));
+  const cities = new Set(items.map((car: { cityPlaceId: string }) => car.cityPlaceId));
+  expect(cities.size).toBeGreaterThanOrEqual(5);
+  expect(items[0]).toMatchObject({ ratingAvg: 5, ratingCount: 1 });
+  expect((await server.anonymous.get(items[0].photoUrls[0])).type).toBe('image/jpeg');
+});
+
 test('a second start adds nothing', async () => {
   const before = await census();
   await replenish();

@@ -18,6 +18,10 @@ test('an owner lists a car, through a failed upload and a restart', async ({
   await phone.tap(t('cars.mine.title'));
   await phone.sees(t('cars.mine.none'));
   await phone.tap(t('cars.listing.title'));
+  await phone.fill(t('cars.fields.model'), 'Lada');
+  await phone.tap(t('cars.listing.discard'));
+  await phone.tapInDialog(t('common.remove'));
+  await phone.tap(t('cars.listing.title'));
   await phone.tap(t('common.continue'));
   await phone.sees(t('errors.REQUIRED'));
   await phone.fill(t('cars.fields.model'), 'هيونداي إلنترا');
@@ -75,7 +79,7 @@ test('an owner lists a car, through a failed upload and a restart', async ({
     cityPlaceId: 'alexandria',
     calendar: [{ ...wedding, state: 'blocked' }],
   });
-  const largePhoto = await owner.download(car.photoUrls[1]!);
+  const largePhoto = await fetch(server.url + car.photoUrls[1]);
   expect((await sharp(await largePhoto.arrayBuffer()).metadata()).width).toBe(1600);
 });
 

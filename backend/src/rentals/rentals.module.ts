@@ -47,6 +47,6 @@ import { RulingsService } from './rulings.service';
     RentalDeadlines,
     RentalAccounts,
   ],
-  exports: [RequestsService, HandoversService, ClaimsService],
+  exports: [RequestsService, RentalEvidence, HandoversService, ClaimsService],
 })
 export class RentalsModule {}

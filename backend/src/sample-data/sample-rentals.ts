@@ -10,6 +10,7 @@ import { NotificationsService } from '../notifications/notifications.service';
 import { RatingsService } from '../ratings/ratings.service';
 import { ClaimsService } from '../rentals/claims.service';
 import { HandoversService } from '../rentals/handovers.service';
+import { RentalEvidence } from '../rentals/rental-evidence';
 import type { Rental } from '../rentals/rental.entity';
 import { RequestsService } from '../rentals/requests.service';
 import { samplePerson } from './sample-cast';
@@ -27,6 +28,7 @@ export class SampleRentals {
   constructor(
     private readonly people: SamplePeople,
     private readonly requests: RequestsService,
+    private readonly evidence: RentalEvidence,
     private readonly handovers: HandoversService,
     private readonly claims: ClaimsService,
     private readonly ratings: RatingsService,
@@ -65,7 +67,7 @@ export class SampleRentals {
     const { id, ownerId, renterId } = rental;
     const { [stage]: inspection } = await this.handovers.record(ownerId, id, {
       stage,
-      photoUrls: [await this.handovers.savePhoto(ownerId, id, photo)],
+      photoUrls: [await this.evidence.save(ownerId, id, photo)],
       odometer: ODOMETER_KM[stage],
       fuelPercent: 100,
       note: '',

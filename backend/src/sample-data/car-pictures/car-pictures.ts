@@ -10,7 +10,7 @@ export interface CarLook {
 }
 
 const picture = (shapes: string): string =>
-  `<svg xmlns="http://www.w3.org/2000/svg" width="960" height="600" viewBox="0 0 1280 800">
+  `<svg xmlns="http://www.w3.org/2000/svg" width="960" height="570" viewBox="0 40 1280 760">
     <linearGradient id="gloss" x2="0" y2="1">
       <stop stop-color="#FFF" stop-opacity=".35"/><stop offset=".5" stop-color="#FFF" stop-opacity=".04"/>
       <stop offset=".62" stop-opacity=".04"/><stop offset="1" stop-opacity=".35"/>

@@ -1,6 +1,6 @@
-export const HORIZON = 520;
+const HORIZON = 520;
 
-export interface Light {
+interface Light {
   sky: [top: string, bottom: string];
   sun: string;
   sunHeight: number;
@@ -68,7 +68,7 @@ const water = (light: Light, depth: number): string =>
    <path d="M30-30h90M150 10h70M1130-40h110M1080 14h90M620-50h120" stroke="${light.sun}"
      stroke-width="4" stroke-linecap="round" opacity=".45"/>`;
 
-export const LANDMARKS = {
+const LANDMARKS = {
   pyramids: (light) => `${pyramid(light, 640, 300)}${pyramid(light, 320, 370)}
     ${pyramid(light, 1090, 190)}
     <path d="M0-30q300-50 640 0t640-20V50H0z" fill="${light.near}"/>`,

@@ -138,6 +138,7 @@ export const cars: Translation<typeof english, typeof CARS_ERRORS> = {
   listing: {
     title: 'اعرض سيارتك',
     resume: 'أكمل إعلانك',
+    discard: 'حذف المسودة',
     draftKept: 'نحفظ ما تكتبه أولًا بأول',
     steps: {
       basics: 'بيانات السيارة',

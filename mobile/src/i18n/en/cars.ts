@@ -123,6 +123,7 @@ export const cars = {
   listing: {
     title: 'List a car',
     resume: 'Finish your listing',
+    discard: 'Discard draft',
     draftKept: 'Saved as you go',
     steps: {
       basics: 'Your car',

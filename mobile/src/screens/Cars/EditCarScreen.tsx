@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { updateCar, useCar } from '../../api/cars';
 import { ActionButton } from '../../components/ActionButton';
 import { Stack } from '../../components/Layout';
-import { Loaded } from '../../components/Loaded';
+import { LoadedScreen } from '../../components/LoadedScreen';
 import { Screen } from '../../components/Screen';
 import { showToast } from '../../components/Toasts';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
@@ -51,12 +51,8 @@ const CarEditor = ({ car, onSaved }: { car: CarDetails; onSaved(): void }): Reac
   );
 };
 
-export const EditCarScreen = ({ route, navigation }: ScreenProps<'EditCar'>): ReactNode => {
-  const query = useCar({ id: route.params.carId });
-  if (query.data) return <CarEditor car={query.data} onSaved={navigation.goBack} />;
-  return (
-    <Screen title={t('cars.manage.edit')}>
-      <Loaded query={query}>{() => null}</Loaded>
-    </Screen>
-  );
-};
+export const EditCarScreen = ({ route, navigation }: ScreenProps<'EditCar'>): ReactNode => (
+  <LoadedScreen title={t('cars.manage.edit')} query={useCar({ id: route.params.carId })}>
+    {(car) => <CarEditor car={car} onSaved={navigation.goBack} />}
+  </LoadedScreen>
+);

@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { useDriverGate } from '../../hooks/useDriverGate';
 import { t } from '../../i18n';
-import { useCarDraft } from './listing/carDraft';
+import { useHasCarDraft } from './listing/carDraft';
 
 export const ListCarButton = (): ReactNode => {
   const navigation = useNavigation();
   const asDriver = useDriverGate();
-  const hasDraft = useCarDraft(({ values }) => values !== undefined);
+  const hasDraft = useHasCarDraft();
   return (
     <Button
       icon={hasDraft ? 'create-outline' : 'add'}

@@ -6,8 +6,10 @@ import { Stack } from '../../components/Layout';
 import { Screen } from '../../components/Screen';
 import { StepProgress } from '../../components/StepProgress';
 import { showToast } from '../../components/Toasts';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/screenTable';
+import { DiscardDraftButton } from './listing/DiscardDraftButton';
 import { LISTING_STEPS } from './listing/listingSteps';
 import { useListingFlow } from './listing/useListingFlow';
 import { Section } from './Section';
@@ -16,10 +18,15 @@ const PHOTOS_STEP = LISTING_STEPS.findIndex(({ name }) => name === 'photos');
 
 export const ListCarScreen = ({ navigation }: ScreenProps<'ListCar'>): ReactNode => {
   const [isUploading, setUploading] = useState(false);
+  const allowLeaving = useLeaveGuard(isUploading);
   const { form, step, goTo, goOn, publish } = useListingFlow(() => {
     showToast(t('cars.listing.published'));
     navigation.popTo('MyCars');
   });
+  const leave = (): void => {
+    allowLeaving();
+    navigation.goBack();
+  };
   const finish = isUploading ? (
     <Button
       variant="secondary"
@@ -37,6 +44,7 @@ export const ListCarScreen = ({ navigation }: ScreenProps<'ListCar'>): ReactNode
       title={t('cars.listing.title')}
       subtitle={t('cars.listing.draftKept')}
       onBack={step > 0 ? () => goTo(step - 1) : undefined}
+      actions={<DiscardDraftButton onDiscarded={leave} />}
       footer={isLast ? finish : <Button label={t('common.continue')} onPress={goOn} />}
     >
       <StepProgress step={step} count={LISTING_STEPS.length} />

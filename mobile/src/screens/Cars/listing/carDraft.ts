@@ -6,4 +6,6 @@ export const useCarDraft = createAccountStore<{ step: number; values?: TypedCar 
   step: 0,
 });
 
+export const useHasCarDraft = (): boolean => useCarDraft(({ values }) => values !== undefined);
+
 export const discardCarDraft = (): void => useCarDraft.setState({ step: 0 }, true);

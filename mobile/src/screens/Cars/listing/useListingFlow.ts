@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent } from 'react';
+import { createCar } from '../../../api/cars';
 import { discardCarDraft, useCarDraft } from './carDraft';
 import { BLANK_CAR, type CarForm, useCarForm } from './carForm';
 import { LISTING_STEPS } from './listingSteps';
-import { createCar } from '../../../api/cars';
 
 interface ListingFlow {
   form: CarForm;
