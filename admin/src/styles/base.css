@@ -114,6 +114,10 @@ kbd {
   gap: 16px;
 }
 
+:is(.columns, .photos):empty {
+  display: none;
+}
+
 .tone-neutral {
   --tone: var(--muted);
 }

@@ -54,7 +54,7 @@ const CaseDetails = ({ file }: { file: CaseFile }): ReactNode => (
         <small>{file.resolvedBy ?? t('cases.settledByParties')}</small>
       </Card>
     )}
-    {file.note && (
+    {file.kind === 'report' && file.note && (
       <Card title={t('cases.note')}>
         <p dir="auto">{file.note}</p>
       </Card>
