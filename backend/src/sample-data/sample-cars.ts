@@ -12,8 +12,6 @@ import type { SampleCar, SampleGarage } from './sample-fleet';
 import { SamplePeople } from './sample-people';
 import { SampleRentals } from './sample-rentals';
 
-const BLOCKED_DAYS_AHEAD = [9, 10, 11];
-
 @Injectable()
 export class SampleCars {
   constructor(
@@ -38,7 +36,8 @@ export class SampleCars {
     const photoUrls: string[] = [];
     for (const photo of photos) photoUrls.push(await this.files.save(ownerId, photo, 'everyone'));
 
-    const blockedDates = BLOCKED_DAYS_AHEAD.map((days) => addDays(cairoDate(clock.now()), days));
+    const today = cairoDate(clock.now());
+    const blockedDates = sample.blockedDaysAhead?.map((days) => addDays(today, days));
     const car = await this.listings.create(ownerId, { ...sample.listing, photoUrls, blockedDates });
     const [cover] = photos;
     if (sample.review && cover) await this.rentals.earnReview(car, cover, sample.review, clock);

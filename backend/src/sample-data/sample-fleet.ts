@@ -8,6 +8,7 @@ import type { SamplePerson } from './sample-people';
 export interface SampleCar {
   listing: Omit<NewCar, 'photoUrls'>;
   look: CarLook;
+  blockedDaysAhead?: number[];
   /** From a past renter. */
   review?: { stars: number; comment: string };
 }
@@ -53,6 +54,7 @@ export const SAMPLE_GARAGES: SampleGarage[] = [
       {
         listing: listing('Nissan Sunny', 2023, 'cairo', 950, {}),
         look: { body: 'sedan', paint: '#F1F3F5', landmark: 'city', light: 'sunset' },
+        blockedDaysAhead: [9, 10, 11],
         review: { stars: 5, comment: 'استلمتها في الميعاد، واستهلاكها في البنزين ممتاز.' },
       },
       {
@@ -98,6 +100,7 @@ export const SAMPLE_GARAGES: SampleGarage[] = [
           deposit: pounds(0),
         }),
         look: { body: 'hatchback', paint: '#D7263D', landmark: 'corniche', light: 'noon' },
+        blockedDaysAhead: [5, 6],
         review: { stars: 4, comment: 'خفيفة وركنتها سهلة، بس الشنطة صغيرة.' },
       },
       {
