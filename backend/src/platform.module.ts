@@ -12,6 +12,7 @@ import { Database } from './database/database';
 import { Deadlines } from './deadlines/deadlines';
 import { ErrorFilter } from './errors/error.filter';
 import { EventBus } from './events/event-bus';
+import { FileContents } from './files/file-contents';
 import { DiskFileStore, FileStore } from './files/file-store';
 import { FilesController } from './files/files.controller';
 import { FilesService } from './files/files.service';
@@ -56,6 +57,7 @@ export class PlatformModule {
       controllers: [HealthController, FilesController],
       providers: [
         ...shared,
+        FileContents,
         { provide: APP_GUARD, useClass: AccessGuard },
         { provide: APP_INTERCEPTOR, useClass: IdempotencyInterceptor },
         { provide: APP_PIPE, useClass: RequestPipe },

@@ -1,6 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { readdir } from 'node:fs/promises';
-import { join } from 'node:path';
 import { DAY, MINUTE } from '@intercity/domain/durations';
 import { Secret } from '../src/config/secret';
 import { Settings } from '../src/config/settings';
@@ -13,6 +11,7 @@ import { returnedRental } from './support/rentals';
 import { acceptedJob, someServiceRequest } from './support/services';
 import { describeOnPostgres, useTestServer } from './support/test-server';
 import { addVehicle, driverWithTrip, postTrip, tripRequest } from './support/trips';
+import { storedFiles } from './support/uploads';
 
 const server = useTestServer({ SUPPORT_EMAIL: 'help@example.com' });
 
@@ -43,7 +42,7 @@ async function signIn(phone: string) {
 
 /** Every table, and the file store, that holds this text anywhere. */
 async function placesHolding(text: string) {
-  const files = await readdir(join(server.app.get(Settings).dataDir, 'uploads'));
+  const files = await storedFiles(server.app.get(Settings).dataDir);
   const places = files.filter((name) => name.includes(text));
   const tables = await server.db.rows(
     `SELECT tablename FROM pg_tables WHERE schemaname = 'public'`,

@@ -10,10 +10,10 @@ import { Clock } from '../clock/clock';
 import { newId } from '../database/columns';
 import { Database } from '../database/database';
 import { EventBus } from '../events/event-bus';
+import { FilesService } from '../files/files.service';
 import { AccountDeleted, AccountSuspended } from '../users/account.events';
 import { UsersService } from '../users/users.service';
 import { CarCalendar } from './car-calendar';
-import { CarPhotos } from './car-photos';
 import { Car } from './car.entity';
 import { CarWithdrawn } from './car.events';
 import type { CarChanges, NewCar } from './cars.requests';
@@ -53,7 +53,7 @@ export class CarListings {
     private readonly events: EventBus,
     private readonly users: UsersService,
     private readonly calendar: CarCalendar,
-    private readonly photos: CarPhotos,
+    private readonly files: FilesService,
   ) {
     events.on(AccountSuspended, ({ userId }) => this.pauseAllOf(userId));
     events.on(AccountDeleted, ({ userId }) => this.retireAllOf(userId));
@@ -70,7 +70,7 @@ export class CarListings {
       const { blockedDates, ...details } = withoutRepeats(given);
       const car = { ...NEW_LISTING, ...details, id: newId(), createdAt: this.clock.now(), ownerId };
       this.assertSound(car, blockedDates);
-      await this.photos.assertOwn(ownerId, car.photoUrls);
+      await this.files.showOnly(car, car.photoUrls);
       await this.db.insert(Car, car);
       if (blockedDates) await this.calendar.blockOnly(car.id, blockedDates);
       return car;
@@ -82,13 +82,9 @@ export class CarListings {
     return this.db.transaction(async () => {
       if (changes.active) await this.lockOwnerInGoodStanding(ownerId);
       const car = await this.lockOwned(ownerId, carId);
-      const formerPhotos = car.photoUrls;
       this.assertSound({ ...car, ...changes }, blockedDates);
       await this.db.update(Car, car, changes);
-      if (changes.photoUrls) {
-        await this.photos.assertOwn(ownerId, changes.photoUrls);
-        await this.photos.removeUnused(ownerId, formerPhotos);
-      }
+      if (changes.photoUrls) await this.files.showOnly(car, changes.photoUrls);
       if (blockedDates) await this.calendar.blockOnly(carId, blockedDates);
     });
   }
@@ -126,7 +122,6 @@ export class CarListings {
 
   /** Keeps only what a past renter's history needs. */
   private async retire(car: Car): Promise<void> {
-    const { photoUrls } = car;
     await this.db.update(Car, car, {
       active: false,
       removedAt: this.clock.now(),
@@ -135,7 +130,7 @@ export class CarListings {
       plate: null,
       handoverAddress: null,
     });
-    await this.photos.removeUnused(car.ownerId, photoUrls);
+    await this.files.showOnly(car, []);
     await this.calendar.blockOnly(car.id, []);
   }
 

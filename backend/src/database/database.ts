@@ -16,7 +16,6 @@ interface Transaction {
   manager: EntityManager;
   client: PoolClient;
   onCommit: Effect[];
-  onRollback: Effect[];
   isOpen: boolean;
 }
 
@@ -59,10 +58,6 @@ export class Database implements OnApplicationShutdown {
   afterCommit(effect: Effect): void {
     if (this.current) this.current.onCommit.push(effect);
     else void this.runEffects([effect]);
-  }
-
-  afterRollback(effect: Effect): void {
-    this.current?.onRollback.push(effect);
   }
 
   /** Runs a prepared statement. Values go in `values`, so that the set of SQL texts stays small. */
@@ -157,19 +152,13 @@ export class Database implements OnApplicationShutdown {
 
   private async runOnce<Result>(work: () => Promise<Result>): Promise<Result> {
     const onCommit: Effect[] = [];
-    const onRollback: Effect[] = [];
-    try {
-      const result = await this.connection.dataSource.transaction(async (manager) => {
-        const client = (await manager.queryRunner?.connect()) as PoolClient;
-        const transaction: Transaction = { manager, client, onCommit, onRollback, isOpen: true };
-        return this.transactions.run(transaction, work).finally(() => (transaction.isOpen = false));
-      });
-      await this.runEffects(onCommit);
-      return result;
-    } catch (error) {
-      await this.runEffects(onRollback);
-      throw error;
-    }
+    const result = await this.connection.dataSource.transaction(async (manager) => {
+      const client = (await manager.queryRunner?.connect()) as PoolClient;
+      const transaction: Transaction = { manager, client, onCommit, isOpen: true };
+      return this.transactions.run(transaction, work).finally(() => (transaction.isOpen = false));
+    });
+    await this.runEffects(onCommit);
+    return result;
   }
 
   private async runEffects(effects: Effect[]): Promise<void> {

@@ -27,7 +27,7 @@ export interface Deadline<Row extends Identified> {
 @Injectable()
 export class Deadlines implements OnModuleDestroy {
   private readonly deadlines: Deadline<Identified>[] = [];
-  private readonly purges: string[] = [];
+  private readonly chores: { name: string; run(): Promise<unknown> }[] = [];
   private readonly stopping = new AbortController();
   private running?: Promise<void>;
 
@@ -54,19 +54,21 @@ export class Deadlines implements OnModuleDestroy {
   /** Registers the plain deletion of rows that match `due`. */
   expire(entity: EntityTarget<object>, due: string): void {
     const table = this.db.tableOf(entity);
-    this.purges.push(
-      `DELETE FROM ${table} WHERE ctid = ANY(ARRAY(
-         SELECT ctid FROM ${table} WHERE ${due} LIMIT ${PURGE_SIZE} FOR UPDATE SKIP LOCKED))`,
-    );
+    const purge = `DELETE FROM ${table} WHERE ctid = ANY(ARRAY(
+      SELECT ctid FROM ${table} WHERE ${due} LIMIT ${PURGE_SIZE} FOR UPDATE SKIP LOCKED))`;
+    this.onEachSweep(`purge ${table}`, () => this.db.rows(purge, [this.clock.now()]));
+  }
+
+  /** Registers tidying, which runs after the deadlines. */
+  onEachSweep(name: string, run: () => Promise<unknown>): void {
+    this.chores.push({ name, run });
   }
 
   async sweep(): Promise<void> {
     for (const deadline of this.deadlines) {
       await this.enforceAll(deadline).catch(this.logFailure(deadline.name));
     }
-    for (const purge of this.purges) {
-      await this.db.rows(purge, [this.clock.now()]).catch(this.logFailure('purge'));
-    }
+    for (const chore of this.chores) await chore.run().catch(this.logFailure(chore.name));
   }
 
   private async sweepUntilStopped(): Promise<void> {

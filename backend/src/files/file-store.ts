@@ -1,5 +1,5 @@
-import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
+import { mkdir, readdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
 import { Injectable } from '@nestjs/common';
 import { Settings } from '../config/settings';
 
@@ -7,6 +7,7 @@ export abstract class FileStore {
   abstract write(name: string, content: Buffer): Promise<void>;
   abstract read(name: string): Promise<Buffer>;
   abstract remove(name: string): Promise<void>;
+  abstract namesIn(folder: string): Promise<string[]>;
 }
 
 @Injectable()
@@ -18,8 +19,9 @@ export class DiskFileStore implements FileStore {
   }
 
   async write(name: string, content: Buffer): Promise<void> {
-    await mkdir(this.directory, { recursive: true, mode: 0o700 });
-    await writeFile(join(this.directory, name), content, { flush: true });
+    const path = join(this.directory, name);
+    await mkdir(dirname(path), { recursive: true, mode: 0o700 });
+    await writeFile(path, content, { flush: true });
   }
 
   read(name: string): Promise<Buffer> {
@@ -28,5 +30,12 @@ export class DiskFileStore implements FileStore {
 
   remove(name: string): Promise<void> {
     return rm(join(this.directory, name), { force: true });
+  }
+
+  namesIn(folder: string): Promise<string[]> {
+    return readdir(join(this.directory, folder)).catch((error: NodeJS.ErrnoException) => {
+      if (error.code === 'ENOENT') return [];
+      throw error;
+    });
   }
 }

@@ -40,7 +40,7 @@ export class ClaimsService {
     return this.store.act(ownerId, rentalId, 'claim', async (rental) => {
       const items = claimItemsOf(rental, given);
       assertClaimStands(items, note);
-      await this.evidence.assertUploadedBy('owner', rental, photoUrls);
+      await this.evidence.attach('owner', rental, photoUrls);
 
       const answerBy = toInstant(later(this.clock.now(), CLAIM_WINDOW));
       const claim: Claim = {

@@ -22,7 +22,7 @@ export class DisputesService {
     reason: DisputeReason,
     { note, photoUrls }: RentalComplaint,
   ): Promise<void> {
-    await this.evidence.assertUploadedBy(by, rental, photoUrls);
+    await this.evidence.attach(by, rental, photoUrls);
     const others = rental.complaints.filter((complaint) => complaint.reason !== reason);
     await this.store.update(rental, { complaints: [...others, { reason, by, note, photoUrls }] });
 

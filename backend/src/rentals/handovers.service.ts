@@ -53,7 +53,7 @@ export class HandoversService {
     const { stage, photoUrls, fuelPercent, note } = given;
     return this.store.act(userId, rentalId, 'inspect', async (rental, role) => {
       if (stage !== stageOf(rental)) throw new Refusal('WRONG_STATUS', { status: rental.status });
-      await this.evidence.assertUploadedBy(role, rental, photoUrls);
+      await this.evidence.attach(role, rental, photoUrls);
       await this.checkLicence(rental, role, given.licenceSeen);
 
       const now = this.clock.now();

@@ -24,8 +24,9 @@ export class RentalEvidence {
     return this.files.save(userId, photo, [userId, rental[`${other}Id`]]);
   }
 
-  assertUploadedBy(role: RentalRole, rental: Rental, photoUrls: string[]): Promise<void> {
+  /** Keeps the photos with the rental, and refuses any that this side did not upload for it. */
+  attach(role: RentalRole, rental: Rental, photoUrls: string[]): Promise<void> {
     const [userId, otherId] = [rental[`${role}Id`], rental[`${otherRole(role)}Id`]];
-    return this.files.assertSharedWith(userId, otherId, photoUrls, 'photoUrls');
+    return this.files.use({ id: rental.id, ownerId: userId }, otherId, photoUrls, 'photoUrls');
   }
 }

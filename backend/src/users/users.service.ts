@@ -67,9 +67,9 @@ export class UsersService {
     return this.db.transaction(async () => {
       const user = await this.lockLive(userId);
       const { photoUrl } = changes;
-      if (photoUrl) await this.files.assertOwnPublicPhotos(userId, [photoUrl], 'photoUrl');
-      if (user.photoUrl && photoUrl !== undefined && photoUrl !== user.photoUrl) {
-        await this.files.remove(userId, [user.photoUrl]);
+      if (photoUrl !== undefined) {
+        const profile = { id: userId, ownerId: userId };
+        await this.files.showOnly(profile, photoUrl ? [photoUrl] : [], 'photoUrl');
       }
       await this.db.update(User, user, changes);
       return user;

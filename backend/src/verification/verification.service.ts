@@ -64,12 +64,13 @@ export class VerificationService {
     return this.db.transaction(async () => {
       const user = await this.users.lockLive(userId);
       await this.discardEarlier(userId, type);
+      const id = newId();
       const document = await this.db.insert(Document, {
-        id: newId(),
+        id,
         createdAt: this.clock.now(),
         userId,
         type,
-        fileUrl: await this.files.save(userId, photo, [userId]),
+        fileUrl: await this.files.save(userId, photo, [userId], [id]),
         status: 'pending',
         reason: null,
         reviewedAt: null,
