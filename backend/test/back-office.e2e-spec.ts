@@ -2,6 +2,7 @@ import { MINUTE } from '@intercity/domain/durations';
 import { piastres } from '@intercity/domain/money';
 import { newId } from '../src/database/columns';
 import { WalletService } from '../src/wallet/wallet.service';
+import { auditedActions } from './support/audit';
 import { acceptedBooking, driveToTheEnd } from './support/bookings';
 import { Client, nextEvent, ok, refused } from './support/client';
 import { somePhoto } from './support/photos';
@@ -107,6 +108,15 @@ test('the audit log names who viewed and who decided, and about whom', async () 
   expect(
     (await ok(operator.get('/admin/audit', { operatorId, decisionsOnly: true }))).items,
   ).toHaveLength(1);
+});
+
+test('watching a car is audited once for each sitting', async () => {
+  const { trip } = await acceptedBooking(server);
+  for (const minutes of [0, 14, 1]) {
+    server.clock.advance(minutes * MINUTE);
+    await ok(operator.get(`/admin/trips/${trip.id}/position`));
+  }
+  expect(await auditedActions(server, trip.id)).toEqual(['position.viewed', 'position.viewed']);
 });
 
 test('a user is found by phone or name, however it is typed', async () => {

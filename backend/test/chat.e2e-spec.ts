@@ -1,5 +1,6 @@
 import { MAX_MESSAGES_PER_MINUTE } from '@intercity/domain/chat';
 import { DAY, MINUTE } from '@intercity/domain/durations';
+import { auditedActions } from './support/audit';
 import { acceptedBooking, pendingBooking, riderOn } from './support/bookings';
 import { type Client, ok, refused } from './support/client';
 import { listen } from './support/listener';
@@ -177,6 +178,7 @@ test('an operator reads a thread through a report or an SOS about it', async () 
     const { items } = await ok(operator.get(`/admin/cases/${id}/messages`));
     expect(items).toMatchObject([{ body: 'Slow down', sender: { id: rider.id } }]);
     await refused(driver.get(`/admin/cases/${id}/messages`));
+    expect(await auditedActions(server, id)).toEqual(['chat.viewed']);
   }
 });
 

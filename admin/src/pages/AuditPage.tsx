@@ -20,7 +20,7 @@ const momentText = ({ createdAt }: AuditEntryView): string =>
 
 const Action = ({ action, subjectId }: AuditEntryView): ReactNode => {
   const words = t(`audit.actions.${action}`, action);
-  return action.startsWith('case.') ? <Link to={`/cases/${subjectId}`}>{words}</Link> : words;
+  return /^(case|chat)\./.test(action) ? <Link to={`/cases/${subjectId}`}>{words}</Link> : words;
 };
 
 function detailText([name, value]: [string, string | number]): string {

@@ -1,6 +1,6 @@
 import { chatStateOf, type Thread } from '@intercity/domain/chat';
 import { Injectable } from '@nestjs/common';
-import { Case } from '../cases/case.entity';
+import type { Case } from '../cases/case.entity';
 import { Clock } from '../clock/clock';
 import { Database } from '../database/database';
 import { Deals } from '../deals/deals';
@@ -58,8 +58,10 @@ export class ChatQueries {
     return pageOf(rows, query, (row) => row);
   }
 
-  async messagesInCase(caseId: string, query: PageQuery): Promise<Page<CaseMessage>> {
-    const { subjectId, reporterId } = await this.db.get(Case, caseId);
+  async messagesInCase(
+    { subjectId, reporterId }: Case,
+    query: PageQuery,
+  ): Promise<Page<CaseMessage>> {
     const rows = await this.db.rows<Message & { sender: PublicProfile }>(IN_CASE, [
       subjectId,
       reporterId,

@@ -11,6 +11,8 @@ export const audit: Arabic<typeof english> = {
   empty: 'لا شيء بعد. يُسجَّل هنا كل قرار وكل مستند يُطَّلع عليه.',
   actions: {
     file: { viewed: 'اطّلع على صورة خاصة' },
+    chat: { viewed: 'اطّلع على محادثة في حالة' },
+    position: { viewed: 'اطّلع على موقع سيارة' },
     document: { approved: 'قبِل مستندًا', rejected: 'رفض مستندًا' },
     withdrawal: { paid: 'صرف طلب سحب', rejected: 'رفض طلب سحب' },
     transfer: { confirmed: 'أكّد تحويلًا', rejected: 'رفض تحويلًا' },

@@ -8,6 +8,8 @@ export const audit = {
   empty: 'Nothing yet. Each decision and each document viewed is listed here.',
   actions: {
     file: { viewed: 'Viewed a private photo' },
+    chat: { viewed: 'Read the chat of a case' },
+    position: { viewed: 'Viewed where a car is' },
     document: { approved: 'Approved a document', rejected: 'Rejected a document' },
     withdrawal: { paid: 'Paid a withdrawal', rejected: 'Rejected a withdrawal' },
     transfer: { confirmed: 'Confirmed a transfer', rejected: 'Rejected a transfer' },
