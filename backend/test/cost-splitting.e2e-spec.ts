@@ -151,6 +151,17 @@ describe('companions', () => {
     expect(await refusalOf(await verified(250))).toBe('INVITATION_TAKEN');
   });
 
+  test('a companion cannot also book the trip, until that seat is given up', async () => {
+    const ride = await acceptedBooking(server);
+    const companion = await server.person({ pounds: 500 });
+    await ok(join(companion, await invite(ride)));
+
+    expect((await refused(requestSeats(companion, ride.trip))).code).toBe('ALREADY_BOOKED');
+
+    await ok(ride.rider.post(`/bookings/${ride.booking.id}/cancel`));
+    await ok(requestSeats(companion, ride.trip));
+  });
+
   test('invitations end when the trip starts', async () => {
     const ride = await acceptedBooking(server);
     const token = await invite(ride);

@@ -32,6 +32,10 @@ const PARTIES = `
 const LOCK_TRIP = `
   SELECT * FROM trips WHERE id = (SELECT "tripId" FROM bookings WHERE id = $1) FOR NO KEY UPDATE`;
 
+const COMPANION_SEAT = `
+  SELECT FROM invitations JOIN bookings ON bookings.id = "bookingId"
+  WHERE "tripId" = $1 AND "companionId" = $2 AND ${IS_LIVE}`;
+
 /** The ids of the live bookings on which the person `$1` rides, as booker or companion. */
 export const LIVE_IDS_OF_RIDER = `
   SELECT id FROM bookings WHERE "passengerId" = $1 AND ${IS_LIVE}
@@ -78,6 +82,10 @@ export class BookingStore {
     return this.db.rows<Party>(`${PARTIES} WHERE "tripId" = $1 AND ${IS_LIVE} ORDER BY id`, [
       tripId,
     ]);
+  }
+
+  async isCompanionOn(tripId: string, userId: string): Promise<boolean> {
+    return (await this.db.row(COMPANION_SEAT, [tripId, userId])) !== undefined;
   }
 
   /** In the order in which their trips must be locked. */

@@ -79,6 +79,8 @@ export class BookingsService {
   book(passenger: Rider, request: NewBooking): Promise<Booking> {
     return this.db.transaction(async () => {
       const trip = await this.db.lock(Trip, request.tripId);
+      if (await this.store.isCompanionOn(trip.id, passenger.id))
+        throw new Refusal('ALREADY_BOOKED');
       const booking = await this.db
         .insert(Booking, draftBooking(trip, passenger, request, this.clock.now()))
         .catch(onBreachOf(ONE_LIVE_BOOKING, () => new Refusal('ALREADY_BOOKED')));
