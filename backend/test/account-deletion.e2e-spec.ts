@@ -166,6 +166,34 @@ test('a closing withdrawal takes the whole balance, however small', async () => 
   await ok(person.delete('/me'));
 });
 
+test('a suspension follows the number to a new account, until an operator lifts it', async () => {
+  const [person, operator] = [await server.person(), await server.operator()];
+  const { phone } = person;
+  const startAfresh = async (leaver: Client) => {
+    await ok(leaver.delete('/me'));
+    const kept = await server.db.rows('SELECT * FROM suspended_numbers');
+    await ok(server.anonymous.post('/auth/otp/request', { phone }));
+    const code = server.codes.get(phone);
+    return { kept, ...(await ok(server.anonymous.post('/auth/otp/verify', { phone, code }))) };
+  };
+  await ok(operator.post(`/admin/users/${person.id}/suspend`, { reason: 'Fraud' }));
+
+  const { kept, user, token } = await startAfresh(person);
+
+  const returner = new Client(server.url, token);
+  expect(kept).toEqual([{ phoneHash: server.app.get(Secret).hash(phone) }]);
+  expect(user.isSuspended).toBe(true);
+  expect(await refused(returner.post('/top-ups', { amount: 5000 }))).toMatchObject({
+    code: 'ACCOUNT_SUSPENDED',
+  });
+  // The app asks for a name before it shows anything, the suspension included.
+  await ok(returner.patch('/me', { name: 'Back Again' }));
+  expect((await refused(returner.patch('/me', { name: 'Other' }))).code).toBe('ACCOUNT_SUSPENDED');
+
+  await ok(operator.post(`/admin/users/${user.id}/restore`));
+  expect(await startAfresh(returner)).toMatchObject({ kept: [], user: { isSuspended: false } });
+});
+
 test('a balance is given up only by naming it exactly', async () => {
   const person = await server.person({ pounds: 60 });
   const { fees } = await server.books();

@@ -10,6 +10,7 @@ import { EventBus } from '../events/event-bus';
 import { FilesService } from '../files/files.service';
 import { IdempotencyKey } from '../idempotency/idempotency-key.entity';
 import { AccountDeleted } from '../users/account.events';
+import { SuspendedNumber } from '../users/suspended-number.entity';
 import { User } from '../users/user.entity';
 import { SecondErasure } from './second-erasure.entity';
 
@@ -52,10 +53,14 @@ export class Erasure {
     });
   }
 
-  async erase({ id, phone }: User): Promise<void> {
+  async erase({ id, phone, suspendedAt }: User): Promise<void> {
     const deletedAt = this.clock.now();
     await this.removeRecordsOf(id);
-    if (phone) await this.db.manager.delete(SignInCode, this.secret.hash(phone));
+    if (phone) {
+      const phoneHash = this.secret.hash(phone);
+      await this.db.manager.delete(SignInCode, phoneHash);
+      if (suspendedAt) await this.db.insert(SuspendedNumber, { phoneHash });
+    }
     await this.db.update(User, { id }, { ...NOBODY, deletedAt });
     await this.db.insert(SecondErasure, { id, dueAt: later(deletedAt, LONGER_THAN_ANY_REQUEST) });
   }

@@ -32,7 +32,7 @@ export const PRIVACY: Record<PageLanguage, Policy> = {
           'Other users see your name, photo, ratings and verification badge. They never see your number, e-mail, documents or wallet.',
           'A plate and a handover address are shown only after a booking is accepted.',
           'Anyone with a shared trip link sees the car, its position and the driver’s first name, until the link ends.',
-          'Our team sees what it needs to review documents, payments and reports. Every view of a document is recorded.',
+          'Our team sees what it needs to review documents, payments and reports. Every view of a document, a chat or a car’s position is recorded.',
           'The app has no advertising or analytics. We remove the location hidden in each photo that you upload.',
         ],
       },
@@ -59,7 +59,7 @@ export const PRIVACY: Record<PageLanguage, Policy> = {
           'يرى المستخدمون اسمك وصورتك وتقييماتك وعلامة التوثيق، ولا يرون أبدًا رقمك أو بريدك أو مستنداتك أو محفظتك.',
           'لا يظهر رقم اللوحة وعنوان الاستلام إلا بعد قبول الحجز.',
           'من يصله رابط مشاركة الرحلة يرى السيارة وموقعها والاسم الأول للسائق، إلى أن ينتهي الرابط.',
-          'يطّلع فريقنا على ما يحتاجه لمراجعة المستندات والمدفوعات والبلاغات، ونسجّل كل اطّلاع على مستند.',
+          'يطّلع فريقنا على ما يحتاجه لمراجعة المستندات والمدفوعات والبلاغات، ونسجّل كل اطّلاع على مستند أو محادثة أو موقع سيارة.',
           'لا إعلانات ولا أدوات تحليل في التطبيق، ونزيل بيانات الموقع المخفية في كل صورة ترفعها.',
         ],
       },
@@ -87,6 +87,7 @@ export const ACCOUNT_DELETION: Record<PageLanguage, Policy> = {
         points: [
           'We remove your name, number, e-mail, photos, documents, plates, addresses, messages and payout details, and sign you out everywhere.',
           'We keep the record of payments without your name. People you travelled with keep their history, where you appear as “Deleted user”.',
+          'If your account is suspended, we keep a coded fingerprint of your number, and not the number itself, so that a new account with it starts suspended too.',
         ],
       },
     ],
@@ -110,6 +111,7 @@ export const ACCOUNT_DELETION: Record<PageLanguage, Policy> = {
         points: [
           'نحذف اسمك ورقمك وبريدك وصورك ومستنداتك وأرقام لوحاتك وعناوينك ورسائلك وبيانات السحب، ونسجّل خروجك من كل الأجهزة.',
           'نحتفظ بسجل المدفوعات دون اسمك. يبقى سجل من سافروا معك كما هو، وتظهر فيه باسم «حساب محذوف».',
+          'إذا كان حسابك موقوفًا، نحتفظ ببصمة مشفّرة لرقمك لا بالرقم نفسه، ليبدأ أي حساب جديد به موقوفًا أيضًا.',
         ],
       },
     ],

@@ -1,5 +1,5 @@
 import { Body, Controller, Get, Patch } from '@nestjs/common';
-import { Me } from '../access/access.decorators';
+import { EvenIfSuspended, Me } from '../access/access.decorators';
 import type { SignedInUser } from '../access/caller';
 import { Returns } from '../http/routes';
 import { ProfileChanges } from './users.requests';
@@ -16,6 +16,7 @@ export class UsersController {
     return toAccount(await this.users.get(me.id));
   }
 
+  @EvenIfSuspended()
   @Patch('me')
   @Returns(Account)
   async updateMe(@Me() me: SignedInUser, @Body() changes: ProfileChanges): Promise<Account> {

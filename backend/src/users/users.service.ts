@@ -1,11 +1,13 @@
 import { Refusal } from '@intercity/domain/refusal';
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../clock/clock';
+import { Secret } from '../config/secret';
 import { newId } from '../database/columns';
 import { Database } from '../database/database';
 import { FilesService } from '../files/files.service';
 import { WalletService } from '../wallet/wallet.service';
 import { type PublicProfile, publicProfileSql } from './public-profile';
+import { SuspendedNumber } from './suspended-number.entity';
 import { User } from './user.entity';
 import type { ProfileChanges } from './users.requests';
 import { type Account, toAccount } from './users.responses';
@@ -17,6 +19,7 @@ export class UsersService {
   constructor(
     private readonly db: Database,
     private readonly clock: Clock,
+    private readonly secret: Secret,
     private readonly files: FilesService,
     private readonly wallets: WalletService,
   ) {}
@@ -59,6 +62,7 @@ export class UsersService {
       );
       if (!registered) return this.db.one<User>('SELECT * FROM users WHERE phone = $1', [phone]);
       await this.wallets.open(registered.id);
+      await this.inheritSuspension(registered, phone);
       return registered;
     });
   }
@@ -66,6 +70,8 @@ export class UsersService {
   updateProfile(userId: string, changes: ProfileChanges): Promise<User> {
     return this.db.transaction(async () => {
       const user = await this.lockLive(userId);
+      // An account that starts suspended must still get past the step that asks for a name.
+      if (user.suspendedAt && user.name) throw new Refusal('ACCOUNT_SUSPENDED');
       const { photoUrl } = changes;
       if (photoUrl !== undefined) {
         const profile = { id: userId, ownerId: userId };
@@ -74,5 +80,11 @@ export class UsersService {
       await this.db.update(User, user, changes);
       return user;
     });
+  }
+
+  /** Suspended and not turned away, so that an operator can restore a number's next holder. */
+  private async inheritSuspension(user: User, phone: string): Promise<void> {
+    const { affected } = await this.db.manager.delete(SuspendedNumber, this.secret.hash(phone));
+    if (affected) await this.db.update(User, user, { suspendedAt: user.createdAt });
   }
 }
