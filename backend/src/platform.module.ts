@@ -20,6 +20,7 @@ import { HealthController } from './health/health.controller';
 import { History } from './history/history';
 import { RequestPipe } from './http/validation';
 import { IdempotencyInterceptor } from './idempotency/idempotency.interceptor';
+import { DailyLimitInterceptor } from './rate-limits/daily-limit';
 import { RateLimiter } from './rate-limits/rate-limiter';
 
 /** What exists before the application does. */
@@ -60,6 +61,8 @@ export class PlatformModule {
         FileContents,
         { provide: APP_GUARD, useClass: AccessGuard },
         { provide: APP_INTERCEPTOR, useClass: IdempotencyInterceptor },
+        // Second, so that a repeat with the same key is not counted again.
+        { provide: APP_INTERCEPTOR, useClass: DailyLimitInterceptor },
         { provide: APP_PIPE, useClass: RequestPipe },
         { provide: APP_FILTER, useClass: ErrorFilter },
       ],

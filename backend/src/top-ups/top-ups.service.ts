@@ -1,7 +1,7 @@
 import { later } from '@intercity/domain/durations';
 import type { Piastres } from '@intercity/domain/money';
 import { Refusal } from '@intercity/domain/refusal';
-import type { TopUpStatus } from '@intercity/domain/top-ups';
+import { MAX_AWAITED_TRANSFERS, type TopUpStatus } from '@intercity/domain/top-ups';
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../clock/clock';
 import { Settings } from '../config/settings';
@@ -50,6 +50,9 @@ export class TopUpsService {
   create(userId: string, amount: Piastres): Promise<TopUp> {
     return this.db.transaction(async () => {
       await this.users.lockLive(userId);
+      if ((await this.db.rows(AWAITED_TRANSFERS, [userId])).length >= MAX_AWAITED_TRANSFERS) {
+        throw new Refusal('TOO_MANY_TRANSFERS', { max: MAX_AWAITED_TRANSFERS });
+      }
       const createdAt = this.clock.now();
       const session = await this.gateway.createSession(amount);
       const topUp = await this.db.insert(TopUp, {

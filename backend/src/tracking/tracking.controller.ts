@@ -3,6 +3,7 @@ import { EvenIfSuspended, Me } from '../access/access.decorators';
 import type { SignedInUser } from '../access/caller';
 import { PublicAddress } from '../http/public-address';
 import { Creates, IdParam, Returns, ReturnsNothing } from '../http/routes';
+import { WithoutDailyLimit } from '../rate-limits/daily-limit';
 import { Positions } from './positions';
 import { ShareLinks } from './share-links';
 import { Coordinates, SosAlert } from './tracking.requests';
@@ -40,6 +41,7 @@ export class TrackingController {
   }
 
   @Post('trips/:id/sos')
+  @WithoutDailyLimit()
   @ReturnsNothing()
   raiseSos(
     @Me() me: SignedInUser,

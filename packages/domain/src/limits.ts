@@ -26,3 +26,4 @@ export const MAX_PHOTO_MEGAPIXELS = 64;
 export const MAX_PHOTOS_PER_HOUR = 200;
 /** Long enough to come back to a draft listing. */
 export const UNUSED_PHOTO_DAYS = 30;
+export const MAX_COMMANDS_OF_A_KIND_PER_DAY = 1000;

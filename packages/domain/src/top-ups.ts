@@ -11,6 +11,9 @@ export const TOP_UP_TRANSITIONS: StatusTable<TopUpStatus> = {
 };
 export const TOP_UP_STATUSES = statusesOf(TOP_UP_TRANSITIONS);
 
+/** Each waits for an operator. It is enough to pay for the dearest rental. */
+export const MAX_AWAITED_TRANSFERS = 200;
+
 /** Ready reasons, which the app words in the reader's language. */
 export const TRANSFER_REJECTIONS = ['not_received', 'wrong_amount'] as const;
 

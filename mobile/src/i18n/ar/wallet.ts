@@ -124,6 +124,8 @@ export const wallet: Translation<typeof english, typeof WALLET_ERRORS> = {
     PAYOUT_AWAITS_REPORT: 'لا يمكن التحويل قبل البتّ في بلاغ مفتوح ضد صاحب الطلب.',
     PAYOUT_TOO_EARLY: 'المبلغ يشمل أرباحًا يمكن الإبلاغ عنها حتى {{at, moment}}.',
     WITHDRAWAL_STILL_OPEN: 'لديك طلب سحب في انتظار التحويل.',
+    TOO_MANY_TRANSFERS:
+      'وصلت إلى أقصى عدد من التحويلات المنتظرة ({{max}}). أكمل أحدها أو ألغِه أولًا.',
     TRANSFER_STILL_OPEN: 'لديك تحويل لشحن الرصيد في انتظار التأكيد.',
   },
 };

@@ -1,0 +1,43 @@
+import { DAY } from '@intercity/domain/durations';
+import { MAX_COMMANDS_OF_A_KIND_PER_DAY } from '@intercity/domain/limits';
+import {
+  type CallHandler,
+  type ExecutionContext,
+  Injectable,
+  type NestInterceptor,
+} from '@nestjs/common';
+import { Reflector } from '@nestjs/core';
+import { from, lastValueFrom, type Observable } from 'rxjs';
+import type { CallerRequest } from '../access/caller';
+import { Database } from '../database/database';
+import { RateLimiter } from './rate-limiter';
+
+export const WithoutDailyLimit = Reflector.createDecorator<void, true>({ transform: () => true });
+
+/**
+ * Bounds what one person can create, also by making and cancelling in a loop. Each POST route has
+ * its own count, kept in the command's transaction, so that only what succeeds is counted.
+ */
+@Injectable()
+export class DailyLimitInterceptor implements NestInterceptor {
+  constructor(
+    private readonly db: Database,
+    private readonly limiter: RateLimiter,
+    private readonly reflector: Reflector,
+  ) {}
+
+  intercept(context: ExecutionContext, next: CallHandler<unknown>): Observable<unknown> {
+    const { method, caller } = context.switchToHttp().getRequest<CallerRequest>();
+    const route = context.getHandler();
+    const isCommand = method === 'POST' && caller?.role === 'user';
+    if (!isCommand || this.reflector.get(WithoutDailyLimit, route)) return next.handle();
+
+    const limit = { name: route.name, max: MAX_COMMANDS_OF_A_KIND_PER_DAY, per: DAY };
+    return from(
+      this.db.transaction(async () => {
+        await this.limiter.spend(limit, caller.id);
+        return lastValueFrom(next.handle());
+      }),
+    );
+  }
+}
