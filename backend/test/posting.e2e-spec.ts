@@ -198,7 +198,7 @@ describe('vehicles', () => {
   test.each([
     ['سصع١٢٣٤', 'س ص ع 1234'],
     ['هـ ن و ١ ٢ ٣', 'ه ن و 123'],
-    ['abc-123', 'ABC 123'],
+    ['abc-123', 'ABC-123'],
   ])('the plate %s is kept as %s', async (plate, kept) => {
     expect(await addVehicle(driver, { plate })).toMatchObject({ plate: kept });
   });

@@ -12,6 +12,7 @@ class NotificationPayload {
 
 export class NotificationView {
   @Out.Id() id!: string;
+@Out.Id() userId!: string;
   @Out.Choice(NOTICE_TYPES) type!: NoticeType;
   @Out.Nested(NotificationPayload) payload!: NotificationPayload;
   @Out.Instant({ nullable: true }) readAt!: Instant | null;
@@ -22,12 +23,7 @@ export class UnreadCount {
   @Out.WholeNumber() count!: number;
 }
 
-export function toNotificationView({
-  id,
-  type,
-  payload,
-  readAt,
-  createdAt,
-}: Notification): NotificationView {
-  return { id, type, payload, readAt: toInstant(readAt), createdAt: toInstant(createdAt) };
+export function toNotificationView(notification: Notification): NotificationView {
+const { id, userId, type, payload, readAt, createdAt } = notification;
+return { id, userId, type, payload, readAt: toInstant(readAt), createdAt: toInstant(createdAt) };
 }

@@ -31,10 +31,11 @@ export function assertModelYear(year: number, now: Date): void {
   if (year < min || year > max) throw new Refusal('OUT_OF_RANGE', { min, max }).at('year');
 }
 
-/** `س ص ع 1234` or `ABC 123`. Arabic letters stand apart, as they do on the plate. */
+/** `ABC-123` stays as typed. Arabic letters stand apart, as on the plate: `س ص ع 1234`. */
 export function readPlate(input: unknown): string {
   const typed = withLatinDigits(readText(input, PLATE_LENGTH)).toUpperCase();
-  if (!/\d/.test(typed) || /[^\dA-Zء-ي\s|-]/.test(typed)) throw new Refusal('INVALID_PLATE');
+  if (!/\d/.test(typed) || /[^\dA-Zء-ي\s|./-]/.test(typed)) throw new Refusal('INVALID_PLATE');
+  if (!/[ء-ي]/.test(typed)) return typed;
   const compact = typed.replace(/ـ/g, '').replace(/(\d)\s(?=\d)/g, '$1');
   return (compact.match(/\d+|[A-Z]+|[ء-ي]/g) ?? []).join(' ');
 }
