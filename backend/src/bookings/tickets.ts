@@ -1,9 +1,8 @@
 import { Refusal } from '@intercity/domain/refusal';
 import { Injectable } from '@nestjs/common';
-import { NIL } from 'uuid';
 import { Clock } from '../clock/clock';
 import { Database } from '../database/database';
-import { newestFirst, type Page, pageOf, type PageQuery } from '../paging/paging';
+import { newestFirst, type Page, pageOf, type PageQuery, soonestFirst } from '../paging/paging';
 import { Trip } from '../trips/trip.entity';
 import { publicProfileSql } from '../users/public-profile';
 import { LIVE_IDS_OF_RIDER } from './booking-store';
@@ -51,7 +50,7 @@ export class Tickets {
 
   async ofRider(riderId: string, query: MyBookingsQuery): Promise<Page<Ticket>> {
     if (query.when === 'upcoming') {
-      return this.soonestFirst(riderId, query, 'departAt', `id IN (${LIVE_IDS_OF_RIDER})`);
+      return this.inOrderOf(riderId, query, 'departAt', `id IN (${LIVE_IDS_OF_RIDER})`);
     }
     const sql = riddenNewestFirst(query.when === 'past' ? `NOT ${IS_LIVE}` : 'true');
     const tickets = await this.read(riderId, sql, [riderId, ...newestFirst(query)]);
@@ -59,7 +58,7 @@ export class Tickets {
   }
 
   awaiting(driverId: string, query: PageQuery): Promise<Page<Ticket>> {
-    return this.soonestFirst(driverId, query, 'answerBy', `"driverId" = $1 AND status = 'pending'`);
+    return this.inOrderOf(driverId, query, 'answerBy', `"driverId" = $1 AND status = 'pending'`);
   }
 
   async onTrip(driverId: string, tripId: string, query: PageQuery): Promise<Page<Ticket>> {
@@ -70,18 +69,17 @@ export class Tickets {
   }
 
   /** `condition` has the reader as `$1`. */
-  private async soonestFirst(
+  private async inOrderOf(
     readerId: string,
     query: PageQuery,
     moment: 'departAt' | 'answerBy',
     condition: string,
   ): Promise<Page<Ticket>> {
-    const { cursor = { rank: 0, id: NIL }, limit } = query;
     const tickets = await this.read(
       readerId,
       `${BOOKINGS} WHERE ${condition} AND ("${moment}", id) > ($2, $3)
        ORDER BY "${moment}", id LIMIT $4`,
-      [readerId, new Date(cursor.rank), cursor.id, limit + 1],
+      [readerId, ...soonestFirst(query)],
     );
     return pageOf(
       tickets,

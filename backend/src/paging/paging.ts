@@ -27,8 +27,12 @@ function readCursor(given: unknown): Cursor {
   return { rank: Number(rank), id };
 }
 
-export class PageQuery {
+/** Extend it for a list whose cursor is the id of its last item. */
+export class PageLimit {
   @In.WholeNumber(PAGE_SIZE, { optional: true }) limit: number = PAGE_SIZE.default;
+}
+
+export class PageQuery extends PageLimit {
   @In.Field(readCursor, { type: String }, { optional: true }) cursor?: Cursor;
 }
 
@@ -42,6 +46,14 @@ export function oldestFirst({ cursor, limit }: PageQuery): [afterId: string, row
   return [cursor?.id ?? NIL, limit + 1];
 }
 
+/** Values for `(moment, id) > ($a, $b) ORDER BY moment, id LIMIT $c`. */
+export function soonestFirst({
+  cursor,
+  limit,
+}: PageQuery): [after: Date, afterId: string, rowCount: number] {
+  return [new Date(cursor?.rank ?? 0), cursor?.id ?? NIL, limit + 1];
+}
+
 /** SQL over `$2` and `$3`, and their values. What waits comes oldest first, the rest newest first. */
 export function queueOrder(query: PageQuery, isWaiting: boolean): [sql: string, values: unknown[]] {
   return isWaiting
@@ -49,18 +61,34 @@ export function queueOrder(query: PageQuery, isWaiting: boolean): [sql: string, 
     : ['id < $2 ORDER BY id DESC LIMIT $3', newestFirst(query)];
 }
 
-/** Give it one row more than the limit, which tells it that another page follows. */
+/** Lists are read with one row more than the limit, which shows that another page follows. */
+function lastBeforeMore<Row>(rows: Row[], limit: number): Row | undefined {
+  return rows.length > limit ? rows[limit - 1] : undefined;
+}
+
+export function pageById<Item extends Identified>(items: Item[], { limit }: PageLimit): Page<Item> {
+  return { items: items.slice(0, limit), nextCursor: lastBeforeMore(items, limit)?.id ?? null };
+}
+
 export function pageOf<Row extends Identified, Item>(
   rows: Row[],
   { limit }: PageQuery,
   toItem: (row: Row) => Item,
   rankOf: (row: Row) => number = () => 0,
 ): Page<Item> {
-  const last = rows.length > limit ? rows[limit - 1] : undefined;
+  const last = lastBeforeMore(rows, limit);
   return {
     items: rows.slice(0, limit).map((row) => toItem(row)),
     nextCursor: last ? `${rankOf(last)}_${last.id}` : null,
   };
+}
+
+/** A page of a short list that is all in memory. */
+export function pageWithin<Item extends Identified>(
+  all: Item[],
+  query: PageLimit & { cursor?: string },
+): Page<Item> {
+  return pageById(all.slice(all.findIndex(({ id }) => id === query.cursor) + 1), query);
 }
 
 const pageTypes = new Map<Type, Type>();

@@ -1,13 +1,12 @@
 import { Refusal } from '@intercity/domain/refusal';
 import { assertSearchable, MAX_RIDE_ALERTS, spanOf } from '@intercity/domain/trip-search';
 import { Injectable } from '@nestjs/common';
-import { NIL } from 'uuid';
 import { Clock } from '../clock/clock';
 import { newId } from '../database/columns';
 import { Database } from '../database/database';
 import { Deadlines } from '../deadlines/deadlines';
 import { EventBus } from '../events/event-bus';
-import { type Page, pageOf, type PageQuery } from '../paging/paging';
+import { type Page, pageOf, type PageQuery, soonestFirst } from '../paging/paging';
 import type { WantedSeats } from '../trip-search/trip-search.requests';
 import { AccountDeleted, AccountSuspended } from '../users/account.events';
 import { UsersService } from '../users/users.service';
@@ -57,12 +56,11 @@ export class RideAlertsService {
 
   /** The soonest first. */
   async list(userId: string, query: PageQuery): Promise<Page<RideAlertView>> {
-    const { rank = 0, id = NIL } = query.cursor ?? {};
     const rows = await this.db.rows<RideAlert>(
       `SELECT * FROM ride_alerts
        WHERE "userId" = $1 AND "expiresAt" > $2 AND ("expiresAt", id) > ($3, $4)
        ORDER BY "expiresAt", id LIMIT $5`,
-      [userId, this.clock.now(), new Date(rank), id, query.limit + 1],
+      [userId, this.clock.now(), ...soonestFirst(query)],
     );
     return pageOf(rows, query, toRideAlertView, (alert) => alert.expiresAt.getTime());
   }

@@ -1,13 +1,12 @@
 import { cairoDate } from '@intercity/domain/cairo-time';
 import { readDate } from '@intercity/domain/input';
-import { PAGE_SIZE } from '@intercity/domain/limits';
 import { placeOf } from '@intercity/domain/places';
 import { Refusal } from '@intercity/domain/refusal';
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../clock/clock';
 import { Database } from '../database/database';
 import * as In from '../http/request-fields';
-import type { Page } from '../paging/paging';
+import { type Page, pageById, PageLimit } from '../paging/paging';
 import type { RouteOnDate } from '../trip-search/trip-search.requests';
 import type { RouteDemandView, WaitingRiders } from './ride-alerts.responses';
 
@@ -19,8 +18,7 @@ function readCursor(given: unknown): string[] {
   return [readDate(date), ...placeIds];
 }
 
-export class RouteDemandQuery {
-  @In.WholeNumber(PAGE_SIZE, { optional: true }) limit: number = PAGE_SIZE.default;
+export class RouteDemandQuery extends PageLimit {
   @In.Field(readCursor, { type: String }, { optional: true }) cursor?: string[];
 }
 
@@ -45,8 +43,7 @@ export class RouteDemand {
        GROUP BY 1, 2, 3 ORDER BY 1, 2, 3 LIMIT $2`,
       [driverId, limit + 1, ...(cursor ?? [cairoDate(this.clock.now()), '', ''])],
     );
-    const last = rows.length > limit ? rows[limit - 1] : undefined;
-    return { items: rows.slice(0, limit), nextCursor: last?.id ?? null };
+    return pageById(rows, { limit });
   }
 
   /** Includes those who would take any town of either governorate. */

@@ -1,11 +1,10 @@
 import { toInstant } from '@intercity/domain/cairo-time';
 import { Refusal } from '@intercity/domain/refusal';
 import { Injectable } from '@nestjs/common';
-import { NIL } from 'uuid';
 import type { SignedInUser } from '../access/caller';
 import { Clock } from '../clock/clock';
 import { Database } from '../database/database';
-import { newestFirst, type Page, pageOf, type PageQuery } from '../paging/paging';
+import { newestFirst, type Page, pageOf, type PageQuery, soonestFirst } from '../paging/paging';
 import { type PublicProfile, publicProfileSql } from '../users/public-profile';
 import { UsersService } from '../users/users.service';
 import type { Offer } from './offer.entity';
@@ -61,12 +60,11 @@ export class ServiceQueries {
 
   /** Soonest first. */
   async openTo(driverId: string, query: PageQuery): Promise<Page<ServiceRequestView>> {
-    const { rank, id } = query.cursor ?? { rank: 0, id: NIL };
     const rows = await this.db.rows<RequestRow>(
       `${REQUESTS} WHERE status = 'open' AND "dueAt" > $1 AND "requesterId" <> $2
          AND (date, request.id) > (($3::timestamptz AT TIME ZONE 'UTC')::date, $4)
        ORDER BY date, request.id LIMIT $5`,
-      [this.clock.now(), driverId, new Date(rank), id, query.limit + 1],
+      [this.clock.now(), driverId, ...soonestFirst(query)],
     );
     return pageOf(rows, query, toServiceRequestView, ({ date }) => Date.parse(date));
   }

@@ -7,7 +7,7 @@ import * as In from '../http/request-fields';
 import { IdParam, Returns } from '../http/routes';
 import { type Page, PageQuery, ReturnsPage } from '../paging/paging';
 import { DocumentReview } from './document-review';
-import { Applicant, DocumentView, toDocumentPage, toDocumentView } from './verification.responses';
+import { Applicant, DocumentView, toDocumentView } from './verification.responses';
 import { VerificationService } from './verification.service';
 
 class DocumentApproval {
@@ -32,7 +32,8 @@ export class VerificationAdminController {
   @Get('users/:id/documents')
   @ReturnsPage(DocumentView)
   async listUserDocuments(@IdParam() id: string): Promise<Page<DocumentView>> {
-    return toDocumentPage(await this.verification.documentsOf(id));
+    const documents = await this.verification.documentsOf(id);
+    return { items: documents.map(toDocumentView), nextCursor: null };
   }
 
   @Post('documents/:id/approve')

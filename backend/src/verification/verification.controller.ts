@@ -1,17 +1,21 @@
 import { DOCUMENT_TYPES, type DocumentType } from '@intercity/domain/documents';
-import { Body, Controller, Get, Post } from '@nestjs/common';
+import { Body, Controller, Get, Post, Query } from '@nestjs/common';
 import { Me } from '../access/access.decorators';
 import type { SignedInUser } from '../access/caller';
 import type { Photo } from '../files/photo-encoding';
 import { TakesPhoto, UploadedPhoto } from '../files/photo-upload';
 import * as In from '../http/request-fields';
 import { Creates } from '../http/routes';
-import { type Page, ReturnsPage } from '../paging/paging';
-import { DocumentView, toDocumentPage, toDocumentView } from './verification.responses';
+import { type Page, PageLimit, pageWithin, ReturnsPage } from '../paging/paging';
+import { DocumentView, toDocumentView } from './verification.responses';
 import { VerificationService } from './verification.service';
 
 class DocumentUpload {
   @In.Choice(DOCUMENT_TYPES) type!: DocumentType;
+}
+
+class DocumentQuery extends PageLimit {
+  @In.Id({ optional: true }) cursor?: string;
 }
 
 @Controller('documents')
@@ -31,7 +35,11 @@ export class VerificationController {
 
   @Get()
   @ReturnsPage(DocumentView)
-  async listDocuments(@Me() me: SignedInUser): Promise<Page<DocumentView>> {
-    return toDocumentPage(await this.verification.documentsOf(me.id));
+  async listDocuments(
+    @Me() me: SignedInUser,
+    @Query() query: DocumentQuery,
+  ): Promise<Page<DocumentView>> {
+    const documents = await this.verification.documentsOf(me.id);
+    return pageWithin(documents.map(toDocumentView), query);
   }
 }

@@ -6,7 +6,6 @@ import {
   type DocumentType,
 } from '@intercity/domain/documents';
 import * as Out from '../http/response-fields';
-import type { Page } from '../paging/paging';
 import { Account } from '../users/users.responses';
 import type { Document } from './document.entity';
 
@@ -33,9 +32,4 @@ export function toDocumentView(document: Document): DocumentView {
   const { id, userId, type, fileUrl, status, reason } = document;
   const [reviewedAt, createdAt] = [toInstant(document.reviewedAt), toInstant(document.createdAt)];
   return { id, userId, type, fileUrl, status, reason, reviewedAt, createdAt };
-}
-
-/** A person has five documents at most, so one page holds them. */
-export function toDocumentPage(documents: Document[]): Page<DocumentView> {
-  return { items: documents.map(toDocumentView), nextCursor: null };
 }
