@@ -4,25 +4,22 @@ import { Clock } from '../clock/clock';
 import { Database } from '../database/database';
 import { newestFirst, type Page, pageOf, type PageQuery, soonestFirst } from '../paging/paging';
 import { Trip } from '../trips/trip.entity';
-import { publicProfileSql } from '../users/public-profile';
+import { profileSql } from '../users/public-profile';
 import { LIVE_IDS_OF_RIDER } from './booking-store';
 import { IS_LIVE } from './booking.entity';
 import type { MyBookingsQuery } from './bookings.requests';
 import type { Ticket } from './bookings.responses';
 import { type BookingRow, toTicket, type TripRow } from './ticket';
 
-const profileOf = (userId: string): string =>
-  `(SELECT ${publicProfileSql('users')} FROM users WHERE users.id = ${userId})`;
-
 const BOOKINGS = `
-  SELECT *, ${profileOf('"passengerId"')} AS passenger,
-    ARRAY(SELECT ${profileOf('"companionId"')} FROM invitations
+  SELECT *, ${profileSql('"passengerId"')} AS passenger,
+    ARRAY(SELECT ${profileSql('"companionId"')} FROM invitations
       WHERE "bookingId" = bookings.id AND "companionId" IS NOT NULL ORDER BY id) AS companions,
     ARRAY(SELECT json_build_object('token', token) FROM invitations
       WHERE "bookingId" = bookings.id AND "companionId" IS NULL ORDER BY id) AS invitations
   FROM bookings`;
 
-const TRIPS = `SELECT *, ${profileOf('"driverId"')} AS driver FROM trips WHERE id = ANY($1)`;
+const TRIPS = `SELECT *, ${profileSql('"driverId"')} AS driver FROM trips WHERE id = ANY($1)`;
 
 const riddenNewestFirst = (condition: string): string => `
   ${BOOKINGS} WHERE id IN (

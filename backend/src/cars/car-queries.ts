@@ -4,14 +4,12 @@ import { Injectable } from '@nestjs/common';
 import { Clock } from '../clock/clock';
 import { Database } from '../database/database';
 import { newestFirst, type Page, pageOf, type PageQuery } from '../paging/paging';
-import { type PublicProfile, publicProfileSql } from '../users/public-profile';
+import { profileSql, type PublicProfile } from '../users/public-profile';
 import { CarCalendar } from './car-calendar';
 import type { Car } from './car.entity';
 import { CAR_SUMMARY_SQL, type CarDetails, type OwnCar, toCarDetails } from './cars.responses';
 
-const WITH_OWNER = `
-  SELECT cars.*, ${publicProfileSql('users')} AS owner
-  FROM cars JOIN users ON users.id = "ownerId" WHERE cars.id = $1`;
+const WITH_OWNER = `SELECT *, ${profileSql('"ownerId"')} AS owner FROM cars WHERE id = $1`;
 
 const OWN_CARS = `
   SELECT ${CAR_SUMMARY_SQL},

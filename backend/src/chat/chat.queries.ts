@@ -5,7 +5,7 @@ import { Clock } from '../clock/clock';
 import { Database } from '../database/database';
 import { Deals } from '../deals/deals';
 import { newestFirst, type Page, pageOf, type PageQuery } from '../paging/paging';
-import { type PublicProfile, publicProfileSql } from '../users/public-profile';
+import { profileSql, type PublicProfile } from '../users/public-profile';
 import { UsersService } from '../users/users.service';
 import {
   type CaseMessage,
@@ -26,8 +26,7 @@ const UNREAD = `
 
 // An SOS is about a whole trip, so it shows the threads that its sender has on that trip.
 const IN_CASE = `
-  SELECT messages.*, ${publicProfileSql('users')} AS sender
-  FROM messages JOIN users ON users.id = "senderId"
+  SELECT messages.*, ${profileSql('"senderId"')} AS sender FROM messages
   WHERE messages.id < $3 AND "dealId" = ANY($1::uuid || ARRAY(
     SELECT id FROM bookings WHERE "tripId" = $1 AND $2 IN ("passengerId", "driverId")))
   ORDER BY messages.id DESC LIMIT $4`;

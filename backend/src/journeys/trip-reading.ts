@@ -8,12 +8,10 @@ import { Database } from '../database/database';
 import { History } from '../history/history';
 import type { Trip } from '../trips/trip.entity';
 import { toTripView } from '../trips/trips.responses';
-import { type PublicProfile, publicProfileSql } from '../users/public-profile';
+import { profileSql, type PublicProfile } from '../users/public-profile';
 import type { TripDetails } from './journeys.responses';
 
-const TRIP_WITH_DRIVER = `
-  SELECT trips.*, ${publicProfileSql('users')} AS driver
-  FROM trips JOIN users ON users.id = "driverId" WHERE trips.id = $1`;
+const TRIP_WITH_DRIVER = `SELECT *, ${profileSql('"driverId"')} AS driver FROM trips WHERE id = $1`;
 
 /** A trip as its driver, an accepted rider or anyone else may see it. */
 @Injectable()

@@ -8,7 +8,7 @@ import { History } from '../history/history';
 import type { TimelineEntry } from '../history/timeline-entry.response';
 import { newestFirst, oldestFirst, type Page, pageOf } from '../paging/paging';
 import { AccountDeleted } from '../users/account.events';
-import { publicProfileSql } from '../users/public-profile';
+import { profileSql } from '../users/public-profile';
 import type { User } from '../users/user.entity';
 import { toAccount } from '../users/users.responses';
 import { CASE_SUBJECT, type CaseSubject } from './case-subjects';
@@ -24,8 +24,8 @@ import { Refunds } from './refunds';
 
 const CASES = `
   SELECT *,
-    (SELECT ${publicProfileSql('users')} FROM users WHERE users.id = "reporterId") AS reporter,
-    (SELECT ${publicProfileSql('users')} FROM users WHERE users.id = "againstId") AS against,
+    ${profileSql('"reporterId"')} AS reporter,
+    ${profileSql('"againstId"')} AS against,
     (SELECT name FROM operators WHERE operators.id = "resolvedById") AS "resolvedBy"
   FROM cases`;
 

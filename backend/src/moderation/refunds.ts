@@ -9,7 +9,7 @@ import { Database } from '../database/database';
 import { PushSender } from '../notifications/push-sender';
 import { ServiceJobs } from '../service-requests/service-jobs';
 import { ServiceRequest } from '../service-requests/service-request.entity';
-import { publicProfileSql } from '../users/public-profile';
+import { profileSql } from '../users/public-profile';
 import { WalletService } from '../wallet/wallet.service';
 import { CASE_SUBJECT, type CaseSubject } from './case-subjects';
 import type { CasePayment } from './cases.responses';
@@ -27,7 +27,7 @@ const PAYMENTS = `
     FROM service_requests job JOIN holds ON holds.id = job."holdId"
     WHERE job.id = $1 AND holds."endedAt" IS NULL
   )
-  SELECT ${publicProfileSql('users')} AS payer, paid, "isHeld",
+  SELECT ${profileSql('users.id')} AS payer, paid, "isHeld",
     CASE WHEN "deletedAt" IS NULL THEN paid - refunded ELSE 0 END AS refundable
   FROM totals JOIN users ON users.id = "userId" WHERE paid > 0 ORDER BY users.id`;
 

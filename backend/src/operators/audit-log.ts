@@ -5,7 +5,7 @@ import { Database } from '../database/database';
 import { EventBus } from '../events/event-bus';
 import { newestFirst, type Page, pageOf } from '../paging/paging';
 import { AccountDeleted } from '../users/account.events';
-import { publicProfileSql } from '../users/public-profile';
+import { profileSql } from '../users/public-profile';
 import type { AuditQuery } from './operators.requests';
 import type { AuditEntryView } from './operators.responses';
 
@@ -13,7 +13,7 @@ const PERSON_ID = `coalesce((details->>'userId')::uuid, (details->>'ownerId')::u
 
 const ENTRIES = `
   SELECT entry.*, operators.name AS "operatorName",
-    (SELECT ${publicProfileSql('users')} FROM users WHERE users.id = ${PERSON_ID}) AS person
+    ${profileSql(PERSON_ID)} AS person
   FROM audit_entries entry JOIN operators ON operators.id = entry."operatorId"
   WHERE ($1::uuid IS NULL OR "operatorId" = $1) AND NOT ($2 AND action LIKE '%.viewed')
     AND entry.id < $3

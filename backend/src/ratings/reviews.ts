@@ -4,7 +4,7 @@ import { Injectable } from '@nestjs/common';
 import { Clock } from '../clock/clock';
 import { Database } from '../database/database';
 import { newestFirst, type Page, pageOf, type PageQuery } from '../paging/paging';
-import { type PublicProfile, publicProfileSql } from '../users/public-profile';
+import { profileSql, type PublicProfile } from '../users/public-profile';
 import type { Rating } from './rating.entity';
 import { type Review, toVerdict } from './ratings.responses';
 
@@ -19,12 +19,12 @@ export class Reviews {
 
   async list(about: 'toUserId' | 'carId', id: string, query: PageQuery): Promise<Page<Review>> {
     const rows = await this.db.rows<ReviewRow>(
-      `SELECT rating.*, ${publicProfileSql('author')} AS author,
+      `SELECT rating.*, ${profileSql('"fromUserId"')} AS author,
          rating."createdAt" <= $2 OR EXISTS (
            SELECT FROM ratings reply
            WHERE reply."fromUserId" = rating."toUserId" AND reply."dealId" = rating."dealId"
          ) AS "isRevealed"
-       FROM ratings rating JOIN users author ON author.id = rating."fromUserId"
+       FROM ratings rating
        WHERE rating."${about}" = $1 AND rating.id < $3 ORDER BY rating.id DESC LIMIT $4`,
       [id, earlier(this.clock.now(), COMMENT_HIDDEN_DAYS * DAY), ...newestFirst(query)],
     );

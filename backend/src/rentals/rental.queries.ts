@@ -7,7 +7,7 @@ import { Database } from '../database/database';
 import { type Deal, Deals } from '../deals/deals';
 import { History } from '../history/history';
 import { newestFirst, type Page, pageOf, type PageQuery } from '../paging/paging';
-import { publicProfileSql } from '../users/public-profile';
+import { profileSql } from '../users/public-profile';
 import { Statement } from '../wallet/statement';
 import { roleIn } from './rental-store';
 import { Rental, RENTAL_IS_OPEN } from './rental.entity';
@@ -22,11 +22,9 @@ import {
 
 const withPeople = (rentals: string): string => `
   SELECT rental.*, cars."photoUrls"[1] AS "photoUrl",
-    ${publicProfileSql('renter')} AS renter, ${publicProfileSql('owner')} AS owner
+    ${profileSql('rental."renterId"')} AS renter, ${profileSql('rental."ownerId"')} AS owner
   FROM (${rentals}) rental
-  JOIN cars ON cars.id = rental."carId"
-  JOIN users renter ON renter.id = rental."renterId"
-  JOIN users owner ON owner.id = rental."ownerId"`;
+  JOIN cars ON cars.id = rental."carId"`;
 
 /** One indexed read for each side. `$1` is the renter, `$2` the owner, and either may be null. */
 function myList(columns: string, filter: string, order: string): string {

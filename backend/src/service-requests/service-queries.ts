@@ -5,7 +5,7 @@ import type { SignedInUser } from '../access/caller';
 import { Clock } from '../clock/clock';
 import { Database } from '../database/database';
 import { newestFirst, type Page, pageOf, type PageQuery, soonestFirst } from '../paging/paging';
-import { type PublicProfile, publicProfileSql } from '../users/public-profile';
+import { profileSql, type PublicProfile } from '../users/public-profile';
 import { UsersService } from '../users/users.service';
 import type { Offer } from './offer.entity';
 import type { Job } from './service-request.entity';
@@ -21,9 +21,9 @@ import {
 } from './service-requests.responses';
 
 const REQUESTS = `
-  SELECT request.*, ${publicProfileSql('requester')} AS requester,
+  SELECT request.*, ${profileSql('"requesterId"')} AS requester,
     (SELECT count(*) FROM offers WHERE "requestId" = request.id AND status = 'sent') AS "offerCount"
-  FROM service_requests request JOIN users requester ON requester.id = request."requesterId"`;
+  FROM service_requests request`;
 
 @Injectable()
 export class ServiceQueries {
@@ -79,8 +79,7 @@ export class ServiceQueries {
       requesterId,
     ]);
     const rows = await this.db.rows<Offer & { driver: PublicProfile }>(
-      `SELECT offer.*, ${publicProfileSql('driver')} AS driver
-       FROM offers offer JOIN users driver ON driver.id = offer."driverId"
+      `SELECT offer.*, ${profileSql('"driverId"')} AS driver FROM offers offer
        WHERE "requestId" = $1 AND status <> 'rejected' AND offer.id < $2
        ORDER BY offer.id DESC LIMIT $3`,
       [requestId, ...newestFirst(query)],

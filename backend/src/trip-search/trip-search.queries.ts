@@ -6,7 +6,7 @@ import {
   spanOf,
   type TripSort,
 } from '@intercity/domain/trip-search';
-import { publicProfileSql } from '../users/public-profile';
+import { profileSql } from '../users/public-profile';
 import type { Lanes } from './lanes';
 import {
   type Bind,
@@ -45,7 +45,7 @@ const MATCH_COLUMNS = `part."tripId" AS id, part."fromPlaceId", part."toPlaceId"
   concat_ws(' ', trip.car ->> 'make', trip.car ->> 'model') AS "carName",
   (SELECT min(seats) FROM unnest(${legSeatsSql('part')}) seats) AS "seatsLeft"`;
 
-const DRIVER = `(SELECT ${publicProfileSql('users')} FROM users WHERE id = found."driverId")`;
+const DRIVER = profileSql('found."driverId"');
 
 function laneTable({ pairs }: Lanes, bind: Bind): string {
   const columns = (['id', 'governorateId'] as const).flatMap((key) => [

@@ -16,12 +16,13 @@ export class PublicProfile {
   @Out.Flag() isDeleted!: boolean;
 }
 
-/** SQL that makes a `PublicProfile` of the `users` row with this alias. */
-export function publicProfileSql(user: string): string {
-  return `json_build_object(
-    'id', ${user}.id, 'name', ${user}.name, 'photoUrl', ${user}."photoUrl",
-    'verification', CASE ${user}.verification WHEN 'verified' THEN 'verified' ELSE 'none' END,
-    'licenceVerified', ${user}."licenceVerified", 'driverVerified', ${user}."driverVerified",
-    'ratingAvg', ${user}."ratingAvg", 'ratingCount', ${user}."ratingCount",
-    'isSample', ${user}."isSample", 'isDeleted', ${user}."deletedAt" IS NOT NULL)`;
+/** SQL for the `PublicProfile` of the user whose id is the SQL expression `userId`. */
+export function profileSql(userId: string): string {
+  return `(SELECT json_build_object(
+    'id', id, 'name', name, 'photoUrl', "photoUrl",
+    'verification', CASE verification WHEN 'verified' THEN 'verified' ELSE 'none' END,
+    'licenceVerified', "licenceVerified", 'driverVerified', "driverVerified",
+    'ratingAvg', "ratingAvg", 'ratingCount', "ratingCount",
+    'isSample', "isSample", 'isDeleted', "deletedAt" IS NOT NULL
+  ) FROM users person WHERE person.id = ${userId})`;
 }

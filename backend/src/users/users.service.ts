@@ -6,13 +6,13 @@ import { newId } from '../database/columns';
 import { Database } from '../database/database';
 import { FilesService } from '../files/files.service';
 import { WalletService } from '../wallet/wallet.service';
-import { type PublicProfile, publicProfileSql } from './public-profile';
+import { profileSql, type PublicProfile } from './public-profile';
 import { SuspendedNumber } from './suspended-number.entity';
 import { User } from './user.entity';
 import type { ProfileChanges } from './users.requests';
 import { type Account, toAccount } from './users.responses';
 
-const PROFILE = `SELECT ${publicProfileSql('users')} AS profile FROM users WHERE id = $1`;
+const PROFILE = `SELECT ${profileSql('$1')} AS profile`;
 
 @Injectable()
 export class UsersService {
@@ -50,7 +50,9 @@ export class UsersService {
   }
 
   async publicProfileOf(userId: string): Promise<PublicProfile> {
-    return (await this.db.one<{ profile: PublicProfile }>(PROFILE, [userId])).profile;
+    const { profile } = await this.db.one<{ profile: PublicProfile | null }>(PROFILE, [userId]);
+    if (!profile) throw new Refusal('NOT_FOUND');
+    return profile;
   }
 
   findOrRegister(phone: string): Promise<User> {
