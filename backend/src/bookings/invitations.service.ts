@@ -1,10 +1,10 @@
-import { randomBytes } from 'node:crypto';
 import { assertMayRide, takesCompanions } from '@intercity/domain/booking-terms';
 import { hasLapsed } from '@intercity/domain/bookings';
 import { toInstant } from '@intercity/domain/cairo-time';
 import { toPiastres } from '@intercity/domain/money';
 import { Refusal } from '@intercity/domain/refusal';
 import { Injectable } from '@nestjs/common';
+import { isLinkToken, newLinkToken } from '../access/link-tokens';
 import { Clock } from '../clock/clock';
 import { newId } from '../database/columns';
 import { Database } from '../database/database';
@@ -20,8 +20,6 @@ import type { Booking } from './booking.entity';
 import type { InvitationOffer, InvitationView } from './bookings.responses';
 import type { Rider } from './bookings.service';
 import { Invitation } from './invitation.entity';
-
-const TOKEN_BYTES = 16;
 
 /** Lets each extra seat of a booking be paid for by the person who will sit in it. */
 @Injectable()
@@ -48,7 +46,7 @@ export class InvitationsService {
         id: newId(),
         createdAt: this.clock.now(),
         bookingId,
-        token: randomBytes(TOKEN_BYTES).toString('hex'),
+        token: newLinkToken(),
         companionId: null,
         holdId: null,
       });
@@ -121,7 +119,7 @@ export class InvitationsService {
   }
 
   private async find(token: string): Promise<Invitation> {
-    if (!/^[\da-f]+$/.test(token)) throw new Refusal('NOT_FOUND');
+    if (!isLinkToken(token)) throw new Refusal('NOT_FOUND');
     return this.db.one<Invitation>('SELECT * FROM invitations WHERE token = $1', [token]);
   }
 }

@@ -62,8 +62,8 @@ export class CasesService {
   open({ subject, reason, position, ...given }: NewCase): Promise<Case> {
     return this.db.transaction(async () => {
       const kind = caseKindOf(reason);
-      this.realtime.toOperators('refresh', {});
-      await this.db.rows('SELECT pg_advisory_xact_lock(hashtext($1))', [`case ${subject.id}`]);
+      this.realtime.refreshOperators();
+      await this.db.lockName(`case ${subject.id}`);
       const open = await this.db.row<Case>(ALREADY_OPEN, [
         subject.id,
         kind,
@@ -110,7 +110,7 @@ export class CasesService {
         userId ? { userId } : {},
       );
     }
-    this.realtime.toOperators('refresh', {});
+    this.realtime.refreshOperators();
   }
 
   /** Call it in the transaction that ends what was disputed. Does nothing if none is open. */

@@ -94,6 +94,11 @@ export class Database implements OnApplicationShutdown {
     return this.one<Row>(`SELECT * FROM ${table} WHERE id = $1 FOR NO KEY UPDATE`, [id]);
   }
 
+  /** Takes turns, until the transaction ends, over something that has no row to lock. */
+  async lockName(name: string): Promise<void> {
+    await this.rows('SELECT pg_advisory_xact_lock(hashtext($1))', [name]);
+  }
+
   async insert<Row extends object>(entity: EntityTarget<Row>, row: NoInfer<Row>): Promise<Row> {
     const { names, slots, values } = this.columnsOf(entity, row);
     await this.rows(`INSERT INTO ${this.tableOf(entity)} (${names}) VALUES (${slots})`, values);

@@ -123,7 +123,7 @@ export class OperatorsService {
   /** One change at a time, across every server. */
   private changeTeam<Result>(change: () => Promise<Result>): Promise<Result> {
     return this.db.transaction(async () => {
-      await this.db.rows(`SELECT pg_advisory_xact_lock(hashtext('operators'))`);
+      await this.db.lockName('operators');
       return change();
     });
   }

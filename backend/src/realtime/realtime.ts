@@ -57,13 +57,13 @@ export class Realtime implements OnGatewayInit, OnGatewayConnection {
     this.db.afterCommit(() => this.server?.to([...userIds]).emit(event, payload));
   }
 
-  toOperators(event: string, payload: object): void {
-    this.toUsers([OPERATORS_ROOM], event, payload);
-  }
-
   /** Has these people's apps reload what is on screen. A notification does that too. */
   refresh(userIds: readonly string[]): void {
     this.toUsers(userIds, 'refresh', {});
+  }
+
+  refreshOperators(): void {
+    this.refresh([OPERATORS_ROOM]);
   }
 
   disconnect(sessionIds: string[]): void {

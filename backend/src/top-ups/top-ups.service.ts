@@ -102,7 +102,7 @@ export class TopUpsService {
   }
 
   private tellOperators({ gateway }: TopUp): void {
-    if (gateway === 'transfer') this.realtime.toOperators('refresh', {});
+    if (gateway === 'transfer') this.realtime.refreshOperators();
   }
 
   private async forget(userId: string): Promise<void> {

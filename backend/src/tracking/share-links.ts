@@ -1,9 +1,9 @@
-import { randomBytes } from 'node:crypto';
 import { toInstant } from '@intercity/domain/cairo-time';
 import { Refusal } from '@intercity/domain/refusal';
 import { shareLinkExpiry } from '@intercity/domain/tracking';
 import { hasTripEnded } from '@intercity/domain/trip';
 import { Injectable } from '@nestjs/common';
+import { isLinkToken, newLinkToken } from '../access/link-tokens';
 import { Clock } from '../clock/clock';
 import { newId } from '../database/columns';
 import { Database } from '../database/database';
@@ -13,9 +13,6 @@ import { AccountDeleted } from '../users/account.events';
 import type { ShareLink } from './share-link.entity';
 import type { ShareLinkView } from './tracking.responses';
 import { type Traveller, Travellers } from './travellers';
-
-const TOKEN_BYTES = 18;
-const TOKEN = /^[\w-]+$/;
 
 // The update changes nothing, and makes the statement return the link that is already there.
 const CREATE_OR_REUSE = `
@@ -47,8 +44,7 @@ export class ShareLinks {
   async create(makerId: string, tripId: string, address: string): Promise<ShareLinkView> {
     const { trip } = await this.travellers.getAboard(makerId, tripId);
     if (hasTripEnded(trip.status)) throw new Refusal('NOTHING_TO_SHARE');
-    const token = randomBytes(TOKEN_BYTES).toString('base64url');
-    const values = [newId(), this.clock.now(), makerId, tripId, token];
+    const values = [newId(), this.clock.now(), makerId, tripId, newLinkToken()];
     return toShareLinkView(await this.db.one<ShareLink>(CREATE_OR_REUSE, values), trip, address);
   }
 
@@ -66,7 +62,7 @@ export class ShareLinks {
 
   /** A link shows no more than its maker may see, so it ends when they give up their seat. */
   async follow(token: string): Promise<Traveller | 'unknown' | 'ended'> {
-    if (!TOKEN.test(token)) return 'unknown';
+    if (!isLinkToken(token)) return 'unknown';
     const link = await this.db.row<ShareLink>('SELECT * FROM share_links WHERE token = $1', [
       token,
     ]);

@@ -114,6 +114,6 @@ export class VerificationService {
 
   private async updateStanding(user: User, gender?: Gender): Promise<void> {
     await this.db.update(User, user, { ...standingFrom(await this.documentsOf(user.id)), gender });
-    this.realtime.toOperators('refresh', {});
+    this.realtime.refreshOperators();
   }
 }

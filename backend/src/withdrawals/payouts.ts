@@ -66,7 +66,7 @@ export class Payouts {
         subject: { kind: 'withdrawal', id },
         details: { amount },
       });
-      this.realtime.toOperators('refresh', {});
+      this.realtime.refreshOperators();
       return withdrawal;
     });
   }

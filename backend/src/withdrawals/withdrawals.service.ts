@@ -80,7 +80,7 @@ export class WithdrawalsService {
         decidedAt: null,
       });
       await this.wallets.withdraw(withdrawal);
-      this.realtime.toOperators('refresh', {});
+      this.realtime.refreshOperators();
       return withdrawal;
     });
   }
