@@ -12,7 +12,7 @@ class NotificationPayload {
 
 export class NotificationView {
   @Out.Id() id!: string;
-@Out.Id() userId!: string;
+  @Out.Id() userId!: string;
   @Out.Choice(NOTICE_TYPES) type!: NoticeType;
   @Out.Nested(NotificationPayload) payload!: NotificationPayload;
   @Out.Instant({ nullable: true }) readAt!: Instant | null;
@@ -24,6 +24,6 @@ export class UnreadCount {
 }
 
 export function toNotificationView(notification: Notification): NotificationView {
-const { id, userId, type, payload, readAt, createdAt } = notification;
-return { id, userId, type, payload, readAt: toInstant(readAt), createdAt: toInstant(createdAt) };
+  const { id, userId, type, payload, readAt, createdAt } = notification;
+  return { id, userId, type, payload, readAt: toInstant(readAt), createdAt: toInstant(createdAt) };
 }

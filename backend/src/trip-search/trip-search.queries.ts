@@ -34,7 +34,7 @@ const SORT_VALUES: Record<TripSort, string> = {
 
 const TRIP_COLUMNS = [
   ...['status', 'driverId', 'vehicleId', 'originPlaceId', 'destPlaceId'],
-  ...['seatsTotal', 'sharedCost', 'autoAccept', ...Object.keys(DEFAULT_TRIP_RULES)],
+  ...['seatsTotal', 'sharedCost', 'autoAccept', 'notes', ...Object.keys(DEFAULT_TRIP_RULES)],
 ]
   .map((column) => `trip."${column}"`)
   .join();

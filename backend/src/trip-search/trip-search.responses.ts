@@ -30,6 +30,7 @@ export class TripMatch extends TripRulesView {
   @Out.Pounds() pricePerSeat!: Pounds;
   @Out.Pounds({ nullable: true }) sharedCost!: Pounds | null;
   @Out.Flag() autoAccept!: boolean;
+  @Out.Text() notes!: string;
 }
 
 export class TripDay {

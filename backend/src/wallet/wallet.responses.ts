@@ -20,8 +20,8 @@ export class WalletView {
 }
 
 export class TransactionView {
-@Out.Id() id!: string;
-@Out.Id() userId!: string;
+  @Out.Id() id!: string;
+  @Out.Id() userId!: string;
   @Out.Choice(TRANSACTION_TYPES) type!: TransactionType;
   @Out.Piastres() amount!: Piastres;
   @Out.Choice(TRANSACTION_STATUSES) status!: TransactionStatus;
@@ -36,7 +36,9 @@ export class TransactionView {
 export function toTransactionView(transaction: Transaction, about: Details = {}): TransactionView {
   const { id, userId, type, amount, status, purpose, refKind, refId, createdAt } = transaction;
   return {
-id, userId, type,
+    id,
+    userId,
+    type,
     amount,
     status,
     purpose,
