@@ -73,6 +73,11 @@ function doubtOfName({ place, alias, isTail }: NameForm): number {
   );
 }
 
+/** Does the matcher's one slow step ahead of the first key. */
+export function preparePlaceMatcher(): void {
+  allNameForms();
+}
+
 /** The places that someone may mean, best first. With nothing typed: all, the best known first. */
 export function matchPlaces(query: string): PlaceMatch[] {
   const words = wordsOf(query);

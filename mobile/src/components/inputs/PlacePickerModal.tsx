@@ -1,6 +1,11 @@
-import { matchPlaces, PLACE_QUERY_LENGTH, type PlaceMatch } from '@intercity/domain/place-matcher';
+import {
+  matchPlaces,
+  PLACE_QUERY_LENGTH,
+  type PlaceMatch,
+  preparePlaceMatcher,
+} from '@intercity/domain/place-matcher';
 import { placeOf } from '@intercity/domain/places';
-import { type ReactNode, useMemo, useState } from 'react';
+import { memo, type ReactNode, useEffect, useState } from 'react';
 import { FlatList, KeyboardAvoidingView, Modal, StyleSheet } from 'react-native';
 import { isRtl, t } from '../../i18n';
 import { formatPlace, isolated } from '../../i18n/format';
@@ -27,11 +32,15 @@ interface Suggestion extends PlaceMatch {
   isRecent?: boolean;
 }
 
-function suggest(query: string, recentIds: string[]): Suggestion[] {
-  const matches = matchPlaces(query);
-  if (query.trim()) return matches;
+/** As many as fit above a keyboard. Drawing more would slow each key on a cheap phone. */
+const SHOWN_WHILE_TYPING = 7;
+
+function suggest(query: string, recentIds: string[], governorates = false): Suggestion[] {
+  const isOffered = ({ place }: Suggestion): boolean => governorates || place.kind === 'city';
+  const matches = matchPlaces(query).filter(isOffered);
+  if (query.trim()) return matches.slice(0, SHOWN_WHILE_TYPING);
   return [
-    ...recentIds.map((id) => ({ place: placeOf(id), isRecent: true })),
+    ...recentIds.map((id) => ({ place: placeOf(id), isRecent: true })).filter(isOffered),
     ...matches.filter(({ place }) => !recentIds.includes(place.id)),
   ];
 }
@@ -42,24 +51,22 @@ function detailOf({ place, alias }: Suggestion): string {
   return alias ? `${isolated(alias)} · ${governorate}` : governorate;
 }
 
-const SuggestionRow = ({ onPress, ...suggestion }: Suggestion & { onPress(): void }): ReactNode => {
+const SuggestionRow = memo(function SuggestionRow(suggestion: Suggestion): ReactNode {
   const { place, isRecent } = suggestion;
   const icon = place.kind === 'city' ? 'location-outline' : 'map-outline';
   return (
-    <Touchable aria-label={formatPlace(place.id)} onPress={onPress} style={styles.row}>
-      <Row gap="md">
-        <Icon name={isRecent ? 'time-outline' : icon} tone="accent" />
-        <Stack gap="none" grow>
-          <Text variant="strong">{formatPlace(place.id)}</Text>
-          <Text variant="caption">{detailOf(suggestion)}</Text>
-        </Stack>
-        <Text variant="caption" numberOfLines={1} style={styles.otherName}>
-          {isolated(isRtl() ? place.nameEn : place.nameAr)}
-        </Text>
-      </Row>
-    </Touchable>
+    <Row gap="md" style={styles.row}>
+      <Icon name={isRecent ? 'time-outline' : icon} tone="accent" />
+      <Stack gap="none" grow>
+        <Text variant="strong">{formatPlace(place.id)}</Text>
+        <Text variant="caption">{detailOf(suggestion)}</Text>
+      </Stack>
+      <Text variant="caption" numberOfLines={1} style={styles.otherName}>
+        {isolated(isRtl() ? place.nameEn : place.nameAr)}
+      </Text>
+    </Row>
   );
-};
+});
 
 /** Fills the screen, so that suggestions stay in view above the keyboard. Works offline. */
 export const PlacePickerModal = ({
@@ -72,10 +79,11 @@ export const PlacePickerModal = ({
   // Android raises no keyboard for a field that takes focus before its modal is shown.
   const [isShown, setShown] = useState(false);
   const recentIds = useRecentPlaces(({ placeIds }) => placeIds);
-  const suggestions = useMemo(
-    () => suggest(query, recentIds).filter(({ place }) => governorates || place.kind === 'city'),
-    [query, recentIds, governorates],
-  );
+  const suggestions = suggest(query, recentIds, governorates);
+  useEffect(() => {
+    if (isShown) preparePlaceMatcher();
+  }, [isShown]);
+
   const choose = ({ place }: Suggestion): void => {
     rememberPlace(place.id);
     onClose();
@@ -109,7 +117,11 @@ export const PlacePickerModal = ({
           <FlatList
             data={suggestions}
             keyExtractor={({ place }) => place.id}
-            renderItem={({ item }) => <SuggestionRow {...item} onPress={() => choose(item)} />}
+            renderItem={({ item }) => (
+              <Touchable aria-label={formatPlace(item.place.id)} onPress={() => choose(item)}>
+                <SuggestionRow {...item} />
+              </Touchable>
+            )}
             keyboardShouldPersistTaps="handled"
             windowSize={3}
             contentContainerStyle={styles.list}

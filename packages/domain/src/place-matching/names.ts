@@ -39,7 +39,7 @@ function namesOf({ kind, nameAr, nameEn, aliases }: Place): string[] {
 
 let nameForms: NameForm[] | undefined;
 
-/** Built at the first search, so that it does not slow the app's start. */
+/** Built when first needed, so that it does not slow the app's start. */
 export function allNameForms(): NameForm[] {
   nameForms ??= PLACES.flatMap((place) =>
     namesOf(place).flatMap((name) => formsOfName(place, name)),

@@ -41,10 +41,9 @@ const Banner = ({ stage, route, departAt, onPress }: BannerProps): ReactNode => 
         <Icon name={icon} size={24} tone={tone} />
         <Stack gap="none" grow>
           <Text variant="label" tone={tone}>
-            {t(`search.home.next.${stage}`)}
+            {[t(`search.home.next.${stage}`), `${day} ${formatClock(departAt)}`].join(' · ')}
           </Text>
           <Text variant="strong">{route}</Text>
-          <Text variant="caption">{`${day} · ${formatClock(departAt)}`}</Text>
         </Stack>
         <Icon name="chevron-forward" tone="muted" />
       </Row>
