@@ -64,23 +64,22 @@ export class SampleTrips {
     );
   }
 
-  /** Posts whichever of the coming departures have never been posted. */
+  /** Fills the coming days on which this driver has posted nothing. */
   async postUpcoming(driver: User, run: SampleRun): Promise<void> {
     const now = this.clock.now();
     const posted = await this.db.rows<Pick<Trip, 'departAt'>>(
       'SELECT "departAt" FROM trips WHERE "driverId" = $1 AND "departAt" > $2',
       [driver.id, now],
     );
-    const postedTimes = posted.map(({ departAt }) => departAt.getTime());
+    const postedDates = posted.map(({ departAt }) => cairoDate(departAt));
     const missing = datesIn({
       startDate: cairoDate(now),
       endDate: addDays(cairoDate(now), DAYS_AHEAD),
     })
+      .filter((date) => !postedDates.includes(date))
       .filter((date) => run.weekdays?.includes(weekdayOf(date)) ?? true)
       .flatMap((date) => [departureOf(run, date, 'leaves'), departureOf(run, date, 'returns')])
-      .filter(
-        ({ departAt }) => departAt > later(now, HOUR) && !postedTimes.includes(departAt.getTime()),
-      );
+      .filter(({ departAt }) => departAt > later(now, HOUR));
     if (missing.length === 0) return;
 
     // Nobody starts a sample trip, and the strikes for that would soon pause its driver.
