@@ -11,6 +11,10 @@ export function serviceNotice(
   return {
     type,
     subject: { kind: 'service_request', id },
-    details: { from: originPlaceId, to: destPlaceId, ...(amount !== undefined && { amount }) },
+    details: {
+      fromPlaceId: originPlaceId,
+      toPlaceId: destPlaceId,
+      ...(amount !== undefined && { amount }),
+    },
   };
 }

@@ -93,15 +93,19 @@ export const services: Translation<typeof english, typeof SERVICES_ERRORS> = {
     driver: 'يسترد صاحب الطلب {{refund, money}} كاملة، ولن يصلك شيء.',
   },
   notices: {
-    offer_received: 'عرض جديد بسعر {{amount, money}} للنقل من {{from, place}} إلى {{to, place}}.',
-    offer_accepted: 'تم قبول عرضك للنقل من {{from, place}} إلى {{to, place}}.',
-    offer_rejected: 'أُغلق طلب النقل من {{from, place}} إلى {{to, place}} دون اختيار عرضك.',
-    service_request_expired: 'انتهى طلبك للنقل من {{from, place}} إلى {{to, place}} دون قبول عرض.',
-    job_delivered: 'أكّد السائق التوصيل من {{from, place}} إلى {{to, place}}. ننتظر تأكيدك.',
-    job_paid: 'وصلك {{amount, money}} عن النقل من {{from, place}} إلى {{to, place}}.',
-    job_completed: 'اكتمل النقل إلى {{to, place}}، ودفعت {{amount, money}}.',
-    job_cancelled: 'أُلغي النقل من {{from, place}} إلى {{to, place}}.',
-    job_refunded: 'أُلغي النقل إلى {{to, place}}، وعاد {{amount, money}} إلى محفظتك.',
+    offer_received:
+      'عرض جديد بسعر {{amount, money}} للنقل من {{fromPlaceId, place}} إلى {{toPlaceId, place}}.',
+    offer_accepted: 'تم قبول عرضك للنقل من {{fromPlaceId, place}} إلى {{toPlaceId, place}}.',
+    offer_rejected:
+      'أُغلق طلب النقل من {{fromPlaceId, place}} إلى {{toPlaceId, place}} دون اختيار عرضك.',
+    service_request_expired:
+      'انتهى طلبك للنقل من {{fromPlaceId, place}} إلى {{toPlaceId, place}} دون قبول عرض.',
+    job_delivered:
+      'أكّد السائق التوصيل من {{fromPlaceId, place}} إلى {{toPlaceId, place}}. ننتظر تأكيدك.',
+    job_paid: 'وصلك {{amount, money}} عن النقل من {{fromPlaceId, place}} إلى {{toPlaceId, place}}.',
+    job_completed: 'اكتمل النقل إلى {{toPlaceId, place}}، ودفعت {{amount, money}}.',
+    job_cancelled: 'أُلغي النقل من {{fromPlaceId, place}} إلى {{toPlaceId, place}}.',
+    job_refunded: 'أُلغي النقل إلى {{toPlaceId, place}}، وعاد {{amount, money}} إلى محفظتك.',
   },
   errors: {
     SERVICE_DATE_TOO_SOON: 'اختر الغد أو يومًا بعده.',

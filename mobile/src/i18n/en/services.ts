@@ -88,16 +88,19 @@ export const services = {
     driver: 'The requester gets all {{refund, money}} back, and you are not paid.',
   },
   notices: {
-    offer_received: 'New offer of {{amount, money}} for {{from, place}} to {{to, place}}.',
-    offer_accepted: 'Your offer for {{from, place}} to {{to, place}} was accepted.',
-    offer_rejected: 'The request for {{from, place}} to {{to, place}} closed without your offer.',
+    offer_received:
+      'New offer of {{amount, money}} for {{fromPlaceId, place}} to {{toPlaceId, place}}.',
+    offer_accepted: 'Your offer for {{fromPlaceId, place}} to {{toPlaceId, place}} was accepted.',
+    offer_rejected:
+      'The request for {{fromPlaceId, place}} to {{toPlaceId, place}} closed without your offer.',
     service_request_expired:
-      'Your request for {{from, place}} to {{to, place}} ended with no offer accepted.',
-    job_delivered: 'The driver marked {{from, place}} to {{to, place}} delivered. Please confirm.',
-    job_paid: 'You received {{amount, money}} for {{from, place}} to {{to, place}}.',
-    job_completed: 'The job to {{to, place}} is done. You paid {{amount, money}}.',
-    job_cancelled: 'The job from {{from, place}} to {{to, place}} is cancelled.',
+      'Your request for {{fromPlaceId, place}} to {{toPlaceId, place}} ended with no offer accepted.',
+    job_delivered:
+      'The driver marked {{fromPlaceId, place}} to {{toPlaceId, place}} delivered. Please confirm.',
+    job_paid: 'You received {{amount, money}} for {{fromPlaceId, place}} to {{toPlaceId, place}}.',
+    job_completed: 'The job to {{toPlaceId, place}} is done. You paid {{amount, money}}.',
+    job_cancelled: 'The job from {{fromPlaceId, place}} to {{toPlaceId, place}} is cancelled.',
     job_refunded:
-      'The job to {{to, place}} is cancelled. {{amount, money}} is back in your wallet.',
+      'The job to {{toPlaceId, place}} is cancelled. {{amount, money}} is back in your wallet.',
   },
 } as const;

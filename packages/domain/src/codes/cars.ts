@@ -15,5 +15,3 @@ export const CARS_ERRORS = {
   CAR_DATES_OVERLAP: [409, 'Your dates overlap days when the car is taken: {{days, dates}}.'],
   CAR_DATES_RENTED: [409, 'You cannot block days that are rented: {{days, dates}}.'],
 } as const satisfies ErrorTable;
-
-export const CARS_NOTICES = [] as const;
