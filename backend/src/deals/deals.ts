@@ -1,19 +1,15 @@
-import type { DealKind } from '@intercity/domain/deals';
+import type { DealKind, DealProgress } from '@intercity/domain/deals';
 import { Refusal } from '@intercity/domain/refusal';
 import { Injectable } from '@nestjs/common';
 
 /** What a booking, a rental and a service job have in common. */
-export interface Deal {
+export interface Deal extends DealProgress {
   kind: DealKind;
   id: string;
   /** The passenger, renter or requester. */
   customerId: string;
   /** The driver or owner. Null for a service request with no accepted offer. */
   providerId: string | null;
-  /** `unagreed` also covers what was declined, lapsed or withdrawn before acceptance. */
-  stage: 'unagreed' | 'agreed' | 'completed' | 'cancelled';
-  /** When it was completed or cancelled. */
-  endedAt: Date | null;
   tripId?: string;
   carId?: string;
 }

@@ -3,7 +3,6 @@ import { earliest, later } from '@intercity/domain/durations';
 import { ANSWER_WINDOW } from '@intercity/domain/limits';
 import { piastres } from '@intercity/domain/money';
 import type { Standing } from '@intercity/domain/people';
-import { Refusal } from '@intercity/domain/refusal';
 import {
   assertMayRent,
   assertRentalPeriod,
@@ -13,7 +12,7 @@ import {
   returnMoment,
   termsOf,
 } from '@intercity/domain/rental-terms';
-import { assertPriceShown } from '@intercity/domain/shown-amount';
+import { assertDepositShown, assertPriceShown } from '@intercity/domain/shown-amount';
 import { Injectable } from '@nestjs/common';
 import { CarCalendar } from '../cars/car-calendar';
 import { Car } from '../cars/car.entity';
@@ -70,8 +69,7 @@ export class RequestsService {
       await this.calendar.assertFree(car.id, request);
       const { amount, deposit } = quoteRental(car, request);
       assertPriceShown(request.expectedAmount, amount);
-      if (deposit !== (request.expectedDeposit ?? deposit))
-        throw new Refusal('DEPOSIT_CHANGED', { deposit });
+      assertDepositShown(request.expectedDeposit, deposit);
 
       // Only the owner can tell whether an overdue car will be back in time.
       const isInstant = booksInstantly(car, renter) && !(await this.queries.isCarOverdue(car.id));

@@ -6,6 +6,7 @@ import {
   offersCloseAt,
   unmarkedJobEndsAt,
 } from '@intercity/domain/service-jobs';
+import { assertDifferentCities } from '@intercity/domain/trip-route';
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../clock/clock';
 import { newId } from '../database/columns';
@@ -34,7 +35,7 @@ export class OpenRequests {
 
   async create(requesterId: string, asked: NewServiceRequest): Promise<ServiceRequest> {
     const createdAt = this.clock.now();
-    if (asked.originPlaceId === asked.destPlaceId) throw new Refusal('SAME_CITY').at('destPlaceId');
+    assertDifferentCities(asked);
     assertServiceDate(asked.date, createdAt);
     const { count } = await this.db.one<{ count: number }>(
       `SELECT count(*) FROM service_requests WHERE "requesterId" = $1 AND status = 'open'`,

@@ -9,7 +9,7 @@ import {
   POSITION_INTERVAL,
   POSITION_STALE_AFTER,
 } from '@intercity/domain/tracking';
-import { hasTripEnded } from '@intercity/domain/trip';
+import { hasTripEnded, isAwaitingStart } from '@intercity/domain/trip';
 import { stopAt, timeAtStop } from '@intercity/domain/trip-legs';
 import { type PageLanguage, pageTemplate } from '../http/pages';
 import { SHARE_WORDS, type ShareWords } from './share-page.words';
@@ -69,7 +69,7 @@ export class SharePage {
     const arrivesAt = position
       ? position.arrivals.find(({ stopIndex }) => stopIndex === toIndex)?.at
       : timeAtStop(trip, toIndex);
-    const stage = trip.status === 'open' || trip.status === 'full' ? 'waiting' : trip.status;
+    const stage = isAwaitingStart(trip.status) ? 'waiting' : trip.status;
     const hasEnded = hasTripEnded(trip.status);
 
     return render({

@@ -1,7 +1,11 @@
-import { Refusal } from '@intercity/domain/refusal';
 import { isAwaitingStart } from '@intercity/domain/trip';
 import { seatsLeftAfterEdit } from '@intercity/domain/trip-edits';
-import { isSoldOut, type Part, seatsLeftOn, withSeatsChanged } from '@intercity/domain/trip-legs';
+import {
+  assertSeatsLeft,
+  isSoldOut,
+  type Part,
+  withSeatsChanged,
+} from '@intercity/domain/trip-legs';
 import { Injectable } from '@nestjs/common';
 import { Database } from '../database/database';
 import { History } from '../history/history';
@@ -16,8 +20,7 @@ export class TripSeats {
   ) {}
 
   async take(trip: Trip, part: Part, seats: number): Promise<void> {
-    const seatsLeft = seatsLeftOn(trip.legSeatsLeft, part);
-    if (seats > seatsLeft) throw new Refusal('NOT_ENOUGH_SEATS', { seatsLeft }).at('seats');
+    assertSeatsLeft(trip.legSeatsLeft, part, seats);
     await this.save(trip, { legSeatsLeft: withSeatsChanged(trip.legSeatsLeft, part, -seats) });
   }
 

@@ -6,7 +6,14 @@ import { type Piastres, type Pounds, toPiastres } from './money';
 import { isVerifiedWoman, type Standing } from './people';
 import { Refusal } from './refusal';
 import { isAwaitingStart, LATE_START, type TripRules, type TripStatus } from './trip';
-import { type Fares, findPart, type Part, partPrice, seatsLeftOn, type Stop } from './trip-legs';
+import {
+  assertSeatsLeft,
+  type Fares,
+  findPart,
+  type Part,
+  partPrice,
+  type Stop,
+} from './trip-legs';
 
 interface TripOnSale extends Fares {
   stops: readonly Stop[];
@@ -57,8 +64,7 @@ export function quoteSeats(
     const field = findPart(trip.stops, fromPlaceId) ? 'toPlaceId' : 'fromPlaceId';
     throw new Refusal('NOT_ON_ROUTE').at(field);
   }
-  const seatsLeft = seatsLeftOn(trip.legSeatsLeft, part);
-  if (seats > seatsLeft) throw new Refusal('NOT_ENOUGH_SEATS', { seatsLeft }).at('seats');
+  assertSeatsLeft(trip.legSeatsLeft, part, seats);
   const seatPrice = partPrice(trip, part);
   return { ...part, seatPrice, amount: toPiastres(seatPrice, seats) };
 }

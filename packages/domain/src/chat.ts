@@ -1,4 +1,4 @@
-import { DEAL_KINDS, type DealKind } from './deals';
+import { DEAL_KINDS, type DealKind, type DealProgress } from './deals';
 import { DAY, later } from './durations';
 import { Refusal } from './refusal';
 
@@ -38,12 +38,7 @@ export function threadNamedBy(name: ThreadName): Thread {
   return thread;
 }
 
-interface Progress {
-  stage: 'unagreed' | 'agreed' | 'completed' | 'cancelled';
-  endedAt: Date | null;
-}
-
-export function chatStateOf({ stage, endedAt }: Progress, now: Date): ChatState {
+export function chatStateOf({ stage, endedAt }: DealProgress, now: Date): ChatState {
   if (stage === 'unagreed') return 'waiting';
   if (stage === 'cancelled') return 'read_only';
   return endedAt && now >= later(endedAt, OPEN_AFTER_COMPLETION) ? 'read_only' : 'open';

@@ -3,6 +3,7 @@
 import { later, MINUTE } from './durations';
 import { SEAT_PRICE_POUNDS } from './limits';
 import { type Pounds, pounds } from './money';
+import { Refusal } from './refusal';
 
 export interface Stop {
   placeId: string;
@@ -68,6 +69,11 @@ export function partPrice({ pricePerSeat, legPrices }: Fares, part: Part): Pound
 /** Without a part, the seats that are free along the whole route. */
 export function seatsLeftOn(legSeatsLeft: readonly number[], part?: Part): number {
   return Math.min(...legSeatsLeft.slice(part?.fromIndex, part?.toIndex));
+}
+
+export function assertSeatsLeft(legSeatsLeft: readonly number[], part: Part, seats: number): void {
+  const seatsLeft = seatsLeftOn(legSeatsLeft, part);
+  if (seats > seatsLeft) throw new Refusal('NOT_ENOUGH_SEATS', { seatsLeft }).at('seats');
 }
 
 /** A negative `change` takes seats, and a positive one gives them back. */

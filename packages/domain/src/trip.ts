@@ -72,7 +72,7 @@ export function assertMayOfferRules(driver: Standing, rules: Partial<TripRules>)
   if (!maySeeTrip(driver, rules)) throw new Refusal('WOMEN_ONLY_DRIVER').at('womenOnly');
 }
 
-export function isAwaitingStart(status: TripStatus): boolean {
+export function isAwaitingStart(status: TripStatus): status is 'open' | 'full' {
   return status === 'open' || status === 'full';
 }
 
