@@ -2,8 +2,6 @@ import { type BookingEnding, STATUS_BY_ENDING } from '@intercity/domain/bookings
 import { cancellationRefund } from '@intercity/domain/cancellation';
 import type { NoticeType } from '@intercity/domain/codes';
 import { seatShare } from '@intercity/domain/cost-split';
-import { later } from '@intercity/domain/durations';
-import { REPORT_WINDOW } from '@intercity/domain/limits';
 import { afterFee, type Piastres, piastres, toPiastres } from '@intercity/domain/money';
 import { seatsLeftOn } from '@intercity/domain/trip-legs';
 import { Injectable } from '@nestjs/common';
@@ -13,7 +11,7 @@ import { History } from '../history/history';
 import { Realtime } from '../realtime/realtime';
 import { TripSeats } from '../trips/trip-seats';
 import type { Trip } from '../trips/trip.entity';
-import { Holds } from '../wallet/holds';
+import { Holds, payeeFor } from '../wallet/holds';
 import { WalletService } from '../wallet/wallet.service';
 import { BookingNotices } from './booking-notices';
 import { BookingStore, type Party, payersOf, riderIdsOf } from './booking-store';
@@ -85,7 +83,7 @@ export class BookingEndings {
   }
 
   private async endHolds(trip: Trip, booking: Party, seatCharge: Piastres): Promise<void> {
-    const driver = { payeeId: trip.driverId, reportableUntil: later(trip.arriveAt, REPORT_WINDOW) };
+    const driver = payeeFor(trip.driverId, trip.arriveAt);
     for (const { holdId, seats } of payersOf(booking)) {
       if (booking.ending === 'arrived') {
         await this.holds.settle(holdId, { ...driver, amount: piastres(seatCharge * seats) });

@@ -5,7 +5,7 @@ import * as Out from '../http/response-fields';
 import { newestFirst, type Page, pageOf } from '../paging/paging';
 import { User } from '../users/user.entity';
 import { Account, toAccount } from '../users/users.responses';
-import { WalletView } from '../wallet/wallet.responses';
+import { toWalletView, WalletView } from '../wallet/wallet.responses';
 import { WalletService } from '../wallet/wallet.service';
 import type { UserQuery } from './moderation.requests';
 
@@ -42,7 +42,6 @@ export class UserDirectory {
 
   async fileOf(id: string): Promise<UserFile> {
     const user = await this.db.get(User, id);
-    const { userId, balance, held } = await this.wallets.walletOf(id);
     const suspension = await this.db.row<{ reason: string | null }>(
       `SELECT details->>'reason' AS reason FROM audit_entries
        WHERE "subjectId" = $1 AND details ? 'reason' AND action = 'user.suspended'
@@ -51,7 +50,7 @@ export class UserDirectory {
     );
     return {
       ...toAccount(user),
-      wallet: { userId, balance, held },
+      wallet: toWalletView(await this.wallets.walletOf(id)),
       suspensionReason: user.suspendedAt && (suspension?.reason ?? null),
     };
   }

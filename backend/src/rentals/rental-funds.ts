@@ -1,11 +1,9 @@
-import { later } from '@intercity/domain/durations';
-import { REPORT_WINDOW } from '@intercity/domain/limits';
 import { type Piastres, piastres } from '@intercity/domain/money';
 import { splitClaim } from '@intercity/domain/rental-money';
 import type { Purpose } from '@intercity/domain/wallet';
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../clock/clock';
-import { Holds, type Payee } from '../wallet/holds';
+import { Holds, type Payee, payeeFor } from '../wallet/holds';
 import { WalletService } from '../wallet/wallet.service';
 import type { Rental } from './rental.entity';
 
@@ -75,7 +73,7 @@ export class RentalFunds {
 
   private async payeeOf(rental: Rental): Promise<Payee> {
     await this.lockWallets(rental);
-    return { payeeId: rental.ownerId, reportableUntil: later(this.clock.now(), REPORT_WINDOW) };
+    return payeeFor(rental.ownerId, this.clock.now());
   }
 
   private async lockWallets({ renterId, ownerId }: Rental): Promise<void> {

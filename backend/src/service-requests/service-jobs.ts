@@ -10,7 +10,7 @@ import { Clock } from '../clock/clock';
 import { Database } from '../database/database';
 import { History } from '../history/history';
 import { PushSender } from '../notifications/push-sender';
-import { Holds, type Payee } from '../wallet/holds';
+import { Holds, type Payee, payeeFor } from '../wallet/holds';
 import { OpenRequests } from './open-requests';
 import { serviceNotice } from './service-notices';
 import { isActiveJob, type Job, ServiceRequest } from './service-request.entity';
@@ -110,6 +110,6 @@ export class ServiceJobs {
   }
 
   private payeeOf({ driverId }: Job): Payee {
-    return { payeeId: driverId, reportableUntil: later(this.clock.now(), REPORT_WINDOW) };
+    return payeeFor(driverId, this.clock.now());
   }
 }

@@ -15,19 +15,6 @@ export abstract class TopUpGateway {
   abstract status(id: string): Promise<TopUpStatus>;
 }
 
-/** For trying the product: no money moves, and the payer says how the payment ends. */
-export class LocalGateway implements TopUpGateway {
-  constructor(private readonly sessions: PaymentSessions) {}
-
-  async createSession(amount: Piastres): Promise<GatewaySession> {
-    return { id: await this.sessions.open(amount), lifetime: HOUR };
-  }
-
-  status(id: string): Promise<TopUpStatus> {
-    return this.sessions.statusOf(id);
-  }
-}
-
 /** The payer sends money to the company's account. It never expires, since a bank can be slow. */
 export class TransferGateway implements TopUpGateway {
   constructor(private readonly sessions: PaymentSessions) {}
@@ -38,5 +25,12 @@ export class TransferGateway implements TopUpGateway {
 
   status(id: string): Promise<TopUpStatus> {
     return this.sessions.statusOf(id);
+  }
+}
+
+/** For trying the product: no money moves, and the payer has an hour to say how the payment ends. */
+export class LocalGateway extends TransferGateway {
+  override async createSession(amount: Piastres): Promise<GatewaySession> {
+    return { ...(await super.createSession(amount)), lifetime: HOUR };
   }
 }

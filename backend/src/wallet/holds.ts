@@ -1,4 +1,6 @@
 import { cancellationRefund } from '@intercity/domain/cancellation';
+import { later } from '@intercity/domain/durations';
+import { REPORT_WINDOW } from '@intercity/domain/limits';
 import { afterFee, feeOn, type Piastres, piastres } from '@intercity/domain/money';
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../clock/clock';
@@ -12,6 +14,10 @@ export interface Payee {
   payeeId: string;
   /** Until then the payer can report a problem, so the earning is not paid out. */
   reportableUntil: Date;
+}
+
+export function payeeFor(payeeId: string, dealEndsAt: Date): Payee {
+  return { payeeId, reportableUntil: later(dealEndsAt, REPORT_WINDOW) };
 }
 
 interface Settlement extends Payee {

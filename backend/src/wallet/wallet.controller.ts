@@ -4,7 +4,7 @@ import type { SignedInUser } from '../access/caller';
 import { Returns } from '../http/routes';
 import { type Page, PageQuery, ReturnsPage } from '../paging/paging';
 import { Statement } from './statement';
-import { TransactionView, WalletView } from './wallet.responses';
+import { toWalletView, TransactionView, WalletView } from './wallet.responses';
 import { WalletService } from './wallet.service';
 
 @Controller('wallet')
@@ -17,8 +17,7 @@ export class WalletController {
   @Get()
   @Returns(WalletView)
   async getWallet(@Me() me: SignedInUser): Promise<WalletView> {
-    const { userId, balance, held } = await this.wallets.walletOf(me.id);
-    return { userId, balance, held };
+    return toWalletView(await this.wallets.walletOf(me.id));
   }
 
   @Get('transactions')

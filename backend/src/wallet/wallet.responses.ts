@@ -12,6 +12,7 @@ import {
 } from '@intercity/domain/wallet';
 import * as Out from '../http/response-fields';
 import type { Transaction } from './transaction.entity';
+import type { Wallet } from './wallet.entity';
 
 export class WalletView {
   @Out.Id() userId!: string;
@@ -31,6 +32,10 @@ export class TransactionView {
   @Out.Details({ description: '`fromPlaceId` and `toPlaceId`, or `carModel`, or nothing.' })
   about!: Details;
   @Out.Instant() createdAt!: Instant;
+}
+
+export function toWalletView({ userId, balance, held }: Wallet): WalletView {
+  return { userId, balance, held };
 }
 
 export function toTransactionView(transaction: Transaction, about: Details = {}): TransactionView {

@@ -22,6 +22,8 @@ interface OperatorRefund {
   subject: Subject;
 }
 
+const OF_USER = 'SELECT * FROM wallets WHERE "userId" = $1';
+
 const causeOf = (kind: 'top_up' | 'withdrawal', refId: string): Cause => ({
   purpose: kind,
   refKind: kind,
@@ -41,7 +43,7 @@ export class WalletService {
   }
 
   walletOf(userId: string): Promise<Wallet> {
-    return this.db.one<Wallet>('SELECT * FROM wallets WHERE "userId" = $1', [userId]);
+    return this.db.one<Wallet>(OF_USER, [userId]);
   }
 
   /** A command that will touch several people's wallets locks them all first. */
@@ -49,9 +51,8 @@ export class WalletService {
     return this.ledger.lock(userIds);
   }
 
-  async lockOne(userId: string): Promise<Wallet> {
-    await this.ledger.lock([userId]);
-    return this.walletOf(userId);
+  lockOne(userId: string): Promise<Wallet> {
+    return this.db.one<Wallet>(`${OF_USER} FOR NO KEY UPDATE`, [userId]);
   }
 
   earningsReportableAt(userId: string, moment: Date): Promise<ReportableEarning[]> {
