@@ -73,9 +73,9 @@ export class ChatService {
     private readonly notifications: NotificationsService,
     events: EventBus,
   ) {
-    events.on(AccountDeleted, async ({ userId }) => {
-      await db.rows(`UPDATE messages SET body = '' WHERE "senderId" = $1`, [userId]);
-    });
+    events.on(AccountDeleted, ({ userId }) =>
+      db.rows(`UPDATE messages SET body = '' WHERE "senderId" = $1`, [userId]),
+    );
   }
 
   /** A message sent again gets its first answer, even if the thread has closed since. */

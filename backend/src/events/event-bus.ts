@@ -1,7 +1,7 @@
 import { Refusal } from '@intercity/domain/refusal';
 import { Injectable, type Type } from '@nestjs/common';
 
-type Handler<Event> = (event: Event) => Promise<void> | void;
+type Handler<Event> = (event: Event) => unknown;
 
 /**
  * How a feature tells those above it that something happened. Handlers run in the publisher's

@@ -3,11 +3,9 @@ import { CASE_KINDS } from '@intercity/domain/cases';
 import { nearestCity } from '@intercity/domain/place-areas';
 import { Injectable } from '@nestjs/common';
 import { Database } from '../database/database';
-import { EventBus } from '../events/event-bus';
 import { History } from '../history/history';
 import type { TimelineEntry } from '../history/timeline-entry.response';
 import { newestFirst, oldestFirst, type Page, pageOf } from '../paging/paging';
-import { AccountDeleted } from '../users/account.events';
 import { profileSql } from '../users/public-profile';
 import type { User } from '../users/user.entity';
 import { toAccount } from '../users/users.responses';
@@ -40,24 +38,13 @@ const PARTIES = `
   SELECT *, (SELECT count(*) FROM cases WHERE "againstId" = users.id AND kind = 'report') AS reports
   FROM users WHERE id = ANY($1) ORDER BY array_position($1, id)`;
 
-// Free text about a person can hold their name or phone, whoever wrote it.
-const FORGET_PERSON = `
-  UPDATE cases SET note = '', resolution = NULL,
-    position = CASE WHEN "reporterId" <> $1 THEN position END
-  WHERE "reporterId" = $1 OR "againstId" = $1 OR "subjectId" = ANY(ARRAY(
-    SELECT id FROM rentals WHERE "renterId" = $1 OR "ownerId" = $1
-    UNION ALL SELECT id FROM trips WHERE "driverId" = $1 AND "endedAt" IS NOT NULL))`;
-
 @Injectable()
 export class CaseFiles {
   constructor(
     private readonly db: Database,
     private readonly history: History,
     private readonly refunds: Refunds,
-    events: EventBus,
-  ) {
-    events.on(AccountDeleted, async ({ userId }) => void (await db.rows(FORGET_PERSON, [userId])));
-  }
+  ) {}
 
   async list(query: CaseQuery): Promise<Page<CaseSummary>> {
     return pageOf(await this.find(query), query, toCaseSummary, ({ kind }) =>

@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
 import { CasesModule } from '../cases/cases.module';
 import { ServiceRequestsModule } from '../service-requests/service-requests.module';
+import { CaseErasure } from './case-erasure';
 import { CaseFiles } from './case-files';
 import { CasesAdminController } from './cases-admin.controller';
 import { Refunds } from './refunds';
@@ -13,6 +14,6 @@ import { UsersAdminController } from './users-admin.controller';
 @Module({
   imports: [CasesModule, ServiceRequestsModule],
   controllers: [ReportsController, CasesAdminController, UsersAdminController],
-  providers: [ReportsService, CaseFiles, Refunds, UserDirectory, Suspensions],
+  providers: [ReportsService, CaseFiles, CaseErasure, Refunds, UserDirectory, Suspensions],
 })
 export class ModerationModule {}

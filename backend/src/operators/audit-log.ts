@@ -26,13 +26,13 @@ export class AuditLog {
     events: EventBus,
   ) {
     // The entry stays, but a reason that an operator typed can name the person.
-    events.on(AccountDeleted, async ({ userId }) => {
-      await db.rows(
+    events.on(AccountDeleted, ({ userId }) =>
+      db.rows(
         `UPDATE audit_entries SET details = details - 'reason'
          WHERE details ? 'reason' AND ${PERSON_ID} = $1`,
         [userId],
-      );
-    });
+      ),
+    );
   }
 
   async list(query: AuditQuery): Promise<Page<AuditEntryView>> {

@@ -1,12 +1,10 @@
-import { cairoDate } from '@intercity/domain/cairo-time';
 import { Body, Controller, Get, Post, Query } from '@nestjs/common';
 import { Me } from '../access/access.decorators';
 import type { SignedInUser } from '../access/caller';
 import { Creates, IdParam, Returns } from '../http/routes';
 import { type Page, PageQuery, ReturnsPage } from '../paging/paging';
-import { UsersService } from '../users/users.service';
 import { NewRating, RatedDeal } from './ratings.requests';
-import { GivenRating, PersonView, RatingView, Review, toRatingView } from './ratings.responses';
+import { GivenRating, RatingView, Review, toRatingView } from './ratings.responses';
 import { RatingsService } from './ratings.service';
 import { Reviews } from './reviews';
 
@@ -15,7 +13,6 @@ export class RatingsController {
   constructor(
     private readonly ratings: RatingsService,
     private readonly reviews: Reviews,
-    private readonly users: UsersService,
   ) {}
 
   @Post('ratings')
@@ -29,13 +26,6 @@ export class RatingsController {
   async getGivenRating(@Me() me: SignedInUser, @Query() deal: RatedDeal): Promise<GivenRating> {
     const rating = await this.ratings.givenBy(me.id, deal);
     return { rating: rating ? toRatingView(rating) : null };
-  }
-
-  @Get('users/:id')
-  @Returns(PersonView)
-  async getPerson(@IdParam() id: string): Promise<PersonView> {
-    const { createdAt } = await this.users.get(id);
-    return { ...(await this.users.publicProfileOf(id)), joinedOn: cairoDate(createdAt) };
   }
 
   @Get('users/:id/reviews')

@@ -1,5 +1,4 @@
 import { type Instant, toInstant } from '@intercity/domain/cairo-time';
-import type { CalendarDate } from '@intercity/domain/calendar';
 import * as Out from '../http/response-fields';
 import { PublicProfile } from '../users/public-profile';
 import type { Rating } from './rating.entity';
@@ -26,10 +25,6 @@ export class Review extends Verdict {
 
 export class GivenRating {
   @Out.Nested(RatingView, { nullable: true }) rating!: RatingView | null;
-}
-
-export class PersonView extends PublicProfile {
-  @Out.CalendarDate() joinedOn!: CalendarDate;
 }
 
 export function toVerdict({ id, stars, comment, createdAt }: Rating): Verdict {

@@ -1,5 +1,5 @@
 import { Refusal } from '@intercity/domain/refusal';
-import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import { Clock } from '../clock/clock';
 import { newId } from '../database/columns';
 import { onBreachOf } from '../database/constraints';
@@ -12,23 +12,20 @@ import { ONE_RATING_EACH, Rating } from './rating.entity';
 import { dealNamedBy, type NewRating, type RatedDeal } from './ratings.requests';
 
 @Injectable()
-export class RatingsService implements OnModuleInit {
+export class RatingsService {
   constructor(
     private readonly db: Database,
     private readonly clock: Clock,
     private readonly deals: Deals,
-    private readonly events: EventBus,
     private readonly push: PushSender,
-  ) {}
-
-  onModuleInit(): void {
+    events: EventBus,
+  ) {
     // A comment by or about someone often names them.
-    this.events.on(AccountDeleted, async ({ userId }) => {
-      await this.db.rows(
-        'UPDATE ratings SET comment = NULL WHERE "fromUserId" = $1 OR "toUserId" = $1',
-        [userId],
-      );
-    });
+    events.on(AccountDeleted, ({ userId }) =>
+      this.db.rows('UPDATE ratings SET comment = NULL WHERE "fromUserId" = $1 OR "toUserId" = $1', [
+        userId,
+      ]),
+    );
   }
 
   rate(fromUserId: string, { stars, comment, ...rated }: NewRating): Promise<Rating> {

@@ -24,9 +24,7 @@ export class RideAlertsService {
   ) {
     deadlines.expire(RideAlert, '"expiresAt" <= $1');
     for (const event of [AccountSuspended, AccountDeleted]) {
-      events.on(event, async ({ userId }) => {
-        await db.manager.delete(RideAlert, { userId });
-      });
+      events.on(event, ({ userId }) => db.manager.delete(RideAlert, { userId }));
     }
   }
 

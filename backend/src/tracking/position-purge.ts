@@ -25,12 +25,10 @@ export class PositionPurge {
     deadlines: Deadlines,
     events: EventBus,
   ) {
-    events.on(TripEnded, async ({ trip }) => {
-      await db.insert(EndedTrack, { id: trip.id, purgeAt: later(clock.now(), POSITIONS_KEPT_FOR) });
-    });
-    events.on(AccountDeleted, async ({ userId }) => {
-      await db.rows(BRING_FORWARD, [userId, clock.now()]);
-    });
+    events.on(TripEnded, ({ trip }) =>
+      db.insert(EndedTrack, { id: trip.id, purgeAt: later(clock.now(), POSITIONS_KEPT_FOR) }),
+    );
+    events.on(AccountDeleted, ({ userId }) => db.rows(BRING_FORWARD, [userId, clock.now()]));
     deadlines.register({
       name: 'purge positions',
       entity: EndedTrack,

@@ -36,9 +36,9 @@ export class ShareLinks {
     private readonly travellers: Travellers,
     events: EventBus,
   ) {
-    events.on(AccountDeleted, async ({ userId }) => {
-      await db.rows(`${REVOKE} AND "revokedAt" IS NULL`, [userId, clock.now()]);
-    });
+    events.on(AccountDeleted, ({ userId }) =>
+      db.rows(`${REVOKE} AND "revokedAt" IS NULL`, [userId, clock.now()]),
+    );
   }
 
   async create(makerId: string, tripId: string, address: string): Promise<ShareLinkView> {

@@ -1,9 +1,10 @@
+import { cairoDate } from '@intercity/domain/cairo-time';
 import { Body, Controller, Get, Patch } from '@nestjs/common';
 import { EvenIfSuspended, Me } from '../access/access.decorators';
 import type { SignedInUser } from '../access/caller';
-import { Returns } from '../http/routes';
+import { IdParam, Returns } from '../http/routes';
 import { ProfileChanges } from './users.requests';
-import { Account, toAccount } from './users.responses';
+import { Account, PersonView, toAccount } from './users.responses';
 import { UsersService } from './users.service';
 
 @Controller()
@@ -21,5 +22,12 @@ export class UsersController {
   @Returns(Account)
   async updateMe(@Me() me: SignedInUser, @Body() changes: ProfileChanges): Promise<Account> {
     return toAccount(await this.users.updateProfile(me.id, changes));
+  }
+
+  @Get('users/:id')
+  @Returns(PersonView)
+  async getPerson(@IdParam() id: string): Promise<PersonView> {
+    const { createdAt } = await this.users.get(id);
+    return { ...(await this.users.publicProfileOf(id)), joinedOn: cairoDate(createdAt) };
   }
 }

@@ -1,8 +1,13 @@
 import { type Instant, toInstant } from '@intercity/domain/cairo-time';
+import type { CalendarDate } from '@intercity/domain/calendar';
 import { type Gender, GENDERS } from '@intercity/domain/people';
 import * as Out from '../http/response-fields';
 import { PublicProfile } from './public-profile';
 import type { User } from './user.entity';
+
+export class PersonView extends PublicProfile {
+  @Out.CalendarDate() joinedOn!: CalendarDate;
+}
 
 /** For the person themselves, and for operators. */
 export class Account extends PublicProfile {

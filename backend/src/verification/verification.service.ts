@@ -48,9 +48,7 @@ export class VerificationService {
     private readonly realtime: Realtime,
     events: EventBus,
   ) {
-    events.on(AccountDeleted, async ({ userId }) => {
-      await db.manager.delete(Document, { userId });
-    });
+    events.on(AccountDeleted, ({ userId }) => db.manager.delete(Document, { userId }));
   }
 
   documentsOf(...userIds: string[]): Promise<Document[]> {

@@ -34,9 +34,9 @@ export class WithdrawalsService {
       const open = await db.row(`${OF_USER} AND status = 'requested' LIMIT 1`, [userId]);
       if (open) throw new Refusal('WITHDRAWAL_STILL_OPEN');
     });
-    events.on(AccountDeleted, async ({ userId }) => {
-      await db.manager.update(Withdrawal, { userId }, { accountDetails: '', reason: null });
-    });
+    events.on(AccountDeleted, ({ userId }) =>
+      db.manager.update(Withdrawal, { userId }, { accountDetails: '', reason: null }),
+    );
   }
 
   listOf(userId: string, query: PageQuery): Promise<Withdrawal[]> {
