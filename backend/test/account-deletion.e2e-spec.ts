@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { DAY, MINUTE } from '@intercity/domain/durations';
 import { Secret } from '../src/config/secret';
 import { Settings } from '../src/config/settings';
+import { signIn } from './support/accounts';
 import { acceptedBooking, requestSeats } from './support/bookings';
 import { A_CAR } from './support/cars';
 import { Client, nextEvent, ok, refused } from './support/client';
@@ -35,11 +36,6 @@ const inApp = ({ url, token }: Client) => new AppClient(url, token);
 const blockersOf = async (person: Client) =>
   (await ok(person.get('/me/deletion'))).blockers.map(({ code }) => code);
 
-async function signIn(phone: string) {
-  await ok(server.anonymous.post('/auth/otp/request', { phone }));
-  return ok(server.anonymous.post('/auth/otp/verify', { phone, code: server.codes.get(phone) }));
-}
-
 /** Every table, and the file store, that holds this text anywhere. */
 async function placesHolding(text: string) {
   const files = await storedFiles(server.app.get(Settings).dataDir);
@@ -62,7 +58,7 @@ async function personWithAPast() {
   const { phone, id } = letting.owner;
   const words = `${name}, ${phone}`;
 
-  await signIn(phone);
+  await signIn(server, phone);
   const { fileUrl: photoUrl } = await ok(her.upload('/photos', await somePhoto()));
   await ok(her.patch('/me', { name, email, photoUrl }));
   await ok(her.put('/me/push-token', { token: pushToken }));
@@ -93,7 +89,7 @@ async function personWithAPast() {
   const operator = inApp(await server.operator());
   await ok(operator.post(`/admin/documents/${selfie.id}/reject`, { reason: `Not ${name}` }));
   await ok(operator.post(`/admin/withdrawals/${payout.id}/pay`, { reference: 'TRX-9' }));
-  await signIn(phone);
+  await signIn(server, phone);
   return { her, customer, id, phone, socket, bookingId, rentalPath: letting.path };
 }
 
@@ -121,7 +117,7 @@ test('deletion leaves nothing of a person, while other people’s history still 
   expect((await ok(customer.get(rentalPath))).owner).toMatchObject(nobody);
   expect((await ok(customer.get(`/bookings/${bookingId}/messages`))).items).toHaveLength(1);
   await ok(customer.get('/wallet/transactions'));
-  expect((await signIn(phone)).user).toMatchObject({ name: '', verification: 'none' });
+  expect((await signIn(server, phone)).user).toMatchObject({ name: '', verification: 'none' });
 });
 
 test('a retry of a booking with someone since deleted still pays nothing', async () => {

@@ -1,7 +1,8 @@
 import { MAX_MESSAGES_PER_MINUTE } from '@intercity/domain/chat';
 import { DAY, MINUTE } from '@intercity/domain/durations';
+import { suspend } from './support/accounts';
 import { auditedActions } from './support/audit';
-import { acceptedBooking, pendingBooking, riderOn } from './support/bookings';
+import { acceptedBooking, driveToTheEnd, pendingBooking, riderOn } from './support/bookings';
 import { type Client, ok, refused } from './support/client';
 import { listen } from './support/listener';
 import { confirmedRental } from './support/rentals';
@@ -36,11 +37,6 @@ const bodiesOf = (messages: Record<string, unknown>[]) => messages.map(({ body }
 const refusal = (code: string) => ({ error: expect.objectContaining({ code }) });
 const messageNotices = async (person: Person) =>
   (await person.notices()).filter((type) => type === 'new_message').length;
-
-async function finish({ driver, trip }: { driver: Client; trip: { id: string } }) {
-  await ok(driver.post(`/trips/${trip.id}/start`));
-  await ok(driver.post(`/trips/${trip.id}/complete`));
-}
 
 test('a message is acknowledged as stored, and reaches the other side', async () => {
   const { rider, driver, thread, path, riderApp, driverApp } = await bookingChat();
@@ -117,7 +113,7 @@ test('a thread opens on acceptance, and is read-only seven days after the trip',
   ]);
 
   await ok(driver.post(`/bookings/${booking.id}/accept`));
-  await finish(ride);
+  await driveToTheEnd(ride.driver, ride.trip);
   await server.pass(7 * DAY - MINUTE);
   expect(await riderApp.say('I left my bag')).toMatchObject({ body: 'I left my bag' });
 
@@ -207,10 +203,9 @@ test('a flood is refused until the minute is over', async () => {
 
 test('a suspension silences a socket that is already open', async () => {
   const ride = await bookingChat();
-  await finish(ride);
-  const operator = await server.operator();
+  await driveToTheEnd(ride.driver, ride.trip);
 
-  await ok(operator.post(`/admin/users/${ride.rider.id}/suspend`, { reason: 'Harassment' }));
+  await suspend(server, ride.rider);
 
   expect(await ride.riderApp.say('Hello')).toEqual(refusal('ACCOUNT_SUSPENDED'));
 });
@@ -220,7 +215,7 @@ test("a deleted person's words go, and the other side's thread still opens", asy
   const { rider, driver, booking, path, riderApp, driverApp } = ride;
   await riderApp.say(`Call me on ${rider.phone}`, 'number');
   await driverApp.say('On my way');
-  await finish(ride);
+  await driveToTheEnd(ride.driver, ride.trip);
   await server.pass(4 * DAY);
 
   await ok(rider.delete('/me').query({ giveUp: (await rider.wallet()).balance }));

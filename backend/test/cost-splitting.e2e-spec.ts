@@ -1,3 +1,4 @@
+import { suspend } from './support/accounts';
 import {
   acceptedBooking,
   act,
@@ -182,8 +183,7 @@ describe('companions', () => {
 
   test("a suspended companion is refunded, and the booker's own seat stays", async () => {
     const { rider, booking, companion } = await withCompanion(await acceptedBooking(server));
-    const operator = await server.operator();
-    await ok(operator.post(`/admin/users/${companion.id}/suspend`, { reason: 'Reported' }));
+    await suspend(server, companion);
 
     expect(await companion.wallet()).toEqual(UNTOUCHED);
     expect(await rider.notices()).toContain('companion_left');

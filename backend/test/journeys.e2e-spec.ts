@@ -1,4 +1,5 @@
 import { DAY, HOUR, MINUTE } from '@intercity/domain/durations';
+import { suspend } from './support/accounts';
 import {
   acceptedBooking,
   act,
@@ -167,9 +168,7 @@ describe('accounts', () => {
     const coming = await postTrip(server, driver, { autoAccept: true });
     const { rider, booking } = await riderOn(server, coming);
 
-    await ok(
-      (await server.operator()).post(`/admin/users/${driver.id}/suspend`, { reason: 'Reports' }),
-    );
+    await suspend(server, driver);
     const route = { originPlaceId: 'cairo', destPlaceId: 'alexandria', date: server.clock.date(1) };
     expect((await ok(rider.get('/trips', route))).items.map(({ id }) => id)).not.toContain(
       coming.id,

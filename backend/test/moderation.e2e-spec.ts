@@ -1,5 +1,11 @@
 import { DAY, HOUR } from '@intercity/domain/durations';
-import { acceptedBooking, act, driveToTheEnd, pendingBooking } from './support/bookings';
+import {
+  acceptedBooking,
+  act,
+  completedBooking,
+  driveToTheEnd,
+  pendingBooking,
+} from './support/bookings';
 import { type Client, nextEvent, ok, refused } from './support/client';
 import { confirmedRental, passUntil, ruling } from './support/rentals';
 import { acceptedJob } from './support/services';
@@ -19,8 +25,7 @@ function report(by: Client, { id }: { id: string }, reason = 'no_show', kind = '
 
 /** EGP 500 was paid, of which the driver got 450. */
 async function reportedRide() {
-  const ride = await acceptedBooking(server);
-  await driveToTheEnd(ride.driver, ride.trip);
+  const ride = await completedBooking(server);
   const { id } = await ok(report(ride.rider, ride.booking));
   const path = `/admin/cases/${id}`;
   return {

@@ -1,5 +1,5 @@
 import { DAY } from '@intercity/domain/durations';
-import { acceptedBooking, driveToTheEnd, riderOn } from './support/bookings';
+import { acceptedBooking, completedBooking, driveToTheEnd, riderOn } from './support/bookings';
 import { ok, refused } from './support/client';
 import { returnedRental } from './support/rentals';
 import { useTestServer } from './support/test-server';
@@ -8,8 +8,7 @@ import { driverWithTrip } from './support/trips';
 const server = useTestServer();
 
 async function completedRide() {
-  const ride = await acceptedBooking(server);
-  await driveToTheEnd(ride.driver, ride.trip);
+  const ride = await completedBooking(server);
   return { ...ride, bookingId: ride.booking.id };
 }
 

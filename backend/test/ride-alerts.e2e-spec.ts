@@ -1,5 +1,6 @@
 import { DAY } from '@intercity/domain/durations';
 import { MAX_RIDE_ALERTS } from '@intercity/domain/trip-search';
+import { suspend } from './support/accounts';
 import { ok, refused } from './support/client';
 import { describeOnPostgres, type Person, useTestServer } from './support/test-server';
 import { driverWithTrip, postTrip, tripRequest } from './support/trips';
@@ -116,7 +117,7 @@ test('a past day, one city twice and too many alerts are refused', async () => {
     await ok(ask(rider, { destPlaceId: 'siwa', date: server.clock.date(day) }));
   }
   expect(await refused(ask(rider))).toMatchObject({ code: 'TOO_MANY_ALERTS' });
-  await ok((await server.operator()).post(`/admin/users/${rider.id}/suspend`, { reason: 'Spam' }));
+  await suspend(server, rider);
   expect(await alertsOf(rider)).toEqual([]);
 });
 

@@ -2,7 +2,8 @@ import { cairoDate } from '@intercity/domain/cairo-time';
 import { DAY, later } from '@intercity/domain/durations';
 import { SampleClock } from '../src/sample-data/sample-clock';
 import { SAMPLE_SIGN_INS, SampleData } from '../src/sample-data/sample-data';
-import { Client, ok } from './support/client';
+import { signIn } from './support/accounts';
+import { ok } from './support/client';
 import { useTestServer } from './support/test-server';
 
 const server = useTestServer();
@@ -15,15 +16,10 @@ const census = () =>
     .one(`SELECT (SELECT count(*) FROM trips) AS trips, (SELECT count(*) FROM users) AS users,
     (SELECT count(*) FROM ledger_entries) AS entries, (SELECT count(*) FROM files) AS files`);
 
-async function signIn(phone: string) {
-  await ok(server.anonymous.post('/auth/otp/request', { phone }));
-  const code = server.codes.get(`+2${phone}`);
-  const { token } = await ok(server.anonymous.post('/auth/otp/verify', { phone, code }));
-  return new Client(server.url, token);
-}
-
 async function bookedTrip() {
-  const { items } = await ok((await signIn(PASSENGER)).get('/me/bookings', { when: 'upcoming' }));
+  const { items } = await ok(
+    (await signIn(server, PASSENGER)).get('/me/bookings', { when: 'upcoming' }),
+  );
   expect(items).toMatchObject([{ status: 'accepted' }]);
   return items[0].trip;
 }
@@ -43,8 +39,12 @@ afterAll(() => jest.restoreAllMocks());
 test('samples fill two weeks with rated drivers, and leave someone to review', async () => {
   const driver = { isSample: true, driverVerified: true, ratingAvg: expect.closeTo(4.5, -0.1) };
   expect(await tripsInTwoWeeks()).toMatchObject([{ driver }, { driver }, { driver }]);
-  expect(await ok((await signIn(APPLICANT)).get('/me'))).toMatchObject({ verification: 'pending' });
-  expect((await ok((await signIn(PASSENGER)).get('/wallet'))).balance).toBeGreaterThan(100_000);
+  expect(await ok((await signIn(server, APPLICANT)).get('/me'))).toMatchObject({
+    verification: 'pending',
+  });
+  expect((await ok((await signIn(server, PASSENGER)).get('/wallet'))).balance).toBeGreaterThan(
+    100_000,
+  );
 });
 
 test('sample cars stand in several cities, with pictures and earned ratings', async () => {
@@ -69,5 +69,5 @@ test('start after start, days apart, there is a booked trip that can be driven a
     await server.pass();
   }
   expect(await tripsInTwoWeeks()).toHaveLength(3);
-  await ok((await signIn(DRIVER)).post(`/trips/${(await bookedTrip()).id}/start`));
+  await ok((await signIn(server, DRIVER)).post(`/trips/${(await bookedTrip()).id}/start`));
 });

@@ -1,3 +1,4 @@
+import { suspend } from './support/accounts';
 import {
   acceptedBooking,
   act,
@@ -13,8 +14,6 @@ import { driverWithTrip } from './support/trips';
 
 const server = useTestServer();
 
-const suspend = async (person) =>
-  ok((await server.operator()).post(`/admin/users/${person.id}/suspend`, { reason: 'Reported' }));
 const deleteAccount = async (person) =>
   ok(person.delete(`/me?giveUp=${(await person.wallet()).balance}`));
 
@@ -68,7 +67,7 @@ test.each(['driver', 'rider'])(
   'suspending the %s refunds the ride and tells the other',
   async (side) => {
     const ride = await acceptedBooking(server, { departAt: `${server.clock.date()}T15:00` });
-    await suspend(ride[side]);
+    await suspend(server, ride[side]);
 
     expect(await ride.rider.wallet()).toEqual({ balance: 100_000, held: 0 });
     expect(await ticketOf(ride.rider, ride.booking)).toMatchObject({ status: 'cancelled' });

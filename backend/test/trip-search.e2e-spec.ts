@@ -1,4 +1,5 @@
 import { HOUR } from '@intercity/domain/durations';
+import { suspend } from './support/accounts';
 import { type Client, ok, refused } from './support/client';
 import { useTestServer } from './support/test-server';
 import { driverWithTrip, postTrip } from './support/trips';
@@ -191,9 +192,7 @@ test('a cancelled trip, and the trip of a suspended driver, leave search', async
   const { driver, trip } = await driverWithTrip(server, { departAt: `${date}T10:00` });
   const { driverId } = await post();
   await ok(driver.post(`/trips/${trip.id}/cancel`));
-  await ok(
-    (await server.operator()).post(`/admin/users/${driverId}/suspend`, { reason: 'Unsafe' }),
-  );
+  await suspend(server, { id: driverId });
   expect(await found()).toEqual([]);
 });
 

@@ -1,7 +1,7 @@
 import { HOUR } from '@intercity/domain/durations';
 import { balanceChange } from '@intercity/domain/wallet';
 import { auditedActions } from './support/audit';
-import { acceptedBooking, pendingBooking } from './support/bookings';
+import { completedBooking, pendingBooking } from './support/bookings';
 import { type Client, ok, refused } from './support/client';
 import { AN_IBAN, statementOf, toBank } from './support/payments';
 import { describeOnPostgres, useTestServer } from './support/test-server';
@@ -18,13 +18,6 @@ const reject = (operator: Client, { id }) =>
 async function obstacleTo(operator: Client, { id }) {
   const { items } = await ok(operator.get('/admin/withdrawals', { limit: 100 }));
   return items.find((payout) => payout.id === id).obstacle;
-}
-
-async function paidRide() {
-  const ride = await acceptedBooking(server);
-  await ok(ride.driver.post(`/trips/${ride.trip.id}/start`));
-  await ok(ride.driver.post(`/trips/${ride.trip.id}/complete`));
-  return ride;
 }
 
 test('check 11: with 500 available and 500 held, 600 is refused and 500 goes through', async () => {
@@ -75,7 +68,7 @@ test('paying needs a reference, and rejecting gives the money back', async () =>
 });
 
 test('a statement names the ride, and its signed lines add up to the balance', async () => {
-  const { rider, driver } = await paidRide();
+  const { rider, driver } = await completedBooking(server);
   for (const person of [rider, driver]) {
     const { items } = await ok(person.get('/wallet/transactions'));
     expect(items[0].about).toEqual({ fromPlaceId: 'cairo', toPlaceId: 'alexandria' });
@@ -85,7 +78,7 @@ test('a statement names the ride, and its signed lines add up to the balance', a
 });
 
 test('earnings wait until 48 hours after the scheduled arrival, but own money does not', async () => {
-  const { driver, trip } = await paidRide();
+  const { driver, trip } = await completedBooking(server);
   const topUp = await ok(driver.post('/top-ups', { amount: 20_000 }));
   await ok(driver.post(`/top-ups/${topUp.id}/confirm`));
   const [own, earned] = [await ok(withdraw(driver, 20_000)), await ok(withdraw(driver, 45_000))];
@@ -102,7 +95,7 @@ test('earnings wait until 48 hours after the scheduled arrival, but own money do
 });
 
 test('an open report stops a payout, but not its rejection', async () => {
-  const { rider, driver, booking } = await paidRide();
+  const { rider, driver, booking } = await completedBooking(server);
   const withdrawal = await ok(withdraw(rider, 10_000));
   const subject = { kind: 'booking', id: booking.id };
   await ok(driver.post('/reports', { subject, reason: 'other', note: 'He damaged the seat.' }));

@@ -35,3 +35,9 @@ export async function acceptedBooking(server: TestServer, tripChanges: object = 
   const ride = await pendingBooking(server, tripChanges);
   return { ...ride, booking: await ok(ride.driver.post(`/bookings/${ride.booking.id}/accept`)) };
 }
+
+export async function completedBooking(server: TestServer) {
+  const ride = await acceptedBooking(server);
+  await driveToTheEnd(ride.driver, ride.trip);
+  return ride;
+}
