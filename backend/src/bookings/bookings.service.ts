@@ -11,6 +11,7 @@ import type { Standing } from '@intercity/domain/people';
 import { Refusal } from '@intercity/domain/refusal';
 import { assertPriceShown, assertRefundShown } from '@intercity/domain/shown-amount';
 import { assertTransition } from '@intercity/domain/status';
+import { assertNotOverdue } from '@intercity/domain/trip';
 import { stopAt, timeAtStop } from '@intercity/domain/trip-legs';
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../clock/clock';
@@ -100,6 +101,7 @@ export class BookingsService {
       const now = this.clock.now();
       assertTransition(Booking.transitions, booking.status, 'accepted');
       if (hasLapsed(booking, now)) throw new Refusal('BOOKING_LAPSED');
+      assertNotOverdue(trip, now);
 
       const { remindAt } = bookingDeadlines({ ...booking, status: 'accepted' }, now);
       await this.history.move(Booking, booking, 'accepted', { acceptedAt: now, remindAt });

@@ -38,7 +38,7 @@ export class InvitationsService {
   create(bookerId: string, bookingId: string): Promise<InvitationView> {
     return this.db.transaction(async () => {
       const { trip, booking } = await this.store.lockAs('passengerId', bookerId, bookingId);
-      if (!takesCompanions(booking, trip)) throw new Refusal('INVITATION_ENDED');
+      this.assertTakesCompanions(booking, trip);
       const invited = await this.db.manager.countBy(Invitation, { bookingId });
       if (invited >= booking.seats - 1) throw new Refusal('NO_SEAT_TO_SHARE');
 
@@ -111,11 +111,16 @@ export class InvitationsService {
     trip: Trip,
     booking: Booking,
   ): void {
-    if (!takesCompanions(booking, trip) || hasLapsed(booking, this.clock.now())) {
-      throw new Refusal('INVITATION_ENDED');
-    }
+    this.assertTakesCompanions(booking, trip);
     if (invitation.companionId) throw new Refusal('INVITATION_TAKEN');
     assertMayRide(trip, rider);
+  }
+
+  private assertTakesCompanions(booking: Booking, trip: Trip): void {
+    const now = this.clock.now();
+    if (!takesCompanions(booking, trip) || hasLapsed(booking, now) || now >= trip.closesAt) {
+      throw new Refusal('INVITATION_ENDED');
+    }
   }
 
   private async find(token: string): Promise<Invitation> {

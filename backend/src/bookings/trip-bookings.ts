@@ -1,4 +1,4 @@
-import { bookingDeadlines, type BookingStatus } from '@intercity/domain/bookings';
+import { bookingDeadlines, type BookingStatus, hasLapsed } from '@intercity/domain/bookings';
 import { timeAtStop } from '@intercity/domain/trip-legs';
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../clock/clock';
@@ -55,6 +55,9 @@ export class TripBookings {
   /** For a new time or car. */
   async tripChanged(trip: Trip): Promise<void> {
     const now = this.clock.now();
+    // A later departure must not revive a request that the sweep has yet to end.
+    const lapsed = (await this.store.liveOn(trip.id)).filter((booking) => hasLapsed(booking, now));
+    await this.endings.end(trip, lapsed, 'lapsed');
     for (const booking of await this.store.liveOn(trip.id)) {
       const departAt = timeAtStop(trip, booking.fromIndex);
       await this.db.update(Booking, booking, {

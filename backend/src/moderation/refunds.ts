@@ -8,7 +8,6 @@ import { Case } from '../cases/case.entity';
 import { Database } from '../database/database';
 import { PushSender } from '../notifications/push-sender';
 import { ServiceJobs } from '../service-requests/service-jobs';
-import { ServiceRequest } from '../service-requests/service-request.entity';
 import { profileSql } from '../users/public-profile';
 import { WalletService } from '../wallet/wallet.service';
 import { CASE_SUBJECT, type CaseSubject } from './case-subjects';
@@ -50,7 +49,7 @@ export class Refunds {
     const { payerId, amount, expectedRefundable } = refund;
     return this.db.transaction(async () => {
       const { subjectKind: kind, subjectId: id } = await this.db.get(Case, caseId);
-      if (kind === 'service_request') await this.db.lock(ServiceRequest, id);
+      if (kind === 'service_request') await this.jobs.lockUpToDate(id);
       const { providerId } = await this.db.one<CaseSubject>(CASE_SUBJECT[kind], [id]);
       await this.wallets.lock([payerId, providerId]);
 

@@ -9,6 +9,7 @@ import { Database } from '../database/database';
 import { type Deal, Deals } from '../deals/deals';
 import { PushSender } from '../notifications/push-sender';
 import { type RateLimit, RateLimiter } from '../rate-limits/rate-limiter';
+import { ServiceJobs } from '../service-requests/service-jobs';
 import { UsersService } from '../users/users.service';
 import type { NewReport, ReportSubject } from './moderation.requests';
 import { type Reporting, toReportView } from './reports.responses';
@@ -21,6 +22,7 @@ export class ReportsService {
     private readonly db: Database,
     private readonly clock: Clock,
     private readonly deals: Deals,
+    private readonly jobs: ServiceJobs,
     private readonly cases: CasesService,
     private readonly users: UsersService,
     private readonly limiter: RateLimiter,
@@ -34,6 +36,7 @@ export class ReportsService {
   file(reporterId: string, { subject, reason, note }: NewReport): Promise<Case> {
     return this.db.transaction(async () => {
       await this.limiter.spend(REPORTS, reporterId);
+      if (subject.kind === 'service_request') await this.jobs.lockUpToDate(subject.id);
       const deal = await this.deals.get(subject.kind, subject.id);
       const { against, reasons, latest } = await this.reportingFor(reporterId, deal);
       if (latest?.status === 'open') throw new Refusal('ALREADY_REPORTED');

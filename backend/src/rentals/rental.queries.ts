@@ -1,4 +1,6 @@
+import { earlier } from '@intercity/domain/durations';
 import { afterFee, type Piastres } from '@intercity/domain/money';
+import { RETURN_GRACE } from '@intercity/domain/rental-deadlines';
 import { isUnderWay } from '@intercity/domain/rentals';
 import { Injectable } from '@nestjs/common';
 import { NIL } from 'uuid';
@@ -60,7 +62,7 @@ const EARNINGS = `
 
 const OVERDUE = `
   SELECT FROM rentals
-  WHERE "carId" = $1 AND status = 'active' AND "return" IS NULL AND 'alert_overdue' = ANY("alertsSent")`;
+  WHERE "carId" = $1 AND status = 'active' AND "return" IS NULL AND "returnAt" <= $2`;
 
 function dealStageOf(rental: Rental): Deal['stage'] {
   if (!rental.confirmedAt) return 'unagreed';
@@ -126,6 +128,7 @@ export class RentalQueries {
   }
 
   async isCarOverdue(carId: string): Promise<boolean> {
-    return (await this.db.row(OVERDUE, [carId])) !== undefined;
+    const dueBy = earlier(this.clock.now(), RETURN_GRACE);
+    return (await this.db.row(OVERDUE, [carId, dueBy])) !== undefined;
   }
 }

@@ -78,8 +78,21 @@ export class ServiceJobs {
     return true;
   }
 
+  /** Locks a request, and ends it if it is due, so that a late sweep gives nobody more time. */
+  async lockUpToDate(id: string): Promise<void> {
+    const request = await this.db.lock(ServiceRequest, id);
+    if (await this.isDue(request)) await this.endBySilence(request);
+  }
+
+  /** Takes a locked request that is due. */
+  async endBySilence(request: ServiceRequest): Promise<void> {
+    if (isActiveJob(request)) return request.deliveredAt ? this.pay(request) : this.refund(request);
+    await this.openRequests.close(request);
+    await this.push.deliver(request.requesterId, serviceNotice('service_request_expired', request));
+  }
+
   /** Takes a locked job. */
-  async pay(job: Job, refund = piastres(0)): Promise<void> {
+  private async pay(job: Job, refund = piastres(0)): Promise<void> {
     const amount = piastres(toPiastres(job.price) - refund);
     await this.holds.settle(job.holdId, { ...this.payeeOf(job), amount });
     await this.end(job, 'done', refund);
@@ -96,12 +109,13 @@ export class ServiceJobs {
   }
 
   private async stillActive(request: ServiceRequest): Promise<Job> {
-    const due = await this.db.row(`SELECT FROM service_requests WHERE ${IS_DUE} AND id = $2`, [
-      this.clock.now(),
-      request.id,
-    ]);
-    if (due || !isActiveJob(request)) throw new Refusal('WRONG_STATUS');
+    if (!isActiveJob(request) || (await this.isDue(request))) throw new Refusal('WRONG_STATUS');
     return request;
+  }
+
+  private async isDue({ id }: ServiceRequest): Promise<boolean> {
+    const due = `SELECT FROM service_requests WHERE ${IS_DUE} AND id = $2`;
+    return (await this.db.row(due, [this.clock.now(), id])) !== undefined;
   }
 
   private end(job: ServiceRequest, status: 'done' | 'cancelled', refund: Piastres): Promise<void> {

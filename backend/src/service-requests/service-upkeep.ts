@@ -5,12 +5,10 @@ import { Database } from '../database/database';
 import { Deadlines } from '../deadlines/deadlines';
 import { type Deal, Deals } from '../deals/deals';
 import { EventBus } from '../events/event-bus';
-import { PushSender } from '../notifications/push-sender';
 import { AccountDeleted, AccountDeletionAsked, AccountSuspended } from '../users/account.events';
 import { Statement } from '../wallet/statement';
 import { OpenRequests } from './open-requests';
 import { IS_DUE, ServiceJobs } from './service-jobs';
-import { serviceNotice } from './service-notices';
 import { isActiveJob, ServiceRequest } from './service-request.entity';
 
 const STAGES: Record<ServiceStatus, Deal['stage']> = {
@@ -34,7 +32,6 @@ export class ServiceUpkeep implements OnModuleInit {
     private readonly deals: Deals,
     private readonly statement: Statement,
     private readonly events: EventBus,
-    private readonly push: PushSender,
     private readonly openRequests: OpenRequests,
     private readonly jobs: ServiceJobs,
   ) {}
@@ -49,7 +46,7 @@ export class ServiceUpkeep implements OnModuleInit {
       name: 'service request',
       entity: ServiceRequest,
       due: IS_DUE,
-      enforce: (request) => this.endBySilence(request),
+      enforce: (request) => this.jobs.endBySilence(request),
     });
     this.events.on(AccountSuspended, ({ userId }) => this.withdrawEverything(userId));
     this.events.on(AccountDeletionAsked, async ({ userId }) => {
@@ -69,14 +66,6 @@ export class ServiceUpkeep implements OnModuleInit {
       stage: driverId ? STAGES[status] : 'unagreed',
       endedAt,
     };
-  }
-
-  private async endBySilence(request: ServiceRequest): Promise<void> {
-    if (isActiveJob(request)) {
-      return request.deliveredAt ? this.jobs.pay(request) : this.jobs.refund(request);
-    }
-    await this.openRequests.close(request);
-    await this.push.deliver(request.requesterId, serviceNotice('service_request_expired', request));
   }
 
   private async withdrawEverything(userId: string): Promise<void> {
