@@ -30,6 +30,19 @@ export default typescript.config(
   },
   { files: ['**/*.{js,cjs}'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   {
+    files: ['backend/test/simulation/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            { group: ['@intercity/*', '**/src/**'], message: 'The model does its own arithmetic.' },
+          ],
+        },
+      ],
+    },
+  },
+  {
     files: ['{mobile,admin}/**/*.{ts,tsx}'],
     extends: [react.configs.flat.recommended, react.configs.flat['jsx-runtime']],
     plugins: { 'react-hooks': hooks },

@@ -20,7 +20,9 @@ import { TestClock } from './test-clock';
 export const OPERATOR = { email: 'operator@example.com', password: 'a long test password' };
 
 /** For races: the embedded database has one connection, which would hide a missing lock. */
-export const describeOnPostgres = serverUrl ? describe : describe.skip;
+export function describeOnPostgres(name: string, tests: () => void) {
+  (serverUrl ? describe : describe.skip)(name, tests);
+}
 
 interface Traits {
   name?: string;

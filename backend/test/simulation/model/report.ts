@@ -1,0 +1,31 @@
+import type { Deal } from './deal';
+import type { Person } from './person';
+import { Tracked } from './world';
+
+export class Report extends Tracked {
+  isOpen = true;
+
+  constructor(
+    readonly deal: Deal,
+    readonly reporter: Person,
+  ) {
+    super(deal.world);
+    deal.onReport();
+  }
+
+  facts(): unknown[] {
+    return [this.isOpen];
+  }
+
+  isOpenAgainst(person: Person): boolean {
+    const { provider, customer } = this.deal;
+    return this.isOpen && person === (this.reporter === provider ? customer : provider);
+  }
+
+  override blocksDeletionOf(person: Person): boolean {
+    return this.isOpenAgainst(person);
+  }
+}
+
+export const openReportsOn = (deal: Deal): Report[] =>
+  deal.world.all(Report).filter((report) => report.deal === deal && report.isOpen);
