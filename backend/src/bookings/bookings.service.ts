@@ -21,6 +21,7 @@ import { Database, type Identified } from '../database/database';
 import { History } from '../history/history';
 import { TripSeats } from '../trips/trip-seats';
 import { Trip } from '../trips/trip.entity';
+import { UsersService } from '../users/users.service';
 import { Holds } from '../wallet/holds';
 import { BookingEndings } from './booking-endings';
 import { BookingNotices } from './booking-notices';
@@ -69,6 +70,7 @@ export class BookingsService {
   constructor(
     private readonly db: Database,
     private readonly clock: Clock,
+    private readonly users: UsersService,
     private readonly history: History,
     private readonly holds: Holds,
     private readonly tripSeats: TripSeats,
@@ -79,6 +81,7 @@ export class BookingsService {
 
   book(passenger: Rider, request: NewBooking): Promise<Booking> {
     return this.db.transaction(async () => {
+      await this.users.lockActive(passenger.id);
       const trip = await this.db.lock(Trip, request.tripId);
       if (await this.store.isCompanionOn(trip.id, passenger.id))
         throw new Refusal('ALREADY_BOOKED');

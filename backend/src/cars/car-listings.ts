@@ -136,9 +136,7 @@ export class CarListings {
 
   /** The lock keeps a car from entering search while its owner is being suspended or deleted. */
   private async lockOwnerInGoodStanding(ownerId: string): Promise<void> {
-    const owner = await this.users.lockLive(ownerId);
-    if (owner.suspendedAt) throw new Refusal('ACCOUNT_SUSPENDED');
-    assertDriverVerified(owner);
+    assertDriverVerified(await this.users.lockActive(ownerId));
   }
 
   private async lockOwned(ownerId: string, carId: string): Promise<Car> {

@@ -9,12 +9,14 @@ import { DrivenTrips } from '../trips/driven-trips';
 import { TripPosting } from '../trips/trip-posting';
 import type { Trip } from '../trips/trip.entity';
 import type { TripChanges } from '../trips/trips.requests';
+import { UsersService } from '../users/users.service';
 
 @Injectable()
 export class TripEditing {
   constructor(
     private readonly db: Database,
     private readonly clock: Clock,
+    private readonly users: UsersService,
     private readonly history: History,
     private readonly realtime: Realtime,
     private readonly driven: DrivenTrips,
@@ -24,7 +26,7 @@ export class TripEditing {
 
   edit(driverId: string, tripId: string, changes: TripChanges): Promise<Trip> {
     return this.db.transaction(async () => {
-      const driver = await this.posting.lockDriver(driverId);
+      const driver = await this.users.lockActive(driverId);
       const trip = await this.driven.lock(driverId, tripId);
       assertMayEdit(trip, this.clock.now());
       const terms = await this.posting.termsAfter(driver, trip, changes);

@@ -8,6 +8,8 @@ import type { Extension } from '@intercity/domain/rentals';
 import { Injectable } from '@nestjs/common';
 import { CarCalendar } from '../cars/car-calendar';
 import { Clock } from '../clock/clock';
+import { Database } from '../database/database';
+import { UsersService } from '../users/users.service';
 import { DeclinesService } from './declines.service';
 import { DisputesService } from './disputes.service';
 import { RentalFunds } from './rental-funds';
@@ -25,7 +27,9 @@ function seenExtension({ extension }: Rental, extensionId: string): Extension {
 @Injectable()
 export class ExtensionsService {
   constructor(
+    private readonly db: Database,
     private readonly clock: Clock,
+    private readonly users: UsersService,
     private readonly calendar: CarCalendar,
     private readonly store: RentalStore,
     private readonly funds: RentalFunds,
@@ -34,17 +38,20 @@ export class ExtensionsService {
   ) {}
 
   request(renterId: string, rentalId: string, { endDate }: NewExtension): Promise<Rental> {
-    return this.store.act(renterId, rentalId, 'extend', async (rental) => {
-      const now = this.clock.now();
-      const added = daysAddedUntil(rental, endDate);
-      assertExtensionFits(rental, added, now);
-      await this.calendar.assertFree(rental.carId, added);
+    return this.db.transaction(async () => {
+      await this.users.lockActive(renterId);
+      return this.store.act(renterId, rentalId, 'extend', async (rental) => {
+        const now = this.clock.now();
+        const added = daysAddedUntil(rental, endDate);
+        assertExtensionFits(rental, added, now);
+        await this.calendar.assertFree(rental.carId, added);
 
-      const { amount } = quoteRental(rental.terms, added);
-      const id = await this.funds.hold(rental, amount, 'extension');
-      const extension = { id, ...added, amount, answerBy: toInstant(later(now, ANSWER_WINDOW)) };
-      await this.store.update(rental, { extension }, 'extension_requested');
-      await this.store.tell(rental, { owner: 'rental_extension_requested' }, { endDate });
+        const { amount } = quoteRental(rental.terms, added);
+        const id = await this.funds.hold(rental, amount, 'extension');
+        const extension = { id, ...added, amount, answerBy: toInstant(later(now, ANSWER_WINDOW)) };
+        await this.store.update(rental, { extension }, 'extension_requested');
+        await this.store.tell(rental, { owner: 'rental_extension_requested' }, { endDate });
+      });
     });
   }
 

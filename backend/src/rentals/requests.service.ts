@@ -19,6 +19,7 @@ import { Car } from '../cars/car.entity';
 import { Clock } from '../clock/clock';
 import { newId } from '../database/columns';
 import { Database, type Identified } from '../database/database';
+import { UsersService } from '../users/users.service';
 import { DeclinesService } from './declines.service';
 import { RentalFunds } from './rental-funds';
 import { type RentalFacts, RentalStore } from './rental-store';
@@ -54,6 +55,7 @@ export class RequestsService {
   constructor(
     private readonly db: Database,
     private readonly clock: Clock,
+    private readonly users: UsersService,
     private readonly calendar: CarCalendar,
     private readonly store: RentalStore,
     private readonly queries: RentalQueries,
@@ -63,6 +65,7 @@ export class RequestsService {
 
   request(renter: Standing & Identified, request: NewRental): Promise<Rental> {
     return this.db.transaction(async () => {
+      await this.users.lockActive(renter.id);
       const car = await this.db.lock(Car, request.carId);
       assertMayRent(car, renter);
       assertRentalPeriod(car, request, this.clock.now());

@@ -15,6 +15,7 @@ import { Database } from '../database/database';
 import { History } from '../history/history';
 import { PushSender } from '../notifications/push-sender';
 import { Realtime } from '../realtime/realtime';
+import { UsersService } from '../users/users.service';
 import { Holds } from '../wallet/holds';
 import { Offer, ONE_LIVE_OFFER } from './offer.entity';
 import { serviceNotice } from './service-notices';
@@ -27,41 +28,46 @@ export class OpenRequests {
   constructor(
     private readonly db: Database,
     private readonly clock: Clock,
+    private readonly users: UsersService,
     private readonly history: History,
     private readonly holds: Holds,
     private readonly push: PushSender,
     private readonly realtime: Realtime,
   ) {}
 
-  async create(requesterId: string, asked: NewServiceRequest): Promise<ServiceRequest> {
-    const createdAt = this.clock.now();
-    assertDifferentCities(asked);
-    assertServiceDate(asked.date, createdAt);
-    const { count } = await this.db.one<{ count: number }>(
-      `SELECT count(*) FROM service_requests WHERE "requesterId" = $1 AND status = 'open'`,
-      [requesterId],
-    );
-    if (count >= MAX_OPEN_SERVICE_REQUESTS) {
-      throw new Refusal('TOO_MANY_SERVICE_REQUESTS', { max: MAX_OPEN_SERVICE_REQUESTS });
-    }
-    return this.db.insert(ServiceRequest, {
-      ...asked,
-      id: newId(),
-      createdAt,
-      requesterId,
-      status: 'open',
-      dueAt: offersCloseAt(asked.date),
-      driverId: null,
-      price: null,
-      holdId: null,
-      deliveredAt: null,
-      endedAt: null,
-      refund: null,
+  create(requesterId: string, asked: NewServiceRequest): Promise<ServiceRequest> {
+    return this.db.transaction(async () => {
+      await this.users.lockActive(requesterId);
+      const createdAt = this.clock.now();
+      assertDifferentCities(asked);
+      assertServiceDate(asked.date, createdAt);
+      const { count } = await this.db.one<{ count: number }>(
+        `SELECT count(*) FROM service_requests WHERE "requesterId" = $1 AND status = 'open'`,
+        [requesterId],
+      );
+      if (count >= MAX_OPEN_SERVICE_REQUESTS) {
+        throw new Refusal('TOO_MANY_SERVICE_REQUESTS', { max: MAX_OPEN_SERVICE_REQUESTS });
+      }
+      return this.db.insert(ServiceRequest, {
+        ...asked,
+        id: newId(),
+        createdAt,
+        requesterId,
+        status: 'open',
+        dueAt: offersCloseAt(asked.date),
+        driverId: null,
+        price: null,
+        holdId: null,
+        deliveredAt: null,
+        endedAt: null,
+        refund: null,
+      });
     });
   }
 
   offer(driverId: string, requestId: string, terms: NewOffer): Promise<Offer> {
     return this.db.transaction(async () => {
+      await this.users.lockActive(driverId);
       const request = await this.db.lock(ServiceRequest, requestId);
       if (request.requesterId === driverId) throw new Refusal('OWN_SERVICE_REQUEST');
       this.assertOpen(request);

@@ -41,7 +41,8 @@ export class TripPosting {
   /** Creates the trip with its return and repeats, all or none. Returns the first. */
   post(driverId: string, request: NewTrip): Promise<Trip> {
     return this.db.transaction(async () => {
-      const driver = await this.lockDriver(driverId);
+      // The lock also keeps two posts from overlapping each other.
+      const driver = await this.users.lockActive(driverId);
       assertDriverVerified(driver);
       assertMayOfferRules(driver, request);
       assertFarEnoughAhead(request.departAt, this.clock.now());
@@ -64,16 +65,6 @@ export class TripPosting {
       for (const terms of others) await this.create({ ...terms, ...owner });
       return trip;
     });
-  }
-
-  /**
-   * Comes before any trip in the lock order. It keeps two posts from overlapping each other, and
-   * a post from slipping past a suspension or deletion.
-   */
-  async lockDriver(driverId: string): Promise<User> {
-    const driver = await this.users.lockLive(driverId);
-    if (driver.suspendedAt) throw new Refusal('ACCOUNT_SUSPENDED');
-    return driver;
   }
 
   /** What a locked trip would become, checked as a new trip is. */

@@ -35,6 +35,16 @@ export class UsersService {
     return user;
   }
 
+  /**
+   * For a command that starts something which a suspension would end. The guard has checked too,
+   * but a suspension can commit after it. A person comes before a trip or car in the lock order.
+   */
+  async lockActive(userId: string): Promise<User> {
+    const user = await this.lockLive(userId);
+    if (user.suspendedAt) throw new Refusal('ACCOUNT_SUSPENDED');
+    return user;
+  }
+
   /** Adds to each row the whole account of its user, which only operators may see. */
   async withAccounts<Row extends { userId: string }>(
     rows: Row[],

@@ -1,3 +1,5 @@
 import 'reflect-metadata';
+import { HOUR, MINUTE } from '@intercity/domain/durations';
+import { isLongRun } from './long-run';
 
-jest.setTimeout(120_000);
+jest.setTimeout(isLongRun ? HOUR : 2 * MINUTE);
