@@ -8,8 +8,8 @@ import { promisify } from 'node:util';
 
 export interface LocalPostgres {
   url: string;
-  /** Stops it as a power cut would, and starts it again. */
-  crash(): Promise<void>;
+  /** Stops it without a checkpoint, so that it must recover from its log, and starts it again. */
+  crash(whileAway?: () => Promise<void>): Promise<void>;
   remove(): Promise<void>;
 }
 
@@ -61,7 +61,7 @@ export async function startLocalPostgres(
   await start();
   return {
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,
-    crash: () => stop().then(start),
+    crash: (whileAway) => stop().then(whileAway).finally(start),
     remove: () => stop().then(() => rm(directory, { recursive: true })),
   };
 }

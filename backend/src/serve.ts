@@ -1,6 +1,7 @@
 import { createApplication } from './application';
 import type { Settings } from './config/settings';
 import { Deadlines } from './deadlines/deadlines';
+import { shutDownOnSignal } from './http/shutdown';
 import { OperatorsService } from './operators/operators.service';
 import { SampleClock } from './sample-data/sample-clock';
 import { SAMPLE_SIGN_INS, SampleData } from './sample-data/sample-data';
@@ -8,7 +9,7 @@ import { SAMPLE_SIGN_INS, SampleData } from './sample-data/sample-data';
 export async function serve(settings: Settings): Promise<void> {
   const sampleClock = settings.sampleData ? new SampleClock() : undefined;
   const app = await createApplication(settings, sampleClock);
-  app.enableShutdownHooks();
+  shutDownOnSignal(app);
   const operator = await app.get(OperatorsService).addFirstIfNone();
   if (operator) console.log(`Console sign-in, shown once: ${operator.email} ${operator.password}`);
   if (sampleClock) {

@@ -3,9 +3,8 @@ import { Refusal } from '@intercity/domain/refusal';
 import { Injectable, type OnApplicationShutdown } from '@nestjs/common';
 import type { Pool, PoolClient, QueryResultRow } from 'pg';
 import type { EntityManager, EntityTarget } from 'typeorm';
-import type { PostgresDriver } from 'typeorm/driver/postgres/PostgresDriver.js';
 import { Log } from '../config/log';
-import { Connection } from './connection';
+import { Connection, poolOf } from './connection';
 
 const DEADLOCK = '40P01';
 const MAX_ATTEMPTS = 4;
@@ -152,7 +151,7 @@ export class Database implements OnApplicationShutdown {
   }
 
   private get pool(): Pool {
-    return (this.connection.dataSource.driver as PostgresDriver).master as Pool;
+    return poolOf(this.connection.dataSource);
   }
 
   private async runOnce<Result>(work: () => Promise<Result>): Promise<Result> {

@@ -15,6 +15,7 @@ export class ErrorFilter implements ExceptionFilter {
     if (refusal.status === HttpStatus.TOO_MANY_REQUESTS) {
       response.set('Retry-After', String(Number(refusal.details?.minutes ?? 1) * 60));
     }
+    if (refusal.code === 'TEMPORARILY_UNAVAILABLE') response.set('Retry-After', '1');
     response.status(refusal.status).json(refusal);
   }
 }

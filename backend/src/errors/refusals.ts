@@ -3,6 +3,7 @@ import { Refusal } from '@intercity/domain/refusal';
 import { HttpStatus } from '@nestjs/common';
 import { EntityNotFoundError } from 'typeorm';
 import type { Log } from '../config/log';
+import { isOutage } from '../database/outages';
 
 /** What to tell the caller about any error. An unexpected one is logged and its cause withheld. */
 export function refusalFor(err: unknown, log: Log, context: object = {}): Refusal {
@@ -15,6 +16,10 @@ export function refusalFor(err: unknown, log: Log, context: object = {}): Refusa
     return new Refusal('BODY_TOO_LARGE', { max: MAX_BODY_KILOBYTES });
   }
   if (status < HttpStatus.INTERNAL_SERVER_ERROR) return new Refusal('MALFORMED_REQUEST');
+  if (isOutage(err)) {
+    log.warn({ err, ...context }, 'The database is out of reach');
+    return new Refusal('TEMPORARILY_UNAVAILABLE');
+  }
   log.error({ err, ...context }, 'Unexpected error');
   return new Refusal('INTERNAL_ERROR');
 }

@@ -7,7 +7,6 @@ import { type Photo, PHOTO_SIZES, type PhotoSize } from './photo-encoding';
 import { StoredFile } from './stored-file.entity';
 
 const MARKS = 'unsettled';
-const LOCK_UPLOAD = 'SELECT pg_advisory_xact_lock(hashtext($1))';
 
 const nameOf = (id: string, size: PhotoSize): string => `${id}.${size}.jpg`;
 const markOf = (id: string): string => `${MARKS}/${id}`;
@@ -31,7 +30,7 @@ export class FileContents {
 
   /** Call it in the transaction that adds the record. */
   async add(id: string, photo: Photo): Promise<void> {
-    await this.db.rows(LOCK_UPLOAD, [id]);
+    await this.db.lockName(markOf(id));
     await this.followRecord(id);
     for (const size of PHOTO_SIZES) await this.store.write(nameOf(id, size), photo[size]);
   }
@@ -53,7 +52,7 @@ export class FileContents {
   /** The two locks wait for an upload or a removal that is still under way. */
   private settle(id: string): Promise<void> {
     return this.db.transaction(async () => {
-      await this.db.rows(LOCK_UPLOAD, [id]);
+      await this.db.lockName(markOf(id));
       if (!(await this.db.row('SELECT id FROM files WHERE id = $1 FOR KEY SHARE', [id]))) {
         for (const size of PHOTO_SIZES) await this.store.remove(nameOf(id, size));
       }

@@ -24,7 +24,7 @@ export class HealthController {
   @Returns(Health)
   async checkReady(): Promise<Health> {
     await this.db.rows('SELECT 1').catch(() => {
-      throw new Refusal('UNREACHABLE');
+      throw new Refusal('TEMPORARILY_UNAVAILABLE');
     });
     return { status: 'ok' };
   }

@@ -12,8 +12,8 @@ export class Program {
   private readonly ended: Promise<unknown>;
   private output = '';
 
-  constructor(command: string, options: string[]) {
-    this.process = spawn(command, options);
+  constructor(command: string, options: string[], env = process.env) {
+    this.process = spawn(command, options, { env });
     this.ended = once(this.process, 'close');
     for (const stream of [this.process.stdout!, this.process.stderr!]) {
       stream.on('data', (chunk) => {
@@ -26,7 +26,8 @@ export class Program {
   /** Waits for output that matches, and consumes it. */
   async prints(pattern: RegExp) {
     while (!pattern.test(this.output)) {
-      if (this.process.exitCode !== null) throw new Error(`It ended with: ${this.output}`);
+      const { exitCode, signalCode } = this.process;
+      if (exitCode !== null || signalCode) throw new Error(`It ended with: ${this.output}`);
       await Promise.race([once(this.process, 'output'), this.ended]);
     }
     const match = pattern.exec(this.output)!;
@@ -34,8 +35,10 @@ export class Program {
     return match;
   }
 
-  async stop() {
-    this.process.kill('SIGKILL');
+  /** Returns the exit code, which is null if the signal ended it. */
+  async stop(signal: NodeJS.Signals = 'SIGKILL') {
+    this.process.kill(signal);
     await this.ended;
+    return this.process.exitCode;
   }
 }

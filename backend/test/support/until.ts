@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND } from '@intercity/domain/durations';
 
 /** Repeats a check until it passes, for a change in another process that sends no event. */
-export async function until(check: () => Promise<unknown>) {
+export async function until<Result>(check: () => Promise<Result>) {
   const giveUpAt = Date.now() + 60 * SECOND;
   for (;;) {
     try {

@@ -24,12 +24,13 @@ beforeEach(() => {
 test('a timeout or a server fault repeats the same message before the next', async () => {
   socket.emitWithAck
     .mockRejectedValueOnce(new Error('operation has timed out'))
-    .mockResolvedValueOnce({ error: { code: 'INTERNAL_ERROR' } });
+    .mockResolvedValueOnce({ error: { code: 'INTERNAL_ERROR' } })
+    .mockResolvedValueOnce({ error: { code: 'TEMPORARILY_UNAVAILABLE' } });
 
   await sendAfterReconnecting('One', 'Two');
 
   const first = { rentalId: 'rental', body: 'One', clientId: sent()[0].clientId };
-  expect(sent()).toMatchObject([first, first, first, { body: 'Two' }]);
+  expect(sent()).toMatchObject([first, first, first, first, { body: 'Two' }]);
   expect(useChatQueue.getState().messages).toEqual([]);
 });
 

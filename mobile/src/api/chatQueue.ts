@@ -7,6 +7,8 @@ import { showMessage } from './chat';
 import { createCourier } from './courier';
 import { socket } from './socket';
 
+const WORTH_REPEATING: ErrorBody['code'][] = ['INTERNAL_ERROR', 'TEMPORARILY_UNAVAILABLE'];
+
 export interface QueuedMessage {
   clientId: string;
   thread: Thread;
@@ -43,7 +45,7 @@ const sendWaiting = createCourier<QueuedMessage>({
       return replace(message);
     }
     const { error } = answer;
-    if (error.code === 'INTERNAL_ERROR') throw new Error(error.message);
+    if (WORTH_REPEATING.includes(error.code)) throw new Error(error.message);
     replace(message, { ...message, problem: error.fields?.body ?? error });
   },
 });

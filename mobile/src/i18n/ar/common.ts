@@ -168,6 +168,7 @@ export const common: Translation<typeof english, typeof COMMON_ERRORS> = {
     PRICE_CHANGED: 'تغيّر السعر إلى {{amount, money}}. لم نخصم شيئًا.',
     REFUND_CHANGED: 'تغيّر المبلغ المسترد إلى {{refund, money}}. لم يتم الإلغاء.',
     INTERNAL_ERROR: 'حدث خطأ من جانبنا. حاول مرة أخرى.',
+    TEMPORARILY_UNAVAILABLE: 'الخدمة متوقفة مؤقتًا. حاول مرة أخرى بعد لحظات.',
     UNREACHABLE: 'تعذّر الوصول إلى الخادم. تحقق من اتصالك وحاول مرة أخرى.',
   },
 };

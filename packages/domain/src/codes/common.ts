@@ -51,5 +51,6 @@ export const COMMON_ERRORS = {
   PRICE_CHANGED: [409, 'The price has changed to {{amount, money}}. Nothing was taken.'],
   REFUND_CHANGED: [409, 'The refund has changed to {{refund, money}}. Nothing was cancelled.'],
   INTERNAL_ERROR: [500, 'Something went wrong on our side. Try again.'],
+  TEMPORARILY_UNAVAILABLE: [503, 'The service is briefly unavailable. Try again in a moment.'],
   UNREACHABLE: [503, 'We could not reach the server. Check your connection and try again.'],
 } as const satisfies ErrorTable;
