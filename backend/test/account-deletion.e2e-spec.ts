@@ -215,6 +215,10 @@ test.each(['/privacy', '/account-deletion'])('%s is public, in both languages', 
   expect(arabic.text).toMatch(/dir=.rtl.[^]*احذف حسابي/);
 });
 
+test('anyone can learn where to write to support', async () => {
+  expect(await ok(server.anonymous.get('/support'))).toEqual({ email: 'help@example.com' });
+});
+
 describeOnPostgres('deleting an account at the same moment', () => {
   const ACTS = {
     async booking(person: Client) {

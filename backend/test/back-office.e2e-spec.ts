@@ -4,7 +4,8 @@ import { newId } from '../src/database/columns';
 import { WalletService } from '../src/wallet/wallet.service';
 import { auditedActions } from './support/audit';
 import { acceptedBooking, driveToTheEnd } from './support/bookings';
-import { Client, nextEvent, ok, refused } from './support/client';
+import { type Client, nextEvent, ok, refused } from './support/client';
+import { addColleague, PASSWORD } from './support/colleagues';
 import { somePhoto } from './support/photos';
 import { describeOnPostgres, useTestServer } from './support/test-server';
 
@@ -14,16 +15,9 @@ beforeEach(async () => {
   operator = await server.operator();
 });
 
-const PASSWORD = 'twelve or more letters';
 const signIn = (email: string, password = PASSWORD) =>
   server.anonymous.post('/admin/sign-in', { email, password });
-
-async function colleague(name: string) {
-  const email = `${name.toLowerCase()}@example.com`;
-  const added = await ok(operator.post('/admin/operators', { name, email, password: PASSWORD }));
-  const openDesk = async () => new Client(server.url, (await ok(signIn(email))).token);
-  return { ...added, openDesk, desk: await openDesk() };
-}
+const colleague = (name: string) => addColleague(server, operator, name);
 
 describe('operators', () => {
   test('need an unused address and a long password, which is never shown', async () => {

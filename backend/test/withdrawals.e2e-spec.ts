@@ -1,8 +1,10 @@
 import { HOUR } from '@intercity/domain/durations';
 import { balanceChange } from '@intercity/domain/wallet';
+import { PAYOUT_RESERVATION } from '@intercity/domain/withdrawals';
 import { auditedActions } from './support/audit';
 import { completedBooking, pendingBooking } from './support/bookings';
 import { type Client, ok, refused } from './support/client';
+import { addColleague } from './support/colleagues';
 import { AN_IBAN, statementOf, toBank } from './support/payments';
 import { describeOnPostgres, useTestServer } from './support/test-server';
 
@@ -14,10 +16,12 @@ const pay = (operator: Client, { id }) =>
   operator.post(`/admin/withdrawals/${id}/pay`, { reference: 'TRX-1' });
 const reject = (operator: Client, { id }) =>
   operator.post(`/admin/withdrawals/${id}/reject`, { reason: 'wrong_account' });
+const reserve = (operator: Client, { id }) => operator.post(`/admin/withdrawals/${id}/reserve`);
+const release = (operator: Client, { id }) => operator.post(`/admin/withdrawals/${id}/release`);
 
-async function obstacleTo(operator: Client, { id }) {
+async function inQueue(operator: Client, { id }) {
   const { items } = await ok(operator.get('/admin/withdrawals', { limit: 100 }));
-  return items.find((payout) => payout.id === id).obstacle;
+  return items.find((payout) => payout.id === id);
 }
 
 test('check 11: with 500 available and 500 held, 600 is refused and 500 goes through', async () => {
@@ -87,7 +91,7 @@ test('earnings wait until 48 hours after the scheduled arrival, but own money do
 
   const operator = await server.operator();
   await ok(pay(operator, own));
-  expect(await obstacleTo(operator, earned)).toBe('recent_earnings');
+  expect(await inQueue(operator, earned)).toMatchObject({ obstacle: 'recent_earnings' });
   expect(await refused(pay(operator, earned))).toMatchObject({ code: 'PAYOUT_TOO_EARLY' });
 
   await server.pass(payableAt - server.clock.now().getTime());
@@ -101,9 +105,33 @@ test('an open report stops a payout, but not its rejection', async () => {
   await ok(driver.post('/reports', { subject, reason: 'other', note: 'He damaged the seat.' }));
 
   const operator = await server.operator();
-  expect(await obstacleTo(operator, withdrawal)).toBe('open_report');
+  expect(await inQueue(operator, withdrawal)).toMatchObject({ obstacle: 'open_report' });
+  await refused(reserve(operator, withdrawal));
   expect(await refused(pay(operator, withdrawal))).toMatchObject({ code: 'PAYOUT_AWAITS_REPORT' });
   await ok(reject(operator, withdrawal));
+});
+
+test('a reservation keeps colleagues off a withdrawal until it is released or lapses', async () => {
+  const withdrawal = await ok(withdraw(await server.person({ pounds: 500 }), 10_000));
+  const operator = await server.operator();
+  const { desk: colleague } = await addColleague(server, operator, 'Mona');
+
+  await ok(reserve(operator, withdrawal));
+  await ok(release(colleague, withdrawal));
+  for (const act of [reserve, reject]) {
+    expect(await refused(act(colleague, withdrawal))).toMatchObject({ code: 'PAYOUT_RESERVED' });
+  }
+
+  await ok(release(operator, withdrawal));
+  await ok(reserve(colleague, withdrawal));
+  await server.pass(PAYOUT_RESERVATION);
+  expect(await inQueue(operator, withdrawal)).toMatchObject({
+    reservation: { operatorName: 'Mona', isMine: false, hasLapsed: true },
+  });
+
+  await ok(reserve(operator, withdrawal));
+  await ok(pay(colleague, withdrawal));
+  expect(await refused(reserve(operator, withdrawal))).toMatchObject({ code: 'WRONG_STATUS' });
 });
 
 describeOnPostgres('at once', () => {

@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { piastres } from '@intercity/domain/money';
+import { PAYOUT_RESERVATION } from '@intercity/domain/withdrawals';
 import { bookSeats } from '../support/bookings';
 import { expect, reasonText, t, test } from '../support/console';
 import type { Person } from '../support/people';
@@ -11,6 +12,7 @@ const balanceOf = async (person: Person) => (await person.call('getWallet', {}))
 test('withdrawals are paid in a run, held back or rejected, and the books balance', async ({
   server,
   person,
+  pass,
   openConsole,
 }) => {
   const first = await person({ name: 'سلمى إبراهيم', pounds: 1000 });
@@ -26,7 +28,10 @@ test('withdrawals are paid in a run, held back or rejected, and the books balanc
       body: { amount, method: 'bank', accountDetails: 'EG380019000500000000263180002' },
     });
   }
-  const [desk, colleague] = [await openConsole('withdrawals'), await openConsole()];
+  const mona = { email: 'mona@example.com', password: 'twelve or more letters' };
+  await (await server.operator()).call('addOperator', { body: { name: 'Mona', ...mona } });
+  const desk = await openConsole('withdrawals');
+  const colleague = await openConsole('', { as: mona });
   await colleague.sees(t('overview.withdrawals'));
   await colleague.review('overview');
   await colleague.text(t('overview.withdrawals')).click();
@@ -34,7 +39,13 @@ test('withdrawals are paid in a run, held back or rejected, and the books balanc
   await desk.review('withdrawals');
 
   await colleague.tapInRow(first.name, t('payments.pay'));
+  await expect(desk.row(first.name)).toContainText(t('payments.reservation.underWay'));
+  await expect(desk.row(first.name).getByRole('button')).toHaveCount(0);
+  await pass(PAYOUT_RESERVATION);
+  await desk.page.reload();
   await desk.tapInRow(first.name, t('payments.pay'));
+  await desk.sees(t('payments.reservation.inherited', { operatorName: 'Mona' }));
+  await expect(colleague.page.getByRole('dialog').getByRole('alert')).toBeVisible();
   for (const payee of [first, second]) {
     await expect(desk.page.getByRole('dialog')).toContainText(payee.name);
     await desk.page.keyboard.type(`FT-${payee.phone.slice(-4)}\n`);

@@ -34,14 +34,19 @@ export class Desk extends Phone {
 
 interface Fixtures {
   /** Opens the console in a browser of its own, signed in as the first operator unless told not. */
-  openConsole(path?: string, options?: { signedOut: boolean }): Promise<Desk>;
+  openConsole(
+    path?: string,
+    options?: { signedOut?: boolean; as?: typeof OPERATOR },
+  ): Promise<Desk>;
 }
 
 export const test = base.extend<Fixtures>({
   async openConsole({ browser, server, contexts }, provide) {
     const pages: Page[] = [];
     await provide(async (path = '', options = undefined) => {
-      const { token } = await server.api().call('signInOperator', { body: OPERATOR });
+      const { token } = await server
+        .api()
+        .call('signInOperator', { body: options?.as ?? OPERATOR });
       const localStorage = options?.signedOut ? [] : [{ name: 'console.token', value: token }];
       const context = await browser.newContext({
         viewport: { width: 1366, height: 768 },

@@ -20,11 +20,12 @@ export type List<Item> = UseInfiniteQueryResult<Item[]>;
 
 /** Loaded when its page opens or on request, and not after every change. */
 export const ON_OPENING = { staleTime: 'static', gcTime: 0 } as const;
+type Timing = typeof ON_OPENING | { refetchInterval: number };
 
 export function useAnswer<Name extends CallName>(
   name: Name,
   input: Input<Name>,
-  timing?: typeof ON_OPENING | { refetchInterval: number },
+  timing?: Timing,
 ): UseQueryResult<Answer<Name>> {
   return useQuery({
     ...timing,
@@ -34,8 +35,13 @@ export function useAnswer<Name extends CallName>(
 }
 
 /** The items of every page loaded so far. */
-export function useList<Name extends CallName>(name: Name, input: Input<Name>): List<ItemOf<Name>> {
+export function useList<Name extends CallName>(
+  name: Name,
+  input: Input<Name>,
+  timing?: Timing,
+): List<ItemOf<Name>> {
   return useInfiniteQuery({
+    ...timing,
     queryKey: [name, 'list', input],
     async queryFn({ signal, pageParam }) {
       const query = { ...(input.query as object), limit: ROWS_PER_PAGE, cursor: pageParam };

@@ -1,6 +1,7 @@
 import { toInstant } from '@intercity/domain/cairo-time';
 import { Refusal } from '@intercity/domain/refusal';
-import type { PayoutObstacle } from '@intercity/domain/withdrawals';
+import { assertTransition } from '@intercity/domain/status';
+import { PAYOUT_RESERVATION, type PayoutObstacle } from '@intercity/domain/withdrawals';
 import { Injectable } from '@nestjs/common';
 import { Audit } from '../audit/audit';
 import { CasesService, isReportedSql } from '../cases/cases.service';
@@ -14,12 +15,16 @@ import { UsersService } from '../users/users.service';
 import { WalletService } from '../wallet/wallet.service';
 import { Withdrawal } from './withdrawal.entity';
 import type { PayoutQuery } from './withdrawals.requests';
-import { type PayoutView, toWithdrawalView } from './withdrawals.responses';
+import { type PayoutReservation, type PayoutView, toWithdrawalView } from './withdrawals.responses';
 
 type Decision = { status: 'paid'; reference: string } | { status: 'rejected'; reason: string };
+type QueuedWithdrawal = Withdrawal & { isReported: boolean; operatorName: string };
+
+const UNRESERVED = { reservedBy: null, reservedUntil: null };
 
 const WITH_STATUS = `
-  SELECT *, ${isReportedSql('withdrawals."userId"')} AS "isReported"
+  SELECT *, ${isReportedSql('withdrawals."userId"')} AS "isReported",
+    (SELECT name FROM operators WHERE id = withdrawals."reservedBy") AS "operatorName"
   FROM withdrawals WHERE status = $1`;
 
 /** The operators' side of withdrawals. */
@@ -37,28 +42,59 @@ export class Payouts {
     private readonly realtime: Realtime,
   ) {}
 
-  async list(query: PayoutQuery): Promise<Page<PayoutView>> {
+  async list(operatorId: string, query: PayoutQuery): Promise<Page<PayoutView>> {
     const [order, bounds] = queueOrder(query, query.status === 'requested');
-    const rows = await this.db.rows<Withdrawal & { isReported: boolean }>(
-      `${WITH_STATUS} AND ${order}`,
-      [query.status, ...bounds],
-    );
+    const rows = await this.db.rows<QueuedWithdrawal>(`${WITH_STATUS} AND ${order}`, [
+      query.status,
+      ...bounds,
+    ]);
     return pageOf(await this.users.withAccounts(rows), query, (row) => ({
       ...toWithdrawalView(row),
       user: row.user,
       obstacle: this.obstacleTo(row, row.isReported),
+      reservation: this.reservationOf(row, operatorId),
     }));
   }
 
+  /** The transfer is sent outside this system, so only taking turns stops it being sent twice. */
+  reserve(operatorId: string, id: string): Promise<void> {
+    return this.db.transaction(async () => {
+      const withdrawal = await this.db.lock(Withdrawal, id);
+      assertTransition(Withdrawal.transitions, withdrawal.status, 'paid');
+      this.assertFreeFor(operatorId, withdrawal);
+      await this.assertPayable(withdrawal);
+      await this.db.update(Withdrawal, withdrawal, {
+        reservedBy: operatorId,
+        reservedUntil: new Date(this.clock.now().getTime() + PAYOUT_RESERVATION),
+      });
+      this.realtime.refreshOperators();
+    });
+  }
+
+  release(operatorId: string, id: string): Promise<void> {
+    return this.db.transaction(async () => {
+      const withdrawal = await this.db.lock(Withdrawal, id);
+      if (withdrawal.reservedBy !== operatorId) return;
+      await this.db.update(Withdrawal, withdrawal, UNRESERVED);
+      this.realtime.refreshOperators();
+    });
+  }
+
+  /** A transfer that was sent is recorded whoever holds the reservation, which then stops them. */
   decide(operatorId: string, id: string, decision: Decision): Promise<Withdrawal> {
     return this.db.transaction(async () => {
       const { status } = decision;
       const withdrawal = await this.db.lock(Withdrawal, id);
       const { userId, amount } = withdrawal;
       if (status === 'paid') await this.assertPayable(withdrawal);
+      else this.assertFreeFor(operatorId, withdrawal);
 
       const decidedAt = this.clock.now();
-      await this.history.move(Withdrawal, withdrawal, status, { ...decision, decidedAt });
+      await this.history.move(Withdrawal, withdrawal, status, {
+        ...decision,
+        ...UNRESERVED,
+        decidedAt,
+      });
       await this.wallets.endWithdrawal(withdrawal, status === 'paid' ? 'done' : 'failed');
       await this.audit.record(operatorId, `withdrawal.${status}`, id, { userId, amount });
       await this.push.deliver(userId, {
@@ -69,6 +105,26 @@ export class Payouts {
       this.realtime.refreshOperators();
       return withdrawal;
     });
+  }
+
+  private assertFreeFor(operatorId: string, { reservedBy, reservedUntil }: Withdrawal): void {
+    if (reservedBy !== operatorId && reservedUntil && reservedUntil > this.clock.now()) {
+      throw new Refusal('PAYOUT_RESERVED');
+    }
+  }
+
+  private reservationOf(
+    { reservedBy, reservedUntil, operatorName }: QueuedWithdrawal,
+    operatorId: string,
+  ): PayoutReservation | null {
+    return (
+      reservedUntil && {
+        operatorName,
+        isMine: reservedBy === operatorId,
+        until: toInstant(reservedUntil),
+        hasLapsed: reservedUntil <= this.clock.now(),
+      }
+    );
   }
 
   private async assertPayable(withdrawal: Withdrawal): Promise<void> {

@@ -6,6 +6,7 @@ import {
 } from '@intercity/domain/withdrawals';
 import { Check, Column, Entity, Index } from 'typeorm';
 import { MomentColumn, PiastresColumn, Reference, StoredRecord } from '../database/columns';
+import { Operator } from '../operators/operator.entity';
 import { User } from '../users/user.entity';
 
 @Entity('withdrawals')
@@ -24,6 +25,9 @@ export class Withdrawal extends StoredRecord {
   /** Empties the wallet of someone who means to delete their account. */
   @Column('boolean') isClosing!: boolean;
   @MomentColumn() payableAt!: Date;
+  /** The operator who set out to pay it. Kept after a lapse, since they may have sent the money. */
+  @Reference(() => Operator, { nullable: true }) reservedBy!: string | null;
+  @MomentColumn({ nullable: true }) reservedUntil!: Date | null;
   /** Of the transfer that paid it. */
   @Column('text', { nullable: true }) reference!: string | null;
   @Column('text', { nullable: true }) reason!: string | null;

@@ -4,7 +4,7 @@ import { Me, OperatorsOnly } from '../access/access.decorators';
 import type { SignedInOperator } from '../access/caller';
 import { Rejection } from '../http/rejection.request';
 import * as In from '../http/request-fields';
-import { IdParam, Returns } from '../http/routes';
+import { IdParam, Returns, ReturnsNothing } from '../http/routes';
 import { type Page, ReturnsPage } from '../paging/paging';
 import { Payouts } from './payouts';
 import { PayoutQuery } from './withdrawals.requests';
@@ -21,8 +21,20 @@ export class WithdrawalsAdminController {
 
   @Get()
   @ReturnsPage(PayoutView)
-  listPayouts(@Query() query: PayoutQuery): Promise<Page<PayoutView>> {
-    return this.payouts.list(query);
+  listPayouts(@Me() me: SignedInOperator, @Query() query: PayoutQuery): Promise<Page<PayoutView>> {
+    return this.payouts.list(me.id, query);
+  }
+
+  @Post(':id/reserve')
+  @ReturnsNothing()
+  reserveWithdrawal(@Me() me: SignedInOperator, @IdParam() id: string): Promise<void> {
+    return this.payouts.reserve(me.id, id);
+  }
+
+  @Post(':id/release')
+  @ReturnsNothing()
+  releaseWithdrawal(@Me() me: SignedInOperator, @IdParam() id: string): Promise<void> {
+    return this.payouts.release(me.id, id);
   }
 
   @Post(':id/pay')

@@ -28,11 +28,19 @@ export class WithdrawalView {
   @Out.Instant() createdAt!: Instant;
 }
 
+export class PayoutReservation {
+  @Out.Text() operatorName!: string;
+  @Out.Flag() isMine!: boolean;
+  @Out.Instant() until!: Instant;
+  @Out.Flag() hasLapsed!: boolean;
+}
+
 /** A withdrawal as an operator sees it. */
 export class PayoutView extends WithdrawalView {
   @Out.Nested(Account) user!: Account;
   @Out.Choice(PAYOUT_OBSTACLES, { nullable: true, description: 'Why it cannot be paid yet.' })
   obstacle!: PayoutObstacle | null;
+  @Out.Nested(PayoutReservation, { nullable: true }) reservation!: PayoutReservation | null;
 }
 
 export function toWithdrawalView(withdrawal: Withdrawal): WithdrawalView {

@@ -75,6 +75,8 @@ export class WithdrawalsService {
         status: 'requested',
         isClosing,
         payableAt: earliestPayout(earnings, piastres(balance + held - amount), createdAt),
+        reservedBy: null,
+        reservedUntil: null,
         reference: null,
         reason: null,
         decidedAt: null,

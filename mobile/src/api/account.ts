@@ -6,6 +6,7 @@ import { command } from './commands';
 import { query } from './queries';
 
 export const useAccount = query('getMe', { keepOffline: true });
+export const useSupport = query('getSupport', { keepOffline: true });
 export const updateAccount = command('updateMe');
 
 export const Me = createContext<Account | undefined>(undefined);

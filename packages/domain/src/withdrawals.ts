@@ -1,4 +1,5 @@
 import { readIban } from './banking';
+import { MINUTE } from './durations';
 import type { Range } from './limits';
 import { type Piastres, pounds, toPiastres } from './money';
 import { readPhone } from './phone';
@@ -25,6 +26,9 @@ export const WITHDRAWAL_REJECTIONS = ['wrong_account', 'not_account_holder', 'ov
 
 export const PAYOUT_OBSTACLES = ['open_report', 'recent_earnings'] as const;
 export type PayoutObstacle = (typeof PAYOUT_OBSTACLES)[number];
+
+/** How long an operator has a withdrawal to themselves, to send its transfer. */
+export const PAYOUT_RESERVATION = 10 * MINUTE;
 
 export interface ReportableEarning {
   amount: Piastres;

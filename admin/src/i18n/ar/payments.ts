@@ -10,6 +10,17 @@ export const payments: Arabic<typeof english> = {
     open_report: 'يوجد بلاغ مفتوح ضد صاحب الطلب',
     recent_earnings: 'أرباح حديثة، حتى {{payableAt, moment}}',
   },
+  reservation: {
+    underWay: 'قيد الصرف',
+    unfinished: 'بدأ صرفه ولم يكتمل',
+    holder: 'مع {{operatorName, isolated}} حتى {{until, moment}}',
+    yours: 'هذا الطلب معك وحدك حتى {{until, moment}}. إغلاق النافذة يتيحه لزملائك.',
+    inherited:
+      'سبق أن بدأ {{operatorName, isolated}} صرف هذا الطلب. راجع كشف الحساب أولًا، فربما حُوّل المبلغ.',
+    lapsed: 'انتهت مهلتك. جدّدها قبل أن تحوّل أي مبلغ.',
+    lost: 'الطلب الآن مع {{operatorName, isolated}}. إن كنت حوّلت المبلغ فأدخل رقم العملية فورًا.',
+    renew: 'جدّد المهلة',
+  },
   pay: 'صرف',
   paying: 'صرف طلب سحب',
   bankReference: 'رقم العملية لدى البنك',

@@ -7,6 +7,17 @@ export const payments = {
     open_report: 'A report against this person is open',
     recent_earnings: 'Recent earnings, until {{payableAt, moment}}',
   },
+  reservation: {
+    underWay: 'Being paid',
+    unfinished: 'Left unfinished',
+    holder: '{{operatorName, isolated}}, until {{until, moment}}',
+    yours: 'Reserved for you until {{until, moment}}. Closing this window frees it for others.',
+    inherited:
+      '{{operatorName, isolated}} started paying this earlier. Check the bank statement first: the money may have been sent.',
+    lapsed: 'Your reservation has ended. Renew it before you send any money.',
+    lost: '{{operatorName, isolated}} is paying this now. If you have sent the money, enter its reference at once.',
+    renew: 'Renew',
+  },
   pay: 'Pay',
   paying: 'Pay a withdrawal',
   bankReference: 'Bank’s transfer reference',

@@ -1,4 +1,5 @@
 import type { PayoutView } from '@intercity/api-client';
+import { SECOND } from '@intercity/domain/durations';
 import {
   WITHDRAWAL_REJECTIONS,
   WITHDRAWAL_STATUSES,
@@ -7,51 +8,53 @@ import {
 import { type ReactNode, useState } from 'react';
 import { send } from '../../api/client';
 import { useList } from '../../api/queries';
+import { ActionButton } from '../../components/ActionButton';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
-import { Callout } from '../../components/Callout';
 import { ChoiceField } from '../../components/ChoiceField';
-import { Fact } from '../../components/Fact';
 import { Page } from '../../components/Page';
 import { RejectionForm } from '../../components/RejectionForm';
 import { type Column, Table } from '../../components/Table';
-import { showSuccess } from '../../components/Toast';
 import { useAddressParam } from '../../components/useAddressParam';
 import { appText, reasonText, t } from '../../i18n';
+import { Destination, PayDialog } from './PayDialog';
 import { paymentColumns, PaymentDialog } from './PaymentDialog';
-import { ReferenceForm } from './ReferenceForm';
+import { isPayable, isWithColleague, usePayoutRun } from './usePayoutRun';
 
-const Destination = ({ method, accountDetails }: PayoutView): ReactNode => (
-  <span className="lines">
-    <code dir="ltr">{accountDetails}</code>
-    <small>{appText(`wallet.withdraw.methods.${method}`)}</small>
-  </span>
-);
+// Nothing announces that a reservation has lapsed or that earnings have become payable.
+const AS_TIME_PASSES = { refetchInterval: 30 * SECOND };
 
-const Progress = ({ status, obstacle, payableAt, reference, reason }: PayoutView): ReactNode => {
+const Progress = (payout: PayoutView): ReactNode => {
+  const { status, obstacle, reservation, payableAt, reference, reason } = payout;
   if (status !== 'requested') return <bdi>{reference ?? reasonText(reason ?? '')}</bdi>;
-  if (!obstacle) return <Badge tone="success" label={t('payments.ready')} />;
+  if (obstacle) {
+    return (
+      <span className="lines">
+        <Badge tone="warning" label={t('payments.notYet')} />
+        <small>{t(`payments.obstacles.${obstacle}`, { payableAt })}</small>
+      </span>
+    );
+  }
+  if (!reservation) return <Badge tone="success" label={t('payments.ready')} />;
+  const { hasLapsed, operatorName, until } = reservation;
   return (
     <span className="lines">
-      <Badge tone="warning" label={t('payments.notYet')} />
-      <small>{t(`payments.obstacles.${obstacle}`, { payableAt })}</small>
+      <Badge
+        tone={hasLapsed ? 'warning' : 'info'}
+        label={t(hasLapsed ? 'payments.reservation.unfinished' : 'payments.reservation.underWay')}
+      />
+      <small>{t('payments.reservation.holder', { operatorName, until })}</small>
     </span>
   );
 };
 
 export const WithdrawalsPage = (): ReactNode => {
   const [status, setStatus] = useAddressParam<WithdrawalStatus>('status', 'requested');
-  const list = useList('listPayouts', { query: { status } });
+  const list = useList('listPayouts', { query: { status } }, AS_TIME_PASSES);
   const queue = list.data ?? [];
-  const [paying, setPaying] = useState<PayoutView>();
+  const run = usePayoutRun(queue);
   const [rejecting, setRejecting] = useState<PayoutView>();
-  const obstacle = queue.find(({ id }) => id === paying?.id)?.obstacle;
 
-  const pay = async ({ id, amount, user }: PayoutView, reference: string): Promise<void> => {
-    await send('payWithdrawal', { id, body: { reference } });
-    showSuccess(t('payments.paid', { amount, name: user.name }));
-    setPaying((open) => open && queue.find((next) => next.id > id && !next.obstacle));
-  };
   const reject = async ({ id }: PayoutView, reason: string): Promise<void> => {
     await send('rejectWithdrawal', { id, body: { reason } });
     setRejecting(undefined);
@@ -60,13 +63,16 @@ export const WithdrawalsPage = (): ReactNode => {
     t('common.actions'),
     (payout) => (
       <div className="actions">
-        <Button
-          variant="success"
-          label={t('payments.pay')}
-          disabled={payout.obstacle !== null}
-          onClick={() => setPaying(payout)}
-        />
-        <Button label={t('common.reject')} onClick={() => setRejecting(payout)} />
+        {isPayable(payout) && (
+          <ActionButton
+            variant="success"
+            label={t('payments.pay')}
+            onClick={() => run.open(payout)}
+          />
+        )}
+        {!isWithColleague(payout) && (
+          <Button label={t('common.reject')} onClick={() => setRejecting(payout)} />
+        )}
       </div>
     ),
   ];
@@ -95,29 +101,14 @@ export const WithdrawalsPage = (): ReactNode => {
           ...(status === 'requested' ? [actions] : []),
         ]}
       />
-      {paying && (
-        <PaymentDialog
-          key={paying.id}
-          title={t('payments.paying')}
-          payment={paying}
+      {run.current && (
+        <PayDialog
+          key={run.current.id}
+          payout={run.current}
           queue={queue}
-          onClose={() => setPaying(undefined)}
-        >
-          <Fact label={t('payments.destination')}>
-            <Destination {...paying} />
-          </Fact>
-          {obstacle && (
-            <Callout
-              tone="danger"
-              message={t(`payments.obstacles.${obstacle}`, { payableAt: paying.payableAt })}
-            />
-          )}
-          <ReferenceForm
-            label={t('payments.markPaid')}
-            hint={t('payments.payHint')}
-            onSubmit={(reference) => pay(paying, reference)}
-          />
-        </PaymentDialog>
+          onPay={run.pay}
+          onClose={run.stop}
+        />
       )}
       {rejecting && (
         <PaymentDialog

@@ -92,6 +92,7 @@ export const account: Translation<typeof english, typeof ACCOUNT_ERRORS> = {
     photoAdvice: 'صورة واضحة لوجهك تسهّل التعرّف عليك عند نقطة اللقاء.',
     vehicles: 'سيارات رحلاتي',
     reviews: 'تقييماتي',
+    support: 'تواصل مع فريق الدعم',
     privacy: 'الخصوصية',
   },
   signOut: {

@@ -123,6 +123,7 @@ export const wallet: Translation<typeof english, typeof WALLET_ERRORS> = {
     BANK_REFERENCE_USED: 'سبق شحن رصيد بهذا المرجع البنكي.',
     PAYOUT_AWAITS_REPORT: 'لا يمكن التحويل قبل البتّ في بلاغ مفتوح ضد صاحب الطلب.',
     PAYOUT_TOO_EARLY: 'المبلغ يشمل أرباحًا يمكن الإبلاغ عنها حتى {{at, moment}}.',
+    PAYOUT_RESERVED: 'مشغّل آخر يصرف هذا الطلب الآن.',
     WITHDRAWAL_STILL_OPEN: 'لديك طلب سحب في انتظار التحويل.',
     TOO_MANY_TRANSFERS:
       'وصلت إلى أقصى عدد من التحويلات المنتظرة ({{max}}). أكمل أحدها أو ألغِه أولًا.',

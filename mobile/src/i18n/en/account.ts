@@ -90,6 +90,7 @@ export const account = {
     photoAdvice: 'A clear photo of your face helps people find you at the meeting point.',
     vehicles: 'My vehicles',
     reviews: 'My ratings',
+    support: 'Contact support',
     privacy: 'Privacy',
   },
   signOut: {

@@ -17,6 +17,7 @@ import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { currentLanguage, t } from '../../i18n';
 import { formatPhone, leftToRight } from '../../i18n/format';
+import { SupportRow } from './SupportRow';
 import { STAGE_LOOKS, useIdentityStage } from './verification/useIdentityStage';
 
 async function askToSignOut(): Promise<void> {
@@ -77,6 +78,7 @@ export const ProfileScreen = (): ReactNode => {
       </Card>
       <LanguageSwitch />
       <Card>
+        <SupportRow />
         <MenuRow
           icon="lock-closed-outline"
           label={t('account.profile.privacy')}

@@ -10,6 +10,7 @@ import { Touchable } from '../../components/Touchable';
 import { t } from '../../i18n';
 import { useTint } from '../../theme/accent';
 import { radius, space } from '../../theme/metrics';
+import { SupportRow } from './SupportRow';
 import { STAGE_LOOKS, useIdentityStage } from './verification/useIdentityStage';
 
 /** Shown on every tab while the account is unverified or suspended. */
@@ -23,7 +24,9 @@ export const StandingBanner = (): ReactNode => {
   if (isSuspended) {
     return (
       <View style={styles.margins}>
-        <Callout tone="danger" icon="lock-closed" message={t('account.banner.suspended')} />
+        <Callout tone="danger" icon="lock-closed" message={t('account.banner.suspended')}>
+          <SupportRow />
+        </Callout>
       </View>
     );
   }

@@ -9,6 +9,7 @@ export const WALLET_ERRORS = {
   BANK_REFERENCE_USED: [409, 'This bank reference has already been credited.'],
   PAYOUT_AWAITS_REPORT: [409, 'This cannot be paid while a report against the person is open.'],
   PAYOUT_TOO_EARLY: [409, 'This includes earnings that can be reported until {{at, moment}}.'],
+  PAYOUT_RESERVED: [409, 'Another operator is paying this withdrawal now.'],
   WITHDRAWAL_STILL_OPEN: [409, 'A withdrawal of yours is waiting to be paid.'],
   TOO_MANY_TRANSFERS: [409, 'You have {{max}} transfers waiting. Send or cancel one first.'],
   TRANSFER_STILL_OPEN: [409, 'A top-up transfer of yours is waiting to be confirmed.'],
