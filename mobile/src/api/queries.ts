@@ -10,6 +10,7 @@ import {
 import { useIsScreenShown } from '../hooks/useIsScreenShown';
 import { api } from './client';
 import { OFFLINE_LIFETIME } from './queryClient';
+import { noteSeen } from './unanswered';
 
 export interface QueryOptions {
   enabled?: boolean;
@@ -52,7 +53,11 @@ export function query<Name extends CallName>(
   return function useAnswer(...[input = {} as Input<Name>, options]) {
     return useQuery({
       queryKey: [name, input],
-      queryFn: ({ signal }) => api.call(name, input, { signal }),
+      async queryFn({ signal }) {
+        const answer = await api.call(name, input, { signal });
+        noteSeen(input);
+        return answer;
+      },
       ...useSharedOptions({ ...defaults, ...options }),
     });
   };
