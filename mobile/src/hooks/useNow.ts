@@ -1,12 +1,19 @@
 import { SECOND } from '@intercity/domain/durations';
-import { useEffect, useState } from 'react';
+import { useEffect, useReducer } from 'react';
+import { useIsAppOpen } from './useIsAppOpen';
+import { useIsScreenShown } from './useIsScreenShown';
 
-/** The time, for countdowns that keep moving while a screen is open. */
-export function useNow(refreshEvery = 30 * SECOND): Date {
-  const [now, setNow] = useState(() => new Date());
+/**
+ * The time of this render. It renders again on the clock's own beat, so that whatever opens or
+ * closes on the minute does so on time, and whenever the person comes back to the screen.
+ */
+export function useNow(beat = 30 * SECOND): Date {
+  const [beats, countBeat] = useReducer((count: number) => count + 1, 0);
+  const [isAppOpen, isShown] = [useIsAppOpen(), useIsScreenShown()];
   useEffect(() => {
-    const timer = setInterval(() => setNow(new Date()), refreshEvery);
-    return () => clearInterval(timer);
-  }, [refreshEvery]);
-  return now;
+    if (!isAppOpen || !isShown) return;
+    const timer = setTimeout(countBeat, beat - (Date.now() % beat) + 1);
+    return () => clearTimeout(timer);
+  }, [beat, beats, isAppOpen, isShown]);
+  return new Date();
 }
