@@ -52,6 +52,8 @@ const config: ExpoConfig = {
   },
   android: {
     package: 'eg.intercity.app',
+    // Saved tickets, chats and statements stay out of cloud backups.
+    allowBackup: false,
     adaptiveIcon: { foregroundImage: MARK, backgroundColor: CANVAS },
     permissions: ['CAMERA', 'POST_NOTIFICATIONS', 'RECEIVE_BOOT_COMPLETED'],
     // WRITE_EXTERNAL_STORAGE stays, since the camera needs it up to Android 9.

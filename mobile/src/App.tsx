@@ -1,5 +1,4 @@
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
-import { useLinkingURL } from 'expo-linking';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -8,6 +7,7 @@ import { Me, useAccount } from './api/account';
 import { OFFLINE_CACHE, queryClient } from './api/queryClient';
 import { AppFrame } from './components/AppFrame';
 import { ConfirmModal } from './components/ConfirmModal';
+import { CrashBoundary } from './components/CrashBoundary';
 import { Loaded } from './components/Loaded';
 import { Screen } from './components/Screen';
 import { Toasts } from './components/Toasts';
@@ -18,13 +18,13 @@ import { NameScreen } from './screens/SignIn/NameScreen';
 import { SignInScreen } from './screens/SignIn/SignInScreen';
 import { useSession } from './storage/session';
 
-const SignedInApp = ({ openLink }: { openLink: string | null }): ReactNode => {
+const SignedInApp = (): ReactNode => {
   const account = useAccount();
   if (account.data?.name === '') return <NameScreen />;
   if (account.data) {
     return (
       <Me value={account.data}>
-        <Navigator openLink={openLink} />
+        <Navigator />
       </Me>
     );
   }
@@ -39,8 +39,6 @@ export const App = (): ReactNode => {
   const isReady = useStartup();
   const language = useLanguage();
   const isSignedIn = useSession((session) => session.token !== undefined);
-  // Kept above sign-in, so that a link opened while signed out is followed afterwards.
-  const openLink = useLinkingURL();
   if (!isReady) return null;
 
   return (
@@ -48,7 +46,7 @@ export const App = (): ReactNode => {
       <SafeAreaProvider>
         <PersistQueryClientProvider client={queryClient} persistOptions={OFFLINE_CACHE}>
           <AppFrame key={language}>
-            {isSignedIn ? <SignedInApp openLink={openLink} /> : <SignInScreen />}
+            <CrashBoundary>{isSignedIn ? <SignedInApp /> : <SignInScreen />}</CrashBoundary>
             <ConfirmModal />
             <Toasts />
           </AppFrame>

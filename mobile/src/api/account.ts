@@ -4,6 +4,7 @@ import { endSession, startSession } from '../storage/session';
 import { api } from './client';
 import { command } from './commands';
 import { query } from './queries';
+import { queryClient } from './queryClient';
 
 export const useAccount = query('getMe', { keepOffline: true });
 export const useSupport = query('getSupport', { keepOffline: true });
@@ -24,10 +25,12 @@ export async function requestCode(phone: string): Promise<void> {
 
 export async function signIn(phone: string, code: string): Promise<void> {
   const { token } = await api.call('verifyCode', { body: { phone, code } });
+  // A phone that lost its token without signing out still has the last person's answers.
+  queryClient.removeQueries();
   await startSession(token);
 }
 
-/** The phone forgets the account even when the server cannot be told. */
+/** The phone forgets the account at once, even when the server cannot be told. */
 export async function signOut(): Promise<void> {
-  await api.call('signOut', {}).then(endSession, endSession);
+  await Promise.allSettled([api.call('signOut', {}), endSession()]);
 }

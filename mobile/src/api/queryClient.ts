@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { focusManager, QueryClient } from '@tanstack/react-query';
 import {
+  type PersistedClient,
   type PersistQueryClientProviderProps,
   removeOldestQuery,
 } from '@tanstack/react-query-persist-client';
@@ -21,8 +22,22 @@ export const queryClient = new QueryClient({
   },
 });
 
+// Android saves a row of any size, but cannot read back one above 2 MB. Arabic takes two bytes.
+const MOST_CHARACTERS_SAVED = 900_000;
+
+/** Throwing makes the persister try again without its oldest answer. */
+function serialize(cache: PersistedClient): string {
+  const text = JSON.stringify(cache);
+  if (text.length > MOST_CHARACTERS_SAVED) throw new RangeError('The offline store is full');
+  return text;
+}
+
 export const OFFLINE_CACHE: PersistQueryClientProviderProps['persistOptions'] = {
-  persister: createAsyncStoragePersister({ storage: AsyncStorage, retry: removeOldestQuery }),
+  persister: createAsyncStoragePersister({
+    storage: AsyncStorage,
+    serialize,
+    retry: removeOldestQuery,
+  }),
   maxAge: OFFLINE_LIFETIME,
   buster: Constants.expoConfig?.version,
   dehydrateOptions: {

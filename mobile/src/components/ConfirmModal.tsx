@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
-import { Modal, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { create } from 'zustand';
 import { t } from '../i18n';
+import { onSessionEnd } from '../storage/session';
 import { colors } from '../theme/colors';
 import { space } from '../theme/metrics';
-import { AppFrame } from './AppFrame';
 import { Button } from './Button';
 import { Card } from './Card';
+import { Overlay } from './Overlay';
 import { Text } from './Text';
 
 interface Question {
@@ -18,9 +19,11 @@ interface Question {
 
 const useQuestion = create<{ open?: Question & { answer(agreed: boolean): void } }>(() => ({}));
 
+const dismiss = (): void => useQuestion.getState().open?.answer(false);
+
 /** Resolves to whether the person agreed. */
 export function confirm(question: Question): Promise<boolean> {
-  useQuestion.getState().open?.answer(false);
+  dismiss();
   return new Promise((resolve) => {
     const answer = (agreed: boolean): void => {
       useQuestion.setState({ open: undefined });
@@ -30,26 +33,26 @@ export function confirm(question: Question): Promise<boolean> {
   });
 }
 
+onSessionEnd(dismiss);
+
 export const ConfirmModal = (): ReactNode => {
   const question = useQuestion(({ open }) => open);
   if (!question) return null;
   const { title, message, confirmLabel, isDestructive, answer } = question;
   return (
-    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={() => answer(false)}>
-      <AppFrame style={styles.scrim}>
-        <ScrollView contentContainerStyle={styles.centre}>
-          <Card title={title} style={styles.dialog}>
-            <Text tone="muted">{message}</Text>
-            <Button
-              variant={isDestructive ? 'danger' : 'primary'}
-              label={confirmLabel}
-              onPress={() => answer(true)}
-            />
-            <Button variant="secondary" label={t('common.goBack')} onPress={() => answer(false)} />
-          </Card>
-        </ScrollView>
-      </AppFrame>
-    </Modal>
+    <Overlay label={title} onClose={() => answer(false)} style={styles.scrim}>
+      <ScrollView contentContainerStyle={styles.centre}>
+        <Card title={title} style={styles.dialog}>
+          <Text tone="muted">{message}</Text>
+          <Button
+            variant={isDestructive ? 'danger' : 'primary'}
+            label={confirmLabel}
+            onPress={() => answer(true)}
+          />
+          <Button variant="secondary" label={t('common.goBack')} onPress={() => answer(false)} />
+        </Card>
+      </ScrollView>
+    </Overlay>
   );
 };
 

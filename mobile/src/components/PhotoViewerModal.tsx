@@ -1,13 +1,13 @@
 import { type ReactNode, useState } from 'react';
-import { Modal, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../i18n';
 import { colors } from '../theme/colors';
 import { space } from '../theme/metrics';
-import { AppFrame } from './AppFrame';
 import { Header } from './Header';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
+import { Overlay } from './Overlay';
 import { Photo, PrivatePhoto } from './Photo';
 
 interface PhotoViewerProps {
@@ -31,26 +31,24 @@ export const PhotoViewerModal = ({
   const title = t('common.photo.position', { number: index + 1, total: fileUrls.length });
 
   return (
-    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
-      <AppFrame style={{ paddingBottom: bottom }}>
-        <Header title={title} onBack={onClose} />
-        {fileUrl && <Picture fileUrl={fileUrl} size="full" label={title} style={styles.photo} />}
-        <Row spread style={styles.arrows}>
-          <IconButton
-            icon="arrow-back"
-            label={t('common.photo.previous')}
-            disabled={index === 0}
-            onPress={() => setIndex(index - 1)}
-          />
-          <IconButton
-            icon="arrow-forward"
-            label={t('common.photo.next')}
-            disabled={index >= fileUrls.length - 1}
-            onPress={() => setIndex(index + 1)}
-          />
-        </Row>
-      </AppFrame>
-    </Modal>
+    <Overlay label={title} onClose={onClose} style={{ paddingBottom: bottom }}>
+      <Header title={title} onBack={onClose} />
+      {fileUrl && <Picture fileUrl={fileUrl} size="full" label={title} style={styles.photo} />}
+      <Row spread style={styles.arrows}>
+        <IconButton
+          icon="arrow-back"
+          label={t('common.photo.previous')}
+          disabled={index === 0}
+          onPress={() => setIndex(index - 1)}
+        />
+        <IconButton
+          icon="arrow-forward"
+          label={t('common.photo.next')}
+          disabled={index >= fileUrls.length - 1}
+          onPress={() => setIndex(index + 1)}
+        />
+      </Row>
+    </Overlay>
   );
 };
 

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBackButton } from '../device/useBackButton';
 import { colors } from '../theme/colors';
 import { space } from '../theme/metrics';
 import { Header, type HeaderProps } from './Header';
@@ -39,6 +40,7 @@ export const Screen = ({
   ...header
 }: ScreenProps): ReactNode => {
   const { top, bottom } = useSafeAreaInsets();
+  useBackButton(header.onBack);
   const isTab = title === undefined && !standalone;
   return (
     <Stack

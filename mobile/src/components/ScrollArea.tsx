@@ -1,23 +1,14 @@
-import {
-  createContext,
-  type PropsWithChildren,
-  type ReactNode,
-  useCallback,
-  useRef,
-  useState,
-} from 'react';
+import { type PropsWithChildren, type ReactNode, useCallback, useRef, useState } from 'react';
 import { RefreshControl, ScrollView, type ScrollViewProps, StyleSheet, View } from 'react-native';
 import { useIsOnline } from '../api/socket';
 import { colors } from '../theme/colors';
 import { space } from '../theme/metrics';
+import { Reveal } from './reveal';
 
 type Refresh = () => Promise<unknown>;
 
 // When several fields fail together, the first one is the one to show.
 const SAME_SUBMIT_MS = 200;
-
-/** Scrolls a field into view, so that its error is never off screen. */
-export const Reveal = createContext<(view: View) => void>(() => undefined);
 
 /** What scrolling screens and lists share: gutters, keyboard handling and pull to refresh. */
 export function useScrollProps(onRefresh?: Refresh): ScrollViewProps {

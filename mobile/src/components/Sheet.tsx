@@ -1,7 +1,9 @@
 import { BottomSheetModal, BottomSheetScrollView, useBottomSheet } from '@gorhom/bottom-sheet';
 import { type PropsWithChildren, type ReactNode, useContext, useEffect, useRef } from 'react';
-import { BackHandler, Pressable, StyleSheet, View, type ViewProps } from 'react-native';
+import { Pressable, StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { hideKeyboard } from '../device/keyboard';
+import { useBackButton } from '../device/useBackButton';
 import { useIsScreenShown } from '../hooks/useIsScreenShown';
 import { t } from '../i18n';
 import { Accent } from '../theme/accent';
@@ -16,6 +18,8 @@ import { Text } from './Text';
 interface SheetProps extends PropsWithChildren {
   title: string;
   onClose(): void;
+  /** Its content is turned by dragging, so only the handle moves the sheet. */
+  hasWheel?: boolean;
 }
 
 // The library's own versions announce themselves in English.
@@ -34,16 +38,17 @@ const Backdrop = (): ReactNode => {
   );
 };
 
-const OpenSheet = ({ title, onClose, children }: SheetProps): ReactNode => {
+const OpenSheet = ({ title, onClose, hasWheel, children }: SheetProps): ReactNode => {
   const sheet = useRef<BottomSheetModal>(null);
   const accent = useContext(Accent);
   const { top, bottom } = useSafeAreaInsets();
 
-  useEffect(() => sheet.current?.present(), []);
   useEffect(() => {
-    const listener = BackHandler.addEventListener('hardwareBackPress', () => (onClose(), true));
-    return () => listener.remove();
-  }, [onClose]);
+    // A keyboard left open by the screen would cover the sheet.
+    hideKeyboard();
+    sheet.current?.present();
+  }, []);
+  useBackButton(onClose);
 
   return (
     <BottomSheetModal
@@ -51,6 +56,8 @@ const OpenSheet = ({ title, onClose, children }: SheetProps): ReactNode => {
       // The ref is gone when the owner closed the sheet, or another screen covered it.
       onDismiss={() => sheet.current && onClose()}
       topInset={top + space.xl}
+      stackBehavior="push"
+      enableContentPanningGesture={!hasWheel}
       keyboardBlurBehavior="restore"
       accessible={false}
       accessibilityRole="none"

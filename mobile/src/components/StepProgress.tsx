@@ -1,19 +1,16 @@
-import { type ReactNode, useContext, useEffect, useRef } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../i18n';
 import { useTint } from '../theme/accent';
 import { colors } from '../theme/colors';
 import { radius, space } from '../theme/metrics';
-import { Reveal } from './ScrollArea';
+import { useReveal } from './reveal';
 
 /** Heads a form of several steps, counted from zero, and scrolls back up at each new one. */
 export const StepProgress = ({ step, count }: { step: number; count: number }): ReactNode => {
   const { solid } = useTint();
-  const view = useRef<View>(null);
-  const reveal = useContext(Reveal);
-  useEffect(() => {
-    if (view.current) reveal(view.current);
-  }, [step, reveal]);
+  const [view, reveal] = useReveal();
+  useEffect(() => reveal(), [step, reveal]);
 
   return (
     <View

@@ -2,6 +2,8 @@ import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { showToast } from '../components/Toasts';
 import { t } from '../i18n';
+import { onSessionEnd } from '../storage/session';
+import { forgetPhotos } from './forgetPhotos';
 
 const LONGEST_SIDE = 1600;
 
@@ -14,7 +16,10 @@ async function shrink({ uri, width, height }: ImagePicker.ImagePickerAsset): Pro
     editor.resize(width > height ? { width: LONGEST_SIDE } : { height: LONGEST_SIDE });
   }
   const image = await editor.renderAsync();
-  return (await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.8 })).uri;
+  const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.8 });
+  editor.release();
+  image.release();
+  return saved.uri;
 }
 
 async function choose(
@@ -38,9 +43,14 @@ async function choose(
 export async function pickPhotos(source: PhotoSource, limit = 1): Promise<string[]> {
   try {
     const chosen = (await choose(source, limit)) ?? [];
-    return await Promise.all(chosen.slice(0, limit).map(shrink));
+    const uris: string[] = [];
+    // One at a time: a few full-size photos in memory together would close the app on a cheap phone.
+    for (const photo of chosen.slice(0, limit)) uris.push(await shrink(photo));
+    return uris;
   } catch {
     showToast(t('errors.NOT_A_PHOTO'), 'danger');
     return [];
   }
 }
+
+onSessionEnd(forgetPhotos);

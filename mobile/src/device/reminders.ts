@@ -73,4 +73,4 @@ export function useReminders(): void {
   }, [tapped]);
 }
 
-onSessionEnd(() => scheduleReminders([]));
+onSessionEnd(() => scheduleReminders([]).then(Notifications.dismissAllNotificationsAsync));

@@ -34,7 +34,7 @@ const ADDRESSES: LinkingOptions<Routes>['config'] = {
   },
 };
 
-export const Navigator = ({ openLink }: { openLink: string | null }): ReactNode => (
+export const Navigator = (): ReactNode => (
   <NavigationContainer
     theme={THEME}
     direction={currentDirection()}
@@ -42,7 +42,7 @@ export const Navigator = ({ openLink }: { openLink: string | null }): ReactNode 
     linking={{
       prefixes: [createURL('/'), SERVER_URL],
       config: ADDRESSES,
-      getInitialURL: () => startingLink(openLink),
+      getInitialURL: startingLink,
     }}
   >
     <BottomSheetModalProvider>
@@ -53,7 +53,11 @@ export const Navigator = ({ openLink }: { openLink: string | null }): ReactNode 
             key={name}
             name={name as keyof Routes}
             component={component as ComponentType}
-            layout={({ children }) => <ScreenScope accent={accent}>{children}</ScreenScope>}
+            layout={({ children, navigation }) => (
+              <ScreenScope accent={accent} onBack={navigation.goBack}>
+                {children}
+              </ScreenScope>
+            )}
           />
         ))}
       </Stack.Navigator>

@@ -22,3 +22,13 @@ test('signing out leaves no token and no draft for the next person', async () =>
 
   expect([useSession.getState().token, useDraft.getState().text]).toEqual([undefined, '']);
 });
+
+test('what is saved after a sign-out does not reach the next person', async () => {
+  const useDraft = createAccountStore('lateDraft', { text: '' });
+  await endSession();
+  useDraft.setState({ text: 'private' });
+
+  await startSession('another token');
+
+  expect(useDraft.getState().text).toBe('');
+});

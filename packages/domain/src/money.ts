@@ -30,9 +30,12 @@ export function afterFee(payment: Piastres): Piastres {
   return piastres(payment - feeOn(payment));
 }
 
+// Made once, since making one is slow on a phone.
+const WHOLE = new Intl.NumberFormat('en-US');
+const WITH_PIASTRES = new Intl.NumberFormat('en-US', { minimumFractionDigits: 2 });
+
 /** `1,250` or `1,250.50`: the figure in pounds, without a currency name. */
 export function poundsFigure(amount: Piastres): string {
-  return (amount / PIASTRES_PER_POUND).toLocaleString('en-US', {
-    minimumFractionDigits: amount % PIASTRES_PER_POUND === 0 ? 0 : 2,
-  });
+  const figures = amount % PIASTRES_PER_POUND === 0 ? WHOLE : WITH_PIASTRES;
+  return figures.format(amount / PIASTRES_PER_POUND);
 }

@@ -1,5 +1,5 @@
 import { cairoDate } from '@intercity/domain/cairo-time';
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { type ReactNode, useState } from 'react';
 import { Platform } from 'react-native';
 import { currentLanguage, t } from '../../i18n';
@@ -19,46 +19,48 @@ export const DateTimeField = ({
   max,
   ...field
 }: DateTimeFieldProps): ReactNode => {
-  const [shown, setShown] = useState<Date>();
-  const close = (): void => setShown(undefined);
-  const open = (): void => {
-    const firstDay = min ?? cairoDate(new Date());
-    setShown(mode === 'date' ? asUtc(value || firstDay) : asUtc(firstDay, value || undefined));
-  };
+  const [onWheel, setOnWheel] = useState<Date>();
+  const close = (): void => setOnWheel(undefined);
   const choose = (chosen: Date): void => {
     close();
     onChange(
       mode === 'date' ? chosen.toISOString().slice(0, 10) : chosen.toISOString().slice(11, 16),
     );
   };
+  const picker = {
+    mode,
+    timeZoneName: 'UTC',
+    minimumDate: min ? asUtc(min) : undefined,
+    maximumDate: max ? asUtc(max) : undefined,
+  };
 
-  // Android shows a dialog of its own; on iOS the wheel needs a sheet and a button.
-  const isWheel = Platform.OS === 'ios';
-  const picker = shown && (
-    <DateTimePicker
-      mode={mode}
-      value={shown}
-      timeZoneName="UTC"
-      minimumDate={min ? asUtc(min) : undefined}
-      maximumDate={max ? asUtc(max) : undefined}
-      display={isWheel ? 'spinner' : 'default'}
-      locale={currentLanguage()}
-      themeVariant="dark"
-      onValueChange={(_event, chosen) => (isWheel ? setShown(chosen) : choose(chosen))}
-      onDismiss={close}
-    />
-  );
+  const open = (): void => {
+    const firstDay = min || cairoDate(new Date());
+    const start = mode === 'date' ? asUtc(value || firstDay) : asUtc(firstDay, value || undefined);
+    if (Platform.OS === 'ios') return setOnWheel(start);
+    // As a component, Android's dialog would jump back to its first value at every render.
+    DateTimePickerAndroid.open({
+      ...picker,
+      value: start,
+      onValueChange: (_event, chosen) => choose(chosen),
+    });
+  };
 
   return (
     <>
       <PickerField {...field} {...faceOf(mode, value)} onPress={open} />
-      {isWheel && shown ? (
-        <Sheet isOpen title={field.label} onClose={close}>
-          {picker}
-          <Button label={t('common.done')} onPress={() => choose(shown)} />
+      {onWheel && (
+        <Sheet isOpen hasWheel title={field.label} onClose={close}>
+          <DateTimePicker
+            {...picker}
+            value={onWheel}
+            display="spinner"
+            locale={currentLanguage()}
+            themeVariant="dark"
+            onValueChange={(_event, chosen) => setOnWheel(chosen)}
+          />
+          <Button label={t('common.done')} onPress={() => choose(onWheel)} />
         </Sheet>
-      ) : (
-        picker
       )}
     </>
   );

@@ -1,8 +1,9 @@
-import { type PropsWithChildren, type ReactNode, useContext, useEffect, useRef } from 'react';
+import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { onKeyboardShown } from '../../device/keyboard';
 import { colors, tints } from '../../theme/colors';
 import { radius, size, space } from '../../theme/metrics';
-import { Reveal } from '../ScrollArea';
+import { useReveal } from '../reveal';
 import { Text } from '../Text';
 
 export interface FieldProps {
@@ -16,13 +17,15 @@ export const Field = ({
   label,
   hint,
   error,
+  isFocused,
   children,
-}: PropsWithChildren<Partial<FieldProps>>): ReactNode => {
-  const view = useRef<View>(null);
-  const reveal = useContext(Reveal);
+}: PropsWithChildren<Partial<FieldProps> & { isFocused?: boolean }>): ReactNode => {
+  const [view, reveal] = useReveal();
   useEffect(() => {
-    if (error && view.current) reveal(view.current);
+    if (error) reveal();
   }, [error, reveal]);
+  // The footer rises with the keyboard, and could cover the field that asked for it.
+  useEffect(() => (isFocused ? onKeyboardShown(reveal) : undefined), [isFocused, reveal]);
 
   return (
     <View ref={view} collapsable={false} style={styles.field}>

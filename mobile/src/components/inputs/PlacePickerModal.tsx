@@ -6,16 +6,16 @@ import {
 } from '@intercity/domain/place-matcher';
 import { placeOf } from '@intercity/domain/places';
 import { memo, type ReactNode, useEffect, useState } from 'react';
-import { FlatList, KeyboardAvoidingView, Modal, StyleSheet } from 'react-native';
+import { FlatList, KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { isRtl, t } from '../../i18n';
 import { formatPlace, isolated } from '../../i18n/format';
 import { rememberPlace, useRecentPlaces } from '../../storage/recentPlaces';
 import { size, space } from '../../theme/metrics';
-import { AppFrame } from '../AppFrame';
 import { EmptyState } from '../EmptyState';
 import { Header } from '../Header';
 import { Icon } from '../Icon';
 import { Divider, Row, Stack } from '../Layout';
+import { Overlay } from '../Overlay';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { TextField } from './TextField';
@@ -91,48 +91,40 @@ export const PlacePickerModal = ({
   };
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      aria-label={title}
-      onShow={() => setShown(true)}
-      onRequestClose={onClose}
-    >
-      <AppFrame>
-        <Header title={title} onBack={onClose} />
-        <KeyboardAvoidingView behavior="padding" style={styles.body}>
-          {isShown && (
-            <TextField
-              autoFocus
-              autoCorrect={false}
-              returnKeyType="search"
-              maxLength={PLACE_QUERY_LENGTH.max}
-              label={t(governorates ? 'search.picker.cityOrGovernorate' : 'search.picker.city')}
-              placeholder={t('search.picker.example')}
-              value={query}
-              onChange={setQuery}
-              onSubmitEditing={() => query && suggestions[0] && choose(suggestions[0])}
-            />
-          )}
-          <FlatList
-            data={suggestions}
-            keyExtractor={({ place }) => place.id}
-            renderItem={({ item }) => (
-              <Touchable aria-label={formatPlace(item.place.id)} onPress={() => choose(item)}>
-                <SuggestionRow {...item} />
-              </Touchable>
-            )}
-            keyboardShouldPersistTaps="handled"
-            windowSize={3}
-            contentContainerStyle={styles.list}
-            ItemSeparatorComponent={Divider}
-            ListEmptyComponent={
-              <EmptyState title={t('search.picker.none')} message={t('search.picker.noneHint')} />
-            }
+    <Overlay label={title} onShow={() => setShown(true)} onClose={onClose}>
+      <Header title={title} onBack={onClose} />
+      <KeyboardAvoidingView behavior="padding" style={styles.body}>
+        {isShown && (
+          <TextField
+            autoFocus
+            autoCorrect={false}
+            returnKeyType="search"
+            maxLength={PLACE_QUERY_LENGTH.max}
+            label={t(governorates ? 'search.picker.cityOrGovernorate' : 'search.picker.city')}
+            placeholder={t('search.picker.example')}
+            value={query}
+            onChange={setQuery}
+            onSubmitEditing={() => query && suggestions[0] && choose(suggestions[0])}
           />
-        </KeyboardAvoidingView>
-      </AppFrame>
-    </Modal>
+        )}
+        <FlatList
+          data={suggestions}
+          keyExtractor={({ place }) => place.id}
+          renderItem={({ item }) => (
+            <Touchable aria-label={formatPlace(item.place.id)} onPress={() => choose(item)}>
+              <SuggestionRow {...item} />
+            </Touchable>
+          )}
+          keyboardShouldPersistTaps="handled"
+          windowSize={3}
+          contentContainerStyle={styles.list}
+          ItemSeparatorComponent={Divider}
+          ListEmptyComponent={
+            <EmptyState title={t('search.picker.none')} message={t('search.picker.noneHint')} />
+          }
+        />
+      </KeyboardAvoidingView>
+    </Overlay>
   );
 };
 

@@ -34,7 +34,7 @@ export const TextField = ({
   const { solid } = useTint();
   const [isFocused, setFocused] = useState(false);
   return (
-    <Field label={label} hint={hint} error={error}>
+    <Field label={label} hint={hint} error={error} isFocused={isFocused}>
       <View
         style={[
           boxStyles.box,

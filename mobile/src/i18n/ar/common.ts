@@ -38,7 +38,15 @@ export const common: Translation<typeof english, typeof COMMON_ERRORS> = {
     message: 'سيظهر المحتوى فور عودة الاتصال.',
     needed: 'تحتاج إلى اتصال بالإنترنت لإتمام ذلك.',
   },
-  discard: { title: 'الخروج دون حفظ؟', message: 'ستفقد ما أدخلته.', confirm: 'خروج' },
+  crash: {
+    title: 'تعذّر عرض هذه الشاشة',
+    message: 'العطل من عندنا، ورصيدك وحجوزاتك في أمان.',
+  },
+  discard: {
+    title: 'الخروج دون حفظ؟',
+    message: 'ستفقد ما أدخلته.',
+    confirm: 'خروج',
+  },
   person: {
     deleted: 'حساب محذوف',
     verified: 'موثّق',

@@ -34,6 +34,10 @@ export const common = {
     message: 'This will load as soon as the connection is back.',
     needed: 'You need a connection to do this.',
   },
+  crash: {
+    title: 'This screen could not be shown',
+    message: 'The fault is ours. Your money and bookings are safe.',
+  },
   discard: {
     title: 'Leave without saving?',
     message: 'What you entered will be lost.',

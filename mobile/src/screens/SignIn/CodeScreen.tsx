@@ -27,7 +27,7 @@ export const CodeScreen = ({ phone, onChangePhone }: CodeScreenProps): ReactNode
   };
 
   return (
-    <Screen standalone>
+    <Screen standalone onBack={onChangePhone}>
       <Text role="heading" variant="title">
         {t('common.signIn.codeTitle')}
       </Text>

@@ -4,7 +4,6 @@ import { TOP_UP_POUNDS } from '@intercity/domain/limits';
 import { piastres, pounds, toPiastres } from '@intercity/domain/money';
 import { topUpCovering, topUpsToCover } from '@intercity/domain/top-ups';
 import { type ReactNode, useState } from 'react';
-import { Keyboard } from 'react-native';
 import { createTopUp, useWallet } from '../../api/wallet';
 import { SubmitButton } from '../../components/ActionButton';
 import { Callout } from '../../components/Callout';
@@ -35,12 +34,7 @@ export const TopUpScreen = ({ route, navigation }: ScreenProps<'TopUp'>): ReactN
   const amount = form.bind('amount');
   const [topUp, setTopUp] = useState<TopUpView>();
 
-  const start = useAction(() =>
-    form.submit(async (body) => {
-      Keyboard.dismiss();
-      setTopUp(await createTopUp({ body }));
-    }),
-  );
+  const start = useAction(() => form.submit((body) => createTopUp({ body }).then(setTopUp)));
   const finish = (ended: TopUpView): void => {
     setTopUp(ended);
     if (ended.status === 'pending') return navigation.goBack();

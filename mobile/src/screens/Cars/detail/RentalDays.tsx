@@ -1,8 +1,8 @@
 import type { CarDetails } from '@intercity/api-client';
 import type { DateRange } from '@intercity/domain/calendar';
-import { type ReactNode, type Ref, useContext, useImperativeHandle, useRef } from 'react';
+import { type ReactNode, type Ref, useImperativeHandle } from 'react';
 import { View } from 'react-native';
-import { Reveal } from '../../../components/ScrollArea';
+import { useReveal } from '../../../components/reveal';
 import { t } from '../../../i18n';
 import { RangeCalendar } from '../calendar/RangeCalendar';
 import { Section } from '../Section';
@@ -19,9 +19,8 @@ interface RentalDaysProps {
 }
 
 export const RentalDays = ({ car, range, onChange, ref }: RentalDaysProps): ReactNode => {
-  const view = useRef<View>(null);
-  const reveal = useContext(Reveal);
-  useImperativeHandle(ref, () => ({ scrollIntoView: () => view.current && reveal(view.current) }));
+  const [view, reveal] = useReveal();
+  useImperativeHandle(ref, () => ({ scrollIntoView: reveal }));
 
   return (
     <View ref={view} collapsable={false}>

@@ -1,9 +1,9 @@
-import { type ReactNode, useContext, useEffect, useRef } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
 import { Callout } from '../../../components/Callout';
 import { Card } from '../../../components/Card';
 import { Stack } from '../../../components/Layout';
-import { Reveal } from '../../../components/ScrollArea';
+import { useReveal } from '../../../components/reveal';
 import { Text } from '../../../components/Text';
 import { t } from '../../../i18n';
 import { EvidencePhotos } from '../EvidencePhotos';
@@ -31,11 +31,8 @@ const OpenDisputes = ({ situation: { rental } }: SituationProps): ReactNode =>
 export const PhaseCard = ({ situation }: SituationProps): ReactNode => {
   const { resolution } = situation.rental;
   const { name, tone, at = '' } = phaseOf(situation);
-  const view = useRef<View>(null);
-  const reveal = useContext(Reveal);
-  useEffect(() => {
-    if (view.current) reveal(view.current);
-  }, [name, reveal]);
+  const [view, reveal] = useReveal();
+  useEffect(() => reveal(), [name, reveal]);
 
   return (
     <View ref={view} collapsable={false}>

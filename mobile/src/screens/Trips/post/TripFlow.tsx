@@ -1,6 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { type PropsWithChildren, type ReactNode, useCallback } from 'react';
-import { BackHandler } from 'react-native';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { Button } from '../../../components/Button';
 import type { HeaderProps } from '../../../components/Header';
 import { Screen } from '../../../components/Screen';
@@ -47,22 +45,13 @@ export const TripFlow = ({
   const step = trail.at(-1) ?? 'route';
   const position = STEPS.indexOf(step);
   const isCorrection = trail.at(-2) === 'review';
-  const goBack = useCallback(() => onTrailChange(trail.slice(0, -1)), [trail, onTrailChange]);
+  const goBack = (): void => onTrailChange(trail.slice(0, -1));
   const goTo = (next: Step): void => onTrailChange([...trail, next]);
   const finishStep = async (): Promise<void> => {
     if (!(await stepProps.form.check(FIELDS_OF_STEP[step]))) return;
     if (isCorrection) goBack();
     else goTo(STEPS[position + 1] ?? 'review');
   };
-
-  const canGoBack = trail.length > 1;
-  useFocusEffect(
-    useCallback(() => {
-      if (!canGoBack) return;
-      const listener = BackHandler.addEventListener('hardwareBackPress', () => (goBack(), true));
-      return () => listener.remove();
-    }, [canGoBack, goBack]),
-  );
 
   const Question = step === 'review' ? undefined : QUESTIONS[step];
   return (
@@ -72,7 +61,7 @@ export const TripFlow = ({
       title={title}
       subtitle={t(`trips.post.steps.${step}`)}
       actions={actions}
-      onBack={canGoBack ? goBack : undefined}
+      onBack={trail.length > 1 ? goBack : undefined}
       footer={
         Question ? (
           <Button

@@ -1,0 +1,2 @@
+/** A browser's back button follows the address. */
+export function useBackButton(): void {}
