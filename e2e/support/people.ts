@@ -48,15 +48,19 @@ async function topUp(api: Api, pounds: number) {
   }
 }
 
+export async function signInByApi(server: Server, phone: string) {
+  await server.api().call('requestCode', { body: { phone } });
+  const code = await server.codeSentTo(phone);
+  return server.api().call('verifyCode', { body: { phone, code } });
+}
+
 let people = 0;
 
 /** Someone set up through the public routes alone. */
 export async function createPerson(server: Server, traits: Traits = {}): Promise<Person> {
   const phone = `+20109${String(++people).padStart(7, '0')}`;
   const { name = `Person ${people}`, verified, gender = 'male', pounds = 0 } = traits;
-  await server.api().call('requestCode', { body: { phone } });
-  const code = await server.codeSentTo(phone);
-  const { token, user } = await server.api().call('verifyCode', { body: { phone, code } });
+  const { token, user } = await signInByApi(server, phone);
 
   const api = server.api(token);
   await api.call('updateMe', { body: { name } });
