@@ -41,7 +41,7 @@ export class InvitationView {
   @Out.Text() token!: string;
 }
 
-export class SeatRefund {
+class SeatRefund {
   @Out.Piastres({ description: "For the booker's own seats." }) refund!: Piastres;
   @Out.Flag() isLate!: boolean;
   @Out.Instant({ nullable: true, description: 'When the refund will fall, if it will.' })

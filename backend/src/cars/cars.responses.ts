@@ -45,7 +45,7 @@ export class CarMatch extends CarSummary {
   distanceKm!: number | null;
 }
 
-export class CarCalendarPeriod implements CarPeriod {
+class CarCalendarPeriod implements CarPeriod {
   @Out.CalendarDate() startDate!: CalendarDate;
   @Out.CalendarDate() endDate!: CalendarDate;
   @Out.Choice(CAR_DAY_STATES) state!: CarDayState;

@@ -12,7 +12,7 @@ import { Realtime } from '../realtime/realtime';
 import { AccountDeletionAsked } from '../users/account.events';
 import { Case } from './case.entity';
 
-export interface NewCase {
+interface NewCase {
   /** Decides whether it is an SOS, a dispute or a report. */
   reason: CaseReason;
   subject: { kind: CaseSubjectKind; id: string };

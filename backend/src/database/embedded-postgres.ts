@@ -11,7 +11,7 @@ import { WorkerSocket } from './worker-socket';
 
 const WORKER_FILE = join(BACKEND_ROOT, 'dist/database/embedded-worker.js');
 
-export interface EmbeddedPostgres {
+interface EmbeddedPostgres {
   pool: PoolConfig;
   stop(): Promise<void>;
 }

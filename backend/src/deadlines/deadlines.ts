@@ -12,7 +12,7 @@ const PURGE_SIZE = 50_000;
 // Leaves most of the connection pool to people's requests.
 const ROWS_AT_ONCE = 4;
 
-export interface Deadline<Row extends Identified> {
+interface Deadline<Row extends Identified> {
   name: string;
   entity: EntityTarget<Row>;
   /** SQL over the entity's table, with the time as `$1`. Back it with a partial index. */

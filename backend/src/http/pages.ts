@@ -8,7 +8,7 @@ import { compile } from 'handlebars';
 
 export type PageLanguage = 'ar' | 'en';
 
-export interface PageContent {
+interface PageContent {
   language: PageLanguage;
   title: string;
 }

@@ -11,7 +11,7 @@ import { isUUID, ValidateBy } from 'class-validator';
 import { SCHEMAS } from './response-fields';
 import { readRequest } from './validation';
 
-export interface Options {
+interface Options {
   /** May be left out. Blank counts as left out, and the field keeps its initial value. */
   optional?: boolean;
   /** May be left out, but not blank: for changing something that must have a value. */

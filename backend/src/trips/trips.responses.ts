@@ -23,7 +23,7 @@ export class TripRulesView implements TripRules {
   @Out.Flag() womenOnly!: boolean;
 }
 
-export class StopView implements Stop {
+class StopView implements Stop {
   @Out.Text() placeId!: string;
   @Out.Text() meetingPoint!: string;
   @Out.WholeNumber({ description: 'Estimated, from the origin.' }) km!: number;
@@ -31,7 +31,7 @@ export class StopView implements Stop {
   @Out.Instant() at!: Instant;
 }
 
-export class TripCar {
+class TripCar {
   @Out.Text() make!: string;
   @Out.Text() model!: string;
   @Out.WholeNumber() year!: number;

@@ -34,7 +34,7 @@ export function stateOn(
 }
 
 /** A request takes no day: several people may ask for the same ones. */
-export const isTaken = (state: CarDayState | undefined): boolean =>
+const isTaken = (state: CarDayState | undefined): boolean =>
   state === 'rented' || state === 'blocked';
 
 /** Joins dates, given in order, into unbroken runs. */

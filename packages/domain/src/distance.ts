@@ -3,7 +3,7 @@ export interface Point {
   lon: number;
 }
 
-export interface RoadEnd extends Point {
+interface RoadEnd extends Point {
   governorate: string;
 }
 

@@ -24,7 +24,7 @@ export const DOCUMENT_REJECTIONS = [
   'face_mismatch',
 ] as const;
 
-export interface SentDocument {
+interface SentDocument {
   type: DocumentType;
   status: DocumentStatus;
 }

@@ -8,17 +8,17 @@ export interface Size {
   height: number;
 }
 
-export interface Pixel {
+interface Pixel {
   x: number;
   y: number;
 }
 
-export interface MapLabel extends Pixel {
+interface MapLabel extends Pixel {
   place: Place;
   isStop: boolean;
 }
 
-export interface MapDrawing {
+interface MapDrawing {
   /** SVG path data. */
   paths: Record<'land' | 'borders' | 'lakes' | 'rivers' | 'roads', string>;
   stops: Pixel[];

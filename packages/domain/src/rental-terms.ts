@@ -34,7 +34,7 @@ export const DEFAULT_TERMS = {
   extraKmRate: pounds(0),
 } satisfies Partial<RentalTerms>;
 
-export interface RentalQuote {
+interface RentalQuote {
   days: number;
   /** Days × rate. */
   amount: Piastres;

@@ -22,7 +22,7 @@ export interface Timetable {
   stops: readonly Pick<Stop, 'placeId' | 'minutes'>[];
 }
 
-export interface Arrival {
+interface Arrival {
   stopIndex: number;
   at: Date;
 }

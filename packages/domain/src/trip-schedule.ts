@@ -17,7 +17,7 @@ export interface WeeklyRepeat {
   weeks: number;
 }
 
-export interface Schedule {
+interface Schedule {
   departAt: Date;
   returnAt?: Date;
   repeat?: WeeklyRepeat;
