@@ -1,16 +1,13 @@
 import { earlier } from '@intercity/domain/durations';
 import { afterFee, type Piastres } from '@intercity/domain/money';
 import { RETURN_GRACE } from '@intercity/domain/rental-deadlines';
-import { isUnderWay } from '@intercity/domain/rentals';
 import { Injectable } from '@nestjs/common';
 import { NIL } from 'uuid';
 import { Clock } from '../clock/clock';
 import { Database } from '../database/database';
-import { type Deal, Deals } from '../deals/deals';
 import { History } from '../history/history';
 import { newestFirst, type Page, pageOf, type PageQuery } from '../paging/paging';
 import { profileSql } from '../users/public-profile';
-import { Statement } from '../wallet/statement';
 import { roleIn } from './rental-store';
 import { Rental, RENTAL_IS_OPEN } from './rental.entity';
 import type { MyRentalsQuery } from './rentals.requests';
@@ -64,29 +61,13 @@ const OVERDUE = `
   SELECT FROM rentals
   WHERE "carId" = $1 AND status = 'active' AND "return" IS NULL AND "returnAt" <= $2`;
 
-function dealStageOf(rental: Rental): Deal['stage'] {
-  if (!rental.confirmedAt) return 'unagreed';
-  if (isUnderWay(rental)) return 'agreed';
-  return rental.status === 'returned' ? 'completed' : 'cancelled';
-}
-
 @Injectable()
 export class RentalQueries {
   constructor(
     private readonly db: Database,
     private readonly clock: Clock,
     private readonly history: History,
-    deals: Deals,
-    statement: Statement,
-  ) {
-    statement.describe('rental', `SELECT id, car ->> 'model' AS "carModel" FROM rentals`);
-    deals.register('rental', async (id) => {
-      const rental = await db.get(Rental, id);
-      const { renterId: customerId, ownerId: providerId, endedAt, carId } = rental;
-      const stage = dealStageOf(rental);
-      return { kind: 'rental', id, customerId, providerId, stage, endedAt, carId };
-    });
-  }
+  ) {}
 
   /** Without `partyId`, the caller has already checked who is asking. */
   async detailsOf(rentalId: string, partyId?: string): Promise<RentalDetails> {

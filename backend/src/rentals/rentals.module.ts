@@ -13,6 +13,7 @@ import { HandoversController } from './handovers.controller';
 import { HandoversService } from './handovers.service';
 import { RentalAccounts } from './rental-accounts';
 import { RentalDeadlines } from './rental-deadlines';
+import { RentalDeals } from './rental-deals';
 import { RentalEvidence } from './rental-evidence';
 import { RentalFunds } from './rental-funds';
 import { RentalStore } from './rental-store';
@@ -45,6 +46,7 @@ import { RulingsService } from './rulings.service';
     ClaimsService,
     RulingsService,
     RentalDeadlines,
+    RentalDeals,
     RentalAccounts,
   ],
   exports: [RequestsService, RentalEvidence, HandoversService, ClaimsService],
