@@ -16,7 +16,7 @@ import { WalletService } from '../wallet/wallet.service';
 import { BookingNotices } from './booking-notices';
 import { BookingStore, type Party, payersOf, riderIdsOf } from './booking-store';
 import { Booking } from './booking.entity';
-import { SeatsFreed } from './bookings.events';
+import { SeatsFreed } from './booking.events';
 
 /** Whoever ended the booking is left out. */
 const WHO_IS_TOLD: Record<

@@ -9,7 +9,7 @@ import { LIVE_IDS_OF_RIDER } from './booking-store';
 import { IS_LIVE } from './booking.entity';
 import type { MyBookingsQuery } from './bookings.requests';
 import type { Ticket } from './bookings.responses';
-import { type BookingRow, toTicket, type TripRow } from './ticket';
+import { type BookingRow, toTicket, type TripRow } from './ticket-view';
 
 const BOOKINGS = `
   SELECT *, ${profileSql('"passengerId"')} AS passenger,

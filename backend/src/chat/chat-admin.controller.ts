@@ -6,7 +6,7 @@ import { Case } from '../cases/case.entity';
 import { Database } from '../database/database';
 import { IdParam } from '../http/routes';
 import { type Page, PageQuery, ReturnsPage } from '../paging/paging';
-import { ChatQueries } from './chat.queries';
+import { ChatQueries } from './chat-queries';
 import { CaseMessage } from './chat.responses';
 
 /** An operator reaches a thread only through a case about it. */

@@ -6,7 +6,7 @@ import { Me } from '../access/access.decorators';
 import type { SignedInUser } from '../access/caller';
 import { IdParam, Returns } from '../http/routes';
 import { type Page, PageQuery, ReturnsPage } from '../paging/paging';
-import { ChatQueries } from './chat.queries';
+import { ChatQueries } from './chat-queries';
 import { ChatView, MessageView, UnreadChat } from './chat.responses';
 
 const KIND = { name: 'kind', type: String, enum: DEAL_KINDS };

@@ -3,7 +3,7 @@ import { EvenIfSuspended, Me } from '../access/access.decorators';
 import type { SignedInUser } from '../access/caller';
 import { IdParam, Returns } from '../http/routes';
 import { ClaimsService } from './claims.service';
-import { RentalQueries } from './rental.queries';
+import { RentalQueries } from './rental-queries';
 import { NewClaim, RentalComplaint } from './rentals.requests';
 import { RentalDetails } from './rentals.responses';
 

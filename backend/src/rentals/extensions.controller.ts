@@ -3,7 +3,7 @@ import { Me } from '../access/access.decorators';
 import type { SignedInUser } from '../access/caller';
 import { IdParam, Returns } from '../http/routes';
 import { ExtensionsService } from './extensions.service';
-import { RentalQueries } from './rental.queries';
+import { RentalQueries } from './rental-queries';
 import { ExtensionAnswer, NewExtension } from './rentals.requests';
 import { RentalDetails } from './rentals.responses';
 

@@ -7,7 +7,7 @@ import { TakesPhoto, UploadedPhoto } from '../files/photo-upload';
 import { Creates, IdParam, Returns } from '../http/routes';
 import { HandoversService } from './handovers.service';
 import { RentalEvidence } from './rental-evidence';
-import { RentalQueries } from './rental.queries';
+import { RentalQueries } from './rental-queries';
 import { InspectionConfirmation, InspectionDispute, NewInspection } from './rentals.requests';
 import { RentalDetails } from './rentals.responses';
 

@@ -2,7 +2,7 @@ import { Body, Controller, Get, Post } from '@nestjs/common';
 import { Me, OperatorsOnly } from '../access/access.decorators';
 import type { SignedInOperator } from '../access/caller';
 import { IdParam, Returns } from '../http/routes';
-import { RentalQueries } from './rental.queries';
+import { RentalQueries } from './rental-queries';
 import { RentalDecision } from './rentals.requests';
 import { RentalDetails } from './rentals.responses';
 import { RulingsService } from './rulings.service';

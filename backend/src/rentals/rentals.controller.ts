@@ -4,7 +4,7 @@ import type { SignedInUser } from '../access/caller';
 import { Creates, IdParam, Returns } from '../http/routes';
 import { type Page, PageQuery, ReturnsPage } from '../paging/paging';
 import { CancellationsService } from './cancellations.service';
-import { RentalQueries } from './rental.queries';
+import { RentalQueries } from './rental-queries';
 import { MyRentalsQuery, NewRental, RentalCancellation, RentalComplaint } from './rentals.requests';
 import { CarEarnings, RentalDetails, RentalView } from './rentals.responses';
 import { RequestsService } from './requests.service';

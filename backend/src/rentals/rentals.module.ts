@@ -17,7 +17,7 @@ import { RentalDeals } from './rental-deals';
 import { RentalEvidence } from './rental-evidence';
 import { RentalFunds } from './rental-funds';
 import { RentalStore } from './rental-store';
-import { RentalQueries } from './rental.queries';
+import { RentalQueries } from './rental-queries';
 import { RentalsAdminController } from './rentals-admin.controller';
 import { RentalsController } from './rentals.controller';
 import { RequestsService } from './requests.service';

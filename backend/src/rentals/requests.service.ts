@@ -24,7 +24,7 @@ import { DeclinesService } from './declines.service';
 import { RentalFunds } from './rental-funds';
 import { type RentalFacts, RentalStore } from './rental-store';
 import type { Rental, RentedCar } from './rental.entity';
-import { RentalQueries } from './rental.queries';
+import { RentalQueries } from './rental-queries';
 import type { NewRental } from './rentals.requests';
 
 const JUST_REQUESTED = {

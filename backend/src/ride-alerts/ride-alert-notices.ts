@@ -1,6 +1,6 @@
 import { toInstant } from '@intercity/domain/cairo-time';
 import { Injectable } from '@nestjs/common';
-import { SeatsFreed } from '../bookings/bookings.events';
+import { SeatsFreed } from '../bookings/booking.events';
 import { Clock } from '../clock/clock';
 import { Database } from '../database/database';
 import { EventBus } from '../events/event-bus';

@@ -15,7 +15,7 @@ import { Database } from '../database/database';
 import { type Page, pageOf } from '../paging/paging';
 import { type Lanes, lanesOf } from './lanes';
 import type { Search } from './matching-parts';
-import { outlookStatement, pageStatement, type Position } from './trip-search.queries';
+import { outlookStatement, pageStatement, type Position } from './trip-search.sql';
 import type { TripCriteria, TripSearchQuery } from './trip-search.requests';
 import type { TripDay, TripMatch } from './trip-search.responses';
 
