@@ -11,6 +11,7 @@ import { History } from '../history/history';
 import { Realtime } from '../realtime/realtime';
 import { AccountDeletionAsked } from '../users/account.events';
 import { Case } from './case.entity';
+import { isReportedSql } from './cases.sql';
 
 interface NewCase {
   /** Decides whether it is an SOS, a dispute or a report. */
@@ -28,15 +29,6 @@ export interface Ruling {
   operatorId: string;
   resolution: string;
 }
-
-/** SQL that is true while a report is open against the user with this id. */
-export const isReportedSql = (userId: string): string =>
-  `EXISTS (SELECT FROM cases
-    WHERE cases."againstId" = ${userId} AND cases.kind = 'report' AND cases.status = 'open')`;
-
-/** SQL that is true while any case about the trip with this id is open. */
-export const hasOpenCaseSql = (tripId: string): string =>
-  `EXISTS (SELECT FROM cases WHERE cases."tripId" = ${tripId} AND cases.status = 'open')`;
 
 const ALREADY_OPEN = `
   SELECT * FROM cases WHERE "subjectId" = $1 AND kind = $2 AND status = 'open'

@@ -6,8 +6,10 @@ import { Refusal } from '@intercity/domain/refusal';
 import { jobCancellation } from '@intercity/domain/service-jobs';
 import { assertRefundShown } from '@intercity/domain/shown-amount';
 import { Injectable } from '@nestjs/common';
+import { hasOpenCaseSql } from '../cases/cases.sql';
 import { Clock } from '../clock/clock';
 import { Database } from '../database/database';
+import { Deadlines } from '../deadlines/deadlines';
 import { History } from '../history/history';
 import { PushSender } from '../notifications/push-sender';
 import { Holds, type Payee, payeeFor } from '../wallet/holds';
@@ -16,8 +18,7 @@ import { serviceNotice } from './service-notices';
 import { isActiveJob, type Job, ServiceRequest } from './service-request.entity';
 
 /** SQL for a request that silence has ended. An open report keeps a job's money held. */
-export const IS_DUE = `"dueAt" <= $1 AND NOT EXISTS (
-  SELECT FROM cases WHERE cases."subjectId" = service_requests.id AND cases.status = 'open')`;
+const IS_DUE = `"dueAt" <= $1 AND NOT ${hasOpenCaseSql('subjectId', 'service_requests.id')}`;
 
 /** A request from its accepted offer until it is paid or refunded. */
 @Injectable()
@@ -29,7 +30,15 @@ export class ServiceJobs {
     private readonly holds: Holds,
     private readonly push: PushSender,
     private readonly openRequests: OpenRequests,
-  ) {}
+    deadlines: Deadlines,
+  ) {
+    deadlines.register({
+      name: 'service requests',
+      entity: ServiceRequest,
+      due: IS_DUE,
+      enforce: (request) => this.endBySilence(request),
+    });
+  }
 
   markDelivered(driverId: string, id: string): Promise<void> {
     return this.db.transaction(async () => {
@@ -85,7 +94,7 @@ export class ServiceJobs {
   }
 
   /** Takes a locked request that is due. */
-  async endBySilence(request: ServiceRequest): Promise<void> {
+  private async endBySilence(request: ServiceRequest): Promise<void> {
     if (isActiveJob(request)) return request.deliveredAt ? this.pay(request) : this.refund(request);
     await this.openRequests.close(request);
     await this.push.deliver(request.requesterId, serviceNotice('service_request_expired', request));

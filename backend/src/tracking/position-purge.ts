@@ -1,7 +1,8 @@
 import { later } from '@intercity/domain/durations';
 import { POSITIONS_KEPT_FOR } from '@intercity/domain/tracking';
 import { Injectable } from '@nestjs/common';
-import { CasesService, hasOpenCaseSql } from '../cases/cases.service';
+import { CasesService } from '../cases/cases.service';
+import { hasOpenCaseSql } from '../cases/cases.sql';
 import { Clock } from '../clock/clock';
 import { Database } from '../database/database';
 import { Deadlines } from '../deadlines/deadlines';
@@ -32,7 +33,7 @@ export class PositionPurge {
     deadlines.register({
       name: 'purge positions',
       entity: EndedTrack,
-      due: `"purgeAt" <= $1 AND NOT ${hasOpenCaseSql('ended_tracks.id')}`,
+      due: `"purgeAt" <= $1 AND NOT ${hasOpenCaseSql('tripId', 'ended_tracks.id')}`,
       async enforce({ id }) {
         await db.manager.delete(TripLocation, { tripId: id });
         await db.manager.delete(EndedTrack, { id });

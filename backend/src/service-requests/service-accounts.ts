@@ -1,0 +1,50 @@
+import { Refusal } from '@intercity/domain/refusal';
+import { Injectable } from '@nestjs/common';
+import { Database } from '../database/database';
+import { EventBus } from '../events/event-bus';
+import { AccountDeleted, AccountDeletionAsked, AccountSuspended } from '../users/account.events';
+import { OpenRequests } from './open-requests';
+import { ServiceJobs } from './service-jobs';
+import { isActiveJob, ServiceRequest } from './service-request.entity';
+
+const UNFINISHED = `
+  SELECT * FROM service_requests
+  WHERE "requesterId" = $1 AND status IN ('open', 'accepted') OR "driverId" = $1 AND status = 'accepted'
+  ORDER BY id FOR NO KEY UPDATE`;
+
+/** What suspending or deleting an account does to its requests, offers and jobs. */
+@Injectable()
+export class ServiceAccounts {
+  constructor(
+    private readonly db: Database,
+    private readonly openRequests: OpenRequests,
+    private readonly jobs: ServiceJobs,
+    events: EventBus,
+  ) {
+    events.on(AccountSuspended, ({ userId }) => this.withdrawEverything(userId));
+    events.on(AccountDeletionAsked, async ({ userId }) => {
+      const requests = await db.rows<ServiceRequest>(UNFINISHED, [userId]);
+      if (requests.some(isActiveJob)) throw new Refusal('HAS_ACTIVE_JOB');
+    });
+    events.on(AccountDeleted, ({ userId }) => this.forget(userId));
+  }
+
+  private async withdrawEverything(userId: string): Promise<void> {
+    await this.db.rows(
+      `UPDATE offers SET status = 'rejected' WHERE "driverId" = $1 AND status = 'sent'`,
+      [userId],
+    );
+    for (const request of await this.db.rows<ServiceRequest>(UNFINISHED, [userId])) {
+      if (!isActiveJob(request)) await this.openRequests.close(request);
+      else if (!request.deliveredAt) await this.jobs.refund(request);
+    }
+  }
+
+  private async forget(userId: string): Promise<void> {
+    await this.withdrawEverything(userId);
+    await this.db.rows(`UPDATE offers SET message = '' WHERE "driverId" = $1`, [userId]);
+    await this.db.rows(`UPDATE service_requests SET description = '' WHERE "requesterId" = $1`, [
+      userId,
+    ]);
+  }
+}
