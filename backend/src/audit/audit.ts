@@ -38,7 +38,7 @@ export class Audit {
     details?: Details,
   ): Promise<void> {
     const since = earlier(this.clock.now(), ONE_SITTING);
-    if (await this.db.row(RECENT_VIEW, [operatorId, action, subjectId, since])) return;
+    if (await this.db.exists(RECENT_VIEW, [operatorId, action, subjectId, since])) return;
     await this.record(operatorId, action, subjectId, details);
   }
 }

@@ -84,8 +84,8 @@ export class BookingStore {
     ]);
   }
 
-  async isCompanionOn(tripId: string, userId: string): Promise<boolean> {
-    return (await this.db.row(COMPANION_SEAT, [tripId, userId])) !== undefined;
+  isCompanionOn(tripId: string, userId: string): Promise<boolean> {
+    return this.db.exists(COMPANION_SEAT, [tripId, userId]);
   }
 
   /** In the order in which their trips must be locked. */

@@ -54,9 +54,9 @@ export class CarCalendar {
     await this.db.rows('DELETE FROM car_reservations WHERE id = $1', [reservationId]);
   }
 
-  async isRentedOut(carId: string): Promise<boolean> {
+  isRentedOut(carId: string): Promise<boolean> {
     const rented = `SELECT FROM car_reservations WHERE "carId" = $1 AND state = 'rented' LIMIT 1`;
-    return (await this.db.row(rented, [carId])) !== undefined;
+    return this.db.exists(rented, [carId]);
   }
 
   async block(carId: string, range: DateRange): Promise<void> {

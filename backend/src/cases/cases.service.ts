@@ -115,8 +115,8 @@ export class CasesService {
     for (const dispute of disputes) await this.resolve(dispute, ruling);
   }
 
-  async isReported(userId: string): Promise<boolean> {
-    return (await this.db.row(`SELECT WHERE ${isReportedSql('$1')}`, [userId])) !== undefined;
+  isReported(userId: string): Promise<boolean> {
+    return this.db.exists(`SELECT WHERE ${isReportedSql('$1')}`, [userId]);
   }
 
   /** Removes where people were when they pressed SOS on this trip. */

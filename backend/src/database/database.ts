@@ -74,6 +74,10 @@ export class Database implements OnApplicationShutdown {
     return (await this.rows<Row>(text, values))[0];
   }
 
+  async exists(text: string, values?: unknown[]): Promise<boolean> {
+    return (await this.rows(text, values)).length > 0;
+  }
+
   /** The first row, or a NOT_FOUND refusal. */
   async one<Row extends QueryResultRow>(text: string, values?: unknown[]): Promise<Row> {
     const row = await this.row<Row>(text, values);

@@ -53,7 +53,7 @@ export class FileContents {
   private settle(id: string): Promise<void> {
     return this.db.transaction(async () => {
       await this.db.lockName(markOf(id));
-      if (!(await this.db.row('SELECT id FROM files WHERE id = $1 FOR KEY SHARE', [id]))) {
+      if (!(await this.db.exists('SELECT id FROM files WHERE id = $1 FOR KEY SHARE', [id]))) {
         for (const size of PHOTO_SIZES) await this.store.remove(nameOf(id, size));
       }
       await this.store.remove(markOf(id));

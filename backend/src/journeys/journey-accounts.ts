@@ -21,7 +21,7 @@ export class JourneyAccounts {
   ) {
     events.on(AccountSuspended, ({ userId }) => this.cancelComingTrips(userId));
     events.on(AccountDeletionAsked, async ({ userId }) => {
-      if (await db.row(`${UNENDED} LIMIT 1`, [userId])) throw new Refusal('STILL_DRIVING');
+      if (await db.exists(`${UNENDED} LIMIT 1`, [userId])) throw new Refusal('STILL_DRIVING');
     });
     events.on(AccountDeleted, ({ userId }) => this.erasePersonalDetails(userId));
   }

@@ -11,6 +11,7 @@ import { PushSender } from '../notifications/push-sender';
 import { type RateLimit, RateLimiter } from '../rate-limits/rate-limiter';
 import { ServiceJobs } from '../service-requests/service-jobs';
 import { UsersService } from '../users/users.service';
+import { Statement } from '../wallet/statement';
 import type { NewReport, ReportSubject } from './moderation.requests';
 import { type Reporting, toReportView } from './reports.responses';
 
@@ -22,6 +23,7 @@ export class ReportsService {
     private readonly db: Database,
     private readonly clock: Clock,
     private readonly deals: Deals,
+    private readonly statement: Statement,
     private readonly jobs: ServiceJobs,
     private readonly cases: CasesService,
     private readonly users: UsersService,
@@ -61,11 +63,8 @@ export class ReportsService {
   private async reportingFor(userId: string, deal: Deal): Promise<Reporting> {
     const againstId = await this.otherSideOf(userId, deal);
     if (!againstId || deal.stage === 'unagreed') throw new Refusal('NOTHING_TO_REPORT');
-    const { withheldUntil } = await this.db.one<{ withheldUntil: Date | null }>(
-      `SELECT max("reportableUntil") AS "withheldUntil" FROM transactions
-       WHERE "userId" = $1 AND "refId" = $2 AND "reportableUntil" >= $3`,
-      [deal.providerId, deal.id, this.clock.now()],
-    );
+    const now = this.clock.now();
+    const withheldUntil = await this.statement.withheldUntil(deal.providerId, deal.id, now);
     const latest = await this.db.row<Case>(
       `SELECT * FROM cases WHERE "subjectId" = $1 AND "reporterId" = $2 AND kind = 'report'
        ORDER BY id DESC LIMIT 1`,
@@ -73,7 +72,7 @@ export class ReportsService {
     );
     return {
       against: await this.users.publicProfileOf(againstId),
-      reasons: reportableReasons({ endedAt: deal.endedAt, withheldUntil }, this.clock.now()),
+      reasons: reportableReasons({ endedAt: deal.endedAt, withheldUntil }, now),
       latest: latest ? toReportView(latest) : null,
     };
   }
@@ -81,12 +80,8 @@ export class ReportsService {
   /** A companion is not a party to the booking, but paid for a seat of it. */
   private async otherSideOf(userId: string, deal: Deal): Promise<string | null> {
     if (userId === deal.providerId) return deal.customerId;
-    if (userId !== deal.customerId) {
-      await this.db.one('SELECT FROM transactions WHERE "userId" = $1 AND "refId" = $2 LIMIT 1', [
-        userId,
-        deal.id,
-      ]);
-    }
+    const hasPaid = userId === deal.customerId || (await this.statement.mentions(userId, deal.id));
+    if (!hasPaid) throw new Refusal('NOT_FOUND');
     return deal.providerId;
   }
 }

@@ -108,8 +108,8 @@ export class RentalQueries {
     return pageOf(rows, query, ({ booked, ...car }) => ({ ...car, expected: afterFee(booked) }));
   }
 
-  async isCarOverdue(carId: string): Promise<boolean> {
+  isCarOverdue(carId: string): Promise<boolean> {
     const dueBy = earlier(this.clock.now(), RETURN_GRACE);
-    return (await this.db.row(OVERDUE, [carId, dueBy])) !== undefined;
+    return this.db.exists(OVERDUE, [carId, dueBy]);
   }
 }

@@ -122,9 +122,9 @@ export class ServiceJobs {
     return request;
   }
 
-  private async isDue({ id }: ServiceRequest): Promise<boolean> {
+  private isDue({ id }: ServiceRequest): Promise<boolean> {
     const due = `SELECT FROM service_requests WHERE ${IS_DUE} AND id = $2`;
-    return (await this.db.row(due, [this.clock.now(), id])) !== undefined;
+    return this.db.exists(due, [this.clock.now(), id]);
   }
 
   private end(job: ServiceRequest, status: 'done' | 'cancelled', refund: Piastres): Promise<void> {

@@ -42,7 +42,7 @@ export class TopUpsService {
       enforce: (topUp) => this.followGateway(topUp, 'cancelled'),
     });
     events.on(AccountDeletionAsked, async ({ userId }) => {
-      if (await db.row(AWAITED_TRANSFERS, [userId])) throw new Refusal('TRANSFER_STILL_OPEN');
+      if (await db.exists(AWAITED_TRANSFERS, [userId])) throw new Refusal('TRANSFER_STILL_OPEN');
     });
     events.on(AccountDeleted, ({ userId }) => this.forget(userId));
   }

@@ -6,6 +6,8 @@ import { newestFirst, type Page, pageOf, type PageQuery } from '../paging/paging
 import type { Transaction } from './transaction.entity';
 import { toTransactionView, type TransactionView } from './wallet.responses';
 
+const LINES_ABOUT = 'FROM transactions WHERE "userId" = $1 AND "refId" = $2';
+
 @Injectable()
 export class Statement {
   private readonly descriptions = new Map<SubjectKind, string>();
@@ -24,6 +26,16 @@ export class Statement {
     );
     const about = await this.factsByRefId(rows);
     return pageOf(rows, query, (row) => toTransactionView(row, about.get(row.refId)));
+  }
+
+  mentions(userId: string, refId: string): Promise<boolean> {
+    return this.db.exists(`SELECT ${LINES_ABOUT} LIMIT 1`, [userId, refId]);
+  }
+
+  /** Null unless something that the payee earned from this record is still kept from payout. */
+  async withheldUntil(payeeId: string | null, refId: string, now: Date): Promise<Date | null> {
+    const latest = `SELECT max("reportableUntil") AS until ${LINES_ABOUT} AND "reportableUntil" >= $3`;
+    return (await this.db.one<{ until: Date | null }>(latest, [payeeId, refId, now])).until;
   }
 
   private async factsByRefId(lines: Transaction[]): Promise<Map<string, Details>> {
