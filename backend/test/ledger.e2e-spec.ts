@@ -2,6 +2,7 @@ import { newId } from '../src/database/columns';
 import { Holds } from '../src/wallet/holds';
 import { WalletService } from '../src/wallet/wallet.service';
 import { ok } from './support/client';
+import { statementOf } from './support/payments';
 import { useTestServer } from './support/test-server';
 
 const server = useTestServer();
@@ -12,8 +13,6 @@ const hold = (payer, amount) =>
     holds.place(payer.id, amount, { purpose: 'seats', refKind: 'booking', refId: newId() }),
   );
 const payee = ({ id }) => ({ payeeId: id, reportableUntil: server.clock.now() });
-const statementOf = async (person) =>
-  (await ok(person.get('/wallet/transactions'))).items.map(({ type, amount }) => [type, amount]);
 
 test('settling pays the payee less the fee, and releases the rest', async () => {
   const [rider, driver] = [await server.person({ pounds: 1000 }), await server.person()];
@@ -24,8 +23,8 @@ test('settling pays the payee less the fee, and releases the rest', async () => 
 
   expect(await rider.wallet()).toEqual({ balance: 50_000, held: 0 });
   expect(await statementOf(driver)).toEqual([
-    ['earning', 45_000],
-    ['fee', 5000],
+    ['earning', 45_000, 'done'],
+    ['fee', 5000, 'done'],
   ]);
   await expect(withHolds((holds) => holds.release(holdId))).rejects.toThrow('already ended');
 });

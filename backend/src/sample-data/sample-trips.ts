@@ -98,14 +98,8 @@ export class SampleTrips {
   async bookNextTrip(passenger: User, driver: User): Promise<void> {
     const { manager } = this.db;
     const upcoming = { driverId: driver.id, departAt: MoreThan(this.clock.now()) };
-    if (
-      await manager.existsBy(Booking, {
-        ...upcoming,
-        passengerId: passenger.id,
-        status: 'accepted',
-      })
-    )
-      return;
+    const booked = { ...upcoming, passengerId: passenger.id, status: 'accepted' } as const;
+    if (await manager.existsBy(Booking, booked)) return;
     const trip = await manager.findOne(Trip, {
       where: { ...upcoming, status: 'open' },
       order: { departAt: 'ASC' },

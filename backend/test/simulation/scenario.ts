@@ -33,7 +33,7 @@ export interface Step {
   rolls: number[];
 }
 
-export interface Scenario {
+interface Scenario {
   startsAt: number;
   gateway: Gateway;
   population: number;

@@ -29,7 +29,7 @@ export interface Move extends Call {
   apply(answer: Answer, client: Client): unknown;
 }
 
-export interface Command<Target extends Tracked = Tracked> {
+interface Command<Target extends Tracked = Tracked> {
   kind: Kind<Target>;
   /** How often it is tried, beside the others. */
   weight: number;

@@ -12,7 +12,7 @@ const COORDINATES = {
   minya: [28.09193, 30.75813],
 } as const;
 
-export type City = keyof typeof COORDINATES;
+type City = keyof typeof COORDINATES;
 export const CITIES = Object.keys(COORDINATES) as City[];
 
 /** From one stop to a later one, so the legs `from` to `to - 1`. */
