@@ -83,8 +83,9 @@ export class BookingsService {
     return this.db.transaction(async () => {
       await this.users.lockActive(passenger.id);
       const trip = await this.db.lock(Trip, request.tripId);
-      if (await this.store.isCompanionOn(trip.id, passenger.id))
+      if (await this.store.isCompanionOn(trip.id, passenger.id)) {
         throw new Refusal('ALREADY_BOOKED');
+      }
       const booking = await this.db
         .insert(Booking, draftBooking(trip, passenger, request, this.clock.now()))
         .catch(onBreachOf(ONE_LIVE_BOOKING, () => new Refusal('ALREADY_BOOKED')));

@@ -60,8 +60,9 @@ export class CarSearch {
   private async inPlaceThenNearby(query: CarQuery, nearbyIds: string[]): Promise<CarSummary[]> {
     const { cityPlaceId, cursor, limit } = query;
     const lastSeen = cursor && nearbyIds.length > 0 && (await this.db.get(Car, cursor.id));
-    if (lastSeen && nearbyIds.includes(lastSeen.cityPlaceId))
+    if (lastSeen && nearbyIds.includes(lastSeen.cityPlaceId)) {
       return this.inCities(nearbyIds, query);
+    }
 
     const own = await this.inCities(cityPlaceId ? cityIdsIn(cityPlaceId) : undefined, query);
     if (own.length > limit || nearbyIds.length === 0) return own;

@@ -20,8 +20,9 @@ const address =
   (...schemes: string[]): Reader<string> =>
   (input) => {
     const text = String(input).trim();
-    if (URL.canParse(text) && schemes.some((scheme) => text.startsWith(`${scheme}://`)))
+    if (URL.canParse(text) && schemes.some((scheme) => text.startsWith(`${scheme}://`))) {
       return text;
+    }
     throw new Error(`Give an address that starts with ${schemes.join(':// or ')}://`);
   };
 

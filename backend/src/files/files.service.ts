@@ -79,9 +79,9 @@ export class FilesService {
     const { viewerIds, ownerId } = await this.db.get(StoredFile, id);
     if (viewerIds) {
       const caller = await identify();
-      if (caller.role === 'operator')
+      if (caller.role === 'operator') {
         await this.audit.record(caller.id, 'file.viewed', id, { ownerId });
-      else if (!viewerIds.includes(caller.id)) throw new Refusal('NOT_FOUND');
+      } else if (!viewerIds.includes(caller.id)) throw new Refusal('NOT_FOUND');
     }
     return { content: await this.contents.read(id, size), isPublic: !viewerIds };
   }

@@ -40,8 +40,9 @@ export class RateLimiter {
        RETURNING *`,
       [this.keyOf(limit, party), now, later(now, limit.per)],
     );
-    if (count > limit.max)
+    if (count > limit.max) {
       throw new Refusal('RATE_LIMITED', { minutes: minutesUntil(resetsAt, now) });
+    }
   }
 
   /** For an attempt that should not count after all. */

@@ -59,8 +59,9 @@ export class RentalFunds {
     if (rental.depositHoldId) {
       await this.holds.settle(rental.depositHoldId, { ...payee, amount: fromDeposit });
     }
-    if (fromBalance > 0)
+    if (fromBalance > 0) {
       await this.holds.settle(await this.hold(rental, fromBalance, 'claim'), payee);
+    }
   }
 
   /** As much of an award as the deposit and the renter's balance cover. */

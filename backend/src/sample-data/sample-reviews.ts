@@ -71,7 +71,8 @@ export class SampleReviews {
       ...REVIEWS[reviewNumber % REVIEWS.length],
     });
     await this.ratings.rate(booking.driverId, rating);
-    for (const userId of [booking.passengerId, booking.driverId])
+    for (const userId of [booking.passengerId, booking.driverId]) {
       await this.notifications.markRead(userId);
+    }
   }
 }

@@ -48,8 +48,9 @@ export class ServiceJobs {
       if (job.deliveredAt) throw new Refusal('JOB_ALREADY_DELIVERED');
       const deliveredAt = this.clock.now();
       // Marking it early would close cancellation, and pay before the job could be reported.
-      if (cairoDate(deliveredAt) < job.date)
+      if (cairoDate(deliveredAt) < job.date) {
         throw new Refusal('JOB_NOT_DUE_YET', { date: job.date });
+      }
       const dueAt = later(deliveredAt, REPORT_WINDOW);
       await this.db.update(ServiceRequest, job, { deliveredAt, dueAt });
       await this.push.deliver(job.requesterId, serviceNotice('job_delivered', job));

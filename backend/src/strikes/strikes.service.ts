@@ -26,12 +26,13 @@ export class StrikesService {
     const strike = { userId, subject, stranded, waivedAt: null };
     await this.db.insert(Strike, { id: newId(), createdAt: this.clock.now(), ...strike });
     const until = stranded && toInstant(await this.pausedUntil(userId));
-    if (until)
+    if (until) {
       await this.push.deliver(userId, {
         type: 'posting_paused',
         subject,
         details: { role: 'driver', until },
       });
+    }
   }
 
   /** When the person could post again, were they to strand people `moreStrikes` times now. */

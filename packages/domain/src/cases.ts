@@ -67,6 +67,7 @@ export function reportableReasons(
 
 export function assertRefundable(amount: Piastres, refundable: Piastres): void {
   if (amount > refundable) throw new Refusal('REFUND_TOO_LARGE', { max: refundable }).at('amount');
-  if (amount < 1)
+  if (amount < 1) {
     throw new Refusal('AMOUNT_OUT_OF_RANGE', { min: 1, max: refundable }).at('amount');
+  }
 }

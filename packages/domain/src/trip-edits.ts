@@ -28,8 +28,9 @@ export function assertKeepsPromises(before: Promised, after: Promised): void {
     throw new Refusal('SHARED_COST_IS_FIXED').at('sharedCost');
   }
   for (const condition of ['verifiedOnly', 'womenOnly'] as const) {
-    if (before[condition] !== after[condition])
+    if (before[condition] !== after[condition]) {
       throw new Refusal('CONDITION_IS_FIXED').at(condition);
+    }
   }
 }
 

@@ -46,8 +46,9 @@ function repeatDays({ departAt, repeat }: Schedule): number[] {
 function daysLater(moment: Date, days: number): Date {
   if (days === 0) return moment;
   const [date, time] = [addDays(cairoDate(moment), days), clockTimeOf(toInstant(moment))];
-  if (isSkippedByClockChange(date, time))
+  if (isSkippedByClockChange(date, time)) {
     throw new Refusal('TIME_SKIPPED', { date, time }).at('repeat');
+  }
   return cairoMoment(date, time);
 }
 
