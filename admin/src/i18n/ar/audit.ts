@@ -16,7 +16,7 @@ export const audit: Arabic<typeof english> = {
     document: { approved: 'قبِل مستندًا', rejected: 'رفض مستندًا' },
     withdrawal: { paid: 'صرف طلب سحب', rejected: 'رفض طلب سحب' },
     transfer: { confirmed: 'أكّد تحويلًا', rejected: 'رفض تحويلًا' },
-    case: { resolved: 'أغلق حالة', refunded: 'ردّ مبلغًا' },
+    case: { resolved: 'أغلق حالة', refunded: 'أعاد مبلغًا' },
     rental: { ruled: 'أصدر قرارًا في إيجار' },
     strike: { waived: 'أسقط مخالفة' },
     user: { suspended: 'أوقف حسابًا', restored: 'أعاد تفعيل حساب' },

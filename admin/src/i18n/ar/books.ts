@@ -4,7 +4,7 @@ import type { books as english } from '../en/books';
 export const books: Arabic<typeof english> = {
   recompute: 'إعادة الحساب',
   balanced: 'الدفاتر متوازنة.',
-  unbalanced: 'الدفاتر غير متوازنة. أوقف صرف طلبات السحب وأبلغ الفريق التقني.',
+  unbalanced: 'الدفاتر غير متوازنة. أوقف صرف طلبات السحب وأخبر الفريق التقني.',
   moneyIn: 'إجمالي الشحن',
   moneyOut: 'المسحوب والمطلوب سحبه',
   moneyOwed: 'مستحق للمستخدمين',
@@ -15,7 +15,7 @@ export const books: Arabic<typeof english> = {
   equation: 'الوارد يساوي الصادر والمستحق والعمولات معًا.',
   difference: 'الفرق {{difference, money}}',
   walletMismatches: 'كل محفظة تطابق قيودها.',
-  holdMismatches: 'كل رصيد محجوز يطابق حجوزاته المفتوحة.',
+  holdMismatches: 'كل مبلغ معلّق يطابق حجوزاته المفتوحة.',
   export: 'تصدير إلى جدول بيانات',
   sheets: { ledger: 'دفتر القيود', withdrawals: 'طلبات السحب' },
   startDate: 'من يوم',

@@ -20,7 +20,7 @@ export const common: Arabic<typeof english> = {
   signOut: 'تسجيل الخروج',
   email: 'البريد الإلكتروني',
   password: 'كلمة المرور',
-  more: 'عرض المزيد',
+  more: 'اعرض المزيد',
   show: 'عرض',
   person: 'الشخص',
   amount: 'المبلغ',

@@ -18,7 +18,7 @@ export const payments: Arabic<typeof english> = {
     inherited:
       'سبق أن بدأ {{operatorName, isolated}} صرف هذا الطلب. راجع كشف الحساب أولًا، فربما حُوّل المبلغ.',
     lapsed: 'انتهت مهلتك. جدّدها قبل أن تحوّل أي مبلغ.',
-    lost: 'الطلب الآن مع {{operatorName, isolated}}. إن كنت حوّلت المبلغ فأدخل رقم العملية فورًا.',
+    lost: 'الطلب الآن مع {{operatorName, isolated}}. إذا كنت حوّلت المبلغ فأدخل رقم العملية فورًا.',
     renew: 'جدّد المهلة',
   },
   pay: 'صرف',
@@ -32,7 +32,12 @@ export const payments: Arabic<typeof english> = {
   note: 'الرقم المرجعي',
   noTransfers: 'لا توجد تحويلات هنا. تظهر الجديدة حين يشحن أحد محفظته.',
   noSuchTransfer: 'لا يوجد تحويل بهذا الرقم. اكتبه كاملًا.',
-  transferStatus: { pending: 'منتظَر', done: 'أُضيف للمحفظة', failed: 'مرفوض', cancelled: 'ملغى' },
+  transferStatus: {
+    pending: 'في انتظار الوصول',
+    done: 'أُضيف للمحفظة',
+    failed: 'مرفوض',
+    cancelled: 'ملغى',
+  },
   credit: 'تأكيد الوصول',
   creditHint: 'تأكد أن المبلغ في كشف الحساب مطابق تمامًا. رقم العملية الواحد يُقبل مرة واحدة.',
   credited: 'أضفنا {{amount, money}} إلى محفظة {{name, isolated}}',

@@ -75,7 +75,10 @@ const Evidence = ({ rental }: { rental: RentalDetails }): ReactNode => {
         )}
         {rental.complaints.map(({ reason, by, note, photoUrls }) => (
           <Card key={reason} title={appText(`rentals.events.${reason}`)}>
-            <p>{appText(`rentals.complaint.by.${by}`, { note })}</p>
+            <small>{appText(`rentals.complaint.by.${by}`)}</small>
+            <p>
+              <bdi>{note}</bdi>
+            </p>
             <Photos of={appText(`rentals.roles.${by}`)} fileUrls={photoUrls} />
           </Card>
         ))}

@@ -5,7 +5,7 @@ import type { Translation } from '../translation';
 export const operations: Translation<typeof english, typeof OPERATIONS_ERRORS> = {
   report: {
     open: 'أبلغ عن مشكلة',
-    intro: 'لا يقرأ بلاغك إلا فريق الدعم، ولن يرى الطرف الآخر ما تكتبه.',
+    intro: 'لا يقرأ بلاغك إلا فريقنا، ولن يرى الطرف الآخر ما تكتبه.',
     emergency: 'في خطر الآن؟ اتصل بالنجدة {{number}} أولًا.',
     reason: 'ما المشكلة؟',
     note: 'احكِ لنا ما حدث',
@@ -14,14 +14,14 @@ export const operations: Translation<typeof english, typeof OPERATIONS_ERRORS> =
     sent: 'وصلنا بلاغك',
     status: { open: 'قيد المراجعة', resolved: 'تم إغلاقه' },
     next: {
-      open: 'سنرسل لك إشعارًا فور أن نصل إلى قرار.',
-      resolved: 'انتهينا من المراجعة. لو لك مبلغ مسترد ستجده في محفظتك.',
+      open: 'سنخبرك فور أن نصل إلى قرار.',
+      resolved: 'انتهينا من المراجعة. إذا كان لك مبلغ مسترد فستجده في محفظتك.',
     },
     answer: 'ردّنا',
     again: 'أبلغ عن شيء آخر',
   },
   reasons: {
-    no_show: 'لم يحضر، أو تحرّك من غيري',
+    no_show: 'لم يحضر، أو تحرّك بدوني',
     unsafe_driving: 'قيادة خطرة أو سيارة غير آمنة',
     harassment: 'تحرّش أو إساءة',
     not_as_described: 'الشخص أو السيارة غير المتفق عليه',
@@ -31,9 +31,9 @@ export const operations: Translation<typeof english, typeof OPERATIONS_ERRORS> =
   notices: {
     report_resolved: 'انتهينا من مراجعة بلاغك.',
     refund_granted: 'أعدنا {{amount, money}} إلى محفظتك بعد المراجعة.',
-    refund_charged: 'بعد المراجعة، خصمنا {{amount, money}} من محفظتك ورددناها لصاحبها.',
-    account_suspended: 'تم إيقاف حسابك. ألغينا ارتباطاتك القادمة ورددنا مبالغها.',
-    account_restored: 'حسابك يعمل من جديد. أهلًا بعودتك.',
+    refund_charged: 'بعد المراجعة، خصمنا {{amount, money}} من محفظتك وأعدنا المبلغ إلى صاحبه.',
+    account_suspended: 'تم إيقاف حسابك. ألغينا رحلاتك وحجوزاتك القادمة وأعدنا مبالغها.',
+    account_restored: 'حسابك يعمل مرة أخرى. أهلًا بعودتك.',
   },
   errors: {
     WRONG_PASSWORD: 'البريد الإلكتروني أو كلمة المرور غير صحيحة.',
@@ -46,7 +46,7 @@ export const operations: Translation<typeof english, typeof OPERATIONS_ERRORS> =
     REPORTING_CLOSED: 'مرّ وقت طويل، ولم يعد الإبلاغ عن ذلك ممكنًا.',
     ALREADY_REPORTED: 'ما زلنا نراجع بلاغك السابق.',
     DISPUTE_NEEDS_RULING: 'يُغلق النزاع بإصدار قرار في الإيجار.',
-    REFUND_TOO_LARGE: 'أقصى مبلغ يمكن ردّه {{max, money}}.',
-    ALREADY_REFUNDED: 'ردّ مشغّل آخر مبلغًا للتو. أغلق النافذة وراجع المتبقي.',
+    REFUND_TOO_LARGE: 'أقصى مبلغ يمكن إعادته {{max, money}}.',
+    ALREADY_REFUNDED: 'أعاد مشغّل آخر مبلغًا للتو. أغلق النافذة وراجع المتبقي.',
   },
 };

@@ -36,21 +36,21 @@ export const services: Translation<typeof english, typeof SERVICES_ERRORS> = {
     description: 'الركاب أو البضاعة',
     descriptionHint: 'عدد الركاب، أو نوع البضاعة وحجمها. يراه كل السائقين الموثّقين.',
     budget: 'الميزانية',
-    budgetHint: 'لن نحجز أي مبلغ قبل أن تقبل عرضًا.',
+    budgetHint: 'لن نعلّق أي مبلغ قبل أن تقبل عرضًا.',
     send: 'اطلب العروض',
   },
   noOffers: { title: 'لم تصل عروض بعد', message: 'سنخبرك فور وصول أول عرض.' },
   offer: {
     make: 'قدّم عرضك',
     price: 'السعر',
-    earning: 'يصلك {{earning, money}} بعد خصم رسوم {{fee}}٪.',
+    earning: 'يصلك {{earning, money}} بعد عمولة {{fee}}%.',
     message: 'رسالة',
-    send: 'إرسال العرض',
-    withdraw: 'سحب العرض',
+    send: 'أرسل العرض',
+    withdraw: 'اسحب العرض',
     choose: 'اختر هذا العرض',
-    accept: 'قبول العرض',
+    accept: 'اقبل العرض',
     terms:
-      'يبقى المبلغ محجوزًا حتى يتم النقل. الإلغاء مجاني حتى {{hours}} ساعة قبل بداية يوم {{date, date}}، وبعدها تسترد النصف.',
+      'يبقى المبلغ معلّقًا حتى يتم النقل. الإلغاء مجاني حتى {{hours}} ساعة قبل بداية يوم {{date, date}}، وبعدها تسترد النصف.',
   },
   myOffer: {
     sent: 'عرضك بسعر {{price, pounds}} في انتظار الرد.',
@@ -61,22 +61,22 @@ export const services: Translation<typeof english, typeof SERVICES_ERRORS> = {
     price: 'السعر المتفق عليه',
     refund: 'المبلغ المسترد',
     agreed: {
-      requester: 'المبلغ محجوز. إن لم يؤكد أحدكما إتمام النقل حتى {{dueAt, moment}} يعود إليك.',
-      driver: 'المبلغ محجوز. أكّد التوصيل قبل {{dueAt, moment}}، وإلا عاد إلى صاحب الطلب.',
+      requester: 'المبلغ معلّق. إذا لم يؤكد أحدكما إتمام النقل حتى {{dueAt, moment}} يعود إليك.',
+      driver: 'المبلغ معلّق. أكّد التوصيل قبل {{dueAt, moment}}، وإلا عاد إلى صاحب الطلب.',
     },
     delivered: {
       requester: 'أكّد السائق التوصيل، وسيُدفع له في {{dueAt, moment}} ما لم تبلغ عن مشكلة.',
-      driver: 'يصلك المبلغ حين يؤكد صاحب الطلب، أو في {{dueAt, moment}} إن لم يبلغ عن مشكلة.',
+      driver: 'يصلك المبلغ حين يؤكد صاحب الطلب، أو في {{dueAt, moment}} إذا لم يبلغ عن مشكلة.',
     },
   },
   finish: {
     requester: {
-      label: 'تأكيد الإتمام والدفع',
+      label: 'أكّد التوصيل وادفع',
       title: 'هل تم النقل؟',
       message: 'سيُدفع الآن المبلغ المحجوز، وهو {{price, pounds}}.',
     },
     driver: {
-      label: 'تأكيد التوصيل',
+      label: 'أكّد التوصيل',
       title: 'هل أتممت التوصيل؟',
       message: 'سنطلب من صاحب الطلب تأكيد دفع {{price, pounds}}.',
     },
@@ -97,9 +97,9 @@ export const services: Translation<typeof english, typeof SERVICES_ERRORS> = {
       'عرض جديد بسعر {{amount, money}} للنقل من {{fromPlaceId, place}} إلى {{toPlaceId, place}}.',
     offer_accepted: 'تم قبول عرضك للنقل من {{fromPlaceId, place}} إلى {{toPlaceId, place}}.',
     offer_rejected:
-      'أُغلق طلب النقل من {{fromPlaceId, place}} إلى {{toPlaceId, place}} دون اختيار عرضك.',
+      'أُغلق طلب النقل من {{fromPlaceId, place}} إلى {{toPlaceId, place}} بدون اختيار عرضك.',
     service_request_expired:
-      'انتهى طلبك للنقل من {{fromPlaceId, place}} إلى {{toPlaceId, place}} دون قبول عرض.',
+      'انتهى طلبك للنقل من {{fromPlaceId, place}} إلى {{toPlaceId, place}} بدون قبول عرض.',
     job_delivered:
       'أكّد السائق التوصيل من {{fromPlaceId, place}} إلى {{toPlaceId, place}}. ننتظر تأكيدك.',
     job_paid: 'وصلك {{amount, money}} عن النقل من {{fromPlaceId, place}} إلى {{toPlaceId, place}}.',
@@ -113,7 +113,7 @@ export const services: Translation<typeof english, typeof SERVICES_ERRORS> = {
     SERVICE_REQUEST_CLOSED: 'هذا الطلب لم يعد يستقبل عروضًا.',
     OWN_SERVICE_REQUEST: 'لا يمكنك تقديم عرض على طلبك.',
     OFFER_ALREADY_SENT: 'لديك عرض على هذا الطلب. اسحبه لترسل غيره.',
-    JOB_ALREADY_DELIVERED: 'تم تأكيد التوصيل. إن كانت هناك مشكلة فأبلغنا بها.',
+    JOB_ALREADY_DELIVERED: 'تم تأكيد التوصيل. إذا كانت هناك مشكلة فأبلغنا بها.',
     JOB_NOT_DUE_YET: 'يمكنك تأكيد التوصيل بدءًا من {{date, date}}.',
     HAS_ACTIVE_JOB: 'أكمل خدمة النقل المتفق عليها أو ألغِها أولًا.',
   },

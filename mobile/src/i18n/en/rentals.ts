@@ -9,7 +9,7 @@ export const rentals = {
   rentAgain: 'Rent this car again',
   timeLeft: '{{time}} left',
   carDelayed: 'This car is late from the rental before. Keep in touch in the chat.',
-  resolution: 'Our team decided: {{resolution, isolated}}',
+  resolution: 'Our team’s decision',
   roles: { renter: 'Renter', owner: 'Owner' },
   noShow: { renter: 'The renter did not come', owner: 'The owner did not come' },
   mine: {
@@ -77,11 +77,11 @@ export const rentals = {
     declineMessage: 'We will tell the renter and release the money held for it.',
   },
   licence: {
-    approved: 'Licence approved',
+    approved: 'Licence verified',
     seen: 'Licence seen by the owner',
-    unchecked: 'Licence not checked yet',
+    unchecked: 'Licence not verified',
     confirm: 'I have seen their driving licence',
-    hint: 'We have not approved it, so check the name and the expiry date.',
+    hint: 'We have not verified it, so check the name and the expiry date.',
   },
   cancel: {
     request: 'Cancel request',
@@ -152,8 +152,8 @@ export const rentals = {
     hint: 'The other side and our team read this. The money stays held until we decide or you two agree.',
     photos: 'Your own photos',
     by: {
-      renter: 'The renter says: {{note, isolated}}',
-      owner: 'The owner says: {{note, isolated}}',
+      renter: 'The renter says:',
+      owner: 'The owner says:',
     },
     note: 'What happened?',
     send: 'Send to our team',

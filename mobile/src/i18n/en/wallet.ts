@@ -21,7 +21,7 @@ export const wallet = {
       release: 'Returned from {{purpose}}',
       payment: 'Paid for {{purpose}}',
       earning: 'Earned from {{purpose}}',
-      fee: 'Service fee on {{purpose}}',
+      fee: 'Our fee on {{purpose}}',
       refund: 'Refund for {{purpose}}',
       withdrawal: 'Withdrawal',
     },

@@ -6,6 +6,7 @@ import { Stack } from '../../../components/Layout';
 import { useReveal } from '../../../components/reveal';
 import { Text } from '../../../components/Text';
 import { t } from '../../../i18n';
+import { isolated } from '../../../i18n/format';
 import { EvidencePhotos } from '../EvidencePhotos';
 import { phaseOf, type SituationProps } from '../situation';
 
@@ -17,9 +18,8 @@ const OpenDisputes = ({ situation: { rental } }: SituationProps): ReactNode =>
         <Text variant="strong">{t(`rentals.events.${reason}`)}</Text>
         {complaint && (
           <>
-            <Text tone="muted">
-              {t(`rentals.complaint.by.${complaint.by}`, { note: complaint.note })}
-            </Text>
+            <Text tone="muted">{t(`rentals.complaint.by.${complaint.by}`)}</Text>
+            <Text>{isolated(complaint.note)}</Text>
             <EvidencePhotos fileUrls={complaint.photoUrls} />
           </>
         )}
@@ -45,7 +45,9 @@ export const PhaseCard = ({ situation }: SituationProps): ReactNode => {
         </Stack>
         <OpenDisputes situation={situation} />
         {resolution !== null && name !== 'disputed' && (
-          <Callout tone="neutral" message={t('rentals.resolution', { resolution })} />
+          <Callout tone="neutral" message={t('rentals.resolution')}>
+            <Text>{isolated(resolution)}</Text>
+          </Callout>
         )}
       </Card>
     </View>
