@@ -41,13 +41,15 @@ module.exports = {
     {
       name: 'console-borrows-only-wording-and-forms',
       from: { path: '^admin/' },
+      to: { path: '^(backend|mobile)/', pathNot: '^mobile/src/shared\\.ts$' },
+    },
+    {
+      name: 'what-the-app-shares-needs-no-phone',
+      from: { path: '^mobile/src/shared\\.ts$' },
       to: {
-        path: '^(backend|mobile)/',
-        pathNot: [
-          '^mobile/src/i18n/',
-          '^mobile/src/hooks/use(Action|Form)\\.ts$',
-          '^mobile/src/screens/\\w+/(carText|rentalLines)\\.ts$',
-        ],
+        reachable: true,
+        path: '^mobile/',
+        pathNot: '^mobile/src/(shared|i18n/(?!direction|language)|hooks/use(Action|Form))',
       },
     },
     {

@@ -14,3 +14,17 @@ test('a refund keeps its key until it succeeds, and the next one gets another', 
   expect(retried).toBe(lost);
   expect(next).not.toBe(lost);
 });
+
+test('a suspension whose answer was lost can be lifted and made again', async () => {
+  const call = jest
+    .spyOn(api, 'call')
+    .mockClear()
+    .mockRejectedValueOnce(new ApiError(undefined))
+    .mockResolvedValue({});
+  const suspend = () => send('suspendUser', { id: 'user', body: { reason: 'Fraud' } });
+  await expect(suspend()).rejects.toBeInstanceOf(ApiError);
+  await send('restoreUser', { id: 'user' });
+  await suspend();
+  const [lost, , again] = call.mock.calls.map(([, , { idempotencyKey }]) => idempotencyKey);
+  expect(again).not.toBe(lost);
+});

@@ -10,8 +10,8 @@ export const api = createApi({
   onFailure: ({ body }) => body.code === 'SIGN_IN_REQUIRED' && endSession(),
 });
 
-/** A key is kept until its command succeeds, so that trying again cannot refund twice. */
-const pendingKeys = new Map<string, string>();
+/** Trying the last command again keeps its key, so that it cannot refund twice. */
+let unfinished: { command: string; idempotencyKey: string } | undefined;
 
 /** Sends a command, and resolves once the page shows the change. */
 export async function send<Name extends CallName>(
@@ -19,14 +19,14 @@ export async function send<Name extends CallName>(
   input: Input<Name>,
 ): Promise<Answer<Name>> {
   const command = hashKey([name, input]);
-  const idempotencyKey = pendingKeys.get(command) ?? v4();
-  pendingKeys.set(command, idempotencyKey);
+  const idempotencyKey = unfinished?.command === command ? unfinished.idempotencyKey : v4();
+  unfinished = { command, idempotencyKey };
   const answer = await api.call(name, input, { idempotencyKey }).catch((error: unknown) => {
     // Another operator may have got there first.
     if (error instanceof ApiError && !error.isRetryable) void reloadPage();
     throw error;
   });
-  pendingKeys.delete(command);
+  unfinished = undefined;
   await reloadPage();
   return answer;
 }

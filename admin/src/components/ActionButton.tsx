@@ -1,4 +1,4 @@
-import { useAction } from '@intercity/mobile/src/hooks/useAction';
+import { useAction } from '@intercity/mobile/shared';
 import type { ReactNode } from 'react';
 import { useIsOnline } from '../api/live';
 import { Button, type ButtonProps } from './Button';

@@ -1,12 +1,11 @@
-import { useAction } from '@intercity/mobile/src/hooks/useAction';
-import type { Form as FormState } from '@intercity/mobile/src/hooks/useForm';
+import { useAction, type Form as FormState } from '@intercity/mobile/shared';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useIsOnline } from '../api/live';
 import { appText, errorText } from '../i18n';
 import { Button, type ButtonProps } from './Button';
 import { Callout } from './Callout';
 
-export { useForm } from '@intercity/mobile/src/hooks/useForm';
+export { useForm } from '@intercity/mobile/shared';
 
 interface FormProps<Values> extends PropsWithChildren, Pick<ButtonProps, 'label' | 'variant'> {
   form: Pick<FormState<unknown, Values>, 'submit'>;

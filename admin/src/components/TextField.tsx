@@ -1,4 +1,4 @@
-import type { Binding } from '@intercity/mobile/src/hooks/useForm';
+import type { Binding } from '@intercity/mobile/shared';
 import { type ComponentProps, type ReactNode, useId } from 'react';
 
 type Passed = 'type' | 'inputMode' | 'autoComplete' | 'autoFocus' | 'dir';

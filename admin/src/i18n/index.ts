@@ -1,12 +1,22 @@
 // Errors, amounts, dates and whatever users also read are worded once, by the phone app.
-import { t as appText } from '@intercity/mobile/src/i18n';
+import { t as appText } from '@intercity/mobile/shared';
 import i18next from 'i18next';
 import * as arabic from './ar';
 import * as english from './en';
 
-export * from '@intercity/mobile/src/i18n/format';
-export { errorText } from '@intercity/mobile/src/i18n/problems';
-export * from '@intercity/mobile/src/i18n/records';
+export {
+  errorText,
+  formatClock,
+  formatDate,
+  formatDateParts,
+  formatDateTime,
+  formatMoney,
+  formatName,
+  formatPlace,
+  isolated,
+  reasonText,
+  transactionText,
+} from '@intercity/mobile/shared';
 export { appText };
 
 declare module 'i18next' {

@@ -1,4 +1,4 @@
-import { currentDirection, type Language } from '@intercity/mobile/src/i18n';
+import { currentDirection, type Language } from '@intercity/mobile/shared';
 import i18next from 'i18next';
 import { create } from 'zustand';
 

@@ -4,7 +4,7 @@ import { piastres } from '@intercity/domain/money';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
 import { useList } from '../api/queries';
-import { ChoiceField } from '../components/ChoiceField';
+import { Filter } from '../components/Filter';
 import { Page } from '../components/Page';
 import { PersonLink } from '../components/PersonLink';
 import { Table } from '../components/Table';
@@ -58,9 +58,7 @@ export const AuditPage = (): ReactNode => {
               </option>
             ))}
           </select>
-          <ChoiceField
-            hideLabel
-            label={t('common.show')}
+          <Filter
             options={SCOPES}
             labelOf={(option) => t(`audit.${option}`)}
             value={scope}

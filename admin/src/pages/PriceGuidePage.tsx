@@ -3,7 +3,7 @@ import { roadKm } from '@intercity/domain/distance';
 import { pounds, poundsFigure } from '@intercity/domain/money';
 import { placeOf } from '@intercity/domain/places';
 import { type RunningCosts, suggestedSeatPrice, tripCost } from '@intercity/domain/price-guide';
-import { attempt, Refusal } from '@intercity/domain/refusal';
+import { ifValid } from '@intercity/domain/refusal';
 import type { ReactNode } from 'react';
 import { send } from '../api/client';
 import { ON_OPENING, useAnswer } from '../api/queries';
@@ -22,12 +22,12 @@ const FIGURES = Object.keys(READERS) as (keyof RunningCosts)[];
 const EXAMPLE = { km: roadKm(placeOf('cairo'), placeOf('alexandria')), seats: 3 };
 
 const Example = (typed: Record<keyof RunningCosts, string>): ReactNode => {
-  const costs = attempt(() => ({
+  const costs = ifValid(() => ({
     fuelPerLitre: READERS.fuelPerLitre(typed.fuelPerLitre),
     litresPer100Km: READERS.litresPer100Km(typed.litresPer100Km),
     wearPerKm: READERS.wearPerKm(typed.wearPerKm),
   }));
-  if (costs instanceof Refusal) return null;
+  if (!costs) return null;
   const cost = tripCost(costs, EXAMPLE.km, pounds(0)).total;
   return (
     <Callout

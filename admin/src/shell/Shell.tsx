@@ -1,4 +1,5 @@
 import { type ReactNode, useEffect } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { Link, Navigate, Route, Routes, useLocation } from 'react-router';
 import { useIsOnline, useLiveQueues } from '../api/live';
 import { useAnswer } from '../api/queries';
@@ -7,6 +8,7 @@ import { Toast } from '../components/Toast';
 import { t } from '../i18n';
 import { CasePage } from '../pages/cases/CasePage';
 import { UserPage } from '../pages/users/UserPage';
+import { CrashNotice } from './CrashNotice';
 import { SECTIONS } from './sections';
 import { Sidebar } from './Sidebar';
 
@@ -35,14 +37,16 @@ export const Shell = (): ReactNode => {
           )}
           {!useIsOnline() && <Callout tone="warning" message={t('common.offline')} />}
         </div>
-        <Routes key={pathname}>
-          {SECTIONS.map(({ path, page }) => (
-            <Route key={path} path={path} Component={page} />
-          ))}
-          <Route path="/cases/:id" Component={CasePage} />
-          <Route path="/users/:id" Component={UserPage} />
-          <Route path="*" element={<Navigate to="/overview" replace />} />
-        </Routes>
+        <ErrorBoundary key={pathname} FallbackComponent={CrashNotice}>
+          <Routes>
+            {SECTIONS.map(({ path, page }) => (
+              <Route key={path} path={path} Component={page} />
+            ))}
+            <Route path="/cases/:id" Component={CasePage} />
+            <Route path="/users/:id" Component={UserPage} />
+            <Route path="*" element={<Navigate to="/overview" replace />} />
+          </Routes>
+        </ErrorBoundary>
         <Toast />
       </main>
     </div>

@@ -3,6 +3,7 @@ import { useIsOnline } from '../api/socket';
 import { type Action, useAction } from '../hooks/useAction';
 import { t } from '../i18n';
 import { Button, type ButtonProps } from './Button';
+import { confirm, type Question } from './ConfirmModal';
 import { ErrorCallout } from './ErrorCallout';
 import { Stack } from './Layout';
 
@@ -29,10 +30,14 @@ export const SubmitButton = ({
   );
 };
 
+interface ActionButtonProps extends Appearance {
+  onPress(): Promise<unknown>;
+  /** What the person must agree to first. */
+  asks?: Question;
+}
+
 /** A button that calls the server: busy while it runs, off when offline, with its error above it. */
-export const ActionButton = ({
-  onPress,
-  ...button
-}: Appearance & { onPress(): Promise<unknown> }): ReactNode => (
-  <SubmitButton {...button} action={useAction(onPress)} />
-);
+export const ActionButton = ({ onPress, asks, ...button }: ActionButtonProps): ReactNode => {
+  const action = useAction(async () => (!asks || (await confirm(asks))) && onPress());
+  return <SubmitButton {...button} action={action} />;
+};

@@ -3,7 +3,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { type Tone, useTint } from '../theme/accent';
 import { colors } from '../theme/colors';
 import { radius, space } from '../theme/metrics';
-import { Text } from './Text';
+import { Heading } from './Heading';
 import { Touchable } from './Touchable';
 
 interface CardProps extends PropsWithChildren {
@@ -20,11 +20,7 @@ export const Card = ({ title, onPress, tone, style, children }: CardProps): Reac
   const look = [styles.card, tone && { borderColor: border }, style];
   const content = (
     <>
-      {title !== undefined && (
-        <Text role="heading" aria-level={2} variant="heading">
-          {title}
-        </Text>
-      )}
+      {title !== undefined && <Heading>{title}</Heading>}
       {children}
     </>
   );

@@ -10,7 +10,7 @@ import { Card } from './Card';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
 
-interface Question {
+export interface Question {
   title: string;
   message: string;
   confirmLabel: string;

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Ink } from '../theme/accent';
-import { Row } from './Layout';
+import { Row, Stack } from './Layout';
 import { Text } from './Text';
 
 interface FactProps {
@@ -25,6 +25,14 @@ export const Fact = ({ label, value, tone, isTotal }: FactProps): ReactNode => (
       {value}
     </Text>
   </Row>
+);
+
+export const Facts = ({ lines }: { lines: FactProps[] }): ReactNode => (
+  <Stack gap="sm">
+    {lines.map((line) => (
+      <Fact key={line.label} {...line} />
+    ))}
+  </Stack>
 );
 
 const styles = StyleSheet.create({ value: { maxWidth: '62%' } });

@@ -1,3 +1,5 @@
+import { cairoDate } from '@intercity/domain/cairo-time';
+import type { CalendarDate } from '@intercity/domain/calendar';
 import { SECOND } from '@intercity/domain/durations';
 import { useEffect, useReducer } from 'react';
 import { useIsAppOpen } from './useIsAppOpen';
@@ -17,3 +19,5 @@ export function useNow(beat = 30 * SECOND): Date {
   }, [beat, beats, isAppOpen, isShown]);
   return new Date();
 }
+
+export const useToday = (): CalendarDate => cairoDate(useNow());

@@ -16,6 +16,9 @@ declare module 'i18next' {
 
 export type Language = keyof typeof CATALOGUES;
 
+/** Each in its own language, so that a reader of either can find theirs. */
+export const LANGUAGE_NAMES: Record<Language, string> = { ar: 'العربية', en: 'English' };
+
 void i18next.init({
   lng: 'ar',
   initAsync: false,

@@ -17,5 +17,5 @@ export interface ScreenEntry<Component> {
 }
 
 export type ScreenTable<AreaRoutes> = {
-  [Name in keyof AreaRoutes & keyof Routes]?: ScreenEntry<ComponentType<ScreenProps<Name>>>;
+  [Name in keyof AreaRoutes & keyof Routes]: ScreenEntry<ComponentType<ScreenProps<Name>>>;
 };

@@ -9,7 +9,6 @@ export const colors = {
   secondaryText: '#A1A1AA',
   placeholder: '#8B8B94',
   onAccent: '#09090B',
-  star: '#F59E0B',
   unread: '#B91C1C',
   scrim: 'rgba(0, 0, 0, 0.72)',
 } as const;

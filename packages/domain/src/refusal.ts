@@ -58,3 +58,15 @@ export function attempt<Value>(rule: () => Value): Value | Refusal {
     throw error;
   }
 }
+
+/** The result of a rule, or nothing if it refuses. */
+export function ifValid<Value>(rule: () => Value): Value | undefined {
+  const outcome = attempt(rule);
+  return outcome instanceof Refusal ? undefined : outcome;
+}
+
+/** Why a rule refuses, or nothing if it does not. */
+export function refusalOf(rule: () => unknown): Refusal | undefined {
+  const outcome = attempt(rule);
+  return outcome instanceof Refusal ? outcome : undefined;
+}

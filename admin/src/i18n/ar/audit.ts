@@ -1,4 +1,4 @@
-import type { Arabic } from '@intercity/mobile/src/i18n/translation';
+import type { Arabic } from '@intercity/mobile/shared';
 import type { audit as english } from '../en/audit';
 
 export const audit: Arabic<typeof english> = {

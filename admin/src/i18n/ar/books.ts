@@ -1,4 +1,4 @@
-import type { Arabic } from '@intercity/mobile/src/i18n/translation';
+import type { Arabic } from '@intercity/mobile/shared';
 import type { books as english } from '../en/books';
 
 export const books: Arabic<typeof english> = {

@@ -1,4 +1,4 @@
-import type { Arabic } from '@intercity/mobile/src/i18n/translation';
+import type { Arabic } from '@intercity/mobile/shared';
 import type { cases as english } from '../en/cases';
 
 export const cases: Arabic<typeof english> = {

@@ -1,4 +1,4 @@
-import type { Arabic } from '@intercity/mobile/src/i18n/translation';
+import type { Arabic } from '@intercity/mobile/shared';
 import type { overview as english } from '../en/overview';
 
 export const overview: Arabic<typeof english> = {

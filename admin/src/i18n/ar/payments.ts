@@ -1,4 +1,4 @@
-import type { Arabic } from '@intercity/mobile/src/i18n/translation';
+import type { Arabic } from '@intercity/mobile/shared';
 import type { payments as english } from '../en/payments';
 
 export const payments: Arabic<typeof english> = {

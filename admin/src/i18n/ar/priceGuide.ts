@@ -1,4 +1,4 @@
-import type { Arabic } from '@intercity/mobile/src/i18n/translation';
+import type { Arabic } from '@intercity/mobile/shared';
 import type { priceGuide as english } from '../en/priceGuide';
 
 export const priceGuide: Arabic<typeof english> = {

@@ -1,4 +1,4 @@
-import type { Arabic } from '@intercity/mobile/src/i18n/translation';
+import type { Arabic } from '@intercity/mobile/shared';
 import type { rentalCase as english } from '../en/rentalCase';
 
 export const rentalCase: Arabic<typeof english> = {

@@ -1,4 +1,4 @@
-import type { Arabic } from '@intercity/mobile/src/i18n/translation';
+import type { Arabic } from '@intercity/mobile/shared';
 import type { team as english } from '../en/team';
 
 export const team: Arabic<typeof english> = {

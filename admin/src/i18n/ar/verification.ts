@@ -1,4 +1,4 @@
-import type { Arabic } from '@intercity/mobile/src/i18n/translation';
+import type { Arabic } from '@intercity/mobile/shared';
 import type { verification as english } from '../en/verification';
 
 export const verification: Arabic<typeof english> = {

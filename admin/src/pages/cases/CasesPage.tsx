@@ -1,6 +1,6 @@
 import { CASE_STATUSES, type CaseStatus } from '@intercity/domain/cases';
 import type { ReactNode } from 'react';
-import { ChoiceField } from '../../components/ChoiceField';
+import { Filter } from '../../components/Filter';
 import { Page } from '../../components/Page';
 import { useAddressParam } from '../../components/useAddressParam';
 import { t } from '../../i18n';
@@ -12,9 +12,7 @@ export const CasesPage = (): ReactNode => {
     <Page
       title={t('common.pages.cases')}
       tools={
-        <ChoiceField
-          hideLabel
-          label={t('common.show')}
+        <Filter
           options={CASE_STATUSES}
           labelOf={(option) => t(`cases.status.${option}`)}
           value={status}

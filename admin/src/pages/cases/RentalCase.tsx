@@ -1,8 +1,8 @@
 import type { RentalDetails } from '@intercity/api-client';
 import { inspectionsOf } from '@intercity/domain/rental-inspections';
 import type { RentalEvent } from '@intercity/domain/rentals';
-import { carName } from '@intercity/mobile/src/screens/Cars/carText';
 import {
+  carName,
   claimLines,
   inspectionLines,
   licenceText,
@@ -11,7 +11,7 @@ import {
   receiptLines,
   usageLines,
   whereaboutsLines,
-} from '@intercity/mobile/src/screens/Rentals/rentalLines';
+} from '@intercity/mobile/shared';
 import type { ReactNode } from 'react';
 import { useAnswer } from '../../api/queries';
 import { Badge } from '../../components/Badge';

@@ -1,6 +1,6 @@
 import type { ActivityDay } from '@intercity/api-client';
 import { PIASTRES_PER_POUND, totalOf } from '@intercity/domain/money';
-import { isRtl } from '@intercity/mobile/src/i18n';
+import { isRtl } from '@intercity/mobile/shared';
 import { type ChartData, type ChartOptions, defaults } from 'chart.js/auto';
 import type { ReactNode } from 'react';
 import { Chart } from 'react-chartjs-2';

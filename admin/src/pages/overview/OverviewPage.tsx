@@ -2,8 +2,8 @@ import { ACTIVITY_DAYS } from '@intercity/domain/operators';
 import { type ReactNode, useState } from 'react';
 import { ON_OPENING, useAnswer } from '../../api/queries';
 import { Card } from '../../components/Card';
-import { ChoiceField } from '../../components/ChoiceField';
 import { Figure } from '../../components/Figure';
+import { Filter } from '../../components/Filter';
 import { Loaded } from '../../components/Loaded';
 import { Page } from '../../components/Page';
 import { appText, t } from '../../i18n';
@@ -32,9 +32,7 @@ export const OverviewPage = (): ReactNode => {
       <Card
         title={t('overview.activity')}
         aside={
-          <ChoiceField
-            hideLabel
-            label={t('common.show')}
+          <Filter
             options={PERIODS}
             labelOf={(count) => appText('common.units.days', { count })}
             value={days}

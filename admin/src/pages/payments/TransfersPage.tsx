@@ -5,8 +5,8 @@ import { send } from '../../api/client';
 import { useList } from '../../api/queries';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
-import { ChoiceField } from '../../components/ChoiceField';
 import { Fact } from '../../components/Fact';
+import { Filter } from '../../components/Filter';
 import { Page } from '../../components/Page';
 import { RejectionForm } from '../../components/RejectionForm';
 import { SearchField } from '../../components/SearchField';
@@ -63,9 +63,7 @@ export const TransfersPage = (): ReactNode => {
       title={t('common.pages.transfers')}
       tools={
         !reference && (
-          <ChoiceField
-            hideLabel
-            label={t('common.show')}
+          <Filter
             options={TOP_UP_STATUSES}
             labelOf={(option) => t(`payments.transferStatus.${option}`)}
             value={status}

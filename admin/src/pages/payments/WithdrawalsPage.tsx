@@ -11,7 +11,7 @@ import { useList } from '../../api/queries';
 import { ActionButton } from '../../components/ActionButton';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
-import { ChoiceField } from '../../components/ChoiceField';
+import { Filter } from '../../components/Filter';
 import { Page } from '../../components/Page';
 import { RejectionForm } from '../../components/RejectionForm';
 import { type Column, Table } from '../../components/Table';
@@ -81,9 +81,7 @@ export const WithdrawalsPage = (): ReactNode => {
     <Page
       title={t('common.pages.withdrawals')}
       tools={
-        <ChoiceField
-          hideLabel
-          label={t('common.show')}
+        <Filter
           options={WITHDRAWAL_STATUSES}
           labelOf={(option) => appText(`wallet.withdrawal.status.${option}`)}
           value={status}

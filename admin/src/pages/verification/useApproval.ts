@@ -1,7 +1,7 @@
 import type { Applicant, DocumentView } from '@intercity/api-client';
 import { isIdSide } from '@intercity/domain/documents';
 import type { Gender } from '@intercity/domain/people';
-import type { Binding } from '@intercity/mobile/src/hooks/useForm';
+import type { Binding } from '@intercity/mobile/shared';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { api } from '../../api/client';

@@ -2,10 +2,10 @@ import type { TripView } from '@intercity/api-client';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { Callout } from '../../components/Callout';
 import { Card } from '../../components/Card';
+import { PersonLink } from '../../components/PersonLink';
 import { TripRulePills } from '../../components/trips/TripRulePills';
+import { VehicleSummary } from '../../components/trips/VehicleSummary';
 import { isolated } from '../../i18n/format';
-import { PersonLink } from '../Ratings/PersonLink';
-import { VehicleSummary } from '../Trips/VehicleSummary';
 
 /** Who drives, in what, and under which rules. */
 export const DriverCard = ({

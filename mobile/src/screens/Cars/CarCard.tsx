@@ -3,6 +3,7 @@ import { type DateRange, dayCount } from '@intercity/domain/calendar';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { CarCover } from '../../components/CarCover';
 import { Card } from '../../components/Card';
 import { Fact } from '../../components/Fact';
 import { Divider, Stack } from '../../components/Layout';
@@ -11,7 +12,6 @@ import { Text } from '../../components/Text';
 import { t } from '../../i18n';
 import { formatMoney } from '../../i18n/format';
 import { space } from '../../theme/metrics';
-import { CarCover } from './CarCover';
 import { CarHeadline } from './CarHeadline';
 
 export const CarCard = ({ car, range }: { car: CarMatch; range?: DateRange }): ReactNode => {

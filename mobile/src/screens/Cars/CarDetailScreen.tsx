@@ -1,21 +1,21 @@
 import type { Account, CarDetails } from '@intercity/api-client';
 import type { DateRange } from '@intercity/domain/calendar';
 import { assertDaysFree } from '@intercity/domain/car-calendar';
-import { attempt, Refusal } from '@intercity/domain/refusal';
+import { Refusal, refusalOf } from '@intercity/domain/refusal';
 import { assertMayRent, assertRentalPeriod, quoteRental } from '@intercity/domain/rental-terms';
 import { type ReactNode, useRef, useState } from 'react';
 import { useMe } from '../../api/account';
 import { useCar } from '../../api/cars';
 import { Card } from '../../components/Card';
+import { Facts } from '../../components/Fact';
 import { Loaded } from '../../components/Loaded';
+import { PersonLink } from '../../components/PersonLink';
 import { Screen } from '../../components/Screen';
 import { t } from '../../i18n';
+import { priceLines } from '../../i18n/rentalLines';
 import type { ScreenProps } from '../../navigation/screenTable';
-import { PersonLink } from '../Ratings/PersonLink';
 import { CarReviews } from '../Ratings/Reviews';
-import { Facts } from '../Rentals/Facts';
 import { RentalBookingSheet } from '../Rentals/RentalBookingSheet';
-import { priceLines } from '../Rentals/rentalLines';
 import { upcomingRange } from './calendar/upcomingRange';
 import { CarHeadline } from './CarHeadline';
 import { AboutCar } from './detail/AboutCar';
@@ -28,13 +28,12 @@ import { SimilarCars } from './SimilarCars';
 
 /** What the server would answer, known before the tap. */
 function obstacleTo(car: CarDetails, me: Account, range?: DateRange): Refusal | undefined {
-  const outcome = attempt(() => {
+  return refusalOf(() => {
     assertMayRent(car, me);
     if (!range) return;
     assertDaysFree(range, car.calendar);
     assertRentalPeriod(car, range, new Date());
   });
-  return outcome instanceof Refusal ? outcome : undefined;
 }
 
 export const CarDetailScreen = ({ route, navigation }: ScreenProps<'CarDetail'>): ReactNode => {

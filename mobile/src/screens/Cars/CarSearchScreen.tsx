@@ -5,12 +5,12 @@ import { Button } from '../../components/Button';
 import { Row } from '../../components/Layout';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
 import { t } from '../../i18n';
 import { CarCard } from './CarCard';
 import { useCarCriteria } from './search/carCriteria';
 import { CarSearchBar } from './search/CarSearchBar';
 import { NoCars } from './search/NoCars';
-import { Section } from './Section';
 
 const SHORTCUTS = [
   { screen: 'MyRentals', icon: 'key-outline', label: 'cars.myRentals' },

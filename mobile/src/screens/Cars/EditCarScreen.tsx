@@ -5,13 +5,13 @@ import { ActionButton } from '../../components/ActionButton';
 import { Stack } from '../../components/Layout';
 import { LoadedScreen } from '../../components/LoadedScreen';
 import { Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
 import { showToast } from '../../components/Toasts';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/screenTable';
 import { asTyped, useCarForm } from './listing/carForm';
 import { LISTING_STEPS } from './listing/listingSteps';
-import { Section } from './Section';
 
 // A listed car's days are changed on its calendar, where its rentals show too.
 const PARTS = LISTING_STEPS.filter(({ name }) => name !== 'calendar');

@@ -4,6 +4,7 @@ import { ActionButton } from '../../components/ActionButton';
 import { Button } from '../../components/Button';
 import { Stack } from '../../components/Layout';
 import { Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
 import { StepProgress } from '../../components/StepProgress';
 import { showToast } from '../../components/Toasts';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
@@ -12,7 +13,6 @@ import type { ScreenProps } from '../../navigation/screenTable';
 import { DiscardDraftButton } from './listing/DiscardDraftButton';
 import { LISTING_STEPS } from './listing/listingSteps';
 import { useListingFlow } from './listing/useListingFlow';
-import { Section } from './Section';
 
 const PHOTOS_STEP = LISTING_STEPS.findIndex(({ name }) => name === 'photos');
 

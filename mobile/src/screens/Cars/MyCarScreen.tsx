@@ -7,13 +7,13 @@ import { CountBadge } from '../../components/CountBadge';
 import { Loaded } from '../../components/Loaded';
 import { MenuRow } from '../../components/MenuRow';
 import { Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
 import { t } from '../../i18n';
+import { carName } from '../../i18n/carText';
 import type { ScreenProps } from '../../navigation/screenTable';
 import { RangeCalendar } from './calendar/RangeCalendar';
-import { carName } from './carText';
 import { DayActions } from './owner/DayActions';
 import { ListingActions, PauseButton } from './owner/ListingActions';
-import { Section } from './Section';
 
 export const MyCarScreen = ({ route, navigation }: ScreenProps<'MyCar'>): ReactNode => {
   const { carId } = route.params;

@@ -2,12 +2,12 @@ import type { DateRange } from '@intercity/domain/calendar';
 import type { ReactNode } from 'react';
 import { useSimilarCars } from '../../api/cars';
 import { Loaded } from '../../components/Loaded';
+import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { t } from '../../i18n';
 import { formatDateRange } from '../../i18n/format';
 import { upcomingRange } from './calendar/upcomingRange';
 import { CarCard } from './CarCard';
-import { Section } from './Section';
 
 interface SimilarCarsProps {
   carId: string;

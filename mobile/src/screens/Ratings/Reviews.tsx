@@ -2,9 +2,9 @@ import type { Review } from '@intercity/api-client';
 import type { ReactNode } from 'react';
 import { itemsOf, type Page, type PagedQuery } from '../../api/queries';
 import { useCarReviews, usePersonReviews } from '../../api/ratings';
-import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Loaded } from '../../components/Loaded';
+import { MoreButton } from '../../components/MoreButton';
 import { Text } from '../../components/Text';
 import { t } from '../../i18n';
 import { ReviewRow } from './ReviewRow';
@@ -22,15 +22,7 @@ const ReviewsCard = ({ query }: { query: PagedQuery<Page<Review>> }): ReactNode 
         )
       }
     </Loaded>
-    {query.hasNextPage && (
-      <Button
-        compact
-        variant="link"
-        label={t('ratings.more')}
-        isBusy={query.isFetchingNextPage}
-        onPress={query.fetchNextPage}
-      />
-    )}
+    <MoreButton query={query} label={t('ratings.more')} />
   </Card>
 );
 

@@ -2,7 +2,7 @@ import type { RentalView } from '@intercity/api-client';
 import { isBlank, readWholeNumber } from '@intercity/domain/input';
 import type { Range } from '@intercity/domain/limits';
 import { type Pounds, pounds } from '@intercity/domain/money';
-import { attempt, Refusal } from '@intercity/domain/refusal';
+import { ifValid } from '@intercity/domain/refusal';
 import { readConditionNote } from '@intercity/domain/rental-inspections';
 import {
   claimItemsOf,
@@ -22,12 +22,12 @@ import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useForm } from '../../hooks/useForm';
 import { t } from '../../i18n';
+import { carName } from '../../i18n/carText';
 import { formatMoney } from '../../i18n/format';
+import { formatKm } from '../../i18n/rentalLines';
 import type { ScreenProps } from '../../navigation/screenTable';
-import { carName } from '../Cars/carText';
 import { draftOr, useDraft } from './drafts';
 import { EvidenceField } from './EvidenceField';
-import { formatKm } from './rentalLines';
 import { WithRental } from './WithRental';
 
 const BLANK = {
@@ -43,8 +43,7 @@ const readCharge = (typed: string, range: Range): Pounds =>
   pounds(isBlank(typed) ? 0 : readWholeNumber(typed, range));
 
 function chargeSoFar(typed: string, range: Range): Pounds {
-  const charge = attempt(() => readCharge(typed, range));
-  return charge instanceof Refusal ? pounds(0) : charge;
+  return ifValid(() => readCharge(typed, range)) ?? pounds(0);
 }
 
 const ClaimForm = ({ rental }: { rental: RentalView }): ReactNode => {

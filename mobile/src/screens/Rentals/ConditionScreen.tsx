@@ -15,6 +15,8 @@ import { ActionButton } from '../../components/ActionButton';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
+import { Facts } from '../../components/Fact';
+import { Heading } from '../../components/Heading';
 import { Toggle } from '../../components/inputs/Toggle';
 import { Row, Stack } from '../../components/Layout';
 import { Pill } from '../../components/Pill';
@@ -22,12 +24,11 @@ import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useForm } from '../../hooks/useForm';
 import { t } from '../../i18n';
+import { carName } from '../../i18n/carText';
+import { inspectionLines, usageLines } from '../../i18n/rentalLines';
 import type { ScreenProps } from '../../navigation/screenTable';
-import { carName } from '../Cars/carText';
 import { ComplaintButton } from './ComplaintButton';
 import { EvidencePhotos } from './EvidencePhotos';
-import { Facts } from './Facts';
-import { inspectionLines, usageLines } from './rentalLines';
 import type { RentalSituation, SituationProps } from './situation';
 import { backToRental, WithRental } from './WithRental';
 
@@ -35,9 +36,7 @@ const STATUS_TONES = { pending: 'warning', confirmed: 'success', disputed: 'dang
 
 const Readings = ({ stage, inspection }: StagedInspection): ReactNode => (
   <Stack gap="sm" style={styles.column}>
-    <Text role="heading" aria-level={2} variant="heading">
-      {t(`rentals.stages.${stage}.name`)}
-    </Text>
+    <Heading>{t(`rentals.stages.${stage}.name`)}</Heading>
     <Row>
       <Pill
         tone={STATUS_TONES[inspection.status]}

@@ -20,11 +20,11 @@ import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useForm } from '../../hooks/useForm';
 import { t } from '../../i18n';
+import { carName } from '../../i18n/carText';
+import { formatFuel, formatKm } from '../../i18n/rentalLines';
 import type { ScreenProps } from '../../navigation/screenTable';
-import { carName } from '../Cars/carText';
 import { draftOr, useDraft } from './drafts';
 import { EvidenceField } from './EvidenceField';
-import { formatFuel, formatKm } from './rentalLines';
 import type { SituationProps } from './situation';
 import { backToRental, WithRental } from './WithRental';
 

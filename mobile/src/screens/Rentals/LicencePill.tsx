@@ -1,7 +1,7 @@
 import type { RentalView } from '@intercity/api-client';
 import type { ReactNode } from 'react';
 import { Pill } from '../../components/Pill';
-import { licenceText } from './rentalLines';
+import { licenceText } from '../../i18n/rentalLines';
 
 export const LicencePill = ({ rental }: { rental: RentalView }): ReactNode => (
   <Pill

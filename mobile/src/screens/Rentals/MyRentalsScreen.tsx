@@ -5,17 +5,16 @@ import { useMe } from '../../api/account';
 import { useMyRentals } from '../../api/rentals';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { Chip } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
-import { ChoiceField } from '../../components/inputs/ChoiceField';
-import { Row, Stack } from '../../components/Layout';
+import { Heading } from '../../components/Heading';
+import { ChoiceField, Choices } from '../../components/inputs/ChoiceField';
+import { Stack } from '../../components/Layout';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { Segments } from '../../components/Segments';
-import { Text } from '../../components/Text';
 import { t } from '../../i18n';
+import { carName } from '../../i18n/carText';
 import type { ScreenProps } from '../../navigation/screenTable';
-import { carName } from '../Cars/carText';
 import { CarEarnings, useEarningsByCar } from './CarEarnings';
 import { RentalCard } from './RentalCard';
 
@@ -50,9 +49,7 @@ const EarningsByCar = ({ carId, onChange }: CarChoiceProps): ReactNode => {
 const underItsStatus = (rental: RentalView, previous: RentalView | undefined): ReactElement => (
   <Stack gap="sm">
     {rental.status !== previous?.status && (
-      <Text role="heading" aria-level={2} variant="heading">
-        {t(`rentals.mine.groups.${rental.status as CurrentStatus}`)}
-      </Text>
+      <Heading>{t(`rentals.mine.groups.${rental.status as CurrentStatus}`)}</Heading>
     )}
     <RentalCard rental={rental} />
   </Stack>
@@ -78,17 +75,13 @@ export const MyRentalsScreen = ({ route, navigation }: ScreenProps<'MyRentals'>)
       {role === 'owner' && (
         <EarningsByCar carId={carId} onChange={(id) => navigation.setParams({ carId: id })} />
       )}
-      <Row role="radiogroup" aria-label={t('rentals.mine.title')}>
-        {PERIODS.map((period) => (
-          <Chip
-            key={period}
-            role="radio"
-            label={t(`rentals.mine.${period}`)}
-            isSelected={period === when}
-            onPress={() => navigation.setParams({ when: period })}
-          />
-        ))}
-      </Row>
+      <Choices
+        label={t('rentals.mine.title')}
+        options={PERIODS}
+        labelOf={(period) => t(`rentals.mine.${period}`)}
+        value={when}
+        onChange={(period) => navigation.setParams({ when: period })}
+      />
     </>
   );
   const empty = (

@@ -17,15 +17,15 @@ import type { ReactNode } from 'react';
 import { useMe } from '../../api/account';
 import { requestRental } from '../../api/rentals';
 import { Button } from '../../components/Button';
+import { Facts } from '../../components/Fact';
 import { Divider } from '../../components/Layout';
 import { PayButton } from '../../components/PayButton';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { useNow } from '../../hooks/useNow';
 import { t } from '../../i18n';
-import { carName } from '../Cars/carText';
-import { Facts } from './Facts';
-import { planLines, priceLines } from './rentalLines';
+import { carName } from '../../i18n/carText';
+import { planLines, priceLines } from '../../i18n/rentalLines';
 
 interface RentalBookingSheetProps {
   car: CarDetails;

@@ -1,5 +1,5 @@
 import { SEATS } from '@intercity/domain/limits';
-import { attempt, Refusal } from '@intercity/domain/refusal';
+import { refusalOf } from '@intercity/domain/refusal';
 import { assertSearchable, type Route } from '@intercity/domain/trip-search';
 import { type ReactNode, useState } from 'react';
 import { Button } from '../../components/Button';
@@ -8,10 +8,11 @@ import { DateTimeField } from '../../components/inputs/DateTimeField';
 import { PickerField } from '../../components/inputs/PickerField';
 import { PlacePickerModal } from '../../components/inputs/PlacePickerModal';
 import { Row, Stack } from '../../components/Layout';
+import { useToday } from '../../hooks/useNow';
 import { t } from '../../i18n';
+import { problemText } from '../../i18n/problems';
 import type { Search } from '../../storage/recentSearches';
 import { RouteFields } from './RouteFields';
-import { useToday } from './days';
 
 const BLANK: Search = { originPlaceId: '', destPlaceId: '', date: '', seats: SEATS.min };
 const SEAT_COUNTS = Array.from({ length: SEATS.max }, (_, index) => index + 1);
@@ -26,7 +27,7 @@ export const SearchForm = ({ initial = BLANK, onSearch }: SearchFormProps): Reac
   const [draft, setDraft] = useState(initial);
   const [choosing, setChoosing] = useState<keyof Route | 'seats'>();
   const search = { ...draft, date: draft.date < today ? today : draft.date };
-  const refusal = search.originPlaceId && attempt(() => assertSearchable(search));
+  const refusal = search.originPlaceId && refusalOf(() => assertSearchable(search));
 
   const change = (changes: Partial<Search>): void => {
     setDraft({ ...draft, ...changes });
@@ -42,7 +43,7 @@ export const SearchForm = ({ initial = BLANK, onSearch }: SearchFormProps): Reac
     <Stack>
       <RouteFields
         route={search}
-        error={refusal instanceof Refusal ? t(`errors.${refusal.code}`) : undefined}
+        error={refusal ? problemText(refusal) : undefined}
         onChoose={setChoosing}
         onChange={change}
       />

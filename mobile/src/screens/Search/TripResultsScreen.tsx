@@ -2,11 +2,10 @@ import { TRIP_SORTS } from '@intercity/domain/trip-search';
 import { type ReactNode, useState } from 'react';
 import { itemsOf } from '../../api/queries';
 import { IconButton } from '../../components/IconButton';
-import { Row, Stack } from '../../components/Layout';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
-import { Segments } from '../../components/Segments';
 import { Sheet } from '../../components/Sheet';
+import { SortAndFilter } from '../../components/SortAndFilter';
 import { t } from '../../i18n';
 import { formatRoute } from '../../i18n/format';
 import type { ScreenProps } from '../../navigation/screenTable';
@@ -45,22 +44,14 @@ export const TripResultsScreen = (screen: ScreenProps<'TripResults'>): ReactNode
   const applyFilters = (chosen: Filters): void => change(toFilterParams(chosen));
 
   const sortAndFilter = (
-    <Row>
-      <Stack grow>
-        <Segments
-          options={TRIP_SORTS}
-          labelOf={(option) => t(`search.sorts.${option}`)}
-          value={sort}
-          onChange={(chosen) => change({ sort: chosen })}
-        />
-      </Stack>
-      <IconButton
-        icon="options-outline"
-        label={t('search.filters.title')}
-        count={filterCount}
-        onPress={() => setSheet('filters')}
-      />
-    </Row>
+    <SortAndFilter
+      options={TRIP_SORTS}
+      labelOf={(option) => t(`search.sorts.${option}`)}
+      value={sort}
+      onChange={(chosen) => change({ sort: chosen })}
+      filterCount={filterCount}
+      onOpenFilters={() => setSheet('filters')}
+    />
   );
 
   return (

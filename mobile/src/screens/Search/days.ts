@@ -1,10 +1,6 @@
-import { cairoDate } from '@intercity/domain/cairo-time';
 import { addDays, type CalendarDate } from '@intercity/domain/calendar';
-import { useNow } from '../../hooks/useNow';
 import { t } from '../../i18n';
 import { formatDate } from '../../i18n/format';
-
-export const useToday = (): CalendarDate => cairoDate(useNow());
 
 /** "Today" or "Tomorrow", when the date is one of them. */
 export function nearDayName(date: CalendarDate, today: CalendarDate): string | undefined {

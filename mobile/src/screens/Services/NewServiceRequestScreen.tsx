@@ -31,11 +31,11 @@ export const NewServiceRequestScreen = ({
       budget: readServicePrice,
     },
   );
-  const markSaved = useLeaveGuard(form.isDirty);
+  const allowLeaving = useLeaveGuard(form.isDirty);
   const send = (): Promise<void> =>
     form.submit(async (body) => {
       const { id } = await createServiceRequest({ body });
-      markSaved();
+      allowLeaving();
       navigation.replace('ServiceRequest', { requestId: id });
     });
 

@@ -2,7 +2,8 @@ import type { ServiceRequestView } from '@intercity/api-client';
 import type { ServiceStatus } from '@intercity/domain/service-jobs';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { Card } from '../../components/Card';
-import { Row, Stack } from '../../components/Layout';
+import { CardHeadline } from '../../components/CardHeadline';
+import { Row } from '../../components/Layout';
 import { Pill } from '../../components/Pill';
 import { Text } from '../../components/Text';
 import { t } from '../../i18n';
@@ -23,18 +24,12 @@ interface RequestCardProps extends PropsWithChildren {
 
 export const RequestCard = ({ request, onPress, children }: RequestCardProps): ReactNode => (
   <Card onPress={onPress}>
-    <Row align="flex-start">
-      <Stack gap="none" grow>
-        <Text variant="heading">{formatRoute(request.originPlaceId, request.destPlaceId)}</Text>
-        <Text variant="caption">{formatDate(request.date)}</Text>
-      </Stack>
-      <Stack gap="none" align="flex-end">
-        <Text variant="heading" tone="accent">
-          {formatPounds(request.budget)}
-        </Text>
-        <Text variant="caption">{t('services.form.budget')}</Text>
-      </Stack>
-    </Row>
+    <CardHeadline
+      title={formatRoute(request.originPlaceId, request.destPlaceId)}
+      detail={formatDate(request.date)}
+      price={formatPounds(request.budget)}
+      priceNote={t('services.form.budget')}
+    />
     {request.description !== '' && <Text numberOfLines={onPress && 2}>{request.description}</Text>}
     <Row wrap>
       <Pill tone={TONES[request.status]} label={t(`services.status.${request.status}`)} />

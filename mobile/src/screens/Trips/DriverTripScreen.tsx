@@ -10,11 +10,13 @@ import { Card } from '../../components/Card';
 import { Row } from '../../components/Layout';
 import { Loaded } from '../../components/Loaded';
 import { LoadedScreen } from '../../components/LoadedScreen';
+import { MoreButton } from '../../components/MoreButton';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { Timeline } from '../../components/Timeline';
 import { TripRulePills } from '../../components/trips/TripRulePills';
 import { TripStatusPill } from '../../components/trips/TripStatusPill';
+import { VehicleSummary } from '../../components/trips/VehicleSummary';
 import { t } from '../../i18n';
 import { formatDateTime, formatRoute } from '../../i18n/format';
 import type { ScreenProps } from '../../navigation/screenTable';
@@ -28,7 +30,6 @@ import { PassengerGroup } from './manage/PassengerGroup';
 import { PostAgainButton } from './manage/PostAgainButton';
 import { type Passengers, usePassengers } from './manage/usePassengers';
 import { PriceFacts } from './PriceFacts';
-import { VehicleSummary } from './VehicleSummary';
 
 const DrivenTrip = ({
   trip,
@@ -90,9 +91,7 @@ const DrivenTrip = ({
         />
       </Card>
       <PassengerGroup title={t('trips.manage.gone')} bookings={gone} />
-      {query.hasNextPage && (
-        <Button variant="link" label={t('trips.manage.more')} onPress={query.fetchNextPage} />
-      )}
+      <MoreButton query={query} label={t('trips.manage.more')} />
       {!hasTripEnded(trip.status) && <CancelTrip trip={trip} />}
     </Screen>
   );

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { useMe } from '../../api/account';
-import { Chip } from '../../components/Chip';
 import { IconButton } from '../../components/IconButton';
-import { Row } from '../../components/Layout';
+import { Choices } from '../../components/inputs/ChoiceField';
 import { Screen } from '../../components/Screen';
 import { Segments } from '../../components/Segments';
 import { t } from '../../i18n';
@@ -42,17 +41,13 @@ export const MyTripsScreen = ({ route, navigation }: ScreenProps<'MyTrips'>): Re
           value={role}
           onChange={(chosen) => navigation.setParams({ role: chosen })}
         />
-        <Row role="radiogroup" aria-label={t('trips.mine.title')}>
-          {PERIODS.map((period) => (
-            <Chip
-              key={period}
-              role="radio"
-              label={t(`trips.mine.${period}`)}
-              isSelected={period === when}
-              onPress={() => navigation.setParams({ when: period })}
-            />
-          ))}
-        </Row>
+        <Choices
+          label={t('trips.mine.title')}
+          options={PERIODS}
+          labelOf={(period) => t(`trips.mine.${period}`)}
+          value={when}
+          onChange={(period) => navigation.setParams({ when: period })}
+        />
       </List>
     </Screen>
   );

@@ -2,7 +2,8 @@ import { cairoDate } from '@intercity/domain/cairo-time';
 import { addDays } from '@intercity/domain/calendar';
 import { readDate } from '@intercity/domain/input';
 import { cityOf } from '@intercity/domain/places';
-import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { ifValid } from '@intercity/domain/refusal';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useMe } from '../../api/account';
 import { postTrip, useTrip } from '../../api/trips';
 import { ActionButton } from '../../components/ActionButton';
@@ -10,11 +11,12 @@ import { confirm } from '../../components/ConfirmModal';
 import { IconButton } from '../../components/IconButton';
 import { LoadedScreen } from '../../components/LoadedScreen';
 import { showToast } from '../../components/Toasts';
+import { useAutosave } from '../../hooks/useAutosave';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/screenTable';
 import { createAccountStore } from '../../storage/accountStore';
 import { PauseNotice } from './PauseNotice';
-import { BLANK_DRAFT, departuresIn, draftLike, ifValid, type TripDraft } from './post/draft';
+import { BLANK_DRAFT, departuresIn, draftLike, type TripDraft } from './post/draft';
 import type { Step } from './post/steps';
 import { TripFlow } from './post/TripFlow';
 import { useTripForm } from './post/useTripForm';
@@ -61,13 +63,9 @@ const Posting = ({ route, navigation, fresh }: Props & { fresh: Progress }): Rea
   const form = useTripForm({ ...BLANK_DRAFT, ...start.draft });
   const [trail, setTrail] = useState(start.trail);
 
-  const typed = JSON.stringify(form.values);
-  const keep = useEffectEvent(() => {
-    if (form.isDirty || trail !== start.trail) {
-      unfinished.setState({ saved: { source, draft: { ...form.values }, trail } });
-    }
+  useAutosave({ source, draft: form.values, trail }, (saved) => {
+    if (form.isDirty || trail !== start.trail) unfinished.setState({ saved });
   });
-  useEffect(() => keep(), [typed, trail]);
 
   const startOver = async (): Promise<void> => {
     const isSure = await confirm({

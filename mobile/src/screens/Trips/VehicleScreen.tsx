@@ -11,7 +11,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { addVehicle, removeVehicle, replaceVehicle, useVehicles } from '../../api/vehicles';
 import { ActionButton } from '../../components/ActionButton';
-import { confirm } from '../../components/ConfirmModal';
 import { Stepper } from '../../components/inputs/Stepper';
 import { TextField } from '../../components/inputs/TextField';
 import { Row, Stack } from '../../components/Layout';
@@ -45,15 +44,6 @@ const VehicleForm = ({ title, vehicle }: { title: string; vehicle?: VehicleView 
     form.submit((body) =>
       (vehicle ? replaceVehicle({ id: vehicle.id, body }) : addVehicle({ body })).then(leave),
     );
-  const remove = async (id: string): Promise<void> => {
-    const isSure = await confirm({
-      title: t('trips.vehicles.removeTitle'),
-      message: t('trips.vehicles.frozen'),
-      confirmLabel: t('common.remove'),
-      isDestructive: true,
-    });
-    if (isSure) await removeVehicle({ id }).then(leave);
-  };
   const half = (name: 'make' | 'model' | 'year' | 'color'): ReactNode => (
     <Stack grow>
       <TextField
@@ -88,7 +78,13 @@ const VehicleForm = ({ title, vehicle }: { title: string; vehicle?: VehicleView 
           <ActionButton
             variant="danger"
             label={t('trips.vehicles.remove')}
-            onPress={() => remove(vehicle.id)}
+            asks={{
+              title: t('trips.vehicles.removeTitle'),
+              message: t('trips.vehicles.frozen'),
+              confirmLabel: t('common.remove'),
+              isDestructive: true,
+            }}
+            onPress={() => removeVehicle({ id: vehicle.id }).then(leave)}
           />
         </>
       )}

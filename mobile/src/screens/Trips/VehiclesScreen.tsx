@@ -5,9 +5,9 @@ import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
+import { VehicleSummary } from '../../components/trips/VehicleSummary';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/screenTable';
-import { VehicleSummary } from './VehicleSummary';
 
 export const VehiclesScreen = ({ navigation }: ScreenProps<'Vehicles'>): ReactNode => {
   const vehicles = useVehicles();

@@ -2,7 +2,6 @@ import type { TopUpView } from '@intercity/api-client';
 import type { ReactNode } from 'react';
 import { abandonTransfer, useTopUp } from '../../api/wallet';
 import { ActionButton } from '../../components/ActionButton';
-import { confirm } from '../../components/ConfirmModal';
 import { Fact } from '../../components/Fact';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
@@ -19,16 +18,6 @@ const TONES = {
   cancelled: 'neutral',
 } as const;
 
-async function askToAbandon(id: string): Promise<void> {
-  const isSure = await confirm({
-    title: t('wallet.transfer.abandon'),
-    message: t('wallet.transfer.abandonMessage'),
-    confirmLabel: t('wallet.transfer.notSent'),
-    isDestructive: true,
-  });
-  if (isSure) await abandonTransfer({ id });
-}
-
 const TopUpReceipt = ({ topUp }: { topUp: TopUpView }): ReactNode => {
   const { id, status, reference, transferTo } = topUp;
   return (
@@ -44,7 +33,13 @@ const TopUpReceipt = ({ topUp }: { topUp: TopUpView }): ReactNode => {
         <ActionButton
           variant="secondary"
           label={t('wallet.transfer.abandon')}
-          onPress={() => askToAbandon(id)}
+          asks={{
+            title: t('wallet.transfer.abandon'),
+            message: t('wallet.transfer.abandonMessage'),
+            confirmLabel: t('wallet.transfer.notSent'),
+            isDestructive: true,
+          }}
+          onPress={() => abandonTransfer({ id })}
         />
       )}
     </>

@@ -5,12 +5,12 @@ import { useAwaitedTransfers, useTransactions, useWallet } from '../../api/walle
 import { Card } from '../../components/Card';
 import { DayHeading } from '../../components/DayHeading';
 import { EmptyState } from '../../components/EmptyState';
+import { Heading } from '../../components/Heading';
 import { Stack } from '../../components/Layout';
 import { Loaded } from '../../components/Loaded';
 import { MenuRow } from '../../components/MenuRow';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
 import { t } from '../../i18n';
 import { BalanceCard } from './BalanceCard';
 import { TransactionRow } from './TransactionRow';
@@ -36,9 +36,7 @@ const WalletSummary = (): ReactNode => (
       {(wallet) => <BalanceCard {...wallet} />}
     </Loaded>
     <AwaitedTransfers />
-    <Text role="heading" aria-level={2} variant="heading">
-      {t('wallet.statement.title')}
-    </Text>
+    <Heading>{t('wallet.statement.title')}</Heading>
   </>
 );
 

@@ -4,7 +4,6 @@ import { deleteAccount } from '../../../api/accountDeletion';
 import { ActionButton } from '../../../components/ActionButton';
 import { Callout } from '../../../components/Callout';
 import { Card } from '../../../components/Card';
-import { confirm } from '../../../components/ConfirmModal';
 import { Toggle } from '../../../components/inputs/Toggle';
 import { Divider } from '../../../components/Layout';
 import { showToast } from '../../../components/Toasts';
@@ -15,15 +14,6 @@ import { ClosingWithdrawal } from './ClosingWithdrawal';
 export const DeletionSteps = ({ blockers, balance }: DeletionCheck): ReactNode => {
   const [givesUp, setGivesUp] = useState(false);
   const remove = async (): Promise<void> => {
-    const isSure = await confirm({
-      title: t('account.deletion.question'),
-      message: givesUp
-        ? t('account.deletion.finalWithLoss', { balance })
-        : t('account.deletion.final'),
-      confirmLabel: t('account.deletion.confirm'),
-      isDestructive: true,
-    });
-    if (!isSure) return;
     await deleteAccount(balance);
     showToast(t('account.deletion.done'));
   };
@@ -50,6 +40,14 @@ export const DeletionSteps = ({ blockers, balance }: DeletionCheck): ReactNode =
         variant="danger"
         label={t('account.deletion.submit')}
         disabledReason={balance > 0 && !givesUp ? t('account.deletion.settleFirst') : undefined}
+        asks={{
+          title: t('account.deletion.question'),
+          message: givesUp
+            ? t('account.deletion.finalWithLoss', { balance })
+            : t('account.deletion.final'),
+          confirmLabel: t('account.deletion.confirm'),
+          isDestructive: true,
+        }}
         onPress={remove}
       />
     </>

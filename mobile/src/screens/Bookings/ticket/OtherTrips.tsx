@@ -4,7 +4,7 @@ import type { CalendarDate } from '@intercity/domain/calendar';
 import type { ReactNode } from 'react';
 import { itemsOf } from '../../../api/queries';
 import { useTripSearch } from '../../../api/search';
-import { Text } from '../../../components/Text';
+import { Heading } from '../../../components/Heading';
 import { t } from '../../../i18n';
 import { TripCard } from '../../Search/results/TripCard';
 import { dayStillWanted } from './dayStillWanted';
@@ -21,15 +21,11 @@ const SameDayTrips = ({ booking, date }: { booking: Ticket; date: CalendarDate }
   if (trips.length === 0) return null;
   return (
     <>
-      <Text role="heading" aria-level={2} variant="heading">
-        {t('bookings.others.title')}
-      </Text>
+      <Heading>{t('bookings.others.title')}</Heading>
       {trips.slice(0, SHOWN).map((trip) => (
         <TripCard key={trip.id} trip={trip} search={search} />
       ))}
-      <Text role="heading" aria-level={2} variant="heading">
-        {t('bookings.others.earlier')}
-      </Text>
+      <Heading>{t('bookings.others.earlier')}</Heading>
     </>
   );
 };

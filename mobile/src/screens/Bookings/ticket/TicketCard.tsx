@@ -6,9 +6,9 @@ import { Fact } from '../../../components/Fact';
 import { Divider, Row, Stack } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { Timeline, type TimelineStep } from '../../../components/Timeline';
+import { VehicleSummary } from '../../../components/trips/VehicleSummary';
 import { t } from '../../../i18n';
 import { formatClock, formatDate, formatPlace, isolated } from '../../../i18n/format';
-import { VehicleSummary } from '../../Trips/VehicleSummary';
 import { BookingPills } from '../BookingPills';
 
 /** All that a rider needs at the roadside: when, where, how many seats and which car. */

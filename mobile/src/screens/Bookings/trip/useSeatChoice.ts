@@ -4,7 +4,7 @@ import { BOOKING_NOTE_LENGTH } from '@intercity/domain/bookings';
 import type { Instant } from '@intercity/domain/cairo-time';
 import type { Seat } from '@intercity/domain/cost-split';
 import { optional, readText } from '@intercity/domain/input';
-import { attempt, Refusal } from '@intercity/domain/refusal';
+import { Refusal, refusalOf } from '@intercity/domain/refusal';
 import { findPart, partPrice, seatsLeftOn, stopAt, wholeRoute } from '@intercity/domain/trip-legs';
 import { useMe } from '../../../api/account';
 import { useUpcomingBookings } from '../../../api/bookings';
@@ -59,10 +59,10 @@ export function useSeatChoice(trip: TripView, searched: BookingsRoutes['TripDeta
     findPart(stops, fromPlaceId, toPlaceId) ?? findPart(stops, fromPlaceId) ?? wholeRoute(stops);
   const [from, to] = [stopAt(stops, part.fromIndex), stopAt(stops, part.toIndex)];
   const ride = { fromPlaceId: from.placeId, toPlaceId: to.placeId, seats };
-  const quote = attempt(() => {
+  const obstacle = refusalOf(() => {
     assertBookingOpen(trip.status, new Date(from.at), now);
     assertMayRide(trip, me);
-    return quoteSeats(trip, ride);
+    quoteSeats(trip, ride);
   });
 
   return {
@@ -72,6 +72,6 @@ export function useSeatChoice(trip: TripView, searched: BookingsRoutes['TripDeta
     departAt: from.at,
     seatsLeft: seatsLeftOn(legSeatsLeft, part),
     ownBooking,
-    obstacle: quote instanceof Refusal ? quote : undefined,
+    obstacle,
   };
 }

@@ -3,9 +3,9 @@ import type { DateRange } from '@intercity/domain/calendar';
 import { type ReactNode, type Ref, useImperativeHandle } from 'react';
 import { View } from 'react-native';
 import { useReveal } from '../../../components/reveal';
+import { Section } from '../../../components/Section';
 import { t } from '../../../i18n';
 import { RangeCalendar } from '../calendar/RangeCalendar';
-import { Section } from '../Section';
 
 export interface RentalDaysHandle {
   scrollIntoView(): void;

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { Field } from '../../../components/inputs/Field';
+import { toggled } from '../../../components/inputs/MultiChoiceField';
 import { t } from '../../../i18n';
 import { RangeCalendar } from '../calendar/RangeCalendar';
-import { type CarForm, toggled } from './carForm';
+import type { CarForm } from './carForm';
 
 /** Each tap takes effect at once, so no selection can be left behind unsaved. */
 export const BlockedDaysField = ({ form }: { form: CarForm }): ReactNode => {

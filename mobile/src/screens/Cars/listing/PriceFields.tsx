@@ -1,7 +1,7 @@
 import { DAILY_RATE_POUNDS } from '@intercity/domain/cars';
 import { isBlank, readWholeNumber } from '@intercity/domain/input';
 import { afterFee, FEE_PERCENT, pounds, toPiastres } from '@intercity/domain/money';
-import { attempt, Refusal } from '@intercity/domain/refusal';
+import { ifValid } from '@intercity/domain/refusal';
 import { MIN_DAYS_CHOICE } from '@intercity/domain/rental-terms';
 import type { ReactNode } from 'react';
 import { PoundsField } from '../../../components/inputs/PoundsField';
@@ -12,9 +12,9 @@ import { t } from '../../../i18n';
 import type { CarForm } from './carForm';
 
 function rateHint(typed: string): string {
-  const rate = attempt(() => readWholeNumber(typed, DAILY_RATE_POUNDS));
+  const rate = ifValid(() => readWholeNumber(typed, DAILY_RATE_POUNDS));
   const { min, max } = DAILY_RATE_POUNDS;
-  return rate instanceof Refusal
+  return rate === undefined
     ? t('cars.hints.rateRange', { min: pounds(min), max: pounds(max) })
     : t('cars.hints.earning', { amount: afterFee(toPiastres(pounds(rate))), percent: FEE_PERCENT });
 }

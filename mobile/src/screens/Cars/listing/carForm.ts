@@ -116,7 +116,3 @@ export function useCarForm(initial: TypedCar): CarForm {
     blockedDates: (dates) => dates.filter((date) => date >= cairoDate(new Date())),
   });
 }
-
-export function toggled<Item>(items: Item[], item: Item): Item[] {
-  return items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
-}

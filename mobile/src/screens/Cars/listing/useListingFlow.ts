@@ -1,5 +1,6 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 import { createCar } from '../../../api/cars';
+import { useAutosave } from '../../../hooks/useAutosave';
 import { discardCarDraft, useCarDraft } from './carDraft';
 import { BLANK_CAR, type CarForm, useCarForm } from './carForm';
 import { LISTING_STEPS } from './listingSteps';
@@ -19,12 +20,10 @@ export function useListingFlow(onPublished: () => void): ListingFlow {
   const step = useCarDraft((draft) => draft.step);
   const form = useCarForm({ ...BLANK_CAR, ...useCarDraft.getState().values });
 
-  const typed = JSON.stringify(form.values);
-  const saveDraft = useEffectEvent(() => {
-    const isBlank = typed === JSON.stringify(BLANK_CAR);
-    useCarDraft.setState({ values: isBlank ? undefined : form.values });
+  useAutosave(form.values, (values) => {
+    const isBlank = JSON.stringify(values) === JSON.stringify(BLANK_CAR);
+    useCarDraft.setState({ values: isBlank ? undefined : values });
   });
-  useEffect(() => saveDraft(), [typed]);
 
   const faultyStep = LISTING_STEPS.findIndex(({ checks }) =>
     checks.some((name) => form.bind(name).error),

@@ -1,11 +1,11 @@
 import type { CarDetails } from '@intercity/api-client';
 import { type DateRange, datesIn } from '@intercity/domain/calendar';
 import { assertDaysBlockable, stateOn } from '@intercity/domain/car-calendar';
-import { attempt } from '@intercity/domain/refusal';
+import { refusalOf } from '@intercity/domain/refusal';
 import type { ReactNode } from 'react';
 import { blockCarDays, unblockCarDays } from '../../../api/cars';
 import { ActionButton } from '../../../components/ActionButton';
-import { confirm } from '../../../components/ConfirmModal';
+import type { Question } from '../../../components/ConfirmModal';
 import { t } from '../../../i18n';
 import { formatDateRange } from '../../../i18n/format';
 import { problemText } from '../../../i18n/problems';
@@ -16,26 +16,20 @@ interface DayActionsProps {
   onDone(): void;
 }
 
-const mayDeclineRequests = (): Promise<boolean> =>
-  confirm({
-    title: t('cars.blocking.declineTitle'),
-    message: t('cars.blocking.declineMessage'),
-    confirmLabel: t('cars.blocking.declineConfirm'),
-    isDestructive: true,
-  });
+const aboutDeclining = (): Question => ({
+  title: t('cars.blocking.declineTitle'),
+  message: t('cars.blocking.declineMessage'),
+  confirmLabel: t('cars.blocking.declineConfirm'),
+  isDestructive: true,
+});
 
 /** What an owner can do with the days that they have selected. */
 export const DayActions = ({ car, range, onDone }: DayActionsProps): ReactNode => {
   const states = datesIn(range).map((date) => stateOn(date, car.calendar));
-  const refusal = attempt(() => assertDaysBlockable(range, car.calendar));
+  const refusal = refusalOf(() => assertDaysBlockable(range, car.calendar));
   const isAllBlocked = states.every((state) => state === 'blocked');
   const request = { id: car.id, body: range };
   const days = formatDateRange(range);
-
-  const block = async (): Promise<void> => {
-    if (states.includes('requested') && !(await mayDeclineRequests())) return;
-    await blockCarDays(request).then(onDone);
-  };
 
   return (
     <>
@@ -43,8 +37,9 @@ export const DayActions = ({ car, range, onDone }: DayActionsProps): ReactNode =
         <ActionButton
           icon="lock-closed"
           label={t('cars.blocking.block', { days })}
-          disabledReason={refusal ? problemText(refusal) : undefined}
-          onPress={block}
+          disabledReason={refusal && problemText(refusal)}
+          asks={states.includes('requested') ? aboutDeclining() : undefined}
+          onPress={() => blockCarDays(request).then(onDone)}
         />
       )}
       {states.includes('blocked') && (

@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import { removeCar, updateCar } from '../../../api/cars';
 import { ActionButton } from '../../../components/ActionButton';
 import { Card } from '../../../components/Card';
-import { confirm } from '../../../components/ConfirmModal';
 import { MenuRow } from '../../../components/MenuRow';
 import { showToast } from '../../../components/Toasts';
 import { t } from '../../../i18n';
@@ -30,13 +29,6 @@ interface ListingActionsProps {
 export const ListingActions = ({ car, onRemoved }: ListingActionsProps): ReactNode => {
   const navigation = useNavigation();
   const remove = async (): Promise<void> => {
-    const isSure = await confirm({
-      title: t('cars.manage.removeTitle'),
-      message: t('cars.manage.removeMessage'),
-      confirmLabel: t('common.remove'),
-      isDestructive: true,
-    });
-    if (!isSure) return;
     await removeCar({ id: car.id });
     showToast(t('cars.manage.removed'));
     onRemoved();
@@ -62,6 +54,12 @@ export const ListingActions = ({ car, onRemoved }: ListingActionsProps): ReactNo
         variant="danger"
         icon="trash-outline"
         label={t('cars.manage.remove')}
+        asks={{
+          title: t('cars.manage.removeTitle'),
+          message: t('cars.manage.removeMessage'),
+          confirmLabel: t('common.remove'),
+          isDestructive: true,
+        }}
         onPress={remove}
       />
     </>

@@ -1,6 +1,7 @@
 import type { OwnCar } from '@intercity/api-client';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { CarCover } from '../../../components/CarCover';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { Row, Stack } from '../../../components/Layout';
@@ -8,11 +9,10 @@ import { Pill } from '../../../components/Pill';
 import { RatingSummary } from '../../../components/RatingSummary';
 import { Text } from '../../../components/Text';
 import { t } from '../../../i18n';
+import { carName } from '../../../i18n/carText';
 import { formatDateRange, formatPounds } from '../../../i18n/format';
 import { CarEarnings } from '../../Rentals/CarEarnings';
 import { DAY_MARKS } from '../calendar/CalendarDay';
-import { CarCover } from '../CarCover';
-import { carName } from '../carText';
 
 export const OwnCarCard = ({ car, onPress }: { car: OwnCar; onPress(): void }): ReactNode => (
   <Card onPress={onPress} tone={car.requestCount > 0 ? 'warning' : undefined}>

@@ -4,9 +4,9 @@ import { StyleSheet } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
 import { boxStyles } from '../../../components/inputs/Field';
 import { PlacePickerModal } from '../../../components/inputs/PlacePickerModal';
-import { Row, Stack } from '../../../components/Layout';
-import { Segments } from '../../../components/Segments';
+import { Row } from '../../../components/Layout';
 import { Sheet } from '../../../components/Sheet';
+import { SortAndFilter } from '../../../components/SortAndFilter';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { t } from '../../../i18n';
@@ -57,22 +57,14 @@ export const CarSearchBar = (): ReactNode => {
           />
         )}
       </Row>
-      <Row>
-        <Stack grow>
-          <Segments
-            options={CAR_SORTS}
-            labelOf={(option) => t(`cars.search.sort.${option}`)}
-            value={sort}
-            onChange={(chosen) => changeCarCriteria({ sort: chosen })}
-          />
-        </Stack>
-        <IconButton
-          icon="options-outline"
-          label={t('cars.filters.title')}
-          count={countFilters(filters)}
-          onPress={() => setChoosing('filters')}
-        />
-      </Row>
+      <SortAndFilter
+        options={CAR_SORTS}
+        labelOf={(option) => t(`cars.search.sort.${option}`)}
+        value={sort}
+        onChange={(chosen) => changeCarCriteria({ sort: chosen })}
+        filterCount={countFilters(filters)}
+        onOpenFilters={() => setChoosing('filters')}
+      />
 
       {choosing === 'place' && (
         <PlacePickerModal

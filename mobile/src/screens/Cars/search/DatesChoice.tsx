@@ -1,5 +1,5 @@
 import { type DateRange, dayCount } from '@intercity/domain/calendar';
-import { attempt } from '@intercity/domain/refusal';
+import { refusalOf } from '@intercity/domain/refusal';
 import { assertRentalDates } from '@intercity/domain/rental-terms';
 import { type ReactNode, useState } from 'react';
 import { Button } from '../../../components/Button';
@@ -10,8 +10,8 @@ import { changeCarCriteria, useCarCriteria } from './carCriteria';
 
 function obstacleTo(range: DateRange | undefined): string | undefined {
   if (!range) return t('cars.calendar.howToPick');
-  const refusal = attempt(() => assertRentalDates(range, new Date()));
-  return refusal ? problemText(refusal) : undefined;
+  const refusal = refusalOf(() => assertRentalDates(range, new Date()));
+  return refusal && problemText(refusal);
 }
 
 export const DatesChoice = ({ onDone }: { onDone(): void }): ReactNode => {

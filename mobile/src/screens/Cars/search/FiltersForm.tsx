@@ -1,7 +1,7 @@
 import { RATE_FILTER_POUNDS, TRANSMISSIONS } from '@intercity/domain/cars';
 import { isBlank, readWholeNumber } from '@intercity/domain/input';
 import { type Pounds, pounds } from '@intercity/domain/money';
-import { attempt } from '@intercity/domain/refusal';
+import { ifValid } from '@intercity/domain/refusal';
 import type { ReactNode } from 'react';
 import { Button } from '../../../components/Button';
 import { ChoiceField } from '../../../components/inputs/ChoiceField';
@@ -38,8 +38,8 @@ export const FiltersForm = ({ onDone }: { onDone(): void }): ReactNode => {
     {
       minRate: (typed) => readRate(typed),
       maxRate(typed, { minRate }) {
-        const floor = attempt(() => readRate(minRate));
-        return readRate(typed, typeof floor === 'number' ? floor : undefined);
+        const floor = ifValid(() => readRate(minRate));
+        return readRate(typed, floor);
       },
       seats: (seats) => unlessAny(seats),
       transmission: (transmission) => unlessAny(transmission),

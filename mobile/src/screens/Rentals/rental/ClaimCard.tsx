@@ -1,15 +1,14 @@
 import { mayDo } from '@intercity/domain/rental-actions';
 import type { ReactNode } from 'react';
 import { Card } from '../../../components/Card';
-import { Fact } from '../../../components/Fact';
+import { Fact, Facts } from '../../../components/Fact';
 import { Row } from '../../../components/Layout';
 import { Pill } from '../../../components/Pill';
 import { Text } from '../../../components/Text';
 import { t } from '../../../i18n';
 import { formatMoney, isolated } from '../../../i18n/format';
+import { claimLines } from '../../../i18n/rentalLines';
 import { EvidencePhotos } from '../EvidencePhotos';
-import { Facts } from '../Facts';
-import { claimLines } from '../rentalLines';
 import type { SituationProps } from '../situation';
 import { ReleaseButton } from './ReleaseButton';
 

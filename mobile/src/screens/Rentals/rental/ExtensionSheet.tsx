@@ -1,7 +1,7 @@
 import { toInstant } from '@intercity/domain/cairo-time';
 import { addDays } from '@intercity/domain/calendar';
 import { assertDaysFree } from '@intercity/domain/car-calendar';
-import { attempt, Refusal } from '@intercity/domain/refusal';
+import { refusalOf } from '@intercity/domain/refusal';
 import { assertExtensionFits, daysAddedUntil } from '@intercity/domain/rental-extensions';
 import { MAX_RENTAL_DAYS, quoteRental, returnMoment } from '@intercity/domain/rental-terms';
 import { type ReactNode, useState } from 'react';
@@ -16,7 +16,7 @@ import { showToast } from '../../../components/Toasts';
 import { t } from '../../../i18n';
 import { formatDateTime } from '../../../i18n/format';
 import { errorText } from '../../../i18n/problems';
-import { rentLine } from '../rentalLines';
+import { rentLine } from '../../../i18n/rentalLines';
 import type { SituationProps } from '../situation';
 
 export const ExtensionSheet = ({
@@ -28,7 +28,7 @@ export const ExtensionSheet = ({
   const calendar = useCar({ id: rental.carId }).data?.calendar ?? [];
   const added = daysAddedUntil(rental, addDays(rental.endDate, days));
   const { amount } = quoteRental(terms, added);
-  const obstacle = attempt(() => {
+  const obstacle = refusalOf(() => {
     assertExtensionFits(rental, added, now);
     assertDaysFree(added, calendar);
   });
@@ -57,7 +57,7 @@ export const ExtensionSheet = ({
         amount={amount}
         totalLabel={t('rentals.money.toHold')}
         label={t('rentals.book.request.action')}
-        disabledReason={obstacle instanceof Refusal ? errorText(obstacle) : undefined}
+        disabledReason={obstacle && errorText(obstacle)}
         onPay={send}
       />
     </Sheet>

@@ -2,6 +2,7 @@ import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
 import { Callout } from '../../../components/Callout';
 import { Card } from '../../../components/Card';
+import { Heading } from '../../../components/Heading';
 import { Stack } from '../../../components/Layout';
 import { useReveal } from '../../../components/reveal';
 import { Text } from '../../../components/Text';
@@ -38,9 +39,7 @@ export const PhaseCard = ({ situation }: SituationProps): ReactNode => {
     <View ref={view} collapsable={false}>
       <Card tone={tone}>
         <Stack gap="xs" aria-live="polite">
-          <Text role="heading" aria-level={2} variant="heading" tone={tone}>
-            {t(`rentals.phases.${name}.title`)}
-          </Text>
+          <Heading tone={tone}>{t(`rentals.phases.${name}.title`)}</Heading>
           <Text>{t(`rentals.phases.${name}.${situation.role}`, { at })}</Text>
         </Stack>
         <OpenDisputes situation={situation} />

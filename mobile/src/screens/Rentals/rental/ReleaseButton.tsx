@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import { releaseDeposit } from '../../../api/rentals';
 import { ActionButton } from '../../../components/ActionButton';
 import type { ButtonProps } from '../../../components/Button';
-import { confirm } from '../../../components/ConfirmModal';
 import { t } from '../../../i18n';
 
 /** The owner gives up any claim, and the deposit goes back at once. */
@@ -12,14 +11,17 @@ export const ReleaseButton = ({
   rental,
   ...button
 }: Omit<ButtonProps, 'onPress'> & { rental: RentalView }): ReactNode => {
-  const release = async (): Promise<void> => {
-    const deposit = depositOf(rental);
-    const isSure = await confirm({
-      title: t('rentals.release.title'),
-      message: deposit > 0 ? t('rentals.release.deposit', { deposit }) : t('rentals.release.final'),
-      confirmLabel: t('rentals.release.confirm'),
-    });
-    if (isSure) await releaseDeposit({ id: rental.id });
-  };
-  return <ActionButton {...button} onPress={release} />;
+  const deposit = depositOf(rental);
+  return (
+    <ActionButton
+      {...button}
+      asks={{
+        title: t('rentals.release.title'),
+        message:
+          deposit > 0 ? t('rentals.release.deposit', { deposit }) : t('rentals.release.final'),
+        confirmLabel: t('rentals.release.confirm'),
+      }}
+      onPress={() => releaseDeposit({ id: rental.id })}
+    />
+  );
 };

@@ -2,8 +2,8 @@ import type { RentalView } from '@intercity/api-client';
 import { inspectionsOf } from '@intercity/domain/rental-inspections';
 import { type InspectionStage, RENTAL_ROLES } from '@intercity/domain/rentals';
 import { currentDirection, currentLanguage, inLanguage, t } from '../../../i18n';
+import { carName } from '../../../i18n/carText';
 import { formatName, isolated, leftToRight } from '../../../i18n/format';
-import { carName } from '../../Cars/carText';
 import {
   claimLines,
   inspectionLines,
@@ -13,7 +13,7 @@ import {
   receiptLines,
   usageLines,
   whereaboutsLines,
-} from '../rentalLines';
+} from '../../../i18n/rentalLines';
 
 export interface PrintedPhotos {
   stage: InspectionStage;

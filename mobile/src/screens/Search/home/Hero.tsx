@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { Card } from '../../../components/Card';
-import { Text } from '../../../components/Text';
+import { Heading } from '../../../components/Heading';
 import { isRtl, t } from '../../../i18n';
 import { useTint } from '../../../theme/accent';
 import { colors } from '../../../theme/colors';
@@ -44,9 +44,7 @@ export const Hero = ({ children }: PropsWithChildren): ReactNode => (
       <View aria-hidden style={[styles.skyline, isRtl() && styles.mirrored]}>
         <Skyline />
       </View>
-      <Text role="heading" aria-level={2} variant="heading" style={styles.headline}>
-        {t('search.home.headline')}
-      </Text>
+      <Heading style={styles.headline}>{t('search.home.headline')}</Heading>
     </View>
     <View style={styles.content}>{children}</View>
   </Card>

@@ -11,11 +11,12 @@ import { Card } from '../../../components/Card';
 import { Icon, type IconName } from '../../../components/Icon';
 import { Row, Stack } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
+import { useToday } from '../../../hooks/useNow';
 import { t } from '../../../i18n';
 import { formatClock, formatDate, formatRoute } from '../../../i18n/format';
 import type { Tone } from '../../../theme/accent';
 import { space } from '../../../theme/metrics';
-import { nearDayName, useToday } from '../days';
+import { nearDayName } from '../days';
 
 const LOOKS = {
   riding: { icon: 'ticket', tone: 'accent' },

@@ -1,12 +1,13 @@
 import { roadKm } from '@intercity/domain/distance';
 import { placeOf } from '@intercity/domain/places';
-import { attempt } from '@intercity/domain/refusal';
+import { ifValid } from '@intercity/domain/refusal';
 import { MAIN_ROUTES, type Route } from '@intercity/domain/trip-search';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { usePopularRoutes } from '../../../api/search';
 import { Card } from '../../../components/Card';
+import { Heading } from '../../../components/Heading';
 import { Row, Stack } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { t } from '../../../i18n';
@@ -18,7 +19,7 @@ import { RouteRail } from '../RouteRail';
 const RouteTile = ({ originPlaceId, destPlaceId }: Route): ReactNode => {
   const { navigate } = useNavigation();
   // A newer server can know a town that this version of the app does not.
-  const km = attempt(() => Math.round(roadKm(placeOf(originPlaceId), placeOf(destPlaceId))));
+  const km = ifValid(() => Math.round(roadKm(placeOf(originPlaceId), placeOf(destPlaceId))));
   return (
     <Card
       onPress={() => navigate('TripResults', { originPlaceId, destPlaceId })}
@@ -34,7 +35,7 @@ const RouteTile = ({ originPlaceId, destPlaceId }: Route): ReactNode => {
           ))}
         </Stack>
       </Row>
-      {typeof km === 'number' && <Text variant="caption">{t('search.home.aboutKm', { km })}</Text>}
+      {km !== undefined && <Text variant="caption">{t('search.home.aboutKm', { km })}</Text>}
     </Card>
   );
 };
@@ -43,9 +44,7 @@ export const PopularRoutes = (): ReactNode => {
   const routes = usePopularRoutes().data?.items ?? MAIN_ROUTES;
   return (
     <Stack gap="sm" style={styles.section}>
-      <Text role="heading" aria-level={2} variant="heading">
-        {t('search.home.popular')}
-      </Text>
+      <Heading>{t('search.home.popular')}</Heading>
       <Row wrap gap="md" align="stretch">
         {routes.map((route) => (
           <RouteTile key={`${route.originPlaceId} ${route.destPlaceId}`} {...route} />

@@ -2,14 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
+import { Heading } from '../../../components/Heading';
 import { Row, Stack } from '../../../components/Layout';
 import { MenuRow } from '../../../components/MenuRow';
-import { Text } from '../../../components/Text';
+import { useToday } from '../../../hooks/useNow';
 import { t } from '../../../i18n';
 import { formatRoute } from '../../../i18n/format';
 import { forgetSearches, type Search, useRecentSearches } from '../../../storage/recentSearches';
 import { toParams } from '../results/params';
-import { dateAndSeats, useToday } from '../days';
+import { dateAndSeats } from '../days';
 
 /** Once its day has passed, it opens on the route's next day with trips. */
 const RecentSearch = ({ search }: { search: Search }): ReactNode => {
@@ -32,9 +33,7 @@ export const RecentSearches = (): ReactNode => {
   return (
     <Stack gap="xs">
       <Row>
-        <Text role="heading" aria-level={2} variant="heading" grow>
-          {t('search.home.recent')}
-        </Text>
+        <Heading grow>{t('search.home.recent')}</Heading>
         <Button variant="link" label={t('search.home.clearRecent')} onPress={forgetSearches} />
       </Row>
       <Card>

@@ -6,12 +6,13 @@ import { StyleSheet } from 'react-native';
 import { Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
+import { useToday } from '../../../hooks/useNow';
 import { t } from '../../../i18n';
 import { formatDate, formatDateParts, formatPounds } from '../../../i18n/format';
 import { useTint } from '../../../theme/accent';
 import { colors } from '../../../theme/colors';
 import { radius, space } from '../../../theme/metrics';
-import { nearDayName, useToday } from '../days';
+import { nearDayName } from '../days';
 
 // Five days share the width of a small phone.
 const FITTED = {

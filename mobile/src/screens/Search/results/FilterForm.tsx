@@ -4,12 +4,11 @@ import { TIMES_OF_DAY, TRIP_WISHES, type TripWish } from '@intercity/domain/trip
 import type { ReactNode } from 'react';
 import { useMe } from '../../../api/account';
 import { Button } from '../../../components/Button';
-import { Chip } from '../../../components/Chip';
 import { ChoiceField } from '../../../components/inputs/ChoiceField';
-import { Field } from '../../../components/inputs/Field';
+import { MultiChoiceField } from '../../../components/inputs/MultiChoiceField';
 import { PoundsField } from '../../../components/inputs/PoundsField';
 import { Row } from '../../../components/Layout';
-import { type Binding, useForm } from '../../../hooks/useForm';
+import { useForm } from '../../../hooks/useForm';
 import { t } from '../../../i18n';
 import { type Filters, NO_FILTERS, readMaxPrice } from './params';
 
@@ -17,26 +16,6 @@ function labelOf(wish: TripWish): string {
   if (wish === 'largeLuggage') return t('trips.rules.luggageSizes.large');
   return wish === 'sharedCost' ? t('search.filters.sharedCost') : t(`trips.rules.${wish}`);
 }
-
-const WishesField = ({ value, onChange }: Binding<TripWish[]>): ReactNode => {
-  const seesWomenOnly = isVerifiedWoman(useMe());
-  const toggle = (wish: TripWish): void =>
-    onChange(value.includes(wish) ? value.filter((other) => other !== wish) : [...value, wish]);
-  return (
-    <Field label={t('search.filters.wishes')}>
-      <Row wrap>
-        {TRIP_WISHES.filter((wish) => wish !== 'womenOnly' || seesWomenOnly).map((wish) => (
-          <Chip
-            key={wish}
-            label={labelOf(wish)}
-            isSelected={value.includes(wish)}
-            onPress={() => toggle(wish)}
-          />
-        ))}
-      </Row>
-    </Field>
-  );
-};
 
 interface FilterFormProps {
   initial: Filters;
@@ -48,6 +27,7 @@ export const FilterForm = ({ initial, onApply }: FilterFormProps): ReactNode => 
     { ...initial, maxPrice: initial.maxPrice?.toString() ?? '' },
     { maxPrice: optional(readMaxPrice) },
   );
+  const seesWomenOnly = isVerifiedWoman(useMe());
   const timeOfDay = form.bind('timeOfDay');
   return (
     <>
@@ -63,7 +43,12 @@ export const FilterForm = ({ initial, onApply }: FilterFormProps): ReactNode => 
         placeholder={t('search.filters.anyPrice')}
         {...form.bind('maxPrice')}
       />
-      <WishesField {...form.bind('wishes')} />
+      <MultiChoiceField
+        label={t('search.filters.wishes')}
+        options={TRIP_WISHES.filter((wish) => wish !== 'womenOnly' || seesWomenOnly)}
+        labelOf={labelOf}
+        {...form.bind('wishes')}
+      />
       <Row>
         <Button
           grow

@@ -2,10 +2,9 @@ import { NEARBY_KM } from '@intercity/domain/place-areas';
 import type { ReactNode } from 'react';
 import { itemsOf } from '../../../api/queries';
 import { useIsOnline } from '../../../api/socket';
-import { ActionButton } from '../../../components/ActionButton';
 import { ErrorCallout } from '../../../components/ErrorCallout';
-import { Stack } from '../../../components/Layout';
-import { Text } from '../../../components/Text';
+import { MoreButton } from '../../../components/MoreButton';
+import { Section } from '../../../components/Section';
 import { t } from '../../../i18n';
 import type { Search } from '../../../storage/recentSearches';
 import { TripCard } from './TripCard';
@@ -17,24 +16,16 @@ export const NearbyTrips = ({ query, search }: { query: TripPages; search: Searc
   return (
     <>
       {trips.length > 0 && (
-        <Stack gap="none">
-          <Text role="heading" aria-level={2} variant="heading">
-            {t('search.nearby.title')}
-          </Text>
-          <Text variant="caption">{t('search.nearby.about', { km: NEARBY_KM })}</Text>
-        </Stack>
+        <Section
+          title={t('search.nearby.title')}
+          hint={t('search.nearby.about', { km: NEARBY_KM })}
+        />
       )}
       {trips.map((trip) => (
         <TripCard key={trip.id} trip={trip} search={search} />
       ))}
       {isOnline && <ErrorCallout error={query.error} onRetry={query.refetch} />}
-      {query.hasNextPage && (
-        <ActionButton
-          variant="secondary"
-          label={t('search.nearby.more')}
-          onPress={query.fetchNextPage}
-        />
-      )}
+      <MoreButton query={query} label={t('search.nearby.more')} />
     </>
   );
 };

@@ -2,7 +2,7 @@ import type { CalendarDate } from '@intercity/domain/calendar';
 import { type Reader, readDate, readWholeNumber } from '@intercity/domain/input';
 import { SEAT_PRICE_POUNDS, SEATS } from '@intercity/domain/limits';
 import { type Pounds, pounds } from '@intercity/domain/money';
-import { attempt, Refusal } from '@intercity/domain/refusal';
+import { ifValid } from '@intercity/domain/refusal';
 import {
   type Route,
   type TimeOfDay,
@@ -45,11 +45,6 @@ export const toParams = (search: Search): ResultsParams => ({
 
 export function toFilterParams({ timeOfDay, maxPrice, wishes }: Filters): Partial<ResultsParams> {
   return { timeOfDay, maxPrice: maxPrice?.toString(), wishes: wishes.join() || undefined };
-}
-
-function ifValid<Value>(read: () => Value): Value | undefined {
-  const value = attempt(read);
-  return value instanceof Refusal ? undefined : value;
 }
 
 /** A link may be old or mistyped, so whatever makes no sense is left out. */

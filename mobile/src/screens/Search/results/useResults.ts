@@ -3,9 +3,9 @@ import { addDays, type CalendarDate, datesIn } from '@intercity/domain/calendar'
 import type { TripSort } from '@intercity/domain/trip-search';
 import { useEffect } from 'react';
 import { forgetOldResults, useTripDays, useTripSearch } from '../../../api/search';
+import { useToday } from '../../../hooks/useNow';
 import type { ScreenProps } from '../../../navigation/screenTable';
 import { rememberSearch, type Search } from '../../../storage/recentSearches';
-import { useToday } from '../days';
 import { type Filters, readParams } from './params';
 
 const DAYS_EITHER_SIDE = 2;

@@ -1,5 +1,4 @@
 import type { JobView, ServiceRequestDetails } from '@intercity/api-client';
-import { cairoDate } from '@intercity/domain/cairo-time';
 import { afterFee, FEE_PERCENT, toPiastres } from '@intercity/domain/money';
 import { jobCancellation, type JobRole } from '@intercity/domain/service-jobs';
 import type { ReactNode } from 'react';
@@ -11,15 +10,14 @@ import {
 import { ActionButton } from '../../../components/ActionButton';
 import { Callout } from '../../../components/Callout';
 import { Card } from '../../../components/Card';
-import { confirm } from '../../../components/ConfirmModal';
 import { Fact } from '../../../components/Fact';
+import { PersonLink } from '../../../components/PersonLink';
 import { Text } from '../../../components/Text';
-import { useNow } from '../../../hooks/useNow';
+import { useNow, useToday } from '../../../hooks/useNow';
 import { t } from '../../../i18n';
 import { formatMoney, formatPounds } from '../../../i18n/format';
 import { ChatButton } from '../../Chat/ChatButton';
 import { ReportButton } from '../../Operations/ReportButton';
-import { PersonLink } from '../../Ratings/PersonLink';
 
 interface JobProps {
   request: ServiceRequestDetails;
@@ -28,20 +26,17 @@ interface JobProps {
 }
 
 const FinishButton = ({ request: { id, date }, job: { price }, role }: JobProps): ReactNode => {
-  const isEarly = cairoDate(useNow()) < date && role === 'driver';
+  const isEarly = useToday() < date && role === 'driver';
   const label = t(`services.finish.${role}.label`);
-  const finish = async (): Promise<void> => {
-    const isSure = await confirm({
-      title: t(`services.finish.${role}.title`),
-      message: t(`services.finish.${role}.message`, { price }),
-      confirmLabel: label,
-    });
-    if (isSure) await (role === 'driver' ? markJobDelivered : completeServiceRequest)({ id });
-  };
   return (
     <ActionButton
       label={label}
-      onPress={finish}
+      asks={{
+        title: t(`services.finish.${role}.title`),
+        message: t(`services.finish.${role}.message`, { price }),
+        confirmLabel: label,
+      }}
+      onPress={() => (role === 'driver' ? markJobDelivered : completeServiceRequest)({ id })}
       disabledReason={isEarly ? t('errors.JOB_NOT_DUE_YET', { date }) : undefined}
     />
   );
@@ -49,17 +44,20 @@ const FinishButton = ({ request: { id, date }, job: { price }, role }: JobProps)
 
 const CancelButton = ({ request: { id, date }, job: { price }, role }: JobProps): ReactNode => {
   const label = t('services.cancelJob.label');
-  const cancel = async (): Promise<void> => {
-    const { refund } = jobCancellation({ date, price }, role, new Date());
-    const isSure = await confirm({
-      title: t('services.cancelJob.title'),
-      message: t(`services.cancelJob.${role}`, { refund, price }),
-      confirmLabel: label,
-      isDestructive: true,
-    });
-    if (isSure) await cancelServiceRequest({ id, body: { expectedRefund: refund } });
-  };
-  return <ActionButton variant="danger" label={label} onPress={cancel} />;
+  const { refund } = jobCancellation({ date, price }, role, useNow());
+  return (
+    <ActionButton
+      variant="danger"
+      label={label}
+      asks={{
+        title: t('services.cancelJob.title'),
+        message: t(`services.cancelJob.${role}`, { refund, price }),
+        confirmLabel: label,
+        isDestructive: true,
+      }}
+      onPress={() => cancelServiceRequest({ id, body: { expectedRefund: refund } })}
+    />
+  );
 };
 
 export const JobProgress = (props: JobProps): ReactNode => {

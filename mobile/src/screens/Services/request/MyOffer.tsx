@@ -1,7 +1,7 @@
 import type { ServiceRequestDetails } from '@intercity/api-client';
 import { optional, readText } from '@intercity/domain/input';
 import { afterFee, FEE_PERCENT, toPiastres } from '@intercity/domain/money';
-import { attempt, Refusal } from '@intercity/domain/refusal';
+import { ifValid } from '@intercity/domain/refusal';
 import { OFFER_MESSAGE_LENGTH, readServicePrice } from '@intercity/domain/service-jobs';
 import type { ReactNode } from 'react';
 import { sendOffer, withdrawOffer } from '../../../api/services';
@@ -24,17 +24,13 @@ const OfferForm = ({ request }: MyOfferProps): ReactNode => {
     { price: readServicePrice, message: optional((text) => readText(text, OFFER_MESSAGE_LENGTH)) },
   );
   useLeaveGuard(form.isDirty);
-  const earning = attempt(() => afterFee(toPiastres(readServicePrice(form.values.price))));
+  const earning = ifValid(() => afterFee(toPiastres(readServicePrice(form.values.price))));
   return (
     <Card title={t('services.offer.make')}>
       <PoundsField
         {...form.bind('price')}
         label={t('services.offer.price')}
-        hint={
-          earning instanceof Refusal
-            ? undefined
-            : t('services.offer.earning', { earning, fee: FEE_PERCENT })
-        }
+        hint={earning && t('services.offer.earning', { earning, fee: FEE_PERCENT })}
       />
       <TextField
         {...form.bind('message')}

@@ -6,31 +6,20 @@ import { acceptOffer, cancelServiceRequest, useReceivedOffers } from '../../../a
 import { ActionButton } from '../../../components/ActionButton';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { confirm } from '../../../components/ConfirmModal';
 import { EmptyState } from '../../../components/EmptyState';
 import { Fact } from '../../../components/Fact';
 import { PagedList } from '../../../components/PagedList';
 import { PayButton } from '../../../components/PayButton';
+import { PersonLink } from '../../../components/PersonLink';
 import { PersonRow } from '../../../components/PersonRow';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { t } from '../../../i18n';
 import { formatPounds } from '../../../i18n/format';
-import { PersonLink } from '../../Ratings/PersonLink';
 import { RequestCard } from '../RequestCard';
 
 export const ReceivedOffers = ({ request }: { request: ServiceRequestDetails }): ReactNode => {
   const [chosen, choose] = useState<ReceivedOffer>();
-
-  const cancel = async (): Promise<void> => {
-    const isSure = await confirm({
-      title: t('services.cancelRequest.title'),
-      message: t('services.cancelRequest.message'),
-      confirmLabel: t('services.cancelRequest.label'),
-      isDestructive: true,
-    });
-    if (isSure) await cancelServiceRequest({ id: request.id, body: {} });
-  };
 
   return (
     <>
@@ -55,7 +44,13 @@ export const ReceivedOffers = ({ request }: { request: ServiceRequestDetails }):
           <ActionButton
             variant="danger"
             label={t('services.cancelRequest.label')}
-            onPress={cancel}
+            asks={{
+              title: t('services.cancelRequest.title'),
+              message: t('services.cancelRequest.message'),
+              confirmLabel: t('services.cancelRequest.label'),
+              isDestructive: true,
+            }}
+            onPress={() => cancelServiceRequest({ id: request.id, body: {} })}
           />
         }
       />

@@ -1,6 +1,6 @@
 import type { Ticket } from '@intercity/api-client';
 import type { ReactNode } from 'react';
-import { Text } from '../../../components/Text';
+import { Heading } from '../../../components/Heading';
 import { PassengerCard } from '../../Bookings/PassengerCard';
 
 export const PassengerGroup = ({
@@ -12,9 +12,7 @@ export const PassengerGroup = ({
 }): ReactNode =>
   bookings.length > 0 && (
     <>
-      <Text role="heading" aria-level={2} variant="heading">
-        {title}
-      </Text>
+      <Heading>{title}</Heading>
       {bookings.map((booking) => (
         <PassengerCard key={booking.id} booking={booking} />
       ))}

@@ -6,6 +6,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTrip } from '../../../api/trips';
 import { Card } from '../../../components/Card';
+import { CardHeadline } from '../../../components/CardHeadline';
 import { Row, Stack } from '../../../components/Layout';
 import { Pill } from '../../../components/Pill';
 import { Text } from '../../../components/Text';
@@ -34,18 +35,15 @@ export const DrivenTripCard = ({ trip }: { trip: TripView }): ReactNode => {
     <Card tone={trip.status === 'started' ? 'warning' : undefined}>
       <Touchable onPress={() => navigation.navigate('DriverTrip', { tripId: trip.id })}>
         <Stack gap="sm">
-          <Row align="flex-start">
-            <Stack gap="none" grow>
-              <Text variant="heading">{formatRoute(trip.originPlaceId, trip.destPlaceId)}</Text>
-              <Text tone="muted">{formatDateTime(trip.departAt)}</Text>
-              {towns.length > 0 && (
-                <Text variant="caption">{t('trips.mine.via', { towns: towns.join(' · ') })}</Text>
-              )}
-            </Stack>
-            <Text variant="heading" tone="accent">
-              {formatPounds(trip.pricePerSeat)}
-            </Text>
-          </Row>
+          <CardHeadline
+            title={formatRoute(trip.originPlaceId, trip.destPlaceId)}
+            detail={formatDateTime(trip.departAt)}
+            price={formatPounds(trip.pricePerSeat)}
+          >
+            {towns.length > 0 && (
+              <Text variant="caption">{t('trips.mine.via', { towns: towns.join(' · ') })}</Text>
+            )}
+          </CardHeadline>
           <Row wrap>
             <TripStatusPill status={trip.status} />
             {trip.status !== 'cancelled' && (

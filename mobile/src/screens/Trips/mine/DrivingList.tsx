@@ -6,9 +6,10 @@ import { itemsOf } from '../../../api/queries';
 import { useMyTrips, useStrikes } from '../../../api/trips';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
+import { Heading } from '../../../components/Heading';
 import { MenuRow } from '../../../components/MenuRow';
+import { MoreButton } from '../../../components/MoreButton';
 import { PagedList } from '../../../components/PagedList';
-import { Text } from '../../../components/Text';
 import { t } from '../../../i18n';
 import { PassengerGroup } from '../manage/PassengerGroup';
 import { PauseNotice } from '../PauseNotice';
@@ -40,12 +41,8 @@ const WaitingRequests = (): ReactNode => {
   return (
     <>
       <PassengerGroup title={t('trips.manage.requests')} bookings={requests} />
-      {query.hasNextPage && (
-        <Button variant="link" label={t('trips.manage.more')} onPress={query.fetchNextPage} />
-      )}
-      <Text role="heading" aria-level={2} variant="heading">
-        {t('trips.mine.posted')}
-      </Text>
+      <MoreButton query={query} label={t('trips.manage.more')} />
+      <Heading>{t('trips.mine.posted')}</Heading>
     </>
   );
 };

@@ -12,8 +12,8 @@ import { Toggle } from '../../../components/inputs/Toggle';
 import { Stack } from '../../../components/Layout';
 import { Loaded } from '../../../components/Loaded';
 import { Touchable } from '../../../components/Touchable';
+import { VehicleSummary } from '../../../components/trips/VehicleSummary';
 import { t } from '../../../i18n';
-import { VehicleSummary } from '../VehicleSummary';
 import type { StepProps } from './steps';
 
 const CarAndSeats = ({ form, vehicles }: StepProps & { vehicles: VehicleView[] }): ReactNode => {

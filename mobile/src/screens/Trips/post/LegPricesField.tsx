@@ -1,5 +1,6 @@
 import { SEAT_PRICE_POUNDS } from '@intercity/domain/limits';
 import { pounds } from '@intercity/domain/money';
+import { ifValid } from '@intercity/domain/refusal';
 import type { Stop } from '@intercity/domain/trip-legs';
 import { defaultLegPrices, legsOf } from '@intercity/domain/trip-route';
 import type { ReactNode } from 'react';
@@ -9,7 +10,6 @@ import { Field } from '../../../components/inputs/Field';
 import { PoundsField } from '../../../components/inputs/PoundsField';
 import { t } from '../../../i18n';
 import { formatRoute } from '../../../i18n/format';
-import { ifValid } from './draft';
 import type { StepProps } from './steps';
 import { readSeatPrice } from './useTripForm';
 

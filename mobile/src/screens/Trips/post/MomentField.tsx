@@ -1,14 +1,15 @@
 import { addDays, type CalendarDate, weekdayOf, WEEKDAYS } from '@intercity/domain/calendar';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Chip } from '../../../components/Chip';
+import { Choices } from '../../../components/inputs/ChoiceField';
 import { DateTimeField } from '../../../components/inputs/DateTimeField';
 import { Field } from '../../../components/inputs/Field';
 import { Row, Stack } from '../../../components/Layout';
 import type { Binding } from '../../../hooks/useForm';
+import { useToday } from '../../../hooks/useNow';
 import { t } from '../../../i18n';
 import { formatWeekday } from '../../../i18n/format';
-import { nearDayName, useToday } from '../../Search/days';
+import { nearDayName } from '../../Search/days';
 import type { DateAndTime } from './draft';
 
 interface MomentFieldProps extends Binding<DateAndTime> {
@@ -53,17 +54,13 @@ export const DepartureField = (field: Binding<DateAndTime>): ReactNode => {
   const today = useToday();
   return (
     <Stack>
-      <Row wrap role="radiogroup" aria-label={t('trips.post.thisWeek')}>
-        {WEEKDAYS.map((_, daysAhead) => addDays(today, daysAhead)).map((date) => (
-          <Chip
-            key={date}
-            role="radio"
-            label={nearDayName(date, today) ?? formatWeekday(weekdayOf(date))}
-            isSelected={date === field.value.date}
-            onPress={() => field.onChange({ ...field.value, date })}
-          />
-        ))}
-      </Row>
+      <Choices
+        label={t('trips.post.thisWeek')}
+        options={WEEKDAYS.map((_, daysAhead) => addDays(today, daysAhead))}
+        labelOf={(date) => nearDayName(date, today) ?? formatWeekday(weekdayOf(date))}
+        value={field.value.date}
+        onChange={(date) => field.onChange({ ...field.value, date })}
+      />
       <MomentField
         {...field}
         dateLabel={t('trips.post.date')}

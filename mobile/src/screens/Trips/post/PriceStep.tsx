@@ -1,6 +1,6 @@
 import { FEE_PERCENT, type Pounds, pounds } from '@intercity/domain/money';
 import { priceLevel, suggestedSeatPrice, tripCost } from '@intercity/domain/price-guide';
-import { attempt, Refusal } from '@intercity/domain/refusal';
+import { attempt, ifValid, Refusal } from '@intercity/domain/refusal';
 import { type Stop, stopAt } from '@intercity/domain/trip-legs';
 import { planStops } from '@intercity/domain/trip-route';
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
@@ -16,7 +16,6 @@ import { Loaded } from '../../../components/Loaded';
 import { Text } from '../../../components/Text';
 import { t } from '../../../i18n';
 import { formatPounds } from '../../../i18n/format';
-import { ifValid } from './draft';
 import { ExpectedEarnings } from './ExpectedEarnings';
 import { LegPricesField } from './LegPricesField';
 import { seatChargeWith } from './pricing';

@@ -1,5 +1,6 @@
 import { cairoDate } from '@intercity/domain/cairo-time';
 import { WEEKDAYS } from '@intercity/domain/calendar';
+import { ifValid } from '@intercity/domain/refusal';
 import { REPEAT_WEEKS } from '@intercity/domain/trip-schedule';
 import type { ReactNode } from 'react';
 import { Callout } from '../../../components/Callout';
@@ -9,7 +10,7 @@ import { Toggle } from '../../../components/inputs/Toggle';
 import { Row } from '../../../components/Layout';
 import { t } from '../../../i18n';
 import { formatWeekday } from '../../../i18n/format';
-import { departuresIn, ifValid, repeatDaysOf, type TripDraft } from './draft';
+import { departuresIn, repeatDaysOf, type TripDraft } from './draft';
 import type { StepProps } from './steps';
 
 const A_MONTH = { weekdays: [], weeks: 4 };

@@ -1,8 +1,10 @@
+import { ifValid } from '@intercity/domain/refusal';
 import { placeIdsOf } from '@intercity/domain/trip-route';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useVehicles } from '../../../api/vehicles';
 import { Card } from '../../../components/Card';
 import { Fact } from '../../../components/Fact';
+import { Heading } from '../../../components/Heading';
 import { IconButton } from '../../../components/IconButton';
 import { Field } from '../../../components/inputs/Field';
 import { Row } from '../../../components/Layout';
@@ -10,11 +12,11 @@ import { RouteMap } from '../../../components/map/RouteMap';
 import { Text } from '../../../components/Text';
 import { StopList } from '../../../components/trips/StopList';
 import { TripRulePills } from '../../../components/trips/TripRulePills';
+import { VehicleSummary } from '../../../components/trips/VehicleSummary';
 import { t } from '../../../i18n';
 import { formatClock, formatDate } from '../../../i18n/format';
 import { PriceFacts } from '../PriceFacts';
-import { VehicleSummary } from '../VehicleSummary';
-import { type DateAndTime, ifValid, timedStopsOf } from './draft';
+import { type DateAndTime, timedStopsOf } from './draft';
 import { ExpectedEarnings } from './ExpectedEarnings';
 import { DepartureField } from './MomentField';
 import { SeriesSummary } from './RepeatFields';
@@ -41,9 +43,7 @@ const Section = ({
   return (
     <Card tone={error ? 'danger' : undefined}>
       <Row>
-        <Text role="heading" aria-level={2} variant="heading" grow>
-          {title}
-        </Text>
+        <Heading grow>{title}</Heading>
         <IconButton
           icon="pencil"
           tone="accent"

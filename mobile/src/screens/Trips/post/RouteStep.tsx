@@ -1,3 +1,4 @@
+import { ifValid } from '@intercity/domain/refusal';
 import { stopAt } from '@intercity/domain/trip-legs';
 import { placeIdsOf, planStops } from '@intercity/domain/trip-route';
 import type { ReactNode } from 'react';
@@ -6,7 +7,6 @@ import { PlaceField } from '../../../components/inputs/PlaceField';
 import { RouteMap } from '../../../components/map/RouteMap';
 import { Text } from '../../../components/Text';
 import { t } from '../../../i18n';
-import { ifValid } from './draft';
 import { MeetingPointField } from './MeetingPointField';
 import type { StepProps } from './steps';
 import { StopsField } from './StopsField';

@@ -1,3 +1,4 @@
+import { ifValid } from '@intercity/domain/refusal';
 import { EXTRA_MINUTES } from '@intercity/domain/trip-route';
 import type { ReactNode } from 'react';
 import { Card } from '../../../components/Card';
@@ -6,7 +7,7 @@ import { Toggle } from '../../../components/inputs/Toggle';
 import { StopList } from '../../../components/trips/StopList';
 import { t } from '../../../i18n';
 import { RouteDemand } from '../../Search/RouteDemand';
-import { ifValid, timedStopsOf } from './draft';
+import { timedStopsOf } from './draft';
 import { MeetingPointField } from './MeetingPointField';
 import { DepartureField, MomentField } from './MomentField';
 import { RepeatFields } from './RepeatFields';

@@ -8,7 +8,7 @@ import {
 } from '@intercity/domain/cairo-time';
 import { addDays, type CalendarDate, weekdayOf } from '@intercity/domain/calendar';
 import { readMoment } from '@intercity/domain/input';
-import { attempt, Refusal } from '@intercity/domain/refusal';
+import { Refusal } from '@intercity/domain/refusal';
 import { DEFAULT_TRIP_RULES, rulesOf, type TripRules } from '@intercity/domain/trip';
 import { timeAtStop } from '@intercity/domain/trip-legs';
 import { defaultLegPrices, planOf, planStops, type Waypoint } from '@intercity/domain/trip-route';
@@ -86,12 +86,6 @@ export function draftLike(trip: TripView, now: Date): TripDraft {
   const draft = draftOf(trip);
   const [today, { date, time }] = [cairoDate(now), draft.departAt];
   return { ...draft, departAt: { date: addDays(date > today ? date : today, 1), time } };
-}
-
-/** What a rule makes of the draft, or nothing while the draft is not ready for it. */
-export function ifValid<Value>(rule: () => Value): Value | undefined {
-  const value = attempt(rule);
-  return value instanceof Refusal ? undefined : value;
 }
 
 export function textOf({ date, time }: DateAndTime): string {

@@ -1,8 +1,9 @@
 import { seatShare } from '@intercity/domain/cost-split';
 import type { Pounds } from '@intercity/domain/money';
+import { ifValid } from '@intercity/domain/refusal';
 import { wholeRoute } from '@intercity/domain/trip-legs';
 import { legsOf, planStops } from '@intercity/domain/trip-route';
-import { ifValid, type TripDraft } from './draft';
+import type { TripDraft } from './draft';
 import { readSeatPrice, readSharedCost } from './useTripForm';
 
 /** What each seat pays when this many are sold for the whole route. */

@@ -3,7 +3,7 @@ import { optional, readFigures, readText, readWholeNumber } from '@intercity/dom
 import { type Range, SEAT_PRICE_POUNDS } from '@intercity/domain/limits';
 import { type Pounds, pounds } from '@intercity/domain/money';
 import { TOLLS_POUNDS } from '@intercity/domain/price-guide';
-import { Refusal } from '@intercity/domain/refusal';
+import { ifValid, Refusal } from '@intercity/domain/refusal';
 import {
   assertFarEnoughAhead,
   MEETING_POINT_LENGTH,
@@ -20,7 +20,6 @@ import { assertReturnsAfterArrival } from '@intercity/domain/trip-schedule';
 import { type Form, useForm } from '../../../hooks/useForm';
 import {
   type DateAndTime,
-  ifValid,
   momentOf,
   repeatOf,
   textOf,

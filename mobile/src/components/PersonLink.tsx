@@ -1,7 +1,7 @@
 import type { PublicProfile } from '@intercity/api-client';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { PersonRow } from '../../components/PersonRow';
+import { PersonRow } from './PersonRow';
 
 /** A person's row that opens their profile and reviews. */
 export const PersonLink = ({ person }: { person: PublicProfile }): ReactNode => {

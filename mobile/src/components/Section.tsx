@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { Stack } from '../../components/Layout';
-import { Text } from '../../components/Text';
+import { Heading } from './Heading';
+import { Stack } from './Layout';
+import { Text } from './Text';
 
 interface SectionProps extends PropsWithChildren {
   title: string;
@@ -11,9 +12,7 @@ interface SectionProps extends PropsWithChildren {
 export const Section = ({ title, hint, children }: SectionProps): ReactNode => (
   <Stack>
     <Stack gap="none">
-      <Text role="heading" aria-level={2} variant="heading">
-        {title}
-      </Text>
+      <Heading>{title}</Heading>
       {hint !== undefined && <Text variant="caption">{hint}</Text>}
     </Stack>
     {children}

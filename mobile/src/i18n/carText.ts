@@ -1,6 +1,6 @@
 import type { CarDetails } from '@intercity/api-client';
-import { t } from '../../i18n';
-import { formatPlace, isolated } from '../../i18n/format';
+import { t } from '.';
+import { formatPlace, isolated } from './format';
 
 export const carName = ({ model, year }: Pick<CarDetails, 'model' | 'year'>): string =>
   isolated(`${model} ${year}`);

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { type ImageStyle, StyleSheet, View } from 'react-native';
-import { Icon } from '../../components/Icon';
-import { Photo } from '../../components/Photo';
-import { colors } from '../../theme/colors';
-import { radius } from '../../theme/metrics';
+import { Icon } from './Icon';
+import { Photo } from './Photo';
+import { colors } from '../theme/colors';
+import { radius } from '../theme/metrics';
 
 interface CarCoverProps {
   photoUrl: string | null | undefined;

@@ -9,14 +9,8 @@ import {
   splitClaim,
 } from '@intercity/domain/rental-money';
 import type { ClaimItems, Inspection, RentalRole } from '@intercity/domain/rentals';
-import { t } from '../../i18n';
-import {
-  formatDateTime,
-  formatMoney,
-  formatPlace,
-  formatPounds,
-  isolated,
-} from '../../i18n/format';
+import { t } from '.';
+import { formatDateTime, formatMoney, formatPlace, formatPounds, isolated } from './format';
 
 export interface Line {
   label: string;

@@ -1,8 +1,8 @@
 import type { TripCar } from '@intercity/api-client';
 import type { ReactNode } from 'react';
-import { Icon, type IconName } from '../../components/Icon';
-import { Row, Stack } from '../../components/Layout';
-import { Text } from '../../components/Text';
+import { Icon, type IconName } from '../Icon';
+import { Row, Stack } from '../Layout';
+import { Text } from '../Text';
 import { isolated } from '../../i18n/format';
 
 interface VehicleSummaryProps {
