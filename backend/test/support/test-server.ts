@@ -72,8 +72,8 @@ export class TestServer {
     return new Client(this.url);
   }
 
-  async start(env: NodeJS.ProcessEnv = {}) {
-    this.database = await copyOfTemplate();
+  async start(env: NodeJS.ProcessEnv = {}, makeDatabase = copyOfTemplate) {
+    this.database = await makeDatabase();
     const settings = readSettings({
       SAMPLE_DATA: 'false',
       TOP_UP_GATEWAY: 'local',
@@ -134,9 +134,9 @@ export class TestServer {
 }
 
 /** The real application on its own database, for one test file. Its books must end balanced. */
-export function useTestServer(env?: NodeJS.ProcessEnv) {
+export function useTestServer(...options: Parameters<TestServer['start']>) {
   const server = new TestServer();
-  beforeAll(() => server.start(env));
+  beforeAll(() => server.start(...options));
   afterAll(async () => {
     const books = await server.books().finally(() => server.stop());
     expect(books).toMatchObject({ balanced: true });
