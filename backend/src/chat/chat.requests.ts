@@ -1,14 +1,8 @@
 import { CLIENT_ID_LENGTH, MESSAGE_LENGTH, type ThreadName } from '@intercity/domain/chat';
-import { readText } from '@intercity/domain/input';
-import { Refusal } from '@intercity/domain/refusal';
+import { readIndexedText } from '@intercity/domain/input';
 import * as In from '../http/request-fields';
 
-/** Measured in code units, not in what people see as characters, since it goes in an index. */
-function readClientId(given: unknown): string {
-  const clientId = readText(given, CLIENT_ID_LENGTH);
-  if (clientId.length > CLIENT_ID_LENGTH.max) throw new Refusal('TOO_LONG', CLIENT_ID_LENGTH);
-  return clientId;
-}
+const readClientId = (given: unknown): string => readIndexedText(given, CLIENT_ID_LENGTH);
 
 class InThread implements ThreadName {
   @In.Id({ optional: true }) bookingId?: string;

@@ -45,7 +45,7 @@ export const notAPhoto = fc.oneof(
     .map((start) => Buffer.from(start, 'latin1')),
 );
 
-function text(length = 20) {
+function text(length = 60) {
   // Few characters as people count them, but many bytes that will not compress into an index.
   const accent = fc.integer({ min: 0x300, max: 0x33f }).map((code) => String.fromCharCode(code));
   const heavyLetter = fc

@@ -1,5 +1,5 @@
 import { isValidIBAN } from 'ibantools';
-import { readFigures, readText } from './input';
+import { readFigures, readIndexedText } from './input';
 import { type Piastres, piastres } from './money';
 import { Refusal } from './refusal';
 
@@ -23,7 +23,7 @@ export function readIban(input: unknown): string {
 
 /** What a bank or wallet calls one transfer. */
 export function readBankReference(input: unknown): string {
-  return readText(readFigures(input), BANK_REFERENCE_LENGTH);
+  return readIndexedText(readFigures(input), BANK_REFERENCE_LENGTH);
 }
 
 /** The same for every way of typing one reference. */

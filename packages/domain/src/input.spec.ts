@@ -1,6 +1,8 @@
-import { readDate, readMoment, readText, readWholeNumber } from './input';
-import { readPhone } from './phone';
+import { readBankReference } from './banking';
+import { readDate, readEmail, readMoment, readText, readWholeNumber } from './input';
+import { readPhone, readSignInCode } from './phone';
 import { attempt } from './refusal';
+import { readPlate } from './vehicle';
 
 const PRICE = { min: 20, max: 20_000 };
 
@@ -31,12 +33,38 @@ test.each([
   '+20 0100 123 4567',
   '(+20) 100-123-4567',
   '٠١٠٠١٢٣٤٥٦٧',
+  '۰۱۰۰۱۲۳۴۵۶۷',
+  '0100.123.4567',
+  '002 01001234567',
+  '\u202A+20\u00A0100\u2011123\u20114567\u202C',
+  '\u2066+٢٠ ١٠٠ ١٢٣ ٤٥٦٧\u2069\n',
   '\u200E+20 100 123 4567\u202C',
 ])('%j is one phone', (typed) => expect(readPhone(typed)).toBe('+201001234567'));
 
 test.each(['0223456789', '0100123456', '+447911123456', 'call 01001234567'])(
   '%j is not an Egyptian mobile',
   (typed) => expect(attempt(() => readPhone(typed))).toMatchObject({ code: 'INVALID_PHONE' }),
+);
+
+test('a pasted sign-in code is read', () => {
+  expect(readSignInCode('\u200F٠١٢ ٣٤٥\n')).toBe('012345');
+});
+
+test.each([
+  ['سصع١٢٣٤', 'س ص ع 1234'],
+  ['\u200Fس ص ع | ١ ٢ ٣ ٤', 'س ص ع 1234'],
+  ['أ هـ ى - ۱۲۳', 'أ ه ى 123'],
+  ['س\u200Cص\u200Cع 1234', 'س ص ع 1234'],
+  ['ﺱ ﺹ ﻉ 1234', 'س ص ع 1234'],
+  ['abc ١٢٣', 'ABC 123'],
+])('%j is the plate %s', (typed, plate) => expect(readPlate(typed)).toBe(plate));
+
+test.each([readEmail, readBankReference])(
+  '%p refuses accents piled too high for an index',
+  (read) => {
+    const typed = `${`x${'\u0316'.repeat(14)}`.repeat(40)}@mail.example`;
+    expect(attempt(() => read(typed))).toMatchObject({ code: 'TOO_LONG' });
+  },
 );
 
 test('an emoji counts as one character', () => {

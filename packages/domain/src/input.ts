@@ -46,6 +46,13 @@ export function readText(input: unknown, { min = 1, max, multiline }: TextRule):
   return text;
 }
 
+/** For text that goes in a database index, where its size counts and not how it looks. */
+export function readIndexedText(input: unknown, { max }: TextRule): string {
+  const text = readText(input, { max });
+  if (text.length > max) throw new Refusal('TOO_LONG', { max });
+  return text;
+}
+
 export function readWholeNumber(input: unknown, { min, max }: Range): number {
   if (isBlank(input)) throw new Refusal('REQUIRED');
   const figures = typeof input === 'string' ? readFigures(input) : JSON.stringify(input);
@@ -76,7 +83,7 @@ export function readChoice<Choice extends string>(
 }
 
 export function readEmail(input: unknown): string {
-  const email = withLatinDigits(readText(input, EMAIL_LENGTH)).toLowerCase();
+  const email = withLatinDigits(readIndexedText(input, EMAIL_LENGTH)).toLowerCase();
   if (!/^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/.test(email)) throw new Refusal('INVALID_EMAIL');
   return email;
 }

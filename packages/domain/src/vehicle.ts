@@ -33,7 +33,11 @@ export function assertModelYear(year: number, now: Date): void {
 
 /** `ABC-123` stays as typed. Arabic letters stand apart, as on the plate: `س ص ع 1234`. */
 export function readPlate(input: unknown): string {
-  const typed = withLatinDigits(readText(input, PLATE_LENGTH)).toUpperCase();
+  // Pasted plates keep their letters apart with non-joiners, or with the letters' isolated forms.
+  const plain = readText(input, PLATE_LENGTH)
+    .normalize('NFKC')
+    .replace(/\u200C/g, '');
+  const typed = withLatinDigits(plain).toUpperCase();
   if (!/\d/.test(typed) || /[^\dA-Zء-ي\s|./-]/.test(typed)) throw new Refusal('INVALID_PLATE');
   if (!/[ء-ي]/.test(typed)) return typed;
   const compact = typed.replace(/ـ/g, '').replace(/(\d)\s(?=\d)/g, '$1');
