@@ -16,6 +16,7 @@ import { FileContents } from './files/file-contents';
 import { DiskFileStore, FileStore } from './files/file-store';
 import { FilesController } from './files/files.controller';
 import { FilesService } from './files/files.service';
+import { OpenUploads } from './files/open-uploads';
 import { HealthController } from './health/health.controller';
 import { History } from './history/history';
 import { RequestPipe } from './http/validation';
@@ -51,6 +52,7 @@ export class PlatformModule {
       Tokens,
       Audit,
       FilesService,
+      OpenUploads,
     ];
     return {
       module: PlatformModule,

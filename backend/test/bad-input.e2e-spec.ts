@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { request } from 'node:http';
 import { gzipSync } from 'node:zlib';
 import {
   MAX_BODY_DEPTH,
@@ -5,6 +7,7 @@ import {
   MAX_COMMANDS_OF_A_KIND_PER_DAY,
   MAX_PHOTO_MEGABYTES,
   MAX_PHOTO_MEGAPIXELS,
+  MAX_PHOTOS_AT_ONCE,
   MAX_PHOTOS_PER_HOUR,
 } from '@intercity/domain/limits';
 import { MAX_AWAITED_TRANSFERS } from '@intercity/domain/top-ups';
@@ -17,6 +20,7 @@ import { isLongRun, report } from './support/long-run';
 import { blankImage, somePhoto } from './support/photos';
 import { describeOnPostgres } from './support/test-server';
 import { SOME_VEHICLE } from './support/trip-examples';
+import { until } from './support/until';
 import { privateDetailsIn } from './world/private-details';
 
 const target = useTarget();
@@ -78,6 +82,24 @@ describe('the stated limit holds for', () => {
 
     const two = upload(await somePhoto()).attach('file', await somePhoto(), 'second.jpg');
     expect((await refused(two)).code).toBe('MALFORMED_REQUEST');
+  });
+
+  test('photos under way at once, until their sender gives up', async () => {
+    const { url, token } = target.clients.customer;
+    const headers = {
+      Authorization: `Bearer ${token}`,
+      'Content-Type': 'multipart/form-data; boundary=b',
+    };
+    const stalled = Array.from({ length: MAX_PHOTOS_AT_ONCE + 1 }, () =>
+      request(`${url}/photos`, { method: 'POST', headers }),
+    );
+    for (const each of stalled) each.write('--b\r\n');
+
+    const [answer] = await Promise.any(stalled.map((each) => once(each, 'response')));
+    for (const each of stalled) each.destroy();
+
+    expect(answer.statusCode).toBe(429);
+    await until(async () => ok(upload(await somePhoto())));
   });
 
   test('photos in an hour', async () => {

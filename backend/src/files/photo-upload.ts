@@ -14,6 +14,7 @@ import multer, { MulterError } from 'multer';
 import { promisify } from 'node:util';
 import type { CallerRequest } from '../access/caller';
 import { type RateLimit, RateLimiter } from '../rate-limits/rate-limiter';
+import { OpenUploads } from './open-uploads';
 import { encodePhoto, type Photo } from './photo-encoding';
 
 export interface PhotoRequest extends CallerRequest {
@@ -37,12 +38,17 @@ function refuseForm(error: unknown): never {
 /** A guard, so that a slow upload has arrived and been checked before any transaction opens. */
 @Injectable()
 class PhotoGuard implements CanActivate {
-  constructor(private readonly limiter: RateLimiter) {}
+  constructor(
+    private readonly limiter: RateLimiter,
+    private readonly openUploads: OpenUploads,
+  ) {}
 
   async canActivate(context: ExecutionContext): Promise<boolean> {
     const http = context.switchToHttp();
     const request = http.getRequest<PhotoRequest>();
-    await this.limiter.spend(UPLOADS, String(request.caller?.id));
+    const senderId = String(request.caller?.id);
+    this.openUploads.admit(senderId, http.getResponse());
+    await this.limiter.spend(UPLOADS, senderId);
     await parseForm(request, http.getResponse()).catch(refuseForm);
     request.photo = await encodePhoto(request.file?.buffer);
     return true;

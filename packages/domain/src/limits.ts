@@ -23,6 +23,7 @@ export const MAX_BODY_KILOBYTES = 100;
 export const MAX_BODY_DEPTH = 8;
 export const MAX_PHOTO_MEGABYTES = 15;
 export const MAX_PHOTO_MEGAPIXELS = 64;
+export const MAX_PHOTOS_AT_ONCE = 16;
 export const MAX_PHOTOS_PER_HOUR = 200;
 /** Long enough to come back to a draft listing. */
 export const UNUSED_PHOTO_DAYS = 30;
