@@ -7,7 +7,6 @@ export async function signIn(phone: Phone, server: Server, number: string, newNa
   await phone.fill(t('common.signIn.phone'), number);
   await phone.tap(t('common.signIn.sendCode'));
   await phone.fill(t('common.signIn.code'), await server.codeSentTo(number));
-  await phone.tap(t('common.signIn.verify'));
   if (!newName) return;
   await phone.fill(t('common.signIn.name'), newName);
   await phone.tap(t('common.continue'));

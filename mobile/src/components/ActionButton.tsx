@@ -1,3 +1,4 @@
+import { ApiError } from '@intercity/api-client';
 import type { ReactNode } from 'react';
 import { useIsOnline } from '../api/socket';
 import { type Action, useAction } from '../hooks/useAction';
@@ -17,11 +18,13 @@ export const SubmitButton = ({
   ...button
 }: Appearance & { action: Action }): ReactNode => {
   const isOnline = useIsOnline();
+  const offersRetry = action.error instanceof ApiError && action.error.isRetryable;
   return (
     <Stack gap="sm" grow={grow}>
-      <ErrorCallout error={action.error} onRetry={isOnline ? action.run : undefined} />
+      <ErrorCallout error={action.error} />
       <Button
         {...button}
+        {...(offersRetry && { icon: 'refresh', label: t('common.retry') })}
         onPress={action.run}
         isBusy={action.isPending}
         disabledReason={isOnline ? disabledReason : t('common.offline.needed')}

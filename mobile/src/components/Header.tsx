@@ -3,10 +3,11 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsOnline } from '../api/socket';
 import { t } from '../i18n';
+import { tints } from '../theme/colors';
 import { space } from '../theme/metrics';
+import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Row, Stack } from './Layout';
-import { Pill } from './Pill';
 import { Text } from './Text';
 
 export interface HeaderProps {
@@ -17,28 +18,41 @@ export interface HeaderProps {
   onBack?(): void;
 }
 
+const OfflineStrip = (): ReactNode => (
+  <Row role="status" gap="xs" style={styles.offline}>
+    <Icon name="cloud-offline" size={14} tone="danger" />
+    <Text variant="label" tone="danger">
+      {t('common.offline.badge')}
+    </Text>
+  </Row>
+);
+
 export const Header = ({ title, subtitle, actions, onBack }: HeaderProps): ReactNode => {
   const isOnline = useIsOnline();
   const { top } = useSafeAreaInsets();
   return (
-    <Row style={[styles.header, { paddingTop: top + space.md }]}>
-      {onBack && <IconButton icon="chevron-back" label={t('common.back')} onPress={onBack} />}
-      <Stack gap="none" grow>
-        <Text role="heading" variant={onBack ? 'heading' : 'title'} numberOfLines={2}>
-          {title}
-        </Text>
-        {subtitle !== undefined && (
-          <Text variant="caption" numberOfLines={2}>
-            {subtitle}
+    <>
+      {' '}
+      <Row style={[styles.header, { paddingTop: top + space.md }]}>
+        {onBack && <IconButton icon="chevron-back" label={t('common.back')} onPress={onBack} />}
+        <Stack gap="none" grow>
+          <Text role="heading" variant={onBack ? 'heading' : 'title'} numberOfLines={2}>
+            {title}
           </Text>
-        )}
-      </Stack>
-      {!isOnline && <Pill tone="danger" icon="cloud-offline" label={t('common.offline.badge')} />}
-      {actions}
-    </Row>
+          {subtitle !== undefined && (
+            <Text variant="caption" numberOfLines={2}>
+              {subtitle}
+            </Text>
+          )}
+        </Stack>
+        {actions}
+      </Row>
+      {!isOnline && <OfflineStrip />}
+    </>
   );
 };
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: space.gutter, paddingBottom: space.sm },
+  offline: { justifyContent: 'center', backgroundColor: tints.danger.fill },
 });

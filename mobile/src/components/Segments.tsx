@@ -45,6 +45,11 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  segment: { flex: 1, paddingHorizontal: space.xs, borderRadius: radius.control },
+  segment: {
+    flexGrow: 1,
+    flexShrink: 1,
+    paddingHorizontal: space.xs,
+    borderRadius: radius.control,
+  },
   selected: { backgroundColor: colors.text },
 });

@@ -113,8 +113,9 @@ const CATALOGUE_FORMATS = {
   clock: formatClock,
   moment: formatDateTime,
   duration: formatDuration,
+  hours: (count: number) => t('common.units.hours', { count }),
   place: formatPlace,
-  ltr: leftToRight,
+  phone: formatPhone,
   isolated,
 };
 

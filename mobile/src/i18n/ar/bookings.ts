@@ -4,8 +4,8 @@ import type { Translation } from '../translation';
 
 export const bookings: Translation<typeof english, typeof BOOKINGS_ERRORS> = {
   status: {
-    pending: 'بانتظار الرد',
-    accepted: 'مقبول',
+    pending: 'في انتظار الرد',
+    accepted: 'مؤكَّد',
     declined: 'مرفوض',
     cancelled: 'ملغى',
     completed: 'مكتمل',
@@ -22,7 +22,7 @@ export const bookings: Translation<typeof english, typeof BOOKINGS_ERRORS> = {
     seatsLeft_many: '{{count}} مقعدًا متاحًا',
     seatsLeft_other: '{{count}} مقعد متاح',
     soldOut: 'اكتملت المقاعد',
-    length: 'حوالي {{km}} كم، {{minutes, duration}}',
+    length: 'حوالي {{km}} كم · {{minutes, duration}}',
     book: 'احجز مقعدك',
     booked: 'لديك حجز في هذه الرحلة.',
     openTicket: 'افتح تذكرتك',
@@ -31,22 +31,22 @@ export const bookings: Translation<typeof english, typeof BOOKINGS_ERRORS> = {
   },
   split: {
     title: 'كيف تُقسَّم التكلفة؟',
-    whenFull: 'عند اكتمال المقاعد',
+    whenFull: 'عند اكتمال العدد',
     cost: 'البنزين والاستهلاك والكارتة (تقديري)',
     statedCost: 'تكلفة الرحلة كما حددها السائق',
     seat: 'نصيب كل مقعد',
     driver: 'نصيب السائق',
     saving: 'توفّر {{saving, pounds}} مقارنة بالسفر وحدك بسيارتك.',
     shared: 'تكلفة مشتركة',
-    sharedHint: 'كلما زاد الركاب قلّ السعر. نحجز الحد الأقصى من محفظتك، ونردّ لك الفرق عند الوصول.',
+    sharedHint: 'كلما زاد الركاب قلّ السعر. نعلّق أقصى سعر من محفظتك، ونعيد لك الفرق عند الوصول.',
     most: 'أقصى سعر للمقعد',
     now: 'نصيب المقعد الآن',
-    ifFull: 'إذا اكتملت السيارة',
+    ifFull: 'إذا اكتمل العدد',
   },
   terms: {
     title: 'إذا تغيّرت خطتك',
     freeUntil: 'الإلغاء مجاني حتى {{until, moment}}، وبعدها تسترد {{percent}}%.',
-    late: 'الرحلة خلال {{hours}} ساعة، فإذا ألغيت بعد القبول تسترد {{percent}}%.',
+    late: 'الرحلة خلال {{hours}} ساعة، فإذا ألغيت بعد تأكيد الحجز تسترد {{percent}}%.',
     always:
       'تسترد المبلغ كله إذا لم يُقبل طلبك، أو ألغى السائق، أو غيّر الموعد أو مكان اللقاء أو السيارة، أو تأخر {{minutes}} دقيقة.',
   },
@@ -103,7 +103,7 @@ export const bookings: Translation<typeof english, typeof BOOKINGS_ERRORS> = {
     receipt: 'الإيصال',
     seatPrice: 'سعر المقعد',
     ownSeats: 'المقاعد على حسابك',
-    held: 'المحجوز من محفظتك',
+    held: 'المعلّق من محفظتك',
     returned: 'عاد إلى محفظتك',
     paid: 'دفعت',
   },
@@ -124,12 +124,12 @@ export const bookings: Translation<typeof english, typeof BOOKINGS_ERRORS> = {
   },
   companions: {
     title: 'قسّم الحساب مع مرافقيك',
-    hint: 'أرسل لكل مرافق رابطًا ليدفع ثمن مقعده. كلما دفع أحدهم عاد {{price, pounds}} إلى محفظتك.',
+    hint: 'أرسل لكل مرافق دعوة ليدفع ثمن مقعده. كلما دفع أحدهم عاد {{price, pounds}} إلى محفظتك.',
     invite: 'أرسل دعوة لمرافق',
     paid: 'تم الدفع',
-    waiting: 'الرابط {{number}}: لم يُدفع بعد',
+    waiting: 'الدعوة {{number}}: في انتظار الدفع',
     shareAgain: 'أعد الإرسال',
-    withdraw: 'ألغِ الرابط',
+    withdraw: 'ألغِ الدعوة',
     bookedBy: 'الحجز باسم {{name, isolated}}',
     message:
       'حجزت لنا: {{route}}، {{departAt, moment}}. ثمن مقعدك {{price, pounds}}. ادفعه من هنا:',
@@ -140,8 +140,8 @@ export const bookings: Translation<typeof english, typeof BOOKINGS_ERRORS> = {
     pending: 'لم يقبل السائق الطلب بعد. إذا لم يقبله يعود المبلغ إليك.',
     onlyBooker: 'إلغاء الحجز بيد {{name, isolated}} فقط.',
     accept: 'ادفع ثمن مقعدك',
-    unusable: 'لا يمكن استخدام هذا الرابط',
-    withdrawn: 'ربما تم سحبه. اطلب من مرافقك رابطًا جديدًا.',
+    unusable: 'هذه الدعوة لم تعد متاحة',
+    withdrawn: 'ربما أُلغيت. اطلب من مرافقك دعوة جديدة.',
   },
   request: {
     timeLeft: 'الوقت المتبقي للرد: {{left}}',
@@ -161,7 +161,8 @@ export const bookings: Translation<typeof english, typeof BOOKINGS_ERRORS> = {
       'طلب حجز جديد من {{fromPlaceId, place}} إلى {{toPlaceId, place}}، {{departAt, moment}}. عدد المقاعد: {{seats}}.',
     booking_made:
       'حجز جديد من {{fromPlaceId, place}} إلى {{toPlaceId, place}}، {{departAt, moment}}. عدد المقاعد: {{seats}}.',
-    booking_waiting: 'راكب إلى {{toPlaceId, place}} ينتظر ردّك. تنتهي المهلة {{answerBy, clock}}.',
+    booking_waiting:
+      'راكب إلى {{toPlaceId, place}} ينتظر ردّك. تنتهي المهلة الساعة {{answerBy, clock}}.',
     booking_withdrawn: 'سحب راكب طلبه إلى {{toPlaceId, place}} يوم {{departAt, date}}.',
     booking_cancelled:
       'ألغى راكب حجزه إلى {{toPlaceId, place}} يوم {{departAt, date}}، وعادت مقاعده متاحة.',
@@ -169,11 +170,11 @@ export const bookings: Translation<typeof english, typeof BOOKINGS_ERRORS> = {
       'ألغى راكب حجزه إلى {{toPlaceId, place}} متأخرًا، فوصلك {{earning, money}}.',
     booking_accepted: 'تم تأكيد حجزك إلى {{toPlaceId, place}}، {{departAt, moment}}.',
     booking_declined:
-      'اعتذر السائق عن طلبك إلى {{toPlaceId, place}} وأعدنا لك {{refund, money}}. شاهد رحلات أخرى.',
+      'اعتذر السائق عن طلبك إلى {{toPlaceId, place}} وأعدنا لك {{refund, money}}. اختر رحلة أخرى.',
     booking_lapsed:
-      'لم يرد السائق على طلبك إلى {{toPlaceId, place}} وأعدنا لك {{refund, money}}. شاهد رحلات أخرى.',
+      'لم يرد السائق على طلبك إلى {{toPlaceId, place}} وأعدنا لك {{refund, money}}. اختر رحلة أخرى.',
     booking_no_room:
-      'نفدت المقاعد إلى {{toPlaceId, place}} وأعدنا لك {{refund, money}}. شاهد رحلات أخرى.',
+      'نفدت المقاعد إلى {{toPlaceId, place}} وأعدنا لك {{refund, money}}. اختر رحلة أخرى.',
     booking_called_off:
       'تم إلغاء حجزكم المشترك إلى {{toPlaceId, place}} وأعدنا لك {{refund, money}}.',
     companion_paid: 'دفع مرافقك ثمن مقعده إلى {{toPlaceId, place}}، فعاد إليك {{refund, money}}.',
@@ -187,7 +188,7 @@ export const bookings: Translation<typeof english, typeof BOOKINGS_ERRORS> = {
       'بدأ السائق رحلتك إلى {{toPlaceId, place}} مبكرًا. موعد حجزك {{departAt, moment}}، فتواصل معه.',
     ride_completed: 'حمدًا لله على سلامتك في {{toPlaceId, place}}. دفعت {{paid, money}}.',
     ride_cancelled:
-      'تم إلغاء رحلتك إلى {{toPlaceId, place}} وأعدنا لك {{refund, money}}. شاهد رحلات أخرى.',
+      'تم إلغاء رحلتك إلى {{toPlaceId, place}} وأعدنا لك {{refund, money}}. اختر رحلة أخرى.',
   },
   errors: {
     OWN_TRIP: 'لا يمكنك حجز مقعد في رحلتك.',

@@ -11,10 +11,10 @@ export const ratings: Translation<typeof english, typeof RATINGS_ERRORS> = {
     vehicleLicence: 'رخصة السيارة',
   },
   reviews: 'التقييمات',
-  more: 'تقييمات أخرى',
+  more: 'اعرض المزيد',
   none: {
     title: 'لا توجد تقييمات بعد',
-    message: 'التقييمات تأتي فقط من رحلات وإيجارات اكتملت، ولم يصل أي تقييم حتى الآن.',
+    message: 'لا يقيّم هنا إلا من أكمل رحلة أو إيجارًا.',
   },
   prompt: 'كيف كانت تجربتك مع {{name, isolated}}؟',
   yours: 'تقييمك',
@@ -26,7 +26,7 @@ export const ratings: Translation<typeof english, typeof RATINGS_ERRORS> = {
   stars_other: '{{count}} نجمة',
   comment: 'تعليق',
   commentHint: 'يظهر تعليقك بعد أن يقيّم كلٌّ منكما الآخر، أو بعد {{days}} أيام.',
-  send: 'إرسال التقييم',
+  send: 'أرسل التقييم',
   given: 'قيّمت {{name, isolated}}',
   notices: { rating_received: 'وصلك تقييم جديد.' },
   errors: {

@@ -28,8 +28,8 @@ export const search: Translation<typeof english, typeof SEARCH_ERRORS> = {
       riding: 'رحلتك القادمة',
       pending: 'في انتظار رد السائق',
       driving: 'أنت السائق',
-      asked: 'طلب حجز ينتظر ردك',
-      started: 'على الطريق الآن',
+      asked: 'طلب حجز ينتظر ردّك',
+      started: 'في الطريق الآن',
     },
   },
   form: {
@@ -53,14 +53,14 @@ export const search: Translation<typeof english, typeof SEARCH_ERRORS> = {
     many: '{{trips}}+ رحلات',
     fromPrice: '{{trips}}، بدءًا من {{price, pounds}}',
   },
-  sorts: { time: 'الأبكر', price: 'الأرخص', rating: 'الأعلى تقييمًا' },
+  sorts: { time: 'الأقرب موعدًا', price: 'الأرخص', rating: 'الأعلى تقييمًا' },
   filters: {
     title: 'تصفية النتائج',
     timeOfDay: 'وقت التحرك',
     times: {
       night: 'قبل 6 صباحًا',
-      morning: 'من 6 ص للظهر',
-      afternoon: 'من الظهر لـ 6 م',
+      morning: 'من 6 ص إلى الظهر',
+      afternoon: 'من الظهر إلى 6 م',
       evening: 'بعد 6 مساءً',
     },
     maxPrice: 'أعلى سعر للمقعد',
@@ -69,11 +69,10 @@ export const search: Translation<typeof english, typeof SEARCH_ERRORS> = {
     sharedCost: 'تكلفة مشتركة',
     apply: 'اعرض الرحلات',
     clear: 'إلغاء التصفية',
-    noMatch: 'لا رحلات بهذه المواصفات',
+    noMatch: 'لا توجد رحلات بهذه المواصفات',
     noMatchHint: 'قلّل الشروط، أو جرّب يومًا آخر.',
   },
   card: {
-    about: '{{minutes, duration}} تقريبًا',
     perSeat: 'للمقعد',
     perSeatAtMost: 'بحد أقصى',
     sharedCost: 'السعر يقل مع كل راكب',
@@ -92,16 +91,16 @@ export const search: Translation<typeof english, typeof SEARCH_ERRORS> = {
   },
   empty: {
     title: 'لا توجد رحلات بعد',
-    message: 'فعّل التنبيه، ونبلغك أول ما يتوفر مقعد في هذا اليوم.',
-    butNearby: 'ليس على هذا الخط بالضبط، لكن بالأسفل رحلات من مدن قريبة.',
+    message: 'فعّل التنبيه، وسنخبرك فور توفّر مقعد في هذا اليوم.',
+    butNearby: 'لكن وجدنا لك رحلات من مدن قريبة، تجدها بالأسفل.',
     otherDays: 'أيام فيها رحلات',
   },
   alerts: {
     title: 'تنبيهات الرحلات',
-    about: 'نبلغك أول ما يتوفر مقعد',
+    about: 'نخبرك فور توفّر مقعد',
     set: 'نبّهني',
     setForNew: 'نبّهني بالرحلات الجديدة',
-    isOn: 'التنبيه مفعّل. سنبلغك عند نشر رحلة أو توفر مقعد في هذا اليوم.',
+    isOn: 'التنبيه مفعّل. سنخبرك عند نشر رحلة أو توفر مقعد في هذا اليوم.',
     remove: 'إلغاء التنبيه',
     none: 'لا توجد تنبيهات',
     noneHint: 'إذا بحثت ولم تجد رحلة تناسبك، اضغط «نبّهني».',
@@ -127,7 +126,7 @@ export const search: Translation<typeof english, typeof SEARCH_ERRORS> = {
   },
   notices: {
     ride_alert_matched:
-      'وجدنا لك مكانًا من {{fromPlaceId, place}} إلى {{toPlaceId, place}} يوم {{departAt, date}} الساعة {{departAt, clock}}.',
+      'وجدنا لك مقعدًا من {{fromPlaceId, place}} إلى {{toPlaceId, place}} يوم {{departAt, date}} الساعة {{departAt, clock}}.',
   },
   errors: {
     ALERT_DATE_PASSED: 'اختر اليوم أو يومًا بعده.',

@@ -13,7 +13,7 @@ export const tracking: Translation<typeof english, typeof TRACKING_ERRORS> = {
     title: 'نحتاج موقعك في هذه الرحلة',
     denied:
       'ركابك وأهلهم يتابعون السيارة ليطمئنوا، لذلك لا تبدأ الرحلة بدون موقعك. نشاركه فقط من بداية الرحلة حتى نهايتها.',
-    switchedOff: 'خدمة الموقع مغلقة على هاتفك. شغّلها ليتابع ركابك السيارة، ثم حاول مرة أخرى.',
+    switchedOff: 'خدمة الموقع مغلقة على موبايلك. شغّلها ليتابع ركابك السيارة، ثم حاول مرة أخرى.',
     openSettings: 'افتح الإعدادات',
     showHow: 'كيف أسمح بالموقع؟',
     inBrowser: 'اضغط الأيقونة بجانب عنوان الصفحة، واسمح بالموقع، ثم حاول مرة أخرى.',
@@ -37,16 +37,16 @@ export const tracking: Translation<typeof english, typeof TRACKING_ERRORS> = {
     allow: 'شارك موقعي',
   },
   share: {
-    start: 'مشاركة',
+    start: 'شارك الرحلة',
     message: 'تابع رحلتي لحظة بلحظة: {{route}}',
     active: 'كل من معه رابطك يمكنه متابعة السيارة حتى ساعتين بعد نهاية الرحلة.',
     stop: 'إيقاف المشاركة',
-    stopped: 'توقف رابطك عن العمل',
+    stopped: 'أوقفنا المشاركة، ولم يعد الرابط يعمل',
   },
   sos: {
     call: 'النجدة {{number}}',
     waiting: 'سنبلغ فريقنا فور عودة الاتصال. مكالمة {{number}} لا تحتاج إنترنت.',
-    delivered: 'وصلت استغاثتك إلى فريقنا. لو كنت في خطر فابقَ على الخط مع {{number}}.',
+    delivered: 'وصلت استغاثتك إلى فريقنا. إذا كنت في خطر فابقَ على الخط مع {{number}}.',
     refused: 'لم نتمكن من إبلاغ فريقنا عن هذه الرحلة. اتصل على {{number}}.',
   },
   reminders: {
@@ -57,7 +57,7 @@ export const tracking: Translation<typeof english, typeof TRACKING_ERRORS> = {
     },
     booking: {
       title: 'اقترب موعد سفرك',
-      message: 'كن عند نقطة اللقاء في {{placeId, place}} قبل الساعة {{at, clock}}.',
+      message: 'كن عند مكان اللقاء في {{placeId, place}} قبل الساعة {{at, clock}}.',
     },
     rental: {
       title: 'اقترب موعد تسليم السيارة',

@@ -96,7 +96,7 @@ export const common = {
     phoneHint: 'We will text you a six-digit code.',
     sendCode: 'Send code',
     codeTitle: 'Enter your code',
-    codeSent: 'We sent it to {{phone, ltr}}. It works for five minutes.',
+    codeSent: 'We sent it to {{phone, phone}}. It works for five minutes.',
     code: 'Six-digit code',
     verify: 'Sign in',
     resend: 'Send a new code',

@@ -65,7 +65,6 @@ export const search = {
     noMatchHint: 'Try fewer filters, or another day.',
   },
   card: {
-    about: '~{{minutes, duration}}',
     perSeat: 'per seat',
     perSeatAtMost: 'at most',
     sharedCost: 'Price falls as the car fills',

@@ -71,11 +71,12 @@ export const trips = {
     notesExample: 'I take the desert road and stop once for coffee.',
     publish: 'Publish trip',
     publishAll: 'Publish trips',
-    posted: 'Published: {{trips}}',
+    posted: 'Your trip is live. We will tell you when someone books.',
+    postedAll: 'Published {{trips}}. We will tell you when someone books.',
   },
   price: {
     perSeat: 'Price per seat',
-    mostPerSeat: 'The most a seat pays',
+    mostPerSeat: 'Highest price per seat',
     levels: {
       low: 'We suggest {{suggested, pounds}}. For less, you bear more of the cost.',
       fair: 'A fair price. We suggest {{suggested, pounds}}.',
@@ -121,7 +122,7 @@ export const trips = {
     booked: '{{taken}} of {{total}} booked',
     getsIn: 'In: {{name, isolated}} · {{seats}}',
     getsOut: 'Out: {{name, isolated}} · {{seats}}',
-    timeline: 'History',
+    timeline: 'Timeline',
     start: 'Start trip',
     complete: 'Complete trip',
     edit: 'Edit trip',
@@ -193,8 +194,8 @@ export const trips = {
     color: 'Colour',
     examples: { make: 'Hyundai', model: 'Elantra', year: '2020', color: 'Silver' },
     plate: 'Plate letters and digits',
-    plateHint: 'Only passengers whom you accept see it.',
-    seats: 'Seats, with yours',
+    plateHint: 'Only passengers you accept can see it.',
+    seats: 'Seats, including yours',
   },
   notices: {
     trip_reminder:

@@ -1,4 +1,5 @@
 import { readSignInCode } from '@intercity/domain/phone';
+import { attempt, Refusal } from '@intercity/domain/refusal';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { requestCode, signIn } from '../../api/account';
@@ -20,7 +21,12 @@ interface CodeScreenProps {
 
 export const CodeScreen = ({ phone, onChangePhone }: CodeScreenProps): ReactNode => {
   const form = useForm({ code: '' }, { code: readSignInCode });
-  const verify = useAction(() => form.submit(({ code }) => signIn(phone, code)));
+  const verify = useAction(() => form.submit((typed) => signIn(phone, typed.code)));
+  const code = form.bind('code');
+  const verifyWhenComplete = (typed: string): void => {
+    code.onChange(typed);
+    if (!(attempt(() => readSignInCode(typed)) instanceof Refusal)) verify.run();
+  };
   const resend = async (): Promise<void> => {
     await requestCode(phone);
     showToast(t('common.signIn.resent'));
@@ -34,7 +40,8 @@ export const CodeScreen = ({ phone, onChangePhone }: CodeScreenProps): ReactNode
       <Text tone="muted">{t('common.signIn.codeSent', { phone })}</Text>
       <Card>
         <TextField
-          {...form.bind('code')}
+          {...code}
+          onChange={verifyWhenComplete}
           label={t('common.signIn.code')}
           inputMode="numeric"
           autoComplete="one-time-code"

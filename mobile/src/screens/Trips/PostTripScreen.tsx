@@ -79,15 +79,15 @@ const Posting = ({ route, navigation, fresh }: Props & { fresh: Progress }): Rea
     navigation.replace('PostTrip');
   };
 
+  const isSingle = !form.values.returnAt && !form.values.repeat;
   const trips = t('trips.count', { count: ifValid(() => departuresIn(form.values).length) ?? 1 });
   const post = (): Promise<void> =>
     form.submit(async (body) => {
       await postTrip({ body });
       unfinished.setState({ saved: undefined });
-      showToast(t('trips.post.posted', { trips }));
+      showToast(isSingle ? t('trips.post.posted') : t('trips.post.postedAll', { trips }));
       navigation.popTo('MyTrips', { role: 'driving', when: 'upcoming' });
     });
-  const isSingle = !form.values.returnAt && !form.values.repeat;
 
   return (
     <TripFlow

@@ -11,7 +11,14 @@ import { PersonRow } from '../../../components/PersonRow';
 import { Pill } from '../../../components/Pill';
 import { Text } from '../../../components/Text';
 import { t } from '../../../i18n';
-import { formatClock, formatDate, formatPlace, formatPounds, isolated } from '../../../i18n/format';
+import {
+  formatClock,
+  formatDate,
+  formatDuration,
+  formatPlace,
+  formatPounds,
+  isolated,
+} from '../../../i18n/format';
 import type { Search } from '../../../storage/recentSearches';
 import { typography } from '../../../theme/typography';
 import { RouteRail } from '../RouteRail';
@@ -24,14 +31,14 @@ interface TripCardProps {
 interface StopLineProps {
   at: Instant;
   placeId: string;
-  isOnLaterDay?: boolean;
+  note?: string;
 }
 
-const StopLine = ({ at, placeId, isOnLaterDay }: StopLineProps): ReactNode => (
+const StopLine = ({ at, placeId, note }: StopLineProps): ReactNode => (
   <Row wrap style={styles.stop}>
     <Text variant="heading">{formatClock(at)}</Text>
     <Text variant="strong">{formatPlace(placeId)}</Text>
-    {isOnLaterDay && <Text variant="caption">{formatDate(at)}</Text>}
+    {note !== undefined && <Text variant="caption">{note}</Text>}
   </Row>
 );
 
@@ -42,10 +49,12 @@ const Highlights = ({ trip, search }: TripCardProps): ReactNode => {
     );
   return (
     <Row wrap>
+      <Text variant="label" tone={trip.seatsLeft === 1 ? 'warning' : 'plain'}>
+        {t('search.card.seatsLeft', { count: trip.seatsLeft })}
+      </Text>
+      <Text variant="caption">{trip.carName}</Text>
       {distancePill(trip.fromDistanceKm, search.originPlaceId)}
       {distancePill(trip.toDistanceKm, search.destPlaceId)}
-      <Pill icon="person" label={t('search.card.seatsLeft', { count: trip.seatsLeft })} />
-      <Pill icon="car" label={trip.carName} />
       {trip.autoAccept && <Pill tone="accent" icon="flash" label={t('trips.rules.autoAccept')} />}
       {trip.womenOnly && <Pill tone="accent" icon="woman" label={t('trips.rules.womenOnly')} />}
       {trip.verifiedOnly && <Pill icon="shield-checkmark" label={t('trips.rules.verifiedOnly')} />}
@@ -61,6 +70,7 @@ export const TripCard = ({ trip, search }: TripCardProps): ReactNode => {
   const me = useMe();
   const { id: tripId, fromPlaceId, toPlaceId, departAt, arriveAt } = trip;
   const minutes = Math.round((Date.parse(arriveAt) - Date.parse(departAt)) / MINUTE);
+  const isOnLaterDay = dateOf(arriveAt) !== dateOf(departAt);
   const open = (): void =>
     trip.driverId === me.id
       ? navigate('DriverTrip', { tripId })
@@ -81,8 +91,7 @@ export const TripCard = ({ trip, search }: TripCardProps): ReactNode => {
           </Row>
           <Row>
             <Text variant="caption" numberOfLines={1} grow>
-              {t('search.card.about', { minutes })}
-              {trip.pickupText && ` · ${isolated(trip.pickupText)}`}
+              {isolated(trip.pickupText)}
             </Text>
             <Text variant="caption">
               {t(trip.sharedCost === null ? 'search.card.perSeat' : 'search.card.perSeatAtMost')}
@@ -91,7 +100,7 @@ export const TripCard = ({ trip, search }: TripCardProps): ReactNode => {
           <StopLine
             at={arriveAt}
             placeId={toPlaceId}
-            isOnLaterDay={dateOf(arriveAt) !== dateOf(departAt)}
+            note={isOnLaterDay ? formatDate(arriveAt) : formatDuration(minutes)}
           />
         </Stack>
       </Row>

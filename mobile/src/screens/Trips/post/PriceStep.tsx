@@ -60,6 +60,10 @@ const Prices = ({ form, stops }: StepProps & { stops: Stop[] }): ReactNode => {
     guide.data && tripCost(guide.data, km, ifValid(() => readTolls(draft.tolls)) ?? pounds(0));
   const { value: sharedCost, ...sharing } = form.bind('sharedCost');
   const isShared = sharedCost !== null;
+  const shareEstimate = (): void => sharing.onChange(String(cost?.total ?? ''));
+  // On a slow connection, sharing can be switched on before the estimate arrives.
+  const shareIfEmpty = useEffectEvent(() => sharedCost === '' && shareEstimate());
+  useEffect(() => void shareIfEmpty(), [guide.data]);
 
   return (
     <>
@@ -70,10 +74,12 @@ const Prices = ({ form, stops }: StepProps & { stops: Stop[] }): ReactNode => {
       {cost && (
         <Suggestion form={form} suggested={suggestedSeatPrice(cost.total, draft.seatsTotal)} />
       )}
-      <Card>
-        <ExpectedEarnings draft={draft} />
-        <Text variant="caption">{t('trips.price.afterFee', { percent: FEE_PERCENT })}</Text>
-      </Card>
+      {seatChargeWith(1, draft) !== undefined && (
+        <Card>
+          <ExpectedEarnings draft={draft} />
+          <Text variant="caption">{t('trips.price.afterFee', { percent: FEE_PERCENT })}</Text>
+        </Card>
+      )}
       <Toggle
         label={t('trips.price.share')}
         hint={t('trips.price.shareHint')}
