@@ -7,7 +7,7 @@ export { expect };
 export * from '../../admin/src/i18n';
 
 /** One operator's console, driven by the words on it as a phone is. */
-export class Desk extends Phone {
+class Desk extends Phone {
   constructor(
     page: Page,
     private readonly origin: string,

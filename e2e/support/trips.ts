@@ -2,7 +2,7 @@ import type { Api, NewTrip } from '@intercity/api-client';
 import { CAIRO_TO_ALEXANDRIA, SOME_VEHICLE } from '../../backend/test/support/trip-examples';
 import type { Server } from './server';
 
-export function addVehicle(owner: Api) {
+function addVehicle(owner: Api) {
   return owner.call('addVehicle', { body: SOME_VEHICLE });
 }
 

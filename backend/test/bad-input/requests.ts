@@ -5,7 +5,7 @@ import type { Input } from '../world/send';
 import type { World } from '../world/world';
 import { allowedValuesIn, MARKUP, wrongValue } from './values';
 
-export interface Change {
+interface Change {
   path: string[];
   value: unknown;
 }

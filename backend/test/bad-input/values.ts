@@ -33,7 +33,7 @@ export const wrongValue = fc.constantFrom<unknown>(
   ...['_', `NaN_${NIL}`, `${'9'.repeat(30)}_${NIL}`, '1_1'],
 );
 
-export const notAPhoto = fc.oneof(
+const notAPhoto = fc.oneof(
   fc.uint8Array({ maxLength: 200 }).map((bytes) => Buffer.from(bytes)),
   fc
     .constantFrom(

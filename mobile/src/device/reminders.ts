@@ -49,7 +49,7 @@ async function replaceAll(appointments: Appointment[]): Promise<void> {
 }
 
 /** One change at a time, or two that overlap would each schedule the same reminder. */
-export function scheduleReminders(appointments: Appointment[]): Promise<unknown> {
+function scheduleReminders(appointments: Appointment[]): Promise<unknown> {
   scheduling = Promise.allSettled([scheduling.then(() => replaceAll(appointments))]);
   return scheduling;
 }

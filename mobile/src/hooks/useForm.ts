@@ -9,7 +9,7 @@ import {
 import { problemText } from '../i18n/problems';
 
 /** For any field, the domain's reader: it returns the clean value or throws a `Refusal`. */
-export type Readers<Typed> = {
+type Readers<Typed> = {
   [Name in keyof Typed]?: (value: Typed[Name], all: Typed) => unknown;
 };
 
