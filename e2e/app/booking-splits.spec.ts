@@ -23,7 +23,7 @@ test('two friends split a shared-cost trip, get the difference back and book aga
     },
   );
 
-  await booker.seesFact(t('bookings.split.most'), formatPounds(400));
+  await booker.seesFact(t('trips.price.mostPerSeat'), formatPounds(400));
   await booker.seesFact(t('bookings.split.now'), formatPounds(267));
   await booker.seesFact(t('bookings.split.ifFull'), formatPounds(200));
   await booker.text(t('bookings.split.saving', { saving: 600 })).scrollIntoViewIfNeeded();

@@ -108,7 +108,7 @@ test('a renter narrows cars by place, dates and filters, and keeps them offline'
   await phone.text(t('cars.search.nearby')).scrollIntoViewIfNeeded();
   await phone.review('cars-nearby');
 
-  await phone.tap(t('cars.filters.title'));
+  await phone.tap(t('search.filters.title'));
   await phone.fill(t('cars.filters.maxRate'), '٥٠٠');
   await phone.review('cars-filters');
   await phone.tapInDialog(t('cars.search.show'));

@@ -24,7 +24,7 @@ export const TextField = ({
       <label htmlFor={id}>{label}</label>
       <Input
         id={id}
-        dir={multiline && input.value ? 'auto' : undefined}
+        dir={input.value ? 'auto' : undefined}
         aria-invalid={error !== undefined}
         aria-describedby={`${id}-note`}
         onChange={({ target }) => onChange(target.value)}

@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 import { HOUR, later, MINUTE } from '@intercity/domain/durations';
-import { SIGN_IN_CODE_DIGITS } from '@intercity/domain/limits';
+import { SIGN_IN_CODE_DIGITS, SIGN_IN_CODE_LIFETIME } from '@intercity/domain/limits';
 import { Refusal } from '@intercity/domain/refusal';
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../clock/clock';
@@ -12,7 +12,6 @@ import { minutesUntil, type RateLimit, RateLimiter } from '../rate-limits/rate-l
 import { SignInCode } from './sign-in-code.entity';
 import { SmsSender } from './sms-sender';
 
-const CODE_LIFETIME = 5 * MINUTE;
 const MAX_FAILURES = 5;
 const LOCK_TIME = 15 * MINUTE;
 const CODES_FOR_PHONE: RateLimit = { name: 'codes-for-phone', max: 5, per: HOUR };
@@ -46,7 +45,7 @@ export class SignInCodes {
     });
     await this.db.manager.update(SignInCode, phoneHash, {
       codeHash: this.secret.hash(phone + code),
-      expiresAt: later(this.clock.now(), CODE_LIFETIME),
+      expiresAt: later(this.clock.now(), SIGN_IN_CODE_LIFETIME),
     });
   }
 

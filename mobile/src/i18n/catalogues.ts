@@ -1,6 +1,7 @@
 import { ERRORS } from '@intercity/domain/codes';
 import * as arabic from './ar';
 import * as english from './en';
+import { RULES } from './rules';
 
 type Texts = Record<string, string>;
 
@@ -17,6 +18,11 @@ const englishErrors = Object.fromEntries(
 );
 
 export const CATALOGUES = {
-  ar: { ...arabic, errors: gather(arabic, 'errors'), notices: gather(arabic, 'notices') },
-  en: { ...english, errors: englishErrors, notices: gather(english, 'notices') },
+  ar: {
+    ...arabic,
+    rules: RULES,
+    errors: gather(arabic, 'errors'),
+    notices: gather(arabic, 'notices'),
+  },
+  en: { ...english, rules: RULES, errors: englishErrors, notices: gather(english, 'notices') },
 };

@@ -4,6 +4,7 @@ import { countGraphemes } from 'unicode-segmenter/grapheme';
 import { cairoMoment, type ClockTime, isSkippedByClockChange } from './cairo-time';
 import { addDays, type CalendarDate } from './calendar';
 import type { Range } from './limits';
+import { type Pounds, pounds } from './money';
 import { Refusal } from './refusal';
 import { tidy, withLatinDigits } from './text';
 
@@ -58,6 +59,15 @@ export function readWholeNumber(input: unknown, { min, max }: Range): number {
   const figures = typeof input === 'string' ? readFigures(input) : JSON.stringify(input);
   if (!WHOLE_NUMBER.test(figures)) throw new Refusal('NOT_A_WHOLE_NUMBER');
   return readNumber(Number(figures.replace(/[^\d-]/g, '')), { min, max });
+}
+
+export function readPounds(input: unknown, range: Range): Pounds {
+  return pounds(readWholeNumber(input, range));
+}
+
+/** A blank means none. */
+export function readOptionalPounds(input: unknown, range: Range): Pounds {
+  return isBlank(input) ? pounds(0) : readPounds(input, range);
 }
 
 /** A measurement from a device, such as a latitude. */

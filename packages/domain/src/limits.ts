@@ -1,4 +1,4 @@
-import { HOUR } from './durations';
+import { HOUR, MINUTE } from './durations';
 
 export interface Range {
   readonly min: number;
@@ -9,6 +9,7 @@ export const PAGE_SIZE = { min: 1, max: 100, default: 20 } as const;
 export const NAME_LENGTH = { min: 2, max: 60 } as const;
 export const REASON_LENGTH = { max: 300, multiline: true } as const;
 export const SIGN_IN_CODE_DIGITS = 6;
+export const SIGN_IN_CODE_LIFETIME = 5 * MINUTE;
 
 export const SEATS: Range = { min: 1, max: 7 };
 export const SEAT_PRICE_POUNDS: Range = { min: 20, max: 2000 };

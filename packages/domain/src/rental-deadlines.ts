@@ -9,7 +9,7 @@ export const CLAIM_WINDOW = 48 * HOUR;
 const HANDOVER_LEAD = 12 * HOUR;
 const RETURN_REMINDER_LEAD = 3 * HOUR;
 export const RETURN_GRACE = 2 * HOUR;
-const NO_SHOW_WAIT = 30 * MINUTE;
+export const NO_SHOW_WAIT = 30 * MINUTE;
 
 export const handoverOpensAt = ({ pickupAt }: RentalState): Date =>
   earlier(new Date(pickupAt), HANDOVER_LEAD);

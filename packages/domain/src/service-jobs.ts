@@ -2,9 +2,9 @@ import { cairoDate, cairoMoment } from './cairo-time';
 import { addDays, type CalendarDate } from './calendar';
 import { cancellationRefund, isLateCancellation } from './cancellation';
 import { HOUR, later } from './durations';
-import { readWholeNumber } from './input';
+import { readPounds } from './input';
 import type { Range } from './limits';
-import { type Piastres, type Pounds, pounds, toPiastres } from './money';
+import { type Piastres, type Pounds, toPiastres } from './money';
 import { Refusal } from './refusal';
 import type { StatusTable } from './status';
 
@@ -32,8 +32,7 @@ export const MAX_OPEN_SERVICE_REQUESTS = 50;
 
 const UNMARKED_JOB_GRACE = 72 * HOUR;
 
-export const readServicePrice = (input: unknown): Pounds =>
-  pounds(readWholeNumber(input, SERVICE_PRICE_POUNDS));
+export const readServicePrice = (input: unknown): Pounds => readPounds(input, SERVICE_PRICE_POUNDS);
 
 export const firstServiceDate = (now: Date): CalendarDate => addDays(cairoDate(now), 1);
 

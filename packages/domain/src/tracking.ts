@@ -13,7 +13,7 @@ export const POSITION_INTERVAL = 15 * SECOND;
 export const POSITION_STALE_AFTER = MINUTE;
 /** Counted from the end of the trip. */
 export const POSITIONS_KEPT_FOR = 30 * DAY;
-const SHARED_AFTER_END = 2 * HOUR;
+export const SHARED_AFTER_END = 2 * HOUR;
 /** A car this near its origin has not set off, however early its driver tapped Start. */
 const STILL_AT_ORIGIN_KM = 15;
 

@@ -22,7 +22,7 @@ export const rentalCase = {
     called_off: 'The renter gets back {{rent, money}} and any deposit. Nobody gets a strike.',
     handed_over: 'The rental becomes active. Its money stays held until the return.',
     ended:
-      'The owner is paid {{rent, money}} less the fee, and has 48 hours to claim. Late days run until the recorded return, or until now if there is none.',
+      'The owner is paid {{rent, money}} less the fee, and has $t(translation:rules.claimWindow) to claim. Late days run until the recorded return, or until now if there is none.',
     still_out: 'The return record is struck out, and the rental runs on.',
     award:
       'You can award up to {{limit, money}}, or 0 to reject the claim. It comes from the deposit first, then from the renter’s balance as far as that goes.',

@@ -1,8 +1,8 @@
 import type { RentalDetails } from '@intercity/api-client';
-import { isBlank, readChoice, readText, readWholeNumber } from '@intercity/domain/input';
+import { isBlank, readChoice, readPounds, readText } from '@intercity/domain/input';
 import { REASON_LENGTH } from '@intercity/domain/limits';
 import { cancellationRefund } from '@intercity/domain/cancellation';
-import { piastres, pounds, roundUpToPounds, toPiastres } from '@intercity/domain/money';
+import { piastres, roundUpToPounds, toPiastres } from '@intercity/domain/money';
 import { openInspectionOf, readOdometer } from '@intercity/domain/rental-inspections';
 import { largestAward } from '@intercity/domain/rental-money';
 import { type RentalRuling, rulingsOn } from '@intercity/domain/rental-rulings';
@@ -33,7 +33,7 @@ export const RentalCaseRuling = ({ rental }: { rental: RentalDetails }): ReactNo
       ruling: (ruling) => readChoice(ruling, options),
       amount: (typed, { ruling }) =>
         ruling === 'award'
-          ? toPiastres(pounds(readWholeNumber(typed, { min: 0, max: roundUpToPounds(limit) })))
+          ? toPiastres(readPounds(typed, { min: 0, max: roundUpToPounds(limit) }))
           : undefined,
       odometer: (typed, { ruling }) =>
         upholdsRecord(ruling) && !isBlank(typed) ? readOdometer(typed, rental) : undefined,

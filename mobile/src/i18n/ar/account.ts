@@ -90,7 +90,6 @@ export const account: Translation<typeof english, typeof ACCOUNT_ERRORS> = {
     addPhoto: 'أضف صورتك',
     changePhoto: 'تغيير الصورة',
     photoAdvice: 'صورة واضحة لوجهك تسهّل التعرّف عليك عند نقطة اللقاء.',
-    vehicles: 'سيارات رحلاتي',
     reviews: 'تقييماتي',
     support: 'تواصل مع فريق الدعم',
     privacy: 'الخصوصية',

@@ -39,7 +39,6 @@ export const bookings: Translation<typeof english, typeof BOOKINGS_ERRORS> = {
     saving: 'توفّر {{saving, pounds}} مقارنة بالسفر وحدك بسيارتك.',
     shared: 'تكلفة مشتركة',
     sharedHint: 'كلما زاد الركاب قلّ السعر. نعلّق أقصى سعر من محفظتك، ونعيد لك الفرق عند الوصول.',
-    most: 'أقصى سعر للمقعد',
     now: 'نصيب المقعد الآن',
     ifFull: 'إذا اكتمل العدد',
   },
@@ -101,7 +100,6 @@ export const bookings: Translation<typeof english, typeof BOOKINGS_ERRORS> = {
   payment: {
     title: 'الدفع',
     receipt: 'الإيصال',
-    seatPrice: 'سعر المقعد',
     ownSeats: 'المقاعد على حسابك',
     held: 'المعلّق من محفظتك',
     returned: 'عاد إلى محفظتك',

@@ -3,7 +3,6 @@ import type { cars as english } from '../en/cars';
 import type { Translation } from '../translation';
 
 export const cars: Translation<typeof english, typeof CARS_ERRORS> = {
-  myRentals: 'إيجاراتي',
   perDay: 'في اليوم',
   instantBooking: 'حجز فوري',
   verifiedOnly: 'للموثّقين فقط',
@@ -54,7 +53,6 @@ export const cars: Translation<typeof english, typeof CARS_ERRORS> = {
     away: 'على بعد {{km}}\u00A0كم',
   },
   filters: {
-    title: 'تصفية النتائج',
     minRate: 'سعر اليوم من',
     maxRate: 'إلى',
     any: 'الكل',
@@ -77,7 +75,6 @@ export const cars: Translation<typeof english, typeof CARS_ERRORS> = {
     about: 'عن السيارة',
     days: 'أيام الإيجار',
     book: 'احجز',
-    verify: 'وثّق هويتك',
     yours: 'هكذا يرى المستأجرون سيارتك.',
   },
   terms: {

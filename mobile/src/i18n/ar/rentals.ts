@@ -67,10 +67,13 @@ export const rentals: Translation<typeof english, typeof RENTALS_ERRORS> = {
   },
   book: {
     instant: { action: 'احجز الآن', hint: 'يتأكد حجزك فورًا، ولا ندفع للمالك إلا بعد الإرجاع.' },
-    request: { action: 'أرسل الطلب', hint: 'يردّ المالك خلال 12 ساعة، وإلا يعود إليك المبلغ.' },
+    request: {
+      action: 'أرسل الطلب',
+      hint: 'يردّ المالك خلال $t(rules.answerWindow)، وإلا يعود إليك المبلغ.',
+    },
     freeCancellation: 'الإلغاء مجاني حتى {{until, moment}}، وبعدها تسترد {{percent}}% من الإيجار.',
     lateCancellation:
-      'الاستلام خلال 24 ساعة، فإذا ألغيت بعد التأكيد تسترد {{percent}}% من الإيجار.',
+      'الاستلام خلال $t(rules.freeCancellation)، فإذا ألغيت بعد التأكيد تسترد {{percent}}% من الإيجار.',
     verifyLicence: 'وثّق رخصتك لتحجز فورًا',
   },
   answer: {
@@ -91,17 +94,17 @@ export const rentals: Translation<typeof english, typeof RENTALS_ERRORS> = {
     rental: 'إلغاء الحجز',
     confirm: 'أكّد الإلغاء',
     done: 'تم الإلغاء',
-    late: 'انتهى الإلغاء المجاني قبل الاستلام بـ24 ساعة، فسيُخصم منك {{lost, money}}.',
+    late: 'انتهى الإلغاء المجاني قبل الاستلام بـ$t(rules.freeCancellation)، فسيُخصم منك {{lost, money}}.',
     strike: 'المستأجر معتمد على سيارتك. الإلغاء يسجّل مخالفة على حسابك.',
     ownerAbsent:
-      'إذا تأخر المالك نصف ساعة فأبلغنا بدل أن تلغي. يمكن لفريقنا أن يعيد إليك المبلغ كاملًا.',
+      'إذا تأخر المالك $t(rules.noShowWait) فأبلغنا بدل أن تلغي. يمكن لفريقنا أن يعيد إليك المبلغ كاملًا.',
     back: { renter: 'يعود إلى محفظتك', owner: 'يعود إلى المستأجر' },
   },
   extension: {
     ask: 'اطلب أيامًا إضافية',
     rate: 'بنفس السعر: {{rate, pounds}} في اليوم',
     days: 'الأيام الإضافية',
-    hint: 'يردّ المالك خلال 12 ساعة، ويبقى موعد الإرجاع كما هو حتى يوافق.',
+    hint: 'يردّ المالك خلال $t(rules.answerWindow)، ويبقى موعد الإرجاع كما هو حتى يوافق.',
     sent: 'أرسلنا طلبك إلى المالك',
     waiting: 'طلب تمديد',
     lastDay: 'آخر يوم بعد التمديد',
@@ -197,7 +200,7 @@ export const rentals: Translation<typeof english, typeof RENTALS_ERRORS> = {
     dates: 'الفترة',
     rules: 'الشروط',
     rulesText:
-      'للمستأجر الإلغاء مجانًا حتى 24 ساعة قبل الاستلام، وبعدها يسترد نصف الإيجار. لا يُسترد شيء عند الإرجاع المبكر. بعد ساعتي سماح يُحسب كل يوم تأخير أو جزء منه بإيجار يوم. يُردّ التأمين بعد الإرجاع بـ48 ساعة، ما لم يطالب المالك بتأخير أو مسافة زائدة أو وقود أو تلفيات.',
+      'للمستأجر الإلغاء مجانًا حتى $t(rules.freeCancellation) قبل الاستلام، وبعدها يسترد $t(rules.lateRefund) من الإيجار. لا يُسترد شيء عند الإرجاع المبكر. بعد مهلة $t(rules.returnGrace) يُحسب كل يوم تأخير أو جزء منه بإيجار يوم. يُردّ التأمين بعد الإرجاع بـ$t(rules.claimWindow)، ما لم يطالب المالك بتأخير أو مسافة زائدة أو وقود أو تلفيات.',
   },
   phases: {
     requested: {
@@ -232,7 +235,7 @@ export const rentals: Translation<typeof english, typeof RENTALS_ERRORS> = {
       renter:
         'كان موعد الإرجاع {{at, moment}}. كل يوم تأخير بإيجار يوم، فأرجعها أو اطلب أيامًا إضافية.',
       owner:
-        'كان موعد الإرجاع {{at, moment}}. راسل المستأجر، وسيتدخل فريقنا إذا بلغ التأخير 24 ساعة.',
+        'كان موعد الإرجاع {{at, moment}}. راسل المستأجر، وسيتدخل فريقنا إذا بلغ التأخير $t(rules.silenceLimit).',
     },
     return_sent: forBothSides(
       'تم تسجيل الإرجاع',
@@ -284,7 +287,7 @@ export const rentals: Translation<typeof english, typeof RENTALS_ERRORS> = {
     },
     renter_absent: forBothSides(
       'لم يحضر المستأجر',
-      'يُحسب هذا إلغاءً متأخرًا، فذهب نصف الإيجار إلى المالك.',
+      'يُحسب هذا إلغاءً متأخرًا، فذهب $t(rules.lateCharge) من الإيجار إلى المالك.',
     ),
     owner_absent: forBothSides(
       'لم يحضر المالك',
@@ -343,7 +346,7 @@ export const rentals: Translation<typeof english, typeof RENTALS_ERRORS> = {
     rental_car_overdue: 'كان موعد رجوع سيارتك {{returnAt, moment}}، ولم يُسجَّل إرجاعها بعد.',
     rental_car_delayed:
       'السيارة التي حجزتها في {{dates, dates}} متأخرة عند مستأجر آخر. تواصل مع مالكها.',
-    rental_return_recorded: 'تم تسجيل الإرجاع. ردّ خلال 24 ساعة، وإلا اعتُبر مؤكَّدًا.',
+    rental_return_recorded: 'تم تسجيل الإرجاع. ردّ خلال $t(rules.silenceLimit)، وإلا اعتُبر مؤكَّدًا.',
     rental_returned: 'انتهى إيجار {{dates, dates}}. كيف كانت تجربتك؟',
     rental_paid: 'ربحت {{amount, money}} من إيجار {{dates, dates}}.',
     rental_claim_made:

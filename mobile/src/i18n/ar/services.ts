@@ -50,7 +50,7 @@ export const services: Translation<typeof english, typeof SERVICES_ERRORS> = {
     choose: 'اختر هذا العرض',
     accept: 'اقبل العرض',
     terms:
-      'يبقى المبلغ معلّقًا حتى يتم النقل. الإلغاء مجاني حتى {{hours}} ساعة قبل بداية يوم {{date, date}}، وبعدها تسترد النصف.',
+      'يبقى المبلغ معلّقًا حتى يتم النقل. الإلغاء مجاني حتى {{hours}} ساعة قبل بداية يوم {{date, date}}، وبعدها تسترد $t(rules.lateRefund).',
   },
   myOffer: {
     sent: 'عرضك بسعر {{price, pounds}} في انتظار الرد.',

@@ -29,7 +29,6 @@ export const tracking: Translation<typeof english, typeof TRACKING_ERRORS> = {
   completed: 'انتهت الرحلة وتوقف التتبّع. حمدًا لله على السلامة.',
   cancelled: 'أُلغيت الرحلة وتوقف التتبّع.',
   car: 'السيارة',
-  plate: 'رقم اللوحة',
   service: { title: 'رحلتك جارية', message: 'ركابك يرون موقعك حتى تنهي الرحلة.' },
   blocked: {
     toast: 'موقعك لا يصل إلى ركابك. افتح «تتبّع الرحلة» لتشغيله.',
@@ -39,7 +38,7 @@ export const tracking: Translation<typeof english, typeof TRACKING_ERRORS> = {
   share: {
     start: 'شارك الرحلة',
     message: 'تابع رحلتي لحظة بلحظة: {{route}}',
-    active: 'كل من معه رابطك يمكنه متابعة السيارة حتى ساعتين بعد نهاية الرحلة.',
+    active: 'كل من معه رابطك يمكنه متابعة السيارة حتى $t(rules.sharedAfterEnd) بعد نهاية الرحلة.',
     stop: 'إيقاف المشاركة',
     stopped: 'أوقفنا المشاركة، ولم يعد الرابط يعمل',
   },

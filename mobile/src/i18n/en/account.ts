@@ -88,7 +88,6 @@ export const account = {
     addPhoto: 'Add a photo',
     changePhoto: 'Change photo',
     photoAdvice: 'A clear photo of your face helps people find you at the meeting point.',
-    vehicles: 'My vehicles',
     reviews: 'My ratings',
     support: 'Contact support',
     privacy: 'Privacy',

@@ -32,7 +32,6 @@ export const bookings = {
     shared: 'Shared cost',
     sharedHint:
       'The price falls as the car fills. We hold the most you can pay, and return the difference when you arrive.',
-    most: 'Highest price per seat',
     now: 'A seat’s share now',
     ifFull: 'If the car fills',
   },
@@ -96,7 +95,6 @@ export const bookings = {
   payment: {
     title: 'Payment',
     receipt: 'Receipt',
-    seatPrice: 'Price per seat',
     ownSeats: 'Seats you pay for',
     held: 'Held from your wallet',
     returned: 'Back in your wallet',

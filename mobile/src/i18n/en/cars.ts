@@ -1,5 +1,4 @@
 export const cars = {
-  myRentals: 'My rentals',
   perDay: 'a day',
   instantBooking: 'Instant booking',
   verifiedOnly: 'Verified renters only',
@@ -42,7 +41,6 @@ export const cars = {
     away: '{{km}}\u00A0km away',
   },
   filters: {
-    title: 'Filters',
     minRate: 'Daily rate from',
     maxRate: 'Up to',
     any: 'Any',
@@ -65,7 +63,6 @@ export const cars = {
     about: 'About this car',
     days: 'Your days',
     book: 'Book',
-    verify: 'Verify my identity',
     yours: 'This is how renters see your car.',
   },
   terms: {

@@ -62,12 +62,12 @@ export const rentals = {
     instant: { action: 'Book now', hint: 'Confirmed at once. The owner is paid after the return.' },
     request: {
       action: 'Send request',
-      hint: 'The owner answers within 12 hours, or your money is released.',
+      hint: 'The owner answers within $t(rules.answerWindow), or your money is released.',
     },
     freeCancellation:
       'Cancel free until {{until, moment}}; after that, {{percent}}% of the rent comes back.',
     lateCancellation:
-      'Pickup is within 24 hours, so cancelling once it is confirmed returns {{percent}}% of the rent.',
+      'Pickup is within $t(rules.freeCancellation), so cancelling once it is confirmed returns {{percent}}% of the rent.',
     verifyLicence: 'Verify your licence to book instantly',
   },
   answer: {
@@ -88,17 +88,17 @@ export const rentals = {
     rental: 'Cancel rental',
     confirm: 'Yes, cancel',
     done: 'Cancelled',
-    late: 'The free cancellation ended 24 hours before pickup, so you lose {{lost, money}}.',
+    late: 'The free cancellation ended $t(rules.freeCancellation) before pickup, so you lose {{lost, money}}.',
     strike: 'The renter is counting on your car. Cancelling puts a strike on your account.',
     ownerAbsent:
-      'If the owner is half an hour late, report that instead of cancelling. Our team can refund everything.',
+      'If the owner is $t(rules.noShowWait) late, report that instead of cancelling. Our team can refund everything.',
     back: { renter: 'Back to your wallet', owner: 'Back to the renter' },
   },
   extension: {
     ask: 'Ask for more days',
     rate: 'At the same {{rate, pounds}} a day',
     days: 'Extra days',
-    hint: 'The owner answers within 12 hours. Until they accept, your return time stands.',
+    hint: 'The owner answers within $t(rules.answerWindow). Until they accept, your return time stands.',
     sent: 'We asked the owner',
     waiting: 'Extension requested',
     lastDay: 'New last day',
@@ -200,7 +200,7 @@ export const rentals = {
     dates: 'Dates',
     rules: 'Terms',
     rulesText:
-      'The renter cancels free until 24 hours before pickup; later, half the rent is refunded. An early return is not refunded. After two hours’ grace, each started late day costs the daily rate. The deposit is released 48 hours after the return, unless the owner claims for late days, extra distance, fuel or damage.',
+      'The renter cancels free until $t(rules.freeCancellation) before pickup; later, $t(rules.lateRefund) of the rent is refunded. An early return is not refunded. After a grace of $t(rules.returnGrace), each started late day costs the daily rate. The deposit is released $t(rules.claimWindow) after the return, unless the owner claims for late days, extra distance, fuel or damage.',
   },
   phases: {
     requested: {
@@ -236,7 +236,7 @@ export const rentals = {
       renter:
         'The car was due back on {{at, moment}}. Each late day costs a day’s rent, so return it or ask for more days.',
       owner:
-        'The car was due back on {{at, moment}}. Write to the renter. Our team steps in once it is 24 hours late.',
+        'The car was due back on {{at, moment}}. Write to the renter. Our team steps in once it is $t(rules.silenceLimit) late.',
     },
     return_sent: forBothSides(
       'Return recorded',
@@ -290,7 +290,7 @@ export const rentals = {
     },
     renter_absent: forBothSides(
       'Renter did not come',
-      'This counts as a late cancellation: half the rent went to the owner.',
+      'This counts as a late cancellation: $t(rules.lateCharge) of the rent went to the owner.',
     ),
     owner_absent: forBothSides(
       'Owner did not come',
@@ -358,7 +358,7 @@ export const rentals = {
     rental_car_delayed:
       'The car that you booked for {{dates, dates}} is late from another rental. Check with its owner.',
     rental_return_recorded:
-      'The return was recorded. Answer within 24 hours, or it counts as confirmed.',
+      'The return was recorded. Answer within $t(rules.silenceLimit), or it counts as confirmed.',
     rental_returned: 'Your rental for {{dates, dates}} is over. How was it?',
     rental_paid: 'You earned {{amount, money}} from the rental for {{dates, dates}}.',
     rental_claim_made:

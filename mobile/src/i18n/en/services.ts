@@ -42,7 +42,7 @@ export const services = {
     choose: 'Choose this offer',
     accept: 'Accept offer',
     terms:
-      'The price is held until the job is done. Cancelling is free until {{hours}} hours before {{date, date}} begins; after that you get half back.',
+      'The price is held until the job is done. Cancelling is free until {{hours}} hours before {{date, date}} begins; after that you get $t(rules.lateRefund) back.',
   },
   myOffer: {
     sent: 'Your offer of {{price, pounds}} is waiting for an answer.',

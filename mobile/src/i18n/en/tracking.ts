@@ -25,7 +25,6 @@ export const tracking = {
   completed: 'The trip has ended, and tracking has stopped.',
   cancelled: 'The trip was cancelled, and tracking has stopped.',
   car: 'Car',
-  plate: 'Plate',
   service: {
     title: 'Your trip is under way',
     message: 'Your passengers see your location until you end the trip.',
@@ -38,7 +37,8 @@ export const tracking = {
   share: {
     start: 'Share',
     message: 'Follow my trip live: {{route}}',
-    active: 'Anyone with your link can follow the car until two hours after the trip ends.',
+    active:
+      'Anyone with your link can follow the car until $t(rules.sharedAfterEnd) after the trip ends.',
     stop: 'Stop sharing',
     stopped: 'Your link no longer works',
   },

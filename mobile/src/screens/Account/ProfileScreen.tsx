@@ -67,7 +67,7 @@ export const ProfileScreen = (): ReactNode => {
         </MenuRow>
         <MenuRow
           icon="car-outline"
-          label={t('account.profile.vehicles')}
+          label={t('trips.vehicles.title')}
           onPress={() => navigate('Vehicles')}
         />
         <MenuRow

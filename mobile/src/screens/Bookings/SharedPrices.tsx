@@ -16,7 +16,7 @@ interface SharedPricesProps {
 /** The three prices of a seat on a shared-cost trip. */
 export const SharedPrices = ({ trip, seat, joining }: SharedPricesProps): ReactNode => (
   <Stack gap="xs">
-    <Fact label={t('bookings.split.most')} value={formatPounds(seat.seatPrice)} />
+    <Fact label={t('trips.price.mostPerSeat')} value={formatPounds(seat.seatPrice)} />
     <Fact label={t('bookings.split.now')} value={formatPounds(seatShare(trip, seat, joining))} />
     <Fact
       tone="success"

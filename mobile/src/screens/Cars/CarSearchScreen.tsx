@@ -13,7 +13,7 @@ import { CarSearchBar } from './search/CarSearchBar';
 import { NoCars } from './search/NoCars';
 
 const SHORTCUTS = [
-  { screen: 'MyRentals', icon: 'key-outline', label: 'cars.myRentals' },
+  { screen: 'MyRentals', icon: 'key-outline', label: 'rentals.mine.title' },
   { screen: 'MyCars', icon: 'car-sport-outline', label: 'cars.mine.title' },
 ] as const;
 

@@ -1,5 +1,5 @@
 import type { RentalView } from '@intercity/api-client';
-import { isBlank, readWholeNumber } from '@intercity/domain/input';
+import { readOptionalPounds } from '@intercity/domain/input';
 import type { Range } from '@intercity/domain/limits';
 import { type Pounds, pounds } from '@intercity/domain/money';
 import { ifValid } from '@intercity/domain/refusal';
@@ -39,11 +39,8 @@ const BLANK = {
   photoUrls: [] as string[],
 };
 
-const readCharge = (typed: string, range: Range): Pounds =>
-  pounds(isBlank(typed) ? 0 : readWholeNumber(typed, range));
-
 function chargeSoFar(typed: string, range: Range): Pounds {
-  return ifValid(() => readCharge(typed, range)) ?? pounds(0);
+  return ifValid(() => readOptionalPounds(typed, range)) ?? pounds(0);
 }
 
 const ClaimForm = ({ rental }: { rental: RentalView }): ReactNode => {
@@ -51,8 +48,8 @@ const ClaimForm = ({ rental }: { rental: RentalView }): ReactNode => {
   const [isUploading, setUploading] = useState(false);
   const draftKey = `${id}/claim`;
   const form = useForm(draftOr(draftKey, BLANK), {
-    fuel: (typed) => readCharge(typed, FUEL_CLAIM_POUNDS),
-    damage: (typed) => readCharge(typed, DAMAGE_CLAIM_POUNDS),
+    fuel: (typed) => readOptionalPounds(typed, FUEL_CLAIM_POUNDS),
+    damage: (typed) => readOptionalPounds(typed, DAMAGE_CLAIM_POUNDS),
     note: readConditionNote,
   });
   const discardDraft = useDraft(draftKey, form.values);

@@ -46,7 +46,7 @@ const Journey = ({ live, receivedAt }: { live: LiveTrip; receivedAt: number }): 
         <Card>
           <PersonLink person={trip.driver} />
           <Fact label={t('tracking.car')} value={isolated(`${make} ${model} · ${color}`)} />
-          {plate !== null && <Fact label={t('tracking.plate')} value={isolated(plate)} />}
+          {plate !== null && <Fact label={t('bookings.ticket.plate')} value={isolated(plate)} />}
         </Card>
       )}
     </>

@@ -1,5 +1,5 @@
 import type { TopUpView } from '@intercity/api-client';
-import { readWholeNumber } from '@intercity/domain/input';
+import { readPounds } from '@intercity/domain/input';
 import { TOP_UP_POUNDS } from '@intercity/domain/limits';
 import { piastres, pounds, toPiastres } from '@intercity/domain/money';
 import { topUpCovering, topUpsToCover } from '@intercity/domain/top-ups';
@@ -29,7 +29,7 @@ export const TopUpScreen = ({ route, navigation }: ScreenProps<'TopUp'>): ReactN
   const missing = piastres(Number(route.params?.needed ?? 0) - (wallet?.balance ?? 0));
   const form = useForm(
     { amount: missing > 0 ? String(topUpCovering(missing)) : '' },
-    { amount: (typed) => toPiastres(pounds(readWholeNumber(typed, TOP_UP_POUNDS))) },
+    { amount: (typed) => toPiastres(readPounds(typed, TOP_UP_POUNDS)) },
   );
   const amount = form.bind('amount');
   const [topUp, setTopUp] = useState<TopUpView>();

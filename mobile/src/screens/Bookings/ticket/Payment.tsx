@@ -18,7 +18,7 @@ export const Payment = ({ booking }: { booking: Ticket }): ReactNode => {
         {trip.sharedCost !== null && !ending ? (
           <SharedPrices trip={trip} seat={booking} joining={status === 'pending' ? seats : 0} />
         ) : (
-          <Fact label={t('bookings.payment.seatPrice')} value={formatPounds(seatPrice)} />
+          <Fact label={t('trips.price.perSeat')} value={formatPounds(seatPrice)} />
         )}
         <Fact label={t('bookings.payment.ownSeats')} value={String(ownSeats)} />
         {ending && refund > 0 && (

@@ -18,7 +18,7 @@ export const ObstacleNotice = ({ obstacle }: { obstacle: Refusal }): ReactNode =
         <Callout icon="shield-checkmark" message={problemText(obstacle)}>
           <Button
             compact
-            label={t('cars.detail.verify')}
+            label={t('bookings.trip.verify')}
             onPress={() => navigation.navigate('Verification')}
           />
         </Callout>

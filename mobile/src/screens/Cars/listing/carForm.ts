@@ -7,6 +7,8 @@ import {
   readClockTime,
   type Reader,
   readFigures,
+  readOptionalPounds,
+  readPounds,
   readText,
   readWholeNumber,
 } from '@intercity/domain/input';
@@ -100,11 +102,11 @@ export function useCarForm(initial: TypedCar): CarForm {
     year: (typed) => readWholeNumber(typed, modelYears(new Date())),
     plate: clearable(readPlate),
     description: clearable((typed) => readText(typed, cars.CAR_DESCRIPTION_LENGTH)),
-    dailyRate: (typed) => pounds(readWholeNumber(typed, cars.DAILY_RATE_POUNDS)),
-    deposit: (typed) => pounds(isBlank(typed) ? 0 : readWholeNumber(typed, cars.DEPOSIT_POUNDS)),
+    dailyRate: (typed) => readPounds(typed, cars.DAILY_RATE_POUNDS),
+    deposit: (typed) => readOptionalPounds(typed, cars.DEPOSIT_POUNDS),
     dailyKm: clearable((typed) => readWholeNumber(typed, cars.DAILY_KM)),
     extraKmRate: (typed, { dailyKm }) =>
-      pounds(isBlank(dailyKm) ? 0 : readWholeNumber(typed, cars.EXTRA_KM_RATE_POUNDS)),
+      isBlank(dailyKm) ? pounds(0) : readPounds(typed, cars.EXTRA_KM_RATE_POUNDS),
     cityPlaceId: readFigures,
     handoverAddress: clearable((typed) => readText(typed, cars.HANDOVER_ADDRESS_LENGTH)),
     pickupTime: readClockTime,

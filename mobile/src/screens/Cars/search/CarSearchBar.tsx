@@ -77,7 +77,7 @@ export const CarSearchBar = (): ReactNode => {
       <Sheet isOpen={choosing === 'dates'} title={t('cars.chooseDates')} onClose={close}>
         <DatesChoice onDone={close} />
       </Sheet>
-      <Sheet isOpen={choosing === 'filters'} title={t('cars.filters.title')} onClose={close}>
+      <Sheet isOpen={choosing === 'filters'} title={t('search.filters.title')} onClose={close}>
         <FiltersForm onDone={close} />
       </Sheet>
     </>

@@ -1,6 +1,6 @@
 import { RATE_FILTER_POUNDS, TRANSMISSIONS } from '@intercity/domain/cars';
-import { isBlank, readWholeNumber } from '@intercity/domain/input';
-import { type Pounds, pounds } from '@intercity/domain/money';
+import { isBlank, readPounds } from '@intercity/domain/input';
+import type { Pounds } from '@intercity/domain/money';
 import { ifValid } from '@intercity/domain/refusal';
 import type { ReactNode } from 'react';
 import { Button } from '../../../components/Button';
@@ -20,9 +20,7 @@ const unlessAny = <Value,>(value: Value | typeof ANY): Value | undefined =>
   value === ANY ? undefined : value;
 
 function readRate(typed: string, min = RATE_FILTER_POUNDS.min): Pounds | undefined {
-  return isBlank(typed)
-    ? undefined
-    : pounds(readWholeNumber(typed, { ...RATE_FILTER_POUNDS, min }));
+  return isBlank(typed) ? undefined : readPounds(typed, { ...RATE_FILTER_POUNDS, min });
 }
 
 export const FiltersForm = ({ onDone }: { onDone(): void }): ReactNode => {

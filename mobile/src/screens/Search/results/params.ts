@@ -1,7 +1,7 @@
 import type { CalendarDate } from '@intercity/domain/calendar';
-import { type Reader, readDate, readWholeNumber } from '@intercity/domain/input';
+import { readDate, type Reader, readPounds, readWholeNumber } from '@intercity/domain/input';
 import { SEAT_PRICE_POUNDS, SEATS } from '@intercity/domain/limits';
-import { type Pounds, pounds } from '@intercity/domain/money';
+import type { Pounds } from '@intercity/domain/money';
 import { ifValid } from '@intercity/domain/refusal';
 import {
   type Route,
@@ -32,8 +32,7 @@ interface Asked extends Route {
 
 export const NO_FILTERS: Filters = { wishes: [] };
 
-export const readMaxPrice: Reader<Pounds> = (given) =>
-  pounds(readWholeNumber(given, SEAT_PRICE_POUNDS));
+export const readMaxPrice: Reader<Pounds> = (given) => readPounds(given, SEAT_PRICE_POUNDS);
 
 export const countFilters = ({ timeOfDay, maxPrice, wishes }: Filters): number =>
   [timeOfDay, maxPrice, ...wishes].filter(Boolean).length;

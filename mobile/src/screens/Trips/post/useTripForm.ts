@@ -1,7 +1,13 @@
 import type { NewTrip } from '@intercity/api-client';
-import { optional, readFigures, readText, readWholeNumber } from '@intercity/domain/input';
-import { type Range, SEAT_PRICE_POUNDS } from '@intercity/domain/limits';
-import { type Pounds, pounds } from '@intercity/domain/money';
+import {
+  optional,
+  readFigures,
+  readOptionalPounds,
+  readPounds,
+  readText,
+} from '@intercity/domain/input';
+import { SEAT_PRICE_POUNDS } from '@intercity/domain/limits';
+import type { Pounds } from '@intercity/domain/money';
 import { TOLLS_POUNDS } from '@intercity/domain/price-guide';
 import { ifValid, Refusal } from '@intercity/domain/refusal';
 import {
@@ -29,16 +35,10 @@ import {
 
 export type TripForm = Form<TripDraft, NewTrip>;
 
-const poundsWithin =
-  (range: Range) =>
-  (typed: unknown): Pounds =>
-    pounds(readWholeNumber(typed, range));
-
-export const readSeatPrice = poundsWithin(SEAT_PRICE_POUNDS);
-export const readTolls = (typed: string): Pounds =>
-  optional(poundsWithin(TOLLS_POUNDS))(typed) ?? pounds(0);
+export const readSeatPrice = (typed: string): Pounds => readPounds(typed, SEAT_PRICE_POUNDS);
+export const readTolls = (typed: string): Pounds => readOptionalPounds(typed, TOLLS_POUNDS);
 export const readSharedCost = (typed: string | null): Pounds | null =>
-  typed === null ? null : poundsWithin(SHARED_COST_POUNDS)(typed);
+  typed === null ? null : readPounds(typed, SHARED_COST_POUNDS);
 
 const readMeetingPoint = (typed: unknown): string => readText(typed, MEETING_POINT_LENGTH);
 
@@ -77,7 +77,7 @@ export function useTripForm(initial: TripDraft, postedDeparture?: string): TripF
       return vehicleId;
     },
     pricePerSeat: readSeatPrice,
-    legPrices: (prices) => prices?.map(poundsWithin(LEG_PRICE_POUNDS)),
+    legPrices: (prices) => prices?.map((typed) => readPounds(typed, LEG_PRICE_POUNDS)),
     sharedCost: readSharedCost,
     tolls: readTolls,
     notes: (typed) => optional((notes) => readText(notes, TRIP_NOTES_LENGTH))(typed) ?? null,
