@@ -32,7 +32,6 @@ export const Header = ({ title, subtitle, actions, onBack }: HeaderProps): React
   const { top } = useSafeAreaInsets();
   return (
     <>
-      {' '}
       <Row style={[styles.header, { paddingTop: top + space.md }]}>
         {onBack && <IconButton icon="chevron-back" label={t('common.back')} onPress={onBack} />}
         <Stack gap="none" grow>
