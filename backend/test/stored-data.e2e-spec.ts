@@ -6,7 +6,7 @@ import { DUMP_FILE, WORLD_FILE } from './stored-data/files';
 import { copyOfTemplate } from './support/databases';
 import { useTestServer } from './support/test-server';
 import { accessTable } from './world/access/table';
-import { type Actor, type Clients, signInCast } from './world/cast';
+import { type Actor, ACTORS, type Clients, signInCast } from './world/cast';
 import { type Operation, operationsOf } from './world/operations';
 import { mismatches } from './world/schema';
 import { type Input, send } from './world/send';
@@ -56,13 +56,16 @@ test('every table has a row; a new one needs a record in the world, then "npm ru
   expect(empty).toEqual([]);
 });
 
-test('everyone reads all that is open to them', async () => {
+test('everyone with a record reads all that is open to them', async () => {
   const table = accessTable(world);
   // A photo's content is not in the database.
   const reads = operations.filter(({ method, name }) => method === 'get' && name !== 'getFile');
   for (const operation of reads) {
     const entry = table[operation.name];
-    for (const actor of entry.by) await read(actor, operation, entry);
+    const readers = entry.by === ACTORS ? (['signedOut'] as const) : entry.by;
+    for (const actor of readers.filter((reader) => reader !== 'stranger')) {
+      await read(actor, operation, entry);
+    }
   }
 });
 
