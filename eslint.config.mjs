@@ -7,6 +7,11 @@ import typescript from 'typescript-eslint';
 
 const TESTS = ['**/*.{spec,test,e2e-spec}.{ts,tsx}', '**/test/**', 'e2e/**'];
 
+const NOT_TEXT =
+  ':matches(JSXFragment, JSXElement:not([openingElement.name.name=/(Text|Heading)$/]))';
+const WORDS =
+  ':matches(JSXText[value=/\\S|^ +$/], [expression.type=/Literal$/], [expression.callee.name=/^(t$|format)/])';
+
 export default typescript.config(
   { ignores: ['**/{dist,generated,test-results,.wireit,.expo,.data,.cache}/**'] },
   js.configs.recommended,
@@ -62,6 +67,10 @@ export default typescript.config(
         {
           selector: 'Literal[value=/^(#[0-9a-fA-F]{3,8}$|rgba?\\()/]',
           message: 'Take colours from the theme.',
+        },
+        {
+          selector: `${NOT_TEXT} > ${WORDS}`,
+          message: 'A browser draws text outside <Text>, but a phone cannot.',
         },
       ],
     },
