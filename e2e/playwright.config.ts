@@ -1,11 +1,5 @@
-import { execSync } from 'node:child_process';
 import { defineConfig } from '@playwright/test';
-
-const executablePath =
-  process.env.CHROMIUM_PATH ??
-  execSync('command -v chromium || command -v chromium-browser || command -v google-chrome', {
-    encoding: 'utf8',
-  }).trim();
+import { chromiumPath } from '../backend/scripts/chromium';
 
 export default defineConfig({
   globalSetup: './support/prepare-template.ts',
@@ -21,7 +15,7 @@ export default defineConfig({
     contextOptions: { reducedMotion: 'reduce' },
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath, args: ['--disable-gpu'] },
+    launchOptions: { executablePath: chromiumPath(), args: ['--disable-gpu'] },
   },
   projects: [
     { name: 'ar', testDir: 'app', use: { locale: 'ar-EG' } },

@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 
-const PRODUCT_ROOT = join(__dirname, '../../..');
+export const PRODUCT_ROOT = join(__dirname, '../../..');
 
 export const BACKEND_ROOT = join(PRODUCT_ROOT, 'backend');
 export const APP_BUILD = join(PRODUCT_ROOT, 'mobile/dist');

@@ -8,7 +8,9 @@ import type { TripPart } from './trip-part.entity';
 import type { Trip } from './trip.entity';
 import { TripPosted } from './trip.events';
 
-function listingOf(trip: Trip, part: Part): TripPart {
+type Listed = Pick<Trip, 'id' | 'stops' | 'departAt' | 'pricePerSeat' | 'legPrices'>;
+
+function listingOf(trip: Listed, part: Part): TripPart {
   const from = placeOf(stopAt(trip.stops, part.fromIndex).placeId);
   const to = placeOf(stopAt(trip.stops, part.toIndex).placeId);
   const departAt = timeAtStop(trip, part.fromIndex);
@@ -26,6 +28,9 @@ function listingOf(trip: Trip, part: Part): TripPart {
   };
 }
 
+export const listingsOf = (trip: Listed): TripPart[] =>
+  partsOf(trip.stops).map((part) => listingOf(trip, part));
+
 /** Puts a trip into search, and takes it out. */
 @Injectable()
 export class TripListing {
@@ -35,10 +40,9 @@ export class TripListing {
   ) {}
 
   async publish(trip: Trip): Promise<void> {
-    const parts = partsOf(trip.stops).map((part) => listingOf(trip, part));
     await this.db.rows(
       'INSERT INTO trip_parts SELECT * FROM json_populate_recordset(NULL::trip_parts, $1)',
-      [JSON.stringify(parts)],
+      [JSON.stringify(listingsOf(trip))],
     );
     await this.events.publish(new TripPosted(trip));
   }
