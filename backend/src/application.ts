@@ -10,6 +10,7 @@ import { loadSecret } from './config/secret';
 import type { Settings } from './config/settings';
 import { connect } from './database/connection';
 import { migrate } from './database/migrate';
+import { ExpressServer } from './http/express-server';
 import { describeApi } from './http/openapi';
 import { requestLog } from './http/request-log';
 import { securityHeaders } from './http/security-headers';
@@ -28,6 +29,7 @@ export async function createApplication(
 
   const app = await NestFactory.create<NestExpressApplication>(
     AppModule.in({ settings, secret, connection, clock, log }),
+    new ExpressServer(),
     { logger: ['error', 'warn'], bodyParser: false, abortOnError: false },
   );
   app.set('etag', false);

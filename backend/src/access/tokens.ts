@@ -1,6 +1,7 @@
 import { Refusal } from '@intercity/domain/refusal';
 import { Injectable } from '@nestjs/common';
 import { JwtService } from '@nestjs/jwt';
+import DataLoader from 'dataloader';
 import { Secret } from '../config/secret';
 import type { Caller, Role } from './caller';
 
@@ -9,7 +10,8 @@ interface Claims {
   sessionId: string;
 }
 
-type SessionLookup = (sessionId: string) => Promise<Caller | undefined>;
+/** Gives the callers of those sessions that are still good. */
+type SessionLookup = (sessionIds: readonly string[]) => Promise<Caller[]>;
 
 export function bearerToken(authorization = ''): string | undefined {
   return /^Bearer +(\S+)$/i.exec(authorization)?.[1];
@@ -19,14 +21,22 @@ export function bearerToken(authorization = ''): string | undefined {
 @Injectable()
 export class Tokens {
   private readonly jwt: JwtService;
-  private readonly lookups = new Map<Role, SessionLookup>();
+  private readonly lookups = new Map<Role, DataLoader<string, Caller | undefined>>();
 
   constructor({ key }: Secret) {
     this.jwt = new JwtService({ secret: key, verifyOptions: { algorithms: ['HS256'] } });
   }
 
+  /** Requests that arrive together share one statement. Nothing is remembered after it. */
   lookUpSessions(role: Role, lookup: SessionLookup): void {
-    this.lookups.set(role, lookup);
+    const inOrder = async (ids: readonly string[]): Promise<(Caller | undefined)[]> => {
+      const callers = await lookup(ids);
+      return ids.map((id) => callers.find(({ sessionId }) => sessionId === id));
+    };
+    this.lookups.set(
+      role,
+      new DataLoader(inOrder, { cache: false, maxBatchSize: 100, batchScheduleFn: setImmediate }),
+    );
   }
 
   issue(claims: Claims): string {
@@ -35,7 +45,7 @@ export class Tokens {
 
   async callerOf(token: unknown): Promise<Caller> {
     const claims = this.claimsOf(token);
-    const caller = claims && (await this.lookups.get(claims.role)?.(claims.sessionId));
+    const caller = claims && (await this.lookups.get(claims.role)?.load(claims.sessionId));
     if (!caller) throw new Refusal('SIGN_IN_REQUIRED');
     return caller;
   }

@@ -5,6 +5,7 @@ import { Tokens } from '../access/tokens';
 import { Clock } from '../clock/clock';
 import { newId } from '../database/columns';
 import { Database, type Identified } from '../database/database';
+import { anyIdOf } from '../database/plans';
 import { Deadlines } from '../deadlines/deadlines';
 import { EventBus } from '../events/event-bus';
 import { Realtime } from '../realtime/realtime';
@@ -18,7 +19,7 @@ const SIGNED_IN_USER = `
   SELECT 'user' AS role, users.id, sessions.id AS "sessionId", verification, "licenceVerified",
     "driverVerified", gender, "suspendedAt" IS NOT NULL AS "isSuspended"
   FROM sessions JOIN users ON users.id = sessions."userId"
-  WHERE sessions.id = $1 AND sessions."expiresAt" > $2`;
+  WHERE sessions.id = ${anyIdOf('$1')} AND sessions."expiresAt" > $2`;
 
 @Injectable()
 export class Sessions {
@@ -30,7 +31,7 @@ export class Sessions {
     private readonly events: EventBus,
     deadlines: Deadlines,
   ) {
-    tokens.lookUpSessions('user', (id) => db.row<SignedInUser>(SIGNED_IN_USER, [id, clock.now()]));
+    tokens.lookUpSessions('user', (ids) => db.rows<SignedInUser>(SIGNED_IN_USER, [ids, clock.now()]));
     deadlines.expire(Session, '"expiresAt" <= $1');
     events.on(AccountDeleted, ({ userId }) => this.end(userId));
   }

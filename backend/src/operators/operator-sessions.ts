@@ -7,6 +7,7 @@ import { Tokens } from '../access/tokens';
 import { Clock } from '../clock/clock';
 import { newId } from '../database/columns';
 import { Database, type Identified } from '../database/database';
+import { anyIdOf } from '../database/plans';
 import { Deadlines } from '../deadlines/deadlines';
 import { type RateLimit, RateLimiter } from '../rate-limits/rate-limiter';
 import { Realtime } from '../realtime/realtime';
@@ -20,7 +21,7 @@ const WRONG_PASSWORDS: RateLimit = { name: 'wrong-passwords', max: 5, per: 15 * 
 const SIGNED_IN_OPERATOR = `
   SELECT 'operator' AS role, operators.id, session.id AS "sessionId"
   FROM operator_sessions session JOIN operators ON operators.id = session."operatorId"
-  WHERE session.id = $1 AND session."expiresAt" > $2 AND "disabledAt" IS NULL`;
+  WHERE session.id = ${anyIdOf('$1')} AND session."expiresAt" > $2 AND "disabledAt" IS NULL`;
 
 @Injectable()
 export class OperatorSessions {
@@ -32,8 +33,8 @@ export class OperatorSessions {
     private readonly realtime: Realtime,
     deadlines: Deadlines,
   ) {
-    tokens.lookUpSessions('operator', (id) =>
-      db.row<SignedInOperator>(SIGNED_IN_OPERATOR, [id, clock.now()]),
+    tokens.lookUpSessions('operator', (ids) =>
+      db.rows<SignedInOperator>(SIGNED_IN_OPERATOR, [ids, clock.now()]),
     );
     deadlines.expire(OperatorSession, '"expiresAt" <= $1');
   }

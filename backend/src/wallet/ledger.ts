@@ -5,6 +5,7 @@ import { Clock } from '../clock/clock';
 import { newId } from '../database/columns';
 import { onBreachOf } from '../database/constraints';
 import { Database } from '../database/database';
+import { anyIdOf } from '../database/plans';
 import type { Hold } from './hold.entity';
 import type { AccountKind } from './ledger-entry.entity';
 import type { Cause } from './movement';
@@ -41,7 +42,7 @@ const POST = `
   UPDATE wallets SET
     balance = balance + ($4::bigint[])[array_position($3::uuid[], "userId")],
     held = held + ($5::bigint[])[array_position($3::uuid[], "userId")]
-  WHERE "userId" = ANY($3)`;
+  WHERE "userId" = ${anyIdOf('$3')}`;
 
 function changeIn([kind, userId]: Account, transfers: Transfer[]): number {
   const isIt = (account: Account): number => Number(account[0] === kind && account[1] === userId);
@@ -101,7 +102,7 @@ export class Ledger {
   /** In id order, so that two payments between the same people never deadlock. */
   lock(userIds: readonly string[]): Promise<Wallet[]> {
     return this.db.rows<Wallet>(
-      'SELECT * FROM wallets WHERE "userId" = ANY($1) ORDER BY "userId" FOR NO KEY UPDATE',
+      `SELECT * FROM wallets WHERE "userId" = ${anyIdOf('$1')} ORDER BY "userId" FOR NO KEY UPDATE`,
       [userIds],
     );
   }
