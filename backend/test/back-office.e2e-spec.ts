@@ -145,6 +145,21 @@ test('activity is counted by Cairo date', async () => {
   ]);
 });
 
+test('activity that was read earlier takes in what has happened since', async () => {
+  const bookingsAt = async (moment: string) => {
+    server.clock.set(`2027-08-${moment}+03:00`);
+    await acceptedBooking(server);
+    const { days } = await ok((await server.operator()).get('/admin/activity', { days: 2 }));
+    return days.map(({ bookings }) => bookings);
+  };
+  expect(await bookingsAt('10T12:00:00')).toEqual([0, 1]);
+  expect(await bookingsAt('10T12:10:00')).toEqual([0, 2]);
+  expect(await bookingsAt('10T23:59:59')).toEqual([0, 3]);
+  expect(await bookingsAt('11T00:00:00')).toEqual([3, 1]);
+  expect(await bookingsAt('11T09:00:00')).toEqual([3, 2]);
+  server.clock.set('2027-07-10T00:30:00+03:00');
+});
+
 describe('exports', () => {
   const linesOf = async (sheet: string, query = {}) => {
     const { text } = await operator

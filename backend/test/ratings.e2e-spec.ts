@@ -3,7 +3,7 @@ import { acceptedBooking, completedBooking, driveToTheEnd, riderOn } from './sup
 import { ok, refused } from './support/client';
 import { returnedRental } from './support/rentals';
 import { useTestServer } from './support/test-server';
-import { driverWithTrip } from './support/trips';
+import { driverWithTrip, postTrip } from './support/trips';
 
 const server = useTestServer();
 
@@ -34,6 +34,20 @@ test('only the two sides of a completed booking rate, and each once', async () =
   await ok(rate(driver, { stars: 5 }));
   expect(await ok(driver.get('/me'))).toMatchObject({ ratingAvg: 4, ratingCount: 1 });
   expect(await ok(rider.get('/me'))).toMatchObject({ ratingAvg: 5, ratingCount: 1 });
+});
+
+test("a rating moves the driver's posted trips up in a search by rating", async () => {
+  const { driver, rider, bookingId } = await completedRide();
+  const date = server.clock.date(9);
+  const { trip: unrated } = await driverWithTrip(server, { departAt: `${date}T08:00` });
+  const rated = await postTrip(server, driver, { departAt: `${date}T09:00` });
+  const order = async () => {
+    const query = { originPlaceId: 'cairo', destPlaceId: 'alexandria', date, sort: 'rating' };
+    return (await ok(rider.get('/trips', query))).items.map(({ id }) => id);
+  };
+  expect(await order()).toEqual([unrated.id, rated.id]);
+  await ok(rider.post('/ratings', { bookingId, stars: 4 }));
+  expect(await order()).toEqual([rated.id, unrated.id]);
 });
 
 test('the average is the mean of all stars, also when they arrive together', async () => {

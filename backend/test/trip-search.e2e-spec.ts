@@ -1,4 +1,6 @@
 import { HOUR } from '@intercity/domain/durations';
+import { EventBus } from '../src/events/event-bus';
+import { PersonRated } from '../src/users/person-rated';
 import { suspend } from './support/accounts';
 import { type Client, ok, refused } from './support/client';
 import { useTestServer } from './support/test-server';
@@ -141,6 +143,7 @@ test('each sort pages through ties without skipping or repeating a trip', async 
       trip.driverId,
       ratingAvg,
     ]);
+    await server.app.get(EventBus).publish(new PersonRated(trip.driverId));
     trips.push(trip.id);
   }
 

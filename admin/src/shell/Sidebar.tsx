@@ -1,4 +1,5 @@
 import type { QueueSizes } from '@intercity/api-client';
+import { queueSizeText } from '@intercity/domain/operators';
 import type { ReactNode } from 'react';
 import { NavLink } from 'react-router';
 import { api } from '../api/client';
@@ -20,7 +21,9 @@ export const Sidebar = ({ queues }: { queues?: QueueSizes }): ReactNode => (
       {SECTIONS.map(({ name, path, queue }) => (
         <NavLink key={name} className="menu-item" to={path}>
           {t(`common.pages.${name}`)}
-          {queue && queues?.[queue] ? <Badge tone="warning" label={String(queues[queue])} /> : null}
+          {queue && queues?.[queue] ? (
+            <Badge tone="warning" label={queueSizeText(queues[queue])} />
+          ) : null}
         </NavLink>
       ))}
     </nav>

@@ -31,7 +31,9 @@ export class Sessions {
     private readonly events: EventBus,
     deadlines: Deadlines,
   ) {
-    tokens.lookUpSessions('user', (ids) => db.rows<SignedInUser>(SIGNED_IN_USER, [ids, clock.now()]));
+    tokens.lookUpSessions('user', (ids) =>
+      db.rows<SignedInUser>(SIGNED_IN_USER, [ids, clock.now()]),
+    );
     deadlines.expire(Session, '"expiresAt" <= $1');
     events.on(AccountDeleted, ({ userId }) => this.end(userId));
   }

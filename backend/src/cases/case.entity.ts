@@ -19,6 +19,7 @@ const OPEN = `status = 'open'`;
 @Index(['subjectId'])
 @Index(['reporterId'])
 @Index(['againstId', 'id'])
+@Index(['kind', 'id'], { where: OPEN })
 @Index(['tripId'], { where: OPEN })
 @Index(['subjectId', 'reason'], { unique: true, where: `${OPEN} AND kind = 'dispute'` })
 @Index(['subjectId', 'kind', 'reporterId'], {

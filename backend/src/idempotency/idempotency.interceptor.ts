@@ -17,6 +17,7 @@ import { IdempotencyKey } from './idempotency-key.entity';
 
 const HEADER = 'Idempotency-Key';
 const MAX_KEY_LENGTH = 255;
+const ANY_ID = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/g;
 
 type Claim = Pick<IdempotencyKey, 'callerId' | 'key' | 'fingerprint'>;
 
@@ -25,6 +26,10 @@ function fingerprintOf({ originalUrl, body, photo }: PhotoRequest): string {
     .update(JSON.stringify([originalUrl, body ?? {}]))
     .update(photo?.thumbnail ?? '')
     .digest('base64');
+}
+
+function otherIdsIn(json: string | undefined, callerId: string): string[] {
+  return [...new Set(json?.match(ANY_ID))].filter((id) => id !== callerId);
 }
 
 /**
@@ -69,9 +74,10 @@ export class IdempotencyInterceptor implements NestInterceptor {
     if (!isFirst) return this.firstAnswer(claim);
 
     const answer = await lastValueFrom(command.handle());
+    const json = JSON.stringify(answer);
     await this.db.rows(
-      'UPDATE idempotency_keys SET answer = $3 WHERE "callerId" = $1 AND key = $2',
-      [callerId, key, JSON.stringify(answer)],
+      'UPDATE idempotency_keys SET answer = $3, "mentionedIds" = $4 WHERE "callerId" = $1 AND key = $2',
+      [callerId, key, json, otherIdsIn(json, callerId)],
     );
     return answer;
   }

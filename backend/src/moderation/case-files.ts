@@ -2,6 +2,7 @@ import { toInstant } from '@intercity/domain/cairo-time';
 import { CASE_KINDS } from '@intercity/domain/cases';
 import { nearestCity } from '@intercity/domain/place-areas';
 import { Injectable } from '@nestjs/common';
+import { NIL } from 'uuid';
 import { Database } from '../database/database';
 import { History } from '../history/history';
 import type { TimelineEntry } from '../history/timeline-entry.response';
@@ -30,9 +31,14 @@ const CASES = `
 const NEWEST_FIRST = 'AND id < $1 ORDER BY id DESC LIMIT $2';
 const RESOLVED = `${CASES} WHERE status = 'resolved' ${NEWEST_FIRST}`;
 const INVOLVING = `${CASES} WHERE ("reporterId" = $3 OR "againstId" = $3) ${NEWEST_FIRST}`;
-const MOST_URGENT_FIRST = `${CASES}
-  WHERE status = 'open' AND (array_position($3, kind) - 1, id) > ($4::numeric, $1)
-  ORDER BY array_position($3, kind), id LIMIT $2`;
+// Each kind gives its oldest from the index. Only the cursor's own kind starts after the cursor.
+const MOST_URGENT_FIRST = `${CASES} WHERE id = ANY(ARRAY(
+    SELECT oldest.id FROM unnest($3::text[]) WITH ORDINALITY queue (kind, place), LATERAL (
+      SELECT id FROM cases WHERE status = 'open' AND kind = queue.kind
+        AND (kind, id) > (queue.kind, CASE WHEN place - 1 = $4::numeric THEN $1::uuid ELSE '${NIL}' END)
+      ORDER BY id LIMIT $2
+    ) oldest WHERE place - 1 >= $4 ORDER BY place, oldest.id LIMIT $2))
+  ORDER BY array_position($3, kind), id`;
 
 const PARTIES = `
   SELECT *, (SELECT count(*) FROM cases WHERE "againstId" = users.id AND kind = 'report') AS reports

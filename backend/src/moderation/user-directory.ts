@@ -1,3 +1,5 @@
+import { readPhone } from '@intercity/domain/phone';
+import { attempt, Refusal } from '@intercity/domain/refusal';
 import { withLatinDigits } from '@intercity/domain/text';
 import { Injectable } from '@nestjs/common';
 import { Database } from '../database/database';
@@ -14,10 +16,11 @@ export class UserFile extends Account {
   @Out.Text({ nullable: true }) suspensionReason!: string | null;
 }
 
+const NEWEST_FIRST = 'AND id < $2 ORDER BY id DESC LIMIT $3';
+const WITH_PHONE = `SELECT * FROM users WHERE phone = $1 ${NEWEST_FIRST}`;
 // `plain_spelling` and its trigram index come from the user-search migration.
 const MATCHING = `
-  SELECT * FROM users WHERE plain_spelling(name || phone) LIKE plain_spelling($1) AND id < $2
-  ORDER BY id DESC LIMIT $3`;
+  SELECT * FROM users WHERE plain_spelling(name || phone) LIKE plain_spelling($1) ${NEWEST_FIRST}`;
 
 /** A phone in any form, or words in order with anything between them, such as a middle name. */
 function patternFor(search: string): string {
@@ -36,7 +39,10 @@ export class UserDirectory {
   ) {}
 
   async find(query: UserQuery): Promise<Page<Account>> {
-    const rows = await this.db.rows<User>(MATCHING, [patternFor(query.q), ...newestFirst(query)]);
+    const phone = attempt(() => readPhone(query.q));
+    const [sql, sought] =
+      phone instanceof Refusal ? [MATCHING, patternFor(query.q)] : [WITH_PHONE, phone];
+    const rows = await this.db.rows<User>(sql, [sought, ...newestFirst(query)]);
     return pageOf(rows, query, toAccount);
   }
 

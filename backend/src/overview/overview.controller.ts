@@ -9,6 +9,7 @@ import { Audit } from '../audit/audit';
 import * as In from '../http/request-fields';
 import { Returns } from '../http/routes';
 import { CsvExports } from './csv-exports';
+import { DailyActivity } from './daily-activity';
 import { Activity, QueueSizes } from './overview.responses';
 import { OverviewService } from './overview.service';
 import { LEDGER_SPREADSHEET, type Spreadsheet, WITHDRAWALS_SPREADSHEET } from './spreadsheets';
@@ -33,6 +34,7 @@ const ReturnsCsv = (): MethodDecorator =>
 export class OverviewController {
   constructor(
     private readonly overview: OverviewService,
+    private readonly activity: DailyActivity,
     private readonly csv: CsvExports,
     private readonly audit: Audit,
   ) {}
@@ -46,7 +48,7 @@ export class OverviewController {
   @Get('activity')
   @Returns(Activity)
   async getActivity(@Query() { days }: ActivityQuery): Promise<Activity> {
-    return { days: await this.overview.activity(days) };
+    return { days: await this.activity.ofLast(days) };
   }
 
   @Get('exports/ledger')

@@ -1,12 +1,15 @@
 import type { CalendarDate } from '@intercity/domain/calendar';
 import type { Piastres } from '@intercity/domain/money';
+import { MOST_WAITING_COUNTED } from '@intercity/domain/operators';
 import * as Out from '../http/response-fields';
 
+const SIZE = { description: `${MOST_WAITING_COUNTED} means that many or more.` };
+
 export class QueueSizes {
-  @Out.WholeNumber() cases!: number;
-  @Out.WholeNumber() documents!: number;
-  @Out.WholeNumber() withdrawals!: number;
-  @Out.WholeNumber() transfers!: number;
+  @Out.WholeNumber(SIZE) cases!: number;
+  @Out.WholeNumber(SIZE) documents!: number;
+  @Out.WholeNumber(SIZE) withdrawals!: number;
+  @Out.WholeNumber(SIZE) transfers!: number;
   @Out.Id({ list: true, description: 'The open SOS cases, newest first.' }) sosIds!: string[];
 }
 

@@ -8,6 +8,7 @@ import { Deals } from '../deals/deals';
 import { EventBus } from '../events/event-bus';
 import { PushSender } from '../notifications/push-sender';
 import { AccountDeleted } from '../users/account.events';
+import { PersonRated } from '../users/person-rated';
 import { ONE_RATING_EACH, Rating } from './rating.entity';
 import { dealNamedBy, type NewRating, type RatedDeal } from './ratings.requests';
 
@@ -18,7 +19,7 @@ export class RatingsService {
     private readonly clock: Clock,
     private readonly deals: Deals,
     private readonly push: PushSender,
-    events: EventBus,
+    private readonly events: EventBus,
   ) {
     // A comment by or about someone often names them.
     events.on(AccountDeleted, ({ userId }) =>
@@ -50,6 +51,7 @@ export class RatingsService {
 
       if (rating.carId) await this.addToAverage('cars', rating.carId, stars);
       await this.addToAverage('users', rating.toUserId, stars);
+      await this.events.publish(new PersonRated(rating.toUserId));
       await this.push.deliver(rating.toUserId, {
         type: 'rating_received',
         subject: { kind: dealKind, id: dealId },

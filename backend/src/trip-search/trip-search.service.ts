@@ -19,8 +19,9 @@ import { outlookStatement, pageStatement, type Position } from './trip-search.sq
 import type { TripCriteria, TripSearchQuery } from './trip-search.requests';
 import type { TripDay, TripMatch } from './trip-search.responses';
 
-type Computed = 'departAt' | 'arriveAt' | 'fromDistanceKm' | 'toDistanceKm';
-type MatchRow = Omit<TripMatch, Computed> & Position & { arriveAt: Date };
+type Moments = 'departAt' | 'arriveAt';
+type MatchRow = Omit<TripMatch, Moments | 'fromDistanceKm' | 'toDistanceKm'> &
+  Record<Moments, string> & { sortValue: number };
 
 // A cursor's one number holds the sort value, and below it the milliseconds since midnight.
 const SORT_VALUE_UNIT = 1e8;
@@ -52,8 +53,8 @@ function toMatch(row: MatchRow, { from, to }: Lanes): TripMatch {
     ...row,
     // Left out of the JSON this way, which is much cheaper than copying the row without it.
     sortValue: undefined,
-    departAt: toInstant(row.departAt),
-    arriveAt: toInstant(row.arriveAt),
+    departAt: toInstant(new Date(row.departAt)),
+    arriveAt: toInstant(new Date(row.arriveAt)),
     fromDistanceKm: from.kmTo(row.fromPlaceId),
     toDistanceKm: to.kmTo(row.toPlaceId),
   };
@@ -69,13 +70,13 @@ export class TripSearchService {
 
   async find(rider: Standing, query: TripSearchQuery): Promise<Page<TripMatch>> {
     const search = this.searchFor(rider, query, query.nearby);
-    const rows = await this.db.rows<MatchRow>(...pageStatement(search, startOf(search)));
+    const rows = await this.db.rows<{ match: MatchRow }>(...pageStatement(search, startOf(search)));
     const midnight = spanOf(query.date)[0].getTime();
     return pageOf(
-      rows,
+      rows.map(({ match }) => match),
       query,
       (row) => toMatch(row, search.lanes),
-      (row) => row.sortValue * SORT_VALUE_UNIT + (row.departAt.getTime() - midnight),
+      (row) => row.sortValue * SORT_VALUE_UNIT + (Date.parse(row.departAt) - midnight),
     );
   }
 

@@ -29,7 +29,7 @@ export interface Position {
 const SORT_VALUES: Record<TripSort, string> = {
   time: '0',
   price: 'part.price',
-  rating: '(SELECT (500 - "ratingAvg" * 100)::int FROM users WHERE id = trip."driverId")',
+  rating: 'part."ratingRank"',
 };
 
 const TRIP_COLUMNS = [
@@ -68,20 +68,24 @@ function indexRange(sort: TripSort, after: Position, bind: Bind): string {
          > (${bind(after.sortValue, 'int')}, ${last})`;
 }
 
-/** One page and one row more. Each lane gives its first rows, and the best of those are kept. */
+/**
+ * One page and one row more. Each lane gives its first rows, and the best of those are kept.
+ * A row comes as JSON, which Node.js reads much faster than thirty columns.
+ */
 export function pageStatement(search: Search<TripSearchQuery>, after: Position): Statement {
   const { date, timeOfDay, sort, limit } = search.criteria;
   return statement((bind) => {
     const span = spanOf(date, timeOfDay).map((moment) => bind(moment, 'timestamptz'));
     const firstRows = `ORDER BY "sortValue", "departAt", id LIMIT ${bind(limit + 1, 'int')}`;
-    return `SELECT found.*, ${DRIVER} AS driver
+    return `SELECT to_json(match) AS match FROM (
+      SELECT found.*, ${DRIVER} AS driver
       FROM ${laneTable(search.lanes, bind)},
         (SELECT ${bind(date, 'date')}, ${span.join()}) day (date, since, until),
         LATERAL (
           SELECT ${MATCH_COLUMNS}, ${SORT_VALUES[sort]} AS "sortValue"
           ${matchingParts(search, bind)} AND ${indexRange(sort, after, bind)} ${firstRows}
         ) found
-      ${firstRows}`;
+      ${firstRows}) match`;
   });
 }
 

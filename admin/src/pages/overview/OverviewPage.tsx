@@ -1,4 +1,4 @@
-import { ACTIVITY_DAYS } from '@intercity/domain/operators';
+import { ACTIVITY_DAYS, queueSizeText } from '@intercity/domain/operators';
 import { type ReactNode, useState } from 'react';
 import { ON_OPENING, useAnswer } from '../../api/queries';
 import { Card } from '../../components/Card';
@@ -18,14 +18,22 @@ export const OverviewPage = (): ReactNode => {
       <Loaded query={useAnswer('getQueueSizes', {})}>
         {(waiting) => (
           <div className="figures">
-            <Figure to="/cases" label={t('overview.cases')} value={waiting.cases} />
-            <Figure to="/verification" label={t('overview.documents')} value={waiting.documents} />
+            <Figure to="/cases" label={t('overview.cases')} value={queueSizeText(waiting.cases)} />
+            <Figure
+              to="/verification"
+              label={t('overview.documents')}
+              value={queueSizeText(waiting.documents)}
+            />
             <Figure
               to="/withdrawals"
               label={t('overview.withdrawals')}
-              value={waiting.withdrawals}
+              value={queueSizeText(waiting.withdrawals)}
             />
-            <Figure to="/transfers" label={t('overview.transfers')} value={waiting.transfers} />
+            <Figure
+              to="/transfers"
+              label={t('overview.transfers')}
+              value={queueSizeText(waiting.transfers)}
+            />
           </div>
         )}
       </Loaded>
