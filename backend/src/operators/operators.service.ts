@@ -41,16 +41,13 @@ export class OperatorsService {
   }
 
   async add(name: string, { email, password }: Credentials): Promise<Operator> {
-    if (await this.db.manager.existsBy(Operator, { email })) {
-      throw new Refusal('OPERATOR_EXISTS').at('email');
-    }
-    return this.db.insert(Operator, {
-      id: newId(),
-      createdAt: this.clock.now(),
-      email,
-      name,
-      passwordHash: await hashPassword(password),
-      disabledAt: null,
+    const passwordHash = await hashPassword(password);
+    return this.changeTeam(async () => {
+      if (await this.db.manager.existsBy(Operator, { email })) {
+        throw new Refusal('OPERATOR_EXISTS').at('email');
+      }
+      const operator = { email, name, passwordHash, disabledAt: null };
+      return this.db.insert(Operator, { id: newId(), createdAt: this.clock.now(), ...operator });
     });
   }
 
@@ -72,7 +69,7 @@ export class OperatorsService {
 
   addColleague(actorId: string, name: string, credentials: Credentials): Promise<Operator> {
     const { email } = credentials;
-    return this.changeTeam(async () => {
+    return this.db.transaction(async () => {
       const operator = await this.add(name, credentials);
       await this.audit.record(actorId, 'operator.added', operator.id, { email });
       return operator;
