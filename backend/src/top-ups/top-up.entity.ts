@@ -9,6 +9,7 @@ import { User } from '../users/user.entity';
 @Index(['userId', 'id'], { where: `status = 'pending'` })
 @Index(['expiresAt'], { where: `status = 'pending'` })
 @Index(['status', 'id'], { where: `gateway = 'transfer'` })
+@Index('top_ups_with_reason', ['userId'], { where: 'reason IS NOT NULL' })
 export class TopUp extends StoredRecord {
   static readonly transitions = TOP_UP_TRANSITIONS;
 
