@@ -28,7 +28,8 @@ const NOBODY: Partial<User> = {
 
 // Other people's keys must stay, or a retry of theirs would pay twice. Only the id is left to replay.
 const TRIM_ANSWERS_ABOUT_USER = `
-  UPDATE idempotency_keys SET answer = json_build_object('id', answer::json -> 'id')::text
+  UPDATE idempotency_keys
+  SET answer = json_build_object('id', answer::json -> 'id')::text, "mentionedIds" = NULL
   WHERE "mentionedIds" @> ARRAY[$1::uuid]`;
 
 /** Removes a person from the records. Their row stays, empty, so that the ledger still adds up. */
