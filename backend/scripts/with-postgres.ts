@@ -8,7 +8,7 @@ async function main([program = '', ...options]: string[]): Promise<void> {
     : await startLocalPostgres({ fsync: 'off' });
   // Ctrl-C ends the command; this process stays to clean up.
   process.on('SIGINT', () => undefined);
-  const env = { TEST_DATABASE_URL: postgres?.url, ...process.env };
+  const env = { ...process.env, ...(postgres && { TEST_DATABASE_URL: postgres.url }) };
   process.exitCode = spawnSync(program, options, { stdio: 'inherit', env }).status ?? 1;
   await postgres?.remove();
 }
