@@ -50,12 +50,12 @@ async function simulate({ steps, seed, workers }: Options): Promise<void> {
     seeds.length = 0;
   };
   await Promise.all(Array.from({ length: Math.min(workers, worlds) }, () => work(seeds, note)));
-  console.log('\n');
+  console.log(`\n\n${tableOf(total)}\n`);
   if (failures.length > 0) throw new Error(failures.join('\n\n'));
 
   const seconds = Math.round((Date.now() - startedAt) / 1000);
   console.log(
-    `${tableOf(total)}\n\nAll ${total.steps} steps agreed with the model, in ${seconds} s.`,
+    `All ${total.steps} steps agreed with the model, in ${seconds} s.`,
   );
   const rare = commandsBelow(Math.floor(worlds / 20) * SUCCESSES_IN_TWENTY_WORLDS, total);
   if (rare.length > 0) throw new Error(`These succeeded too rarely: ${rare.join(', ')}`);

@@ -22,7 +22,7 @@ const MANNERS = {
   sweep: 8,
 };
 
-export type Manner = keyof typeof MANNERS;
+type Manner = keyof typeof MANNERS;
 
 export interface Step {
   manner: Manner;

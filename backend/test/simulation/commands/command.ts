@@ -4,7 +4,7 @@ import type { Person } from '../model/person';
 import type { Kind, Tracked } from '../model/world';
 
 /** The model takes ids from an answer, and nothing else. */
-export type Answer = { id: string; token: string } & Record<
+type Answer = { id: string; token: string } & Record<
   'extension' | 'handover' | 'return',
   { id: string }
 >;

@@ -32,6 +32,7 @@ const record = (stage: Rental['stage']) =>
       by,
       evenIfSuspended: true,
       path: `/rentals/${rental.id}/inspection`,
+      body,
       async prepare(client) {
         const photo = await client.upload(`/rentals/${rental.id}/photos`, await somePhoto());
         return { body: { ...body, photoUrls: photo.ok ? [photo.body.fileUrl] : [] } };

@@ -1,4 +1,5 @@
 import { ok } from '../../support/client';
+import { SOME_VEHICLE } from '../../support/trip-examples';
 import type { Dice } from '../dice';
 import { Person } from '../model/person';
 import { CITIES, Route } from '../model/route';
@@ -68,7 +69,7 @@ export const TRIP_COMMANDS = {
     return {
       by: owner,
       path: '/vehicles',
-      body: { make: 'Kia', model: 'Carens', year: 2021, color: 'Grey', plate: 'س ص ع 123', seats },
+      body: { ...SOME_VEHICLE, seats },
       isAllowed: true,
       apply: ({ id }) => owner.world.add(new Vehicle(owner, seats), id),
     };

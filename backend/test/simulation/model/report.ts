@@ -4,12 +4,14 @@ import { Tracked } from './world';
 
 export class Report extends Tracked {
   isOpen = true;
+  readonly filedAt: number;
 
   constructor(
     readonly deal: Deal,
     readonly reporter: Person,
   ) {
     super(deal.world);
+    this.filedAt = deal.world.now;
     deal.onReport();
   }
 
