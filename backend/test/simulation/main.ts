@@ -54,9 +54,7 @@ async function simulate({ steps, seed, workers }: Options): Promise<void> {
   if (failures.length > 0) throw new Error(failures.join('\n\n'));
 
   const seconds = Math.round((Date.now() - startedAt) / 1000);
-  console.log(
-    `All ${total.steps} steps agreed with the model, in ${seconds} s.`,
-  );
+  console.log(`All ${total.steps} steps agreed with the model, in ${seconds} s.`);
   const rare = commandsBelow(Math.floor(worlds / 20) * SUCCESSES_IN_TWENTY_WORLDS, total);
   if (rare.length > 0) throw new Error(`These succeeded too rarely: ${rare.join(', ')}`);
 }
