@@ -12,6 +12,8 @@ interface PagedListProps<Item> {
   /** `previous` lets a row start a new group. */
   renderItem(item: Item, previous: Item | undefined): ReactElement;
   empty: ReactNode;
+  /** How many rows fill a screen. They are drawn first, and the rest a moment later. */
+  firstRows?: number;
   header?: ReactNode;
   /** Shown after the last page. */
   footer?: ReactNode;
@@ -24,6 +26,7 @@ export const PagedList = <Item extends { id: string }>({
   query,
   renderItem,
   empty,
+  firstRows = 6,
   header,
   footer,
   onRefresh = query.refetch,
@@ -38,7 +41,7 @@ export const PagedList = <Item extends { id: string }>({
       data={items}
       keyExtractor={(item) => item.id}
       renderItem={({ item, index }) => renderItem(item, items[index - 1])}
-      initialNumToRender={6}
+      initialNumToRender={firstRows}
       windowSize={7}
       onEndReached={loadMore}
       ListHeaderComponent={

@@ -26,7 +26,7 @@ export const Text = ({
       maxFontSizeMultiplier={1.6}
       style={[
         styles.text,
-        typography[variant],
+        styles[variant],
         textDirection(),
         { color },
         centered && styles.centered,
@@ -39,6 +39,7 @@ export const Text = ({
 };
 
 const styles = StyleSheet.create({
+  ...typography,
   text: { flexShrink: 1 },
   centered: { textAlign: 'center' },
   grow: { flex: 1 },

@@ -51,22 +51,72 @@ function detailOf({ place, alias }: Suggestion): string {
   return alias ? `${isolated(alias)} · ${governorate}` : governorate;
 }
 
-const SuggestionRow = memo(function SuggestionRow(suggestion: Suggestion): ReactNode {
+const SuggestionRow = memo(function SuggestionRow({
+  onChoose,
+  ...suggestion
+}: Suggestion & Pick<PlacePickerProps, 'onChoose'>): ReactNode {
   const { place, isRecent } = suggestion;
   const icon = place.kind === 'city' ? 'location-outline' : 'map-outline';
   return (
-    <Row gap="md" style={styles.row}>
-      <Icon name={isRecent ? 'time-outline' : icon} tone="accent" />
-      <Stack gap="none" grow>
-        <Text variant="strong">{formatPlace(place.id)}</Text>
-        <Text variant="caption">{detailOf(suggestion)}</Text>
-      </Stack>
-      <Text variant="caption" numberOfLines={1} style={styles.otherName}>
-        {isolated(isRtl() ? place.nameEn : place.nameAr)}
-      </Text>
-    </Row>
+    <Touchable aria-label={formatPlace(place.id)} onPress={() => onChoose(place.id)}>
+      <Row gap="md" style={styles.row}>
+        <Icon name={isRecent ? 'time-outline' : icon} tone="accent" />
+        <Stack gap="none" grow>
+          <Text variant="strong">{formatPlace(place.id)}</Text>
+          <Text variant="caption">{detailOf(suggestion)}</Text>
+        </Stack>
+        <Text variant="caption" numberOfLines={1} style={styles.otherName}>
+          {isolated(isRtl() ? place.nameEn : place.nameAr)}
+        </Text>
+      </Row>
+    </Touchable>
   );
 });
+
+interface PlaceSearchProps extends Pick<PlacePickerProps, 'governorates' | 'onChoose'> {
+  isShown: boolean;
+}
+
+/** Apart from the modal, so that a key redraws only the field and its suggestions. */
+const PlaceSearch = ({ governorates, isShown, onChoose }: PlaceSearchProps): ReactNode => {
+  const [query, setQuery] = useState('');
+  const recentIds = useRecentPlaces(({ placeIds }) => placeIds);
+  const suggestions = suggest(query, recentIds, governorates);
+  useEffect(() => {
+    if (isShown) preparePlaceMatcher();
+  }, [isShown]);
+
+  return (
+    <>
+      {isShown && (
+        <TextField
+          autoFocus
+          autoCorrect={false}
+          returnKeyType="search"
+          maxLength={PLACE_QUERY_LENGTH.max}
+          label={t(governorates ? 'search.picker.cityOrGovernorate' : 'search.picker.city')}
+          placeholder={t('search.picker.example')}
+          value={query}
+          onChange={setQuery}
+          onSubmitEditing={() => query && suggestions[0] && onChoose(suggestions[0].place.id)}
+        />
+      )}
+      <FlatList
+        data={suggestions}
+        // By position, since changing a row's words costs less than building a new row.
+        keyExtractor={(_, position) => String(position)}
+        renderItem={({ item }) => <SuggestionRow {...item} onChoose={onChoose} />}
+        keyboardShouldPersistTaps="handled"
+        windowSize={2}
+        contentContainerStyle={styles.list}
+        ItemSeparatorComponent={Divider}
+        ListEmptyComponent={
+          <EmptyState title={t('search.picker.none')} message={t('search.picker.noneHint')} />
+        }
+      />
+    </>
+  );
+};
 
 /** Fills the screen, so that suggestions stay in view above the keyboard. Works offline. */
 export const PlacePickerModal = ({
@@ -75,54 +125,19 @@ export const PlacePickerModal = ({
   onChoose,
   onClose,
 }: PlacePickerProps): ReactNode => {
-  const [query, setQuery] = useState('');
   // Android raises no keyboard for a field that takes focus before its modal is shown.
   const [isShown, setShown] = useState(false);
-  const recentIds = useRecentPlaces(({ placeIds }) => placeIds);
-  const suggestions = suggest(query, recentIds, governorates);
-  useEffect(() => {
-    if (isShown) preparePlaceMatcher();
-  }, [isShown]);
-
-  const choose = ({ place }: Suggestion): void => {
-    rememberPlace(place.id);
+  const choose = (placeId: string): void => {
+    rememberPlace(placeId);
     onClose();
-    onChoose(place.id);
+    onChoose(placeId);
   };
 
   return (
     <Overlay label={title} onShow={() => setShown(true)} onClose={onClose}>
       <Header title={title} onBack={onClose} />
       <KeyboardAvoidingView behavior="padding" style={styles.body}>
-        {isShown && (
-          <TextField
-            autoFocus
-            autoCorrect={false}
-            returnKeyType="search"
-            maxLength={PLACE_QUERY_LENGTH.max}
-            label={t(governorates ? 'search.picker.cityOrGovernorate' : 'search.picker.city')}
-            placeholder={t('search.picker.example')}
-            value={query}
-            onChange={setQuery}
-            onSubmitEditing={() => query && suggestions[0] && choose(suggestions[0])}
-          />
-        )}
-        <FlatList
-          data={suggestions}
-          keyExtractor={({ place }) => place.id}
-          renderItem={({ item }) => (
-            <Touchable aria-label={formatPlace(item.place.id)} onPress={() => choose(item)}>
-              <SuggestionRow {...item} />
-            </Touchable>
-          )}
-          keyboardShouldPersistTaps="handled"
-          windowSize={3}
-          contentContainerStyle={styles.list}
-          ItemSeparatorComponent={Divider}
-          ListEmptyComponent={
-            <EmptyState title={t('search.picker.none')} message={t('search.picker.noneHint')} />
-          }
-        />
+        <PlaceSearch governorates={governorates} isShown={isShown} onChoose={choose} />
       </KeyboardAvoidingView>
     </Overlay>
   );

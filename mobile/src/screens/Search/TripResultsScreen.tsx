@@ -69,6 +69,7 @@ export const TripResultsScreen = (screen: ScreenProps<'TripResults'>): ReactNode
     >
       <PagedList
         query={trips}
+        firstRows={3}
         renderItem={(trip) => <TripCard trip={trip} search={search} />}
         header={
           <>

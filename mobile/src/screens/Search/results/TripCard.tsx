@@ -2,7 +2,7 @@ import type { TripMatch } from '@intercity/api-client';
 import { dateOf, type Instant } from '@intercity/domain/cairo-time';
 import { MINUTE } from '@intercity/domain/durations';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useMe } from '../../../api/account';
 import { Card } from '../../../components/Card';
@@ -65,7 +65,7 @@ const Highlights = ({ trip, search }: TripCardProps): ReactNode => {
   );
 };
 
-export const TripCard = ({ trip, search }: TripCardProps): ReactNode => {
+export const TripCard = memo(function TripCard({ trip, search }: TripCardProps): ReactNode {
   const { navigate } = useNavigation();
   const me = useMe();
   const { id: tripId, fromPlaceId, toPlaceId, departAt, arriveAt } = trip;
@@ -109,6 +109,6 @@ export const TripCard = ({ trip, search }: TripCardProps): ReactNode => {
       <Highlights trip={trip} search={search} />
     </Card>
   );
-};
+});
 
 const styles = StyleSheet.create({ stop: { rowGap: 0 } });

@@ -1,7 +1,7 @@
 import type { TripDay } from '@intercity/api-client';
 import { addDays, type CalendarDate, datesIn } from '@intercity/domain/calendar';
 import type { TripSort } from '@intercity/domain/trip-search';
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect, useMemo } from 'react';
 import { forgetOldResults, useTripDays, useTripSearch } from '../../../api/search';
 import { useToday } from '../../../hooks/useNow';
 import type { ScreenProps } from '../../../navigation/screenTable';
@@ -50,12 +50,18 @@ export function useResults({ route, navigation }: ScreenProps<'TripResults'>): R
     if (isDateKnown && !askedDate) navigation.setParams({ date });
   }, [isDateKnown, askedDate, date, navigation]);
 
+  const search = useMemo(
+    () => ({ originPlaceId, destPlaceId, date, seats }),
+    [originPlaceId, destPlaceId, date, seats],
+  );
+  // Remembering a search redraws the screen underneath, which can wait for the results to show.
+  const isShowingTrips = useDeferredValue(trips.isSuccess) && trips.isSuccess;
   useEffect(() => {
-    if (!trips.isSuccess) return;
-    rememberSearch({ originPlaceId, destPlaceId, date, seats });
+    if (!isShowingTrips) return;
+    rememberSearch(search);
     forgetOldResults();
-  }, [trips.isSuccess, originPlaceId, destPlaceId, date, seats]);
+  }, [isShowingTrips, search]);
 
   const dates = datesIn({ startDate, endDate: addDays(startDate, 2 * DAYS_EITHER_SIDE) });
-  return { search: { ...wanted, date }, sort, filters, dates, days, trips, nearby };
+  return { search, sort, filters, dates, days, trips, nearby };
 }
