@@ -1,6 +1,6 @@
 // A server feature imports only from those listed before it.
 const FEATURES = [
-  'config clock database events http errors paging deadlines history access rate-limits audit files idempotency health',
+  'config clock database events http errors paging deadlines history access rate-limits audit idempotency files health',
   'places realtime wallet users auth operators notifications deals',
   'cases verification vehicles strikes top-ups withdrawals',
   'price-guide trips trip-search bookings journeys cars rentals service-requests',

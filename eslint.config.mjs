@@ -75,5 +75,18 @@ export default typescript.config(
       ],
     },
   },
+  {
+    files: ['backend/src/**/*.controller.ts'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          name: '@nestjs/common',
+          importNames: ['Post'],
+          message: 'Use Command, from http/command.',
+        },
+      ],
+    },
+  },
   prettier,
 );

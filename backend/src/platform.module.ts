@@ -1,5 +1,5 @@
 import { type DynamicModule, Module } from '@nestjs/common';
-import { APP_FILTER, APP_GUARD, APP_INTERCEPTOR, APP_PIPE } from '@nestjs/core';
+import { APP_FILTER, APP_GUARD, APP_PIPE } from '@nestjs/core';
 import { AccessGuard } from './access/access.guard';
 import { Tokens } from './access/tokens';
 import { Audit } from './audit/audit';
@@ -20,8 +20,7 @@ import { OpenUploads } from './files/open-uploads';
 import { HealthController } from './health/health.controller';
 import { History } from './history/history';
 import { RequestPipe } from './http/validation';
-import { IdempotencyInterceptor } from './idempotency/idempotency.interceptor';
-import { DailyLimitInterceptor } from './rate-limits/daily-limit';
+import { KeyExpiry } from './idempotency/key-expiry';
 import { RateLimiter } from './rate-limits/rate-limiter';
 
 /** What exists before the application does. */
@@ -61,10 +60,8 @@ export class PlatformModule {
       providers: [
         ...shared,
         FileContents,
+        KeyExpiry,
         { provide: APP_GUARD, useClass: AccessGuard },
-        { provide: APP_INTERCEPTOR, useClass: IdempotencyInterceptor },
-        // Second, so that a repeat with the same key is not counted again.
-        { provide: APP_INTERCEPTOR, useClass: DailyLimitInterceptor },
         { provide: APP_PIPE, useClass: RequestPipe },
         { provide: APP_FILTER, useClass: ErrorFilter },
       ],

@@ -1,9 +1,10 @@
 import { type Piastres, piastres } from '@intercity/domain/money';
-import { Body, Controller, Delete, Get, Post, Query } from '@nestjs/common';
+import { Body, Controller, Delete, Get, Query } from '@nestjs/common';
 import { EvenIfSuspended, Me } from '../access/access.decorators';
 import type { SignedInUser } from '../access/caller';
 import * as In from '../http/request-fields';
 import { Creates, Returns, ReturnsNothing } from '../http/routes';
+import { Command } from '../idempotency/command';
 import { NewWithdrawal } from '../withdrawals/withdrawals.requests';
 import { toWithdrawalView, WithdrawalView } from '../withdrawals/withdrawals.responses';
 import { DeletionCheck } from './account-deletion.responses';
@@ -24,7 +25,7 @@ export class AccountDeletionController {
     return this.deletion.check(me.id);
   }
 
-  @Post('closing-withdrawal')
+  @Command('closing-withdrawal')
   @Creates(WithdrawalView)
   async requestClosingWithdrawal(
     @Me() me: SignedInUser,

@@ -1,10 +1,11 @@
 import { readPhone, readSignInCode } from '@intercity/domain/phone';
-import { Body, Controller, Ip, Post } from '@nestjs/common';
+import { Body, Controller, Ip } from '@nestjs/common';
 import { EvenIfSuspended, Me, Public } from '../access/access.decorators';
 import type { SignedInUser } from '../access/caller';
 import * as In from '../http/request-fields';
 import * as Out from '../http/response-fields';
 import { Returns, ReturnsNothing } from '../http/routes';
+import { Command } from '../idempotency/command';
 import { Account, toAccount } from '../users/users.responses';
 import { UsersService } from '../users/users.service';
 import { Sessions } from './sessions';
@@ -36,7 +37,7 @@ export class AuthController {
   ) {}
 
   @Public()
-  @Post('otp/request')
+  @Command('otp/request')
   @Returns(CodeSent)
   async requestCode(@Body() { phone }: CodeRequest, @Ip() address: string): Promise<CodeSent> {
     await this.codes.send(phone, address);
@@ -44,7 +45,7 @@ export class AuthController {
   }
 
   @Public()
-  @Post('otp/verify')
+  @Command('otp/verify')
   @Returns(SignIn)
   async verifyCode(@Body() { phone, code }: CodeAnswer): Promise<SignIn> {
     await this.codes.redeem(phone, code);
@@ -53,7 +54,7 @@ export class AuthController {
   }
 
   @EvenIfSuspended()
-  @Post('sign-out')
+  @Command('sign-out')
   @ReturnsNothing()
   signOut(@Me() me: SignedInUser): Promise<void> {
     return this.sessions.end(me.id, me.sessionId);

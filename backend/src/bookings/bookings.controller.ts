@@ -1,7 +1,8 @@
-import { Body, Controller, Get, Post, Query } from '@nestjs/common';
+import { Body, Controller, Get, Query } from '@nestjs/common';
 import { EvenIfSuspended, Me } from '../access/access.decorators';
 import type { SignedInUser } from '../access/caller';
 import { Creates, IdParam, Returns } from '../http/routes';
+import { Command } from '../idempotency/command';
 import { type Page, PageQuery, ReturnsPage } from '../paging/paging';
 import {
   BookingCancellation,
@@ -20,7 +21,7 @@ export class BookingsController {
     private readonly tickets: Tickets,
   ) {}
 
-  @Post('bookings')
+  @Command('bookings')
   @Creates(BookingView)
   async bookSeats(@Me() me: SignedInUser, @Body() request: NewBooking): Promise<BookingView> {
     return toBookingView(await this.bookings.book(me, request));
@@ -32,13 +33,13 @@ export class BookingsController {
     return this.tickets.get(me.id, id);
   }
 
-  @Post('bookings/:id/accept')
+  @Command('bookings/:id/accept')
   @Returns(BookingView)
   async acceptBooking(@Me() me: SignedInUser, @IdParam() id: string): Promise<BookingView> {
     return toBookingView(await this.bookings.accept(me.id, id));
   }
 
-  @Post('bookings/:id/decline')
+  @Command('bookings/:id/decline')
   @Returns(BookingView)
   async declineBooking(
     @Me() me: SignedInUser,
@@ -48,7 +49,7 @@ export class BookingsController {
     return toBookingView(await this.bookings.decline(me.id, id, request));
   }
 
-  @Post('bookings/:id/cancel')
+  @Command('bookings/:id/cancel')
   @EvenIfSuspended()
   @Returns(BookingView)
   async cancelBooking(

@@ -1,7 +1,8 @@
-import { Controller, Delete, Get, Param, Post } from '@nestjs/common';
+import { Controller, Delete, Get, Param } from '@nestjs/common';
 import { Me } from '../access/access.decorators';
 import type { SignedInUser } from '../access/caller';
 import { Creates, IdParam, Returns, ReturnsNothing } from '../http/routes';
+import { Command } from '../idempotency/command';
 import { InvitationOffer, InvitationView, Ticket } from './bookings.responses';
 import { InvitationsService } from './invitations.service';
 import { Tickets } from './tickets';
@@ -13,7 +14,7 @@ export class InvitationsController {
     private readonly tickets: Tickets,
   ) {}
 
-  @Post('bookings/:id/invitations')
+  @Command('bookings/:id/invitations')
   @Creates(InvitationView)
   inviteCompanion(@Me() me: SignedInUser, @IdParam() id: string): Promise<InvitationView> {
     return this.invitations.create(me.id, id);
@@ -25,7 +26,7 @@ export class InvitationsController {
     return this.invitations.offerTo(me, token);
   }
 
-  @Post('invitations/:token/accept')
+  @Command('invitations/:token/accept')
   @Returns(Ticket)
   async acceptInvitation(@Me() me: SignedInUser, @Param('token') token: string): Promise<Ticket> {
     const booking = await this.invitations.accept(me, token);

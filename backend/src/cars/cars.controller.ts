@@ -1,7 +1,8 @@
-import { Body, Controller, Delete, Get, Patch, Post, Query } from '@nestjs/common';
+import { Body, Controller, Delete, Get, Patch, Query } from '@nestjs/common';
 import { EvenIfSuspended, Me } from '../access/access.decorators';
 import type { SignedInUser } from '../access/caller';
 import { Creates, IdParam, Returns, ReturnsNothing } from '../http/routes';
+import { Command } from '../idempotency/command';
 import { type Page, PageQuery, ReturnsPage } from '../paging/paging';
 import { CarListings } from './car-listings';
 import { CarQueries } from './car-queries';
@@ -45,7 +46,7 @@ export class CarsController {
     return this.queries.ownedBy(me.id, query);
   }
 
-  @Post('cars')
+  @Command('cars')
   @Creates(CarDetails)
   async createCar(@Me() me: SignedInUser, @Body() car: NewCar): Promise<CarDetails> {
     const { id } = await this.listings.create(me.id, car);
@@ -70,7 +71,7 @@ export class CarsController {
     return this.listings.remove(me.id, id);
   }
 
-  @Post('cars/:id/block')
+  @Command('cars/:id/block')
   @Returns(CarDetails)
   async blockCarDays(
     @Me() me: SignedInUser,
@@ -81,7 +82,7 @@ export class CarsController {
     return this.getCar(me, id);
   }
 
-  @Post('cars/:id/unblock')
+  @Command('cars/:id/unblock')
   @Returns(CarDetails)
   async unblockCarDays(
     @Me() me: SignedInUser,

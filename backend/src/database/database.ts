@@ -1,7 +1,7 @@
 import { AsyncLocalStorage } from 'node:async_hooks';
 import { Refusal } from '@intercity/domain/refusal';
 import { Injectable, type OnApplicationShutdown } from '@nestjs/common';
-import type { Pool, PoolClient, QueryResultRow } from 'pg';
+import type { Pool, PoolClient, QueryConfig, QueryResultRow } from 'pg';
 import type { EntityManager, EntityTarget } from 'typeorm';
 import { Log } from '../config/log';
 import { Connection, poolOf } from './connection';
@@ -26,7 +26,7 @@ export interface Identified {
 @Injectable()
 export class Database implements OnApplicationShutdown {
   private readonly transactions = new AsyncLocalStorage<Transaction>();
-  private readonly statementNames = new Map<string, string>();
+  private readonly statements = new Map<string, QueryConfig>();
 
   constructor(
     private readonly connection: Connection,
@@ -61,10 +61,8 @@ export class Database implements OnApplicationShutdown {
 
   /** Runs a prepared statement. Values go in `values`, so that the set of SQL texts stays small. */
   async rows<Row extends QueryResultRow>(text: string, values: unknown[] = []): Promise<Row[]> {
-    const name = this.statementNames.get(text) ?? `s${this.statementNames.size}`;
-    this.statementNames.set(text, name);
     const client = this.current?.client ?? this.pool;
-    return (await client.query<Row>({ name, text, values })).rows;
+    return (await client.query<Row>(this.prepared(text), values)).rows;
   }
 
   async row<Row extends QueryResultRow>(
@@ -125,6 +123,14 @@ export class Database implements OnApplicationShutdown {
 
   tableOf(entity: EntityTarget<object>): string {
     return this.connection.dataSource.getMetadata(entity).tableName;
+  }
+
+  private prepared(text: string): QueryConfig {
+    // The driver copies a query's own properties on every call, but not inherited ones.
+    const statement: QueryConfig =
+      this.statements.get(text) ?? Object.create({ name: `s${this.statements.size}`, text });
+    this.statements.set(text, statement);
+    return statement;
   }
 
   private columnsOf(

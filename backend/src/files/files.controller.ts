@@ -1,4 +1,4 @@
-import { Controller, Get, Post, Query, Req, Res } from '@nestjs/common';
+import { Controller, Get, Query, Req, Res } from '@nestjs/common';
 import { ApiOkResponse } from '@nestjs/swagger';
 import type { Request, Response } from 'express';
 import { Me, Public } from '../access/access.decorators';
@@ -7,6 +7,7 @@ import { bearerToken, Tokens } from '../access/tokens';
 import * as In from '../http/request-fields';
 import * as Out from '../http/response-fields';
 import { Creates, IdParam } from '../http/routes';
+import { Command } from '../idempotency/command';
 import { FilesService } from './files.service';
 import { type Photo, PHOTO_SIZES, type PhotoSize } from './photo-encoding';
 import { TakesPhoto, UploadedPhoto } from './photo-upload';
@@ -26,7 +27,7 @@ export class FilesController {
     private readonly tokens: Tokens,
   ) {}
 
-  @Post('photos')
+  @Command('photos')
   @TakesPhoto()
   @Creates(UploadedFile)
   async uploadPhoto(@Me() me: SignedInUser, @UploadedPhoto() photo: Photo): Promise<UploadedFile> {

@@ -17,7 +17,7 @@ import { type RateLimit, RateLimiter } from '../rate-limits/rate-limiter';
 import { OpenUploads } from './open-uploads';
 import { encodePhoto, type Photo } from './photo-encoding';
 
-export interface PhotoRequest extends CallerRequest {
+interface PhotoRequest extends CallerRequest {
   photo?: Photo;
 }
 

@@ -8,20 +8,20 @@ import {
   type NestInterceptor,
 } from '@nestjs/common';
 import { from, lastValueFrom, type Observable } from 'rxjs';
+import type { CallerRequest } from '../access/caller';
 import { Clock } from '../clock/clock';
 import { Secret } from '../config/secret';
 import { Database } from '../database/database';
-import { Deadlines } from '../deadlines/deadlines';
-import type { PhotoRequest } from '../files/photo-upload';
 import { IdempotencyKey } from './idempotency-key.entity';
 
 const HEADER = 'Idempotency-Key';
 const MAX_KEY_LENGTH = 255;
 const ANY_ID = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/g;
 
+type CommandRequest = CallerRequest & { photo?: { thumbnail: Buffer } };
 type Claim = Pick<IdempotencyKey, 'callerId' | 'key' | 'fingerprint'>;
 
-function fingerprintOf({ originalUrl, body, photo }: PhotoRequest): string {
+function fingerprintOf({ originalUrl, body, photo }: CommandRequest): string {
   return createHash('sha256')
     .update(JSON.stringify([originalUrl, body ?? {}]))
     .update(photo?.thumbnail ?? '')
@@ -42,14 +42,11 @@ export class IdempotencyInterceptor implements NestInterceptor {
     private readonly db: Database,
     private readonly clock: Clock,
     private readonly secret: Secret,
-    deadlines: Deadlines,
-  ) {
-    deadlines.expire(IdempotencyKey, '"expiresAt" <= $1');
-  }
+  ) {}
 
   intercept(context: ExecutionContext, next: CallHandler<unknown>): Observable<unknown> {
-    const request = context.switchToHttp().getRequest<PhotoRequest>();
-    const key = request.method === 'POST' && request.get(HEADER);
+    const request = context.switchToHttp().getRequest<CommandRequest>();
+    const key = request.get(HEADER);
     if (!key || !request.caller) return next.handle();
     if (key.length > MAX_KEY_LENGTH)
       throw new Refusal('TOO_LONG', { max: MAX_KEY_LENGTH }).at(HEADER);

@@ -1,7 +1,8 @@
-import { Body, Controller, Get, Patch, Post, Query } from '@nestjs/common';
+import { Body, Controller, Get, Patch, Query } from '@nestjs/common';
 import { EvenIfSuspended, Me } from '../access/access.decorators';
 import type { SignedInUser } from '../access/caller';
 import { IdParam, Returns } from '../http/routes';
+import { Command } from '../idempotency/command';
 import { DrivenTrips } from '../trips/driven-trips';
 import { TripChanges } from '../trips/trips.requests';
 import { TripView } from '../trips/trips.responses';
@@ -36,13 +37,13 @@ export class JourneysController {
     return this.driven.viewOf(await this.editing.edit(me.id, id, changes));
   }
 
-  @Post('start')
+  @Command('start')
   @Returns(TripView)
   async startTrip(@Me() me: SignedInUser, @IdParam() id: string): Promise<TripView> {
     return this.driven.viewOf(await this.journeys.start(me.id, id));
   }
 
-  @Post('complete')
+  @Command('complete')
   @EvenIfSuspended()
   @Returns(TripView)
   async completeTrip(@Me() me: SignedInUser, @IdParam() id: string): Promise<TripView> {
@@ -59,7 +60,7 @@ export class JourneysController {
     return this.journeys.cancellationCost(me.id, id, scope);
   }
 
-  @Post('cancel')
+  @Command('cancel')
   @EvenIfSuspended()
   @Returns(TripView)
   async cancelTrip(

@@ -1,7 +1,8 @@
-import { Body, Controller, Get, Post, Query } from '@nestjs/common';
+import { Body, Controller, Get, Query } from '@nestjs/common';
 import { Me, OperatorsOnly } from '../access/access.decorators';
 import type { SignedInOperator } from '../access/caller';
 import { IdParam, Returns } from '../http/routes';
+import { Command } from '../idempotency/command';
 import { type Page, ReturnsPage } from '../paging/paging';
 import { CaseFiles } from './case-files';
 import { CaseFile, CaseSummary } from './cases.responses';
@@ -30,7 +31,7 @@ export class CasesAdminController {
     return this.files.get(id);
   }
 
-  @Post(':id/resolve')
+  @Command(':id/resolve')
   @Returns(CaseFile)
   async resolveCase(
     @Me() me: SignedInOperator,
@@ -41,7 +42,7 @@ export class CasesAdminController {
     return this.files.get(id);
   }
 
-  @Post(':id/refund')
+  @Command(':id/refund')
   @Returns(CaseFile)
   async refundCase(
     @Me() me: SignedInOperator,

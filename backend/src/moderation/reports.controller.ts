@@ -1,7 +1,8 @@
-import { Body, Controller, Get, Post, Query } from '@nestjs/common';
+import { Body, Controller, Get, Query } from '@nestjs/common';
 import { EvenIfSuspended, Me } from '../access/access.decorators';
 import type { SignedInUser } from '../access/caller';
 import { Creates, Returns } from '../http/routes';
+import { Command } from '../idempotency/command';
 import { NewReport, ReportSubject } from './moderation.requests';
 import { Reporting, ReportView, toReportView } from './reports.responses';
 import { ReportsService } from './reports.service';
@@ -16,7 +17,7 @@ export class ReportsController {
     return this.reports.reportingOn(me.id, subject);
   }
 
-  @Post('reports')
+  @Command('reports')
   @EvenIfSuspended()
   @Creates(ReportView)
   async fileReport(@Me() me: SignedInUser, @Body() report: NewReport): Promise<ReportView> {

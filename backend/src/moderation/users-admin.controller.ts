@@ -1,7 +1,8 @@
-import { Body, Controller, Get, Post, Query } from '@nestjs/common';
+import { Body, Controller, Get, Query } from '@nestjs/common';
 import { Me, OperatorsOnly } from '../access/access.decorators';
 import type { SignedInOperator } from '../access/caller';
 import { IdParam, Returns } from '../http/routes';
+import { Command } from '../idempotency/command';
 import { type Page, PageQuery, ReturnsPage } from '../paging/paging';
 import { Account } from '../users/users.responses';
 import { Statement } from '../wallet/statement';
@@ -40,7 +41,7 @@ export class UsersAdminController {
     return this.statement.of(id, query);
   }
 
-  @Post(':id/suspend')
+  @Command(':id/suspend')
   @Returns(UserFile)
   async suspendUser(
     @Me() me: SignedInOperator,
@@ -51,7 +52,7 @@ export class UsersAdminController {
     return this.directory.fileOf(id);
   }
 
-  @Post(':id/restore')
+  @Command(':id/restore')
   @Returns(UserFile)
   async restoreUser(@Me() me: SignedInOperator, @IdParam() id: string): Promise<UserFile> {
     await this.suspensions.restore(me.id, id);

@@ -1,8 +1,9 @@
-import { Body, Controller, Get, Post, Put, Query } from '@nestjs/common';
+import { Body, Controller, Get, Put, Query } from '@nestjs/common';
 import { EvenIfSuspended, Me } from '../access/access.decorators';
 import type { SignedInUser } from '../access/caller';
 import * as In from '../http/request-fields';
 import { Returns, ReturnsNothing } from '../http/routes';
+import { Command } from '../idempotency/command';
 import { type Page, PageQuery, ReturnsPage } from '../paging/paging';
 import { NotificationView, UnreadCount } from './notifications.responses';
 import { NotificationsService } from './notifications.service';
@@ -39,7 +40,7 @@ export class NotificationsController {
     return this.notifications.countUnread(me.id);
   }
 
-  @Post('notifications/read')
+  @Command('notifications/read')
   @Returns(UnreadCount)
   async markNotificationsRead(
     @Me() me: SignedInUser,

@@ -1,7 +1,8 @@
-import { Body, Controller, Get, Post, Put } from '@nestjs/common';
+import { Body, Controller, Get, Put } from '@nestjs/common';
 import { Me, OperatorsOnly, Public } from '../access/access.decorators';
 import type { SignedInOperator } from '../access/caller';
 import { Returns, ReturnsNothing } from '../http/routes';
+import { Command } from '../idempotency/command';
 import { OperatorSessions } from './operator-sessions';
 import { OperatorCredentials, PasswordChange } from './operators.requests';
 import { OperatorSignIn, OperatorView, toOperatorView } from './operators.responses';
@@ -16,13 +17,13 @@ export class OperatorSignInController {
   ) {}
 
   @Public()
-  @Post('sign-in')
+  @Command('sign-in')
   @Returns(OperatorSignIn)
   async signInOperator(@Body() { email, password }: OperatorCredentials): Promise<OperatorSignIn> {
     return { token: await this.sessions.signIn(email, password) };
   }
 
-  @Post('sign-out')
+  @Command('sign-out')
   @ReturnsNothing()
   signOutOperator(@Me() me: SignedInOperator): Promise<void> {
     return this.sessions.signOut(me.sessionId);

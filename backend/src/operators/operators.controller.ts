@@ -1,7 +1,8 @@
-import { Body, Controller, Get, Post, Query } from '@nestjs/common';
+import { Body, Controller, Get, Query } from '@nestjs/common';
 import { Me, OperatorsOnly } from '../access/access.decorators';
 import type { SignedInOperator } from '../access/caller';
 import { Creates, IdParam, Returns } from '../http/routes';
+import { Command } from '../idempotency/command';
 import { type Page, PageQuery, ReturnsPage } from '../paging/paging';
 import { AuditLog } from './audit-log';
 import { AuditQuery, NewOperator } from './operators.requests';
@@ -22,7 +23,7 @@ export class OperatorsController {
     return this.operators.list(query);
   }
 
-  @Post('operators')
+  @Command('operators')
   @Creates(OperatorView)
   async addOperator(
     @Me() me: SignedInOperator,
@@ -31,13 +32,13 @@ export class OperatorsController {
     return toOperatorView(await this.operators.addColleague(me.id, name, credentials));
   }
 
-  @Post('operators/:id/disable')
+  @Command('operators/:id/disable')
   @Returns(OperatorView)
   async disableOperator(@Me() me: SignedInOperator, @IdParam() id: string): Promise<OperatorView> {
     return toOperatorView(await this.operators.setAccess(me.id, id, 'disabled'));
   }
 
-  @Post('operators/:id/enable')
+  @Command('operators/:id/enable')
   @Returns(OperatorView)
   async enableOperator(@Me() me: SignedInOperator, @IdParam() id: string): Promise<OperatorView> {
     return toOperatorView(await this.operators.setAccess(me.id, id, 'enabled'));

@@ -27,10 +27,10 @@ export class DailyLimitInterceptor implements NestInterceptor {
   ) {}
 
   intercept(context: ExecutionContext, next: CallHandler<unknown>): Observable<unknown> {
-    const { method, caller } = context.switchToHttp().getRequest<CallerRequest>();
+    const { caller } = context.switchToHttp().getRequest<CallerRequest>();
     const route = context.getHandler();
-    const isCommand = method === 'POST' && caller?.role === 'user';
-    if (!isCommand || this.reflector.get(WithoutDailyLimit, route)) return next.handle();
+    if (caller?.role !== 'user' || this.reflector.get(WithoutDailyLimit, route))
+      return next.handle();
 
     const limit = { name: route.name, max: MAX_COMMANDS_OF_A_KIND_PER_DAY, per: DAY };
     return from(

@@ -1,7 +1,8 @@
-import { Body, Controller, Get, Post, Query } from '@nestjs/common';
+import { Body, Controller, Get, Query } from '@nestjs/common';
 import { Me } from '../access/access.decorators';
 import type { SignedInUser } from '../access/caller';
 import { Creates, IdParam, Returns } from '../http/routes';
+import { Command } from '../idempotency/command';
 import { type Page, PageQuery, ReturnsPage } from '../paging/paging';
 import { NewRating, RatedDeal } from './ratings.requests';
 import { GivenRating, RatingView, Review, toRatingView } from './ratings.responses';
@@ -15,7 +16,7 @@ export class RatingsController {
     private readonly reviews: Reviews,
   ) {}
 
-  @Post('ratings')
+  @Command('ratings')
   @Creates(RatingView)
   async createRating(@Me() me: SignedInUser, @Body() rating: NewRating): Promise<RatingView> {
     return toRatingView(await this.ratings.rate(me.id, rating));

@@ -1,7 +1,8 @@
-import { Body, Controller, Post } from '@nestjs/common';
+import { Body, Controller } from '@nestjs/common';
 import { EvenIfSuspended, Me } from '../access/access.decorators';
 import type { SignedInUser } from '../access/caller';
 import { IdParam, Returns } from '../http/routes';
+import { Command } from '../idempotency/command';
 import { ClaimsService } from './claims.service';
 import { RentalQueries } from './rental-queries';
 import { NewClaim, RentalComplaint } from './rentals.requests';
@@ -15,7 +16,7 @@ export class ClaimsController {
     private readonly claims: ClaimsService,
   ) {}
 
-  @Post('claim')
+  @Command('claim')
   @Returns(RentalDetails)
   makeClaim(
     @Me() me: SignedInUser,
@@ -25,13 +26,13 @@ export class ClaimsController {
     return this.queries.after(this.claims.make(me.id, id, claim));
   }
 
-  @Post('claim/accept')
+  @Command('claim/accept')
   @Returns(RentalDetails)
   acceptClaim(@Me() me: SignedInUser, @IdParam() id: string): Promise<RentalDetails> {
     return this.queries.after(this.claims.accept(me.id, id));
   }
 
-  @Post('claim/dispute')
+  @Command('claim/dispute')
   @Returns(RentalDetails)
   disputeClaim(
     @Me() me: SignedInUser,
@@ -41,7 +42,7 @@ export class ClaimsController {
     return this.queries.after(this.claims.dispute(me.id, id, complaint));
   }
 
-  @Post('release-deposit')
+  @Command('release-deposit')
   @Returns(RentalDetails)
   releaseDeposit(@Me() me: SignedInUser, @IdParam() id: string): Promise<RentalDetails> {
     return this.queries.after(this.claims.waive(me.id, id));

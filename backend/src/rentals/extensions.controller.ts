@@ -1,7 +1,8 @@
-import { Body, Controller, Post } from '@nestjs/common';
+import { Body, Controller } from '@nestjs/common';
 import { Me } from '../access/access.decorators';
 import type { SignedInUser } from '../access/caller';
 import { IdParam, Returns } from '../http/routes';
+import { Command } from '../idempotency/command';
 import { ExtensionsService } from './extensions.service';
 import { RentalQueries } from './rental-queries';
 import { ExtensionAnswer, NewExtension } from './rentals.requests';
@@ -14,7 +15,7 @@ export class ExtensionsController {
     private readonly extensions: ExtensionsService,
   ) {}
 
-  @Post()
+  @Command()
   @Returns(RentalDetails)
   requestExtension(
     @Me() me: SignedInUser,
@@ -24,7 +25,7 @@ export class ExtensionsController {
     return this.queries.after(this.extensions.request(me.id, id, extension));
   }
 
-  @Post('accept')
+  @Command('accept')
   @Returns(RentalDetails)
   acceptExtension(
     @Me() me: SignedInUser,
@@ -34,7 +35,7 @@ export class ExtensionsController {
     return this.queries.after(this.extensions.accept(me.id, id, extensionId));
   }
 
-  @Post('decline')
+  @Command('decline')
   @Returns(RentalDetails)
   declineExtension(
     @Me() me: SignedInUser,
@@ -44,7 +45,7 @@ export class ExtensionsController {
     return this.queries.after(this.extensions.decline(me.id, id, extensionId));
   }
 
-  @Post('withdraw')
+  @Command('withdraw')
   @Returns(RentalDetails)
   withdrawExtension(@Me() me: SignedInUser, @IdParam() id: string): Promise<RentalDetails> {
     return this.queries.after(this.extensions.withdraw(me.id, id));

@@ -1,10 +1,11 @@
-import { Body, Controller, Post } from '@nestjs/common';
+import { Body, Controller } from '@nestjs/common';
 import { EvenIfSuspended, Me } from '../access/access.decorators';
 import type { SignedInUser } from '../access/caller';
 import { UploadedFile } from '../files/files.controller';
 import type { Photo } from '../files/photo-encoding';
 import { TakesPhoto, UploadedPhoto } from '../files/photo-upload';
 import { Creates, IdParam, Returns } from '../http/routes';
+import { Command } from '../idempotency/command';
 import { HandoversService } from './handovers.service';
 import { RentalEvidence } from './rental-evidence';
 import { RentalQueries } from './rental-queries';
@@ -21,7 +22,7 @@ export class HandoversController {
     private readonly handovers: HandoversService,
   ) {}
 
-  @Post('photos')
+  @Command('photos')
   @TakesPhoto()
   @Creates(UploadedFile)
   async uploadRentalPhoto(
@@ -32,7 +33,7 @@ export class HandoversController {
     return { fileUrl: await this.evidence.save(me.id, id, photo) };
   }
 
-  @Post('inspection')
+  @Command('inspection')
   @Returns(RentalDetails)
   recordInspection(
     @Me() me: SignedInUser,
@@ -42,7 +43,7 @@ export class HandoversController {
     return this.queries.after(this.handovers.record(me.id, id, inspection));
   }
 
-  @Post('inspection/confirm')
+  @Command('inspection/confirm')
   @Returns(RentalDetails)
   confirmInspection(
     @Me() me: SignedInUser,
@@ -52,7 +53,7 @@ export class HandoversController {
     return this.queries.after(this.handovers.confirm(me.id, id, answer));
   }
 
-  @Post('inspection/dispute')
+  @Command('inspection/dispute')
   @Returns(RentalDetails)
   disputeInspection(
     @Me() me: SignedInUser,

@@ -1,7 +1,8 @@
-import { Body, Controller, Get, Post } from '@nestjs/common';
+import { Body, Controller, Get } from '@nestjs/common';
 import { Me, OperatorsOnly } from '../access/access.decorators';
 import type { SignedInOperator } from '../access/caller';
 import { IdParam, Returns } from '../http/routes';
+import { Command } from '../idempotency/command';
 import { RentalQueries } from './rental-queries';
 import { RentalDecision } from './rentals.requests';
 import { RentalDetails } from './rentals.responses';
@@ -21,7 +22,7 @@ export class RentalsAdminController {
     return this.queries.detailsOf(id);
   }
 
-  @Post('ruling')
+  @Command('ruling')
   @Returns(RentalDetails)
   ruleOnRental(
     @Me() me: SignedInOperator,

@@ -1,7 +1,8 @@
-import { Body, Controller, Get, Post, Query } from '@nestjs/common';
+import { Body, Controller, Get, Query } from '@nestjs/common';
 import { EvenIfSuspended, Me } from '../access/access.decorators';
 import type { SignedInUser } from '../access/caller';
 import { Creates, IdParam, Returns } from '../http/routes';
+import { Command } from '../idempotency/command';
 import { type Page, PageQuery, ReturnsPage } from '../paging/paging';
 import { CancellationsService } from './cancellations.service';
 import { RentalQueries } from './rental-queries';
@@ -29,7 +30,7 @@ export class RentalsController {
     return this.queries.earningsOf(me.id, query);
   }
 
-  @Post('rentals')
+  @Command('rentals')
   @Creates(RentalDetails)
   requestRental(@Me() me: SignedInUser, @Body() request: NewRental): Promise<RentalDetails> {
     return this.queries.after(this.requests.request(me, request));
@@ -41,19 +42,19 @@ export class RentalsController {
     return this.queries.detailsOf(id, me.id);
   }
 
-  @Post('rentals/:id/accept')
+  @Command('rentals/:id/accept')
   @Returns(RentalDetails)
   acceptRental(@Me() me: SignedInUser, @IdParam() id: string): Promise<RentalDetails> {
     return this.queries.after(this.requests.accept(me.id, id));
   }
 
-  @Post('rentals/:id/decline')
+  @Command('rentals/:id/decline')
   @Returns(RentalDetails)
   declineRental(@Me() me: SignedInUser, @IdParam() id: string): Promise<RentalDetails> {
     return this.queries.after(this.requests.decline(me.id, id));
   }
 
-  @Post('rentals/:id/cancel')
+  @Command('rentals/:id/cancel')
   @Returns(RentalDetails)
   cancelRental(
     @Me() me: SignedInUser,
@@ -63,7 +64,7 @@ export class RentalsController {
     return this.queries.after(this.cancellations.cancel(me.id, id, expectedRefund));
   }
 
-  @Post('rentals/:id/no-show')
+  @Command('rentals/:id/no-show')
   @EvenIfSuspended()
   @Returns(RentalDetails)
   reportRentalNoShow(

@@ -1,7 +1,8 @@
-import { Body, Controller, Delete, Get, Post, Query } from '@nestjs/common';
+import { Body, Controller, Delete, Get, Query } from '@nestjs/common';
 import { Me } from '../access/access.decorators';
 import type { SignedInUser } from '../access/caller';
 import { Creates, IdParam, Returns, ReturnsNothing } from '../http/routes';
+import { Command } from '../idempotency/command';
 import { type Page, PageQuery, ReturnsPage } from '../paging/paging';
 import { RouteOnDate, WantedSeats } from '../trip-search/trip-search.requests';
 import {
@@ -20,7 +21,7 @@ export class RideAlertsController {
     private readonly demand: RouteDemand,
   ) {}
 
-  @Post('ride-alerts')
+  @Command('ride-alerts')
   @Creates(RideAlertView)
   async setRideAlert(@Me() me: SignedInUser, @Body() wanted: WantedSeats): Promise<RideAlertView> {
     return toRideAlertView(await this.alerts.set(me.id, wanted));

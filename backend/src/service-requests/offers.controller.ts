@@ -1,7 +1,8 @@
-import { Body, Controller, Get, Post, Query } from '@nestjs/common';
+import { Body, Controller, Get, Query } from '@nestjs/common';
 import { Me } from '../access/access.decorators';
 import { assertDriverVerified, type SignedInUser } from '../access/caller';
 import { Creates, IdParam, Returns } from '../http/routes';
+import { Command } from '../idempotency/command';
 import { type Page, PageQuery, ReturnsPage } from '../paging/paging';
 import { OpenRequests } from './open-requests';
 import { ServiceQueries } from './service-queries';
@@ -15,7 +16,7 @@ export class OffersController {
     private readonly queries: ServiceQueries,
   ) {}
 
-  @Post('service-requests/:id/offers')
+  @Command('service-requests/:id/offers')
   @Creates(OfferView)
   async sendOffer(
     @Me() me: SignedInUser,
@@ -42,13 +43,13 @@ export class OffersController {
     return this.queries.offersSent(me.id, query);
   }
 
-  @Post('offers/:id/accept')
+  @Command('offers/:id/accept')
   @Returns(OfferView)
   async acceptOffer(@Me() me: SignedInUser, @IdParam() id: string): Promise<OfferView> {
     return toOfferView(await this.openRequests.acceptOffer(me.id, id));
   }
 
-  @Post('offers/:id/withdraw')
+  @Command('offers/:id/withdraw')
   @Returns(OfferView)
   async withdrawOffer(@Me() me: SignedInUser, @IdParam() id: string): Promise<OfferView> {
     return toOfferView(await this.openRequests.withdrawOffer(me.id, id));

@@ -1,7 +1,8 @@
-import { Body, Controller, Get, Post, Query } from '@nestjs/common';
+import { Body, Controller, Get, Query } from '@nestjs/common';
 import { EvenIfSuspended, Me } from '../access/access.decorators';
 import { assertDriverVerified, type SignedInUser } from '../access/caller';
 import { Creates, IdParam, Returns } from '../http/routes';
+import { Command } from '../idempotency/command';
 import { type Page, PageQuery, ReturnsPage } from '../paging/paging';
 import { OpenRequests } from './open-requests';
 import { ServiceJobs } from './service-jobs';
@@ -17,7 +18,7 @@ export class ServiceRequestsController {
     private readonly queries: ServiceQueries,
   ) {}
 
-  @Post('service-requests')
+  @Command('service-requests')
   @Creates(ServiceRequestDetails)
   async createServiceRequest(
     @Me() me: SignedInUser,
@@ -52,7 +53,7 @@ export class ServiceRequestsController {
     return this.queries.details(me, id);
   }
 
-  @Post('service-requests/:id/deliver')
+  @Command('service-requests/:id/deliver')
   @Returns(ServiceRequestDetails)
   async markJobDelivered(
     @Me() me: SignedInUser,
@@ -62,7 +63,7 @@ export class ServiceRequestsController {
     return this.queries.details(me, id);
   }
 
-  @Post('service-requests/:id/complete')
+  @Command('service-requests/:id/complete')
   @EvenIfSuspended()
   @Returns(ServiceRequestDetails)
   async completeServiceRequest(
@@ -73,7 +74,7 @@ export class ServiceRequestsController {
     return this.queries.details(me, id);
   }
 
-  @Post('service-requests/:id/cancel')
+  @Command('service-requests/:id/cancel')
   @Returns(ServiceRequestDetails)
   async cancelServiceRequest(
     @Me() me: SignedInUser,

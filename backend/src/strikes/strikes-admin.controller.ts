@@ -1,9 +1,10 @@
 import { REASON_LENGTH } from '@intercity/domain/limits';
-import { Body, Controller, Get, Post, Query } from '@nestjs/common';
+import { Body, Controller, Get, Query } from '@nestjs/common';
 import { Me, OperatorsOnly } from '../access/access.decorators';
 import type { SignedInOperator } from '../access/caller';
 import * as In from '../http/request-fields';
 import { IdParam, Returns } from '../http/routes';
+import { Command } from '../idempotency/command';
 import { PageQuery } from '../paging/paging';
 import { StrikeRecord, StrikeView, toStrikeView } from './strikes.responses';
 import { StrikesService } from './strikes.service';
@@ -23,7 +24,7 @@ export class StrikesAdminController {
     return this.strikes.recordOf(userId, query);
   }
 
-  @Post('strikes/:id/waive')
+  @Command('strikes/:id/waive')
   @Returns(StrikeView)
   async waiveStrike(
     @Me() operator: SignedInOperator,

@@ -1,10 +1,11 @@
 import { readBankReference } from '@intercity/domain/banking';
-import { Body, Controller, Get, Post, Query } from '@nestjs/common';
+import { Body, Controller, Get, Query } from '@nestjs/common';
 import { Me, OperatorsOnly } from '../access/access.decorators';
 import type { SignedInOperator } from '../access/caller';
 import { Rejection } from '../http/rejection.request';
 import * as In from '../http/request-fields';
 import { IdParam, Returns } from '../http/routes';
+import { Command } from '../idempotency/command';
 import { type Page, ReturnsPage } from '../paging/paging';
 import { TopUpDecisions } from './top-up-decisions';
 import { TopUpView, toTopUpView, TransferView } from './top-ups.responses';
@@ -29,7 +30,7 @@ export class TopUpsAdminController {
     return this.queue.list(query);
   }
 
-  @Post(':id/confirm')
+  @Command(':id/confirm')
   @Returns(TopUpView)
   async confirmTransfer(
     @Me() me: SignedInOperator,
@@ -39,7 +40,7 @@ export class TopUpsAdminController {
     return toTopUpView(await this.decisions.confirmTransfer(me.id, id, bankReference));
   }
 
-  @Post(':id/reject')
+  @Command(':id/reject')
   @Returns(TopUpView)
   async rejectTransfer(
     @Me() me: SignedInOperator,

@@ -1,11 +1,12 @@
 import { TOP_UP_POUNDS } from '@intercity/domain/limits';
 import type { Piastres } from '@intercity/domain/money';
-import { Body, Controller, Get, Post, Query } from '@nestjs/common';
+import { Body, Controller, Get, Query } from '@nestjs/common';
 import { EvenIfSuspended, Me } from '../access/access.decorators';
 import type { SignedInUser } from '../access/caller';
 import { Settings } from '../config/settings';
 import * as In from '../http/request-fields';
 import { Creates, IdParam, Returns } from '../http/routes';
+import { Command } from '../idempotency/command';
 import { type Page, pageOf, PageQuery, ReturnsPage } from '../paging/paging';
 import { TopUpDecisions } from './top-up-decisions';
 import type { TopUp } from './top-up.entity';
@@ -24,7 +25,7 @@ export class TopUpsController {
     private readonly decisions: TopUpDecisions,
   ) {}
 
-  @Post('top-ups')
+  @Command('top-ups')
   @Creates(TopUpView)
   async createTopUp(@Me() me: SignedInUser, @Body() { amount }: NewTopUp): Promise<TopUpView> {
     return this.show(await this.topUps.create(me.id, amount));
@@ -47,7 +48,7 @@ export class TopUpsController {
   }
 
   @EvenIfSuspended()
-  @Post('top-ups/:id/abandon')
+  @Command('top-ups/:id/abandon')
   @Returns(TopUpView)
   async abandonTransfer(@Me() me: SignedInUser, @IdParam() id: string): Promise<TopUpView> {
     return this.show(await this.decisions.byPayer(me.id, id, 'transfer', 'cancelled'));

@@ -1,8 +1,9 @@
-import { Body, Controller, Delete, Get, Post, Put } from '@nestjs/common';
+import { Body, Controller, Delete, Get, Put } from '@nestjs/common';
 import { EvenIfSuspended, Me } from '../access/access.decorators';
 import type { SignedInUser } from '../access/caller';
 import { PublicAddress } from '../http/public-address';
 import { Creates, IdParam, Returns, ReturnsNothing } from '../http/routes';
+import { Command } from '../idempotency/command';
 import { WithoutDailyLimit } from '../rate-limits/daily-limit';
 import { Positions } from './positions';
 import { ShareLinks } from './share-links';
@@ -40,7 +41,7 @@ export class TrackingController {
     return this.positions.record(me.id, id, point);
   }
 
-  @Post('trips/:id/sos')
+  @Command('trips/:id/sos')
   @WithoutDailyLimit()
   @ReturnsNothing()
   raiseSos(
@@ -51,7 +52,7 @@ export class TrackingController {
     return this.tracking.raiseSos(me.id, id, position);
   }
 
-  @Post('trips/:id/share-links')
+  @Command('trips/:id/share-links')
   @Creates(ShareLinkView)
   createShareLink(
     @Me() me: SignedInUser,

@@ -48,17 +48,15 @@ function startOf({
   };
 }
 
+/** Changes the row itself, since copying it costs more than parsing it did. */
 function toMatch(row: MatchRow, { from, to }: Lanes): TripMatch {
-  const match = {
-    ...row,
-    // Left out of the JSON this way, which is much cheaper than copying the row without it.
-    sortValue: undefined,
+  return Object.assign(row, {
+    sortValue: undefined as unknown,
     departAt: toInstant(new Date(row.departAt)),
     arriveAt: toInstant(new Date(row.arriveAt)),
     fromDistanceKm: from.kmTo(row.fromPlaceId),
     toDistanceKm: to.kmTo(row.toPlaceId),
-  };
-  return match;
+  });
 }
 
 @Injectable()
@@ -72,12 +70,13 @@ export class TripSearchService {
     const search = this.searchFor(rider, query, query.nearby);
     const rows = await this.db.rows<{ match: MatchRow }>(...pageStatement(search, startOf(search)));
     const midnight = spanOf(query.date)[0].getTime();
-    return pageOf(
+    const { items, nextCursor } = pageOf(
       rows.map(({ match }) => match),
       query,
-      (row) => toMatch(row, search.lanes),
+      (row) => row,
       (row) => row.sortValue * SORT_VALUE_UNIT + (Date.parse(row.departAt) - midnight),
     );
+    return { items: items.map((row) => toMatch(row, search.lanes)), nextCursor };
   }
 
   outlook(rider: Standing, criteria: TripCriteria): Promise<TripDay[]> {

@@ -1,7 +1,8 @@
-import { Body, Controller, Get, Post, Query } from '@nestjs/common';
+import { Body, Controller, Get, Query } from '@nestjs/common';
 import { Me } from '../access/access.decorators';
 import type { SignedInUser } from '../access/caller';
 import { Creates, Returns } from '../http/routes';
+import { Command } from '../idempotency/command';
 import { type Page, ReturnsPage } from '../paging/paging';
 import { DrivenTrips } from './driven-trips';
 import { TripPosting } from './trip-posting';
@@ -15,7 +16,7 @@ export class TripsController {
     private readonly driven: DrivenTrips,
   ) {}
 
-  @Post('trips')
+  @Command('trips')
   @Creates(TripView)
   async postTrip(@Me() me: SignedInUser, @Body() request: NewTrip): Promise<TripView> {
     return this.driven.viewOf(await this.posting.post(me.id, request));

@@ -1,7 +1,8 @@
-import { Body, Controller, Delete, Get, Post, Put, Query } from '@nestjs/common';
+import { Body, Controller, Delete, Get, Put, Query } from '@nestjs/common';
 import { Me } from '../access/access.decorators';
 import type { SignedInUser } from '../access/caller';
 import { Creates, IdParam, Returns, ReturnsNothing } from '../http/routes';
+import { Command } from '../idempotency/command';
 import { type Page, PageQuery, ReturnsPage } from '../paging/paging';
 import { VehicleRequest } from './vehicles.requests';
 import { toVehicleView, VehicleView } from './vehicles.responses';
@@ -17,7 +18,7 @@ export class VehiclesController {
     return this.vehicles.list(me.id, query);
   }
 
-  @Post()
+  @Command()
   @Creates(VehicleView)
   async addVehicle(@Me() me: SignedInUser, @Body() details: VehicleRequest): Promise<VehicleView> {
     return toVehicleView(await this.vehicles.add(me.id, details));

@@ -1,10 +1,11 @@
 import { type Gender, GENDERS } from '@intercity/domain/people';
-import { Body, Controller, Get, Post, Query } from '@nestjs/common';
+import { Body, Controller, Get, Query } from '@nestjs/common';
 import { Me, OperatorsOnly } from '../access/access.decorators';
 import type { SignedInOperator } from '../access/caller';
 import { Rejection } from '../http/rejection.request';
 import * as In from '../http/request-fields';
 import { IdParam, Returns } from '../http/routes';
+import { Command } from '../idempotency/command';
 import { type Page, PageQuery, ReturnsPage } from '../paging/paging';
 import { DocumentReview } from './document-review';
 import { Applicant, DocumentView, toDocumentView } from './verification.responses';
@@ -36,7 +37,7 @@ export class VerificationAdminController {
     return { items: documents.map(toDocumentView), nextCursor: null };
   }
 
-  @Post('documents/:id/approve')
+  @Command('documents/:id/approve')
   @Returns(DocumentView)
   async approveDocument(
     @Me() me: SignedInOperator,
@@ -46,7 +47,7 @@ export class VerificationAdminController {
     return toDocumentView(await this.review.approve(me.id, id, gender));
   }
 
-  @Post('documents/:id/reject')
+  @Command('documents/:id/reject')
   @Returns(DocumentView)
   async rejectDocument(
     @Me() me: SignedInOperator,

@@ -1,11 +1,12 @@
 import { DOCUMENT_TYPES, type DocumentType } from '@intercity/domain/documents';
-import { Body, Controller, Get, Post, Query } from '@nestjs/common';
+import { Body, Controller, Get, Query } from '@nestjs/common';
 import { Me } from '../access/access.decorators';
 import type { SignedInUser } from '../access/caller';
 import type { Photo } from '../files/photo-encoding';
 import { TakesPhoto, UploadedPhoto } from '../files/photo-upload';
 import * as In from '../http/request-fields';
 import { Creates } from '../http/routes';
+import { Command } from '../idempotency/command';
 import { type Page, PageLimit, pageWithin, ReturnsPage } from '../paging/paging';
 import { DocumentView, toDocumentView } from './verification.responses';
 import { VerificationService } from './verification.service';
@@ -22,7 +23,7 @@ class DocumentQuery extends PageLimit {
 export class VerificationController {
   constructor(private readonly verification: VerificationService) {}
 
-  @Post()
+  @Command()
   @TakesPhoto({ type: { type: 'string', enum: DOCUMENT_TYPES } })
   @Creates(DocumentView)
   async uploadDocument(

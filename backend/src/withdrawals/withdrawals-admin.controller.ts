@@ -1,10 +1,11 @@
 import { readBankReference } from '@intercity/domain/banking';
-import { Body, Controller, Get, Post, Query } from '@nestjs/common';
+import { Body, Controller, Get, Query } from '@nestjs/common';
 import { Me, OperatorsOnly } from '../access/access.decorators';
 import type { SignedInOperator } from '../access/caller';
 import { Rejection } from '../http/rejection.request';
 import * as In from '../http/request-fields';
 import { IdParam, Returns, ReturnsNothing } from '../http/routes';
+import { Command } from '../idempotency/command';
 import { type Page, ReturnsPage } from '../paging/paging';
 import { Payouts } from './payouts';
 import { PayoutQuery } from './withdrawals.requests';
@@ -25,19 +26,19 @@ export class WithdrawalsAdminController {
     return this.payouts.list(me.id, query);
   }
 
-  @Post(':id/reserve')
+  @Command(':id/reserve')
   @ReturnsNothing()
   reserveWithdrawal(@Me() me: SignedInOperator, @IdParam() id: string): Promise<void> {
     return this.payouts.reserve(me.id, id);
   }
 
-  @Post(':id/release')
+  @Command(':id/release')
   @ReturnsNothing()
   releaseWithdrawal(@Me() me: SignedInOperator, @IdParam() id: string): Promise<void> {
     return this.payouts.release(me.id, id);
   }
 
-  @Post(':id/pay')
+  @Command(':id/pay')
   @Returns(WithdrawalView)
   async payWithdrawal(
     @Me() me: SignedInOperator,
@@ -47,7 +48,7 @@ export class WithdrawalsAdminController {
     return toWithdrawalView(await this.payouts.decide(me.id, id, { status: 'paid', reference }));
   }
 
-  @Post(':id/reject')
+  @Command(':id/reject')
   @Returns(WithdrawalView)
   async rejectWithdrawal(
     @Me() me: SignedInOperator,

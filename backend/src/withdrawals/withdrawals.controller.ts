@@ -1,7 +1,8 @@
-import { Body, Controller, Get, Post, Query } from '@nestjs/common';
+import { Body, Controller, Get, Query } from '@nestjs/common';
 import { EvenIfSuspended, Me } from '../access/access.decorators';
 import type { SignedInUser } from '../access/caller';
 import { Creates, IdParam, Returns } from '../http/routes';
+import { Command } from '../idempotency/command';
 import { type Page, pageOf, PageQuery, ReturnsPage } from '../paging/paging';
 import { NewWithdrawal } from './withdrawals.requests';
 import { toWithdrawalView, WithdrawalView } from './withdrawals.responses';
@@ -12,7 +13,7 @@ export class WithdrawalsController {
   constructor(private readonly withdrawals: WithdrawalsService) {}
 
   @EvenIfSuspended()
-  @Post()
+  @Command()
   @Creates(WithdrawalView)
   async requestWithdrawal(
     @Me() me: SignedInUser,
