@@ -48,10 +48,19 @@ function linesIn(coordinates: unknown[]): Line[] {
   return isLine ? [coordinates as Line] : (coordinates as unknown[][]).flatMap(linesIn);
 }
 
-function linesOf(...kinds: string[]): Line[] {
-  return baseMap.features
-    .filter(({ properties }) => kinds.includes(properties.kind))
-    .flatMap(({ geometry }) => linesIn(geometry.coordinates));
+function cornersOf(line: Line): Line {
+  const [lons, lats] = [line.map(([lon]) => lon), line.map(([, lat]) => lat)];
+  return [Math.min, Math.max].map((extreme) => [extreme(...lons), extreme(...lats)]);
+}
+
+let mapLines: { kind: string; line: Line; corners: Line }[] | undefined;
+
+/** Measured when first needed, so that it does not slow the app's start. */
+function linesOf(...kinds: string[]): { line: Line; corners: Line }[] {
+  mapLines ??= baseMap.features.flatMap(({ properties: { kind }, geometry }) =>
+    linesIn(geometry.coordinates).map((line) => ({ kind, line, corners: cornersOf(line) })),
+  );
+  return mapLines.filter(({ kind }) => kinds.includes(kind));
 }
 
 export function areaAround(points: readonly Point[]): Area {
@@ -79,17 +88,19 @@ export function pathThrough(pixels: readonly Pixel[]): string {
   return pixels.length < 2 ? '' : `M${pixels.map(({ x, y }) => `${x},${y}`).join(' ')}`;
 }
 
-/** Drops repeats, and corners that lie beyond the same edge as both of their neighbours. */
-function visiblePart(line: Pixel[], { width, height }: Size): Pixel[] {
-  const edgesPassed = ({ x, y }: Pixel): number =>
-    (x < 0 ? 1 : 0) | (x > width ? 2 : 0) | (y < 0 ? 4 : 0) | (y > height ? 8 : 0);
-  if (line.reduce((shared, pixel) => shared & edgesPassed(pixel), ~0)) return [];
+const edgesPassed = ({ x, y }: Pixel, { width, height }: Size): number =>
+  (x < 0 ? 1 : 0) | (x > width ? 2 : 0) | (y < 0 ? 4 : 0) | (y > height ? 8 : 0);
 
+const areBeyondOneEdge = (pixels: Pixel[], size: Size): boolean =>
+  pixels.reduce((shared, pixel) => shared & edgesPassed(pixel, size), ~0) !== 0;
+
+/** Drops repeats, and corners that lie beyond the same edge as both of their neighbours. */
+function visiblePart(line: Pixel[], size: Size): Pixel[] {
   const kept: Pixel[] = [];
   line.forEach((pixel, index) => {
     const [last, next] = [kept.at(-1), line[index + 1]];
     const isRepeat = last?.x === pixel.x && last.y === pixel.y;
-    const isHidden = last && next && edgesPassed(last) & edgesPassed(pixel) & edgesPassed(next);
+    const isHidden = last && next && areBeyondOneEdge([last, pixel, next], size);
     if (!isRepeat && !isHidden) kept.push(pixel);
   });
   return kept;
@@ -123,10 +134,11 @@ function placeLabels(
 export function drawMap(stops: readonly Place[], car: Point | undefined, size: Size): MapDrawing {
   const marked = car ? [...stops, car] : stops;
   const project = fit(areaAround(marked), size);
+  const pixelsOf = (line: Line): Pixel[] => line.map(([lon, lat]) => project({ lat, lon }));
   const trace = (...kinds: string[]): string =>
     linesOf(...kinds)
-      .map((line) => line.map(([lon, lat]) => project({ lat, lon })))
-      .map((line) => pathThrough(visiblePart(line, size)))
+      .filter(({ corners }) => !areBeyondOneEdge(pixelsOf(corners), size))
+      .map(({ line }) => pathThrough(visiblePart(pixelsOf(line), size)))
       .join('');
   return {
     paths: {
