@@ -1,6 +1,7 @@
 import { type ReactElement, type ReactNode, useMemo } from 'react';
-import { FlatList } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { itemsOf, type Page, type PagedQuery } from '../api/queries';
+import { space } from '../theme/metrics';
 import { ErrorCallout } from './ErrorCallout';
 import { Stack } from './Layout';
 import { Loaded } from './Loaded';
@@ -32,15 +33,20 @@ export const PagedList = <Item extends { id: string }>({
   onRefresh = query.refetch,
 }: PagedListProps<Item>): ReactNode => {
   const items = useMemo(() => itemsOf(query.data), [query.data]);
+  const scrolling = useScrollProps(onRefresh);
   const loadMore = (): void => {
     if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
   };
   return (
     <FlatList
-      {...useScrollProps(onRefresh)}
+      {...scrolling}
+      contentContainerStyle={[scrolling.contentContainerStyle, styles.gapless]}
+      ListHeaderComponentStyle={styles.spaced}
       data={items}
       keyExtractor={(item) => item.id}
-      renderItem={({ item, index }) => renderItem(item, items[index - 1])}
+      renderItem={({ item, index }) => (
+        <View style={styles.spaced}>{renderItem(item, items[index - 1])}</View>
+      )}
       initialNumToRender={firstRows}
       windowSize={7}
       onEndReached={loadMore}
@@ -60,3 +66,9 @@ export const PagedList = <Item extends { id: string }>({
     />
   );
 };
+
+const styles = StyleSheet.create({
+  // A list finds no row at an offset that lies in a gap, and falls back to drawing from its first.
+  gapless: { gap: 0 },
+  spaced: { paddingBottom: space.md },
+});
