@@ -70,6 +70,17 @@ test('a freed seat tells those waiting, but not the person who gave it up', asyn
   expect(await Promise.all([waiting, rider].map(timesTold))).toEqual([1, 0]);
 });
 
+test('an accepted booking ends its passenger’s alert for that route and day', async () => {
+  const { driver, trip } = await post();
+  await ok(ask(rider));
+  const otherDay = await ok(ask(rider, { date: server.clock.date(1) }));
+  const booking = await ok(rider.post('/bookings', { tripId: trip.id, seats: 1 }));
+  expect(await alertsOf(rider)).toHaveLength(2);
+
+  await ok(driver.post(`/bookings/${booking.id}/accept`));
+  expect(await alertsOf(rider)).toMatchObject([{ id: otherDay.id }]);
+});
+
 test('a trip that is edited to fit sets off the alert', async () => {
   const { driver, trip } = await post();
   await ok(ask(rider, { seats: 4 }));

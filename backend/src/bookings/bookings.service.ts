@@ -18,6 +18,7 @@ import { Clock } from '../clock/clock';
 import { newId } from '../database/columns';
 import { onBreachOf } from '../database/constraints';
 import { Database, type Identified } from '../database/database';
+import { EventBus } from '../events/event-bus';
 import { History } from '../history/history';
 import { TripSeats } from '../trips/trip-seats';
 import { Trip } from '../trips/trip.entity';
@@ -27,6 +28,7 @@ import { BookingEndings } from './booking-endings';
 import { BookingNotices } from './booking-notices';
 import { BookingStore } from './booking-store';
 import { Booking, ONE_LIVE_BOOKING } from './booking.entity';
+import { BookingAccepted } from './booking.events';
 import type { BookingCancellation, BookingDecline, NewBooking } from './bookings.requests';
 
 export type Rider = Standing & Identified;
@@ -77,6 +79,7 @@ export class BookingsService {
     private readonly store: BookingStore,
     private readonly endings: BookingEndings,
     private readonly notices: BookingNotices,
+    private readonly events: EventBus,
   ) {}
 
   book(passenger: Rider, request: NewBooking): Promise<Booking> {
@@ -140,5 +143,6 @@ export class BookingsService {
   private async takeSeats(trip: Trip, booking: Booking): Promise<void> {
     await this.tripSeats.take(trip, booking, booking.seats);
     await this.endings.declineUnfitting(trip);
+    await this.events.publish(new BookingAccepted(booking));
   }
 }

@@ -1,6 +1,9 @@
+import { cairoDate } from '@intercity/domain/cairo-time';
 import { Refusal } from '@intercity/domain/refusal';
 import { assertSearchable, MAX_RIDE_ALERTS, spanOf } from '@intercity/domain/trip-search';
 import { Injectable } from '@nestjs/common';
+import type { Booking } from '../bookings/booking.entity';
+import { BookingAccepted } from '../bookings/booking.events';
 import { Clock } from '../clock/clock';
 import { newId } from '../database/columns';
 import { Database } from '../database/database';
@@ -12,6 +15,7 @@ import { AccountDeleted, AccountSuspended } from '../users/account.events';
 import { UsersService } from '../users/users.service';
 import { RideAlert } from './ride-alert.entity';
 import { type RideAlertView, toRideAlertView } from './ride-alerts.responses';
+import { areasOf } from './route-demand';
 
 @Injectable()
 export class RideAlertsService {
@@ -23,6 +27,7 @@ export class RideAlertsService {
     events: EventBus,
   ) {
     deadlines.expire(RideAlert, '"expiresAt" <= $1');
+    events.on(BookingAccepted, ({ booking }) => this.removeMetBy(booking));
     for (const event of [AccountSuspended, AccountDeleted]) {
       events.on(event, ({ userId }) => db.manager.delete(RideAlert, { userId }));
     }
@@ -66,5 +71,21 @@ export class RideAlertsService {
   /** One that has just gone off, or is someone else's, is simply not there. */
   async remove(userId: string, id: string): Promise<void> {
     await this.db.manager.delete(RideAlert, { id, userId });
+  }
+
+  /** Waiting for an alert while the trip is locked could deadlock, so a busy one is skipped. */
+  private async removeMetBy({
+    passengerId,
+    departAt,
+    fromPlaceId,
+    toPlaceId,
+  }: Booking): Promise<void> {
+    await this.db.rows(
+      `DELETE FROM ride_alerts WHERE id IN (
+         SELECT id FROM ride_alerts
+         WHERE "userId" = $1 AND date = $2 AND "originPlaceId" = ANY($3) AND "destPlaceId" = ANY($4)
+         FOR UPDATE SKIP LOCKED)`,
+      [passengerId, cairoDate(departAt), areasOf(fromPlaceId), areasOf(toPlaceId)],
+    );
   }
 }

@@ -18,6 +18,9 @@ function readCursor(given: unknown): string[] {
   return [readDate(date), ...placeIds];
 }
 
+/** What an alert may name to mean this town. */
+export const areasOf = (placeId: string): string[] => [placeId, placeOf(placeId).governorateId];
+
 export class RouteDemandQuery extends PageLimit {
   @In.Field(readCursor, { type: String }, { optional: true }) cursor?: string[];
 }
@@ -48,7 +51,6 @@ export class RouteDemand {
 
   /** Includes those who would take any town of either governorate. */
   on(driverId: string, { originPlaceId, destPlaceId, date }: RouteOnDate): Promise<WaitingRiders> {
-    const areasOf = (placeId: string): string[] => [placeId, placeOf(placeId).governorateId];
     return this.db.one<WaitingRiders>(
       `SELECT count(DISTINCT "userId") AS people FROM ride_alerts
        WHERE "userId" <> $1 AND date = $2 AND "originPlaceId" = ANY($3) AND "destPlaceId" = ANY($4)`,
