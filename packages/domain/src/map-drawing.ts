@@ -113,19 +113,27 @@ function placeLabels(
   project: Projection,
   size: Size,
 ): MapLabel[] {
-  const named = [...stops.slice(-1), ...stops.slice(0, -1)].map((place) => {
+  const besideStop = (place: Place): MapLabel => {
     const { x, y } = project(place);
     return { place, isStop: true, x, y: y + (y < size.height / 2 ? -1 : 1) * LABEL.offset };
-  });
+  };
+  const dots = marked.map(project);
+  const covers = (label: Pixel) => (dot: Pixel) =>
+    Math.abs(label.x - dot.x) < LABEL.width / 2 && Math.abs(label.y - dot.y) < LABEL.offset;
+  const ends = [...stops.slice(-1), ...stops.slice(0, 1)].map(besideStop);
+  const between = stops
+    .slice(1, -1)
+    .map(besideStop)
+    .filter((label) => !dots.some(covers(label)));
   const overlaps = (first: Pixel) => (second: Pixel) =>
     Math.abs(first.x - second.x) < LABEL.width && Math.abs(first.y - second.y) < LABEL.height;
   const landmarks = CAPITALS.map((place) => ({ place, isStop: false, ...project(place) })).filter(
     (label) =>
       Math.abs(label.x - size.width / 2) < (size.width - LABEL.width) / 2 &&
       Math.abs(label.y - size.height / 2) < (size.height - LABEL.height) / 2 &&
-      !marked.map(project).some(overlaps(label)),
+      !dots.some(overlaps(label)),
   );
-  return [...named, ...landmarks].reduce<MapLabel[]>(
+  return [...ends, ...between, ...landmarks].reduce<MapLabel[]>(
     (placed, label) => (placed.some(overlaps(label)) ? placed : [...placed, label]),
     [],
   );

@@ -72,6 +72,17 @@ test('a map holds every stop and the car, and names the destination', () => {
   );
 });
 
+test('the name of a stop is left out where it would cover another stop', () => {
+  const stops = ['cairo', 'banha', 'alexandria'].map((id) =>
+    PLACES.find((place) => place.id === id)!,
+  );
+  const { labels } = drawMap(stops, undefined, { width: 320, height: 140 });
+  expect(labels.filter(({ isStop }) => isStop).map(({ place }) => place.id)).toEqual([
+    'alexandria',
+    'cairo',
+  ]);
+});
+
 test.each([
   ['Karim Mansour', 'Karim'],
   ['عبد الرحمن السيد', 'عبد الرحمن'],
