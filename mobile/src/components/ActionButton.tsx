@@ -1,5 +1,4 @@
-import { ApiError } from '@intercity/api-client';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useIsOnline } from '../api/socket';
 import { type Action, useAction } from '../hooks/useAction';
 import { t } from '../i18n';
@@ -18,13 +17,12 @@ export const SubmitButton = ({
   ...button
 }: Appearance & { action: Action }): ReactNode => {
   const isOnline = useIsOnline();
-  const offersRetry = action.error instanceof ApiError && action.error.isRetryable;
   return (
     <Stack gap="sm" grow={grow}>
       <ErrorCallout error={action.error} />
       <Button
         {...button}
-        {...(offersRetry && { icon: 'refresh', label: t('common.retry') })}
+        {...(action.isUnanswered && { icon: 'refresh', label: t('common.retry') })}
         onPress={action.run}
         isBusy={action.isPending}
         disabledReason={isOnline ? disabledReason : t('common.offline.needed')}
@@ -41,6 +39,17 @@ interface ActionButtonProps extends Appearance {
 
 /** A button that calls the server: busy while it runs, off when offline, with its error above it. */
 export const ActionButton = ({ onPress, asks, ...button }: ActionButtonProps): ReactNode => {
-  const action = useAction(async () => (!asks || (await confirm(asks))) && onPress());
-  return <SubmitButton {...button} action={action} />;
+  const [triedAs, setTriedAs] = useState(button.label);
+  const action = useAction(async () => {
+    setTriedAs(button.label);
+    return (!asks || (await confirm(asks))) && onPress();
+  });
+  // If Start went through unanswered, this button now completes the trip, which is no retry.
+  const hasMovedOn = action.isUnanswered && triedAs !== button.label;
+  return (
+    <SubmitButton
+      {...button}
+      action={hasMovedOn ? { ...action, error: null, isUnanswered: false } : action}
+    />
+  );
 };

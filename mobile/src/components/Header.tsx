@@ -53,5 +53,5 @@ export const Header = ({ title, subtitle, actions, onBack }: HeaderProps): React
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: space.gutter, paddingBottom: space.sm },
-  offline: { justifyContent: 'center', backgroundColor: tints.danger.fill },
+  offline: { marginBottom: space.sm, justifyContent: 'center', backgroundColor: tints.danger.fill },
 });

@@ -1,3 +1,4 @@
+import { ApiError } from '@intercity/api-client';
 import type { ReactNode } from 'react';
 import { useIsOnline } from '../api/socket';
 import { t } from '../i18n';
@@ -27,5 +28,7 @@ export const Loaded = <Data,>({ query, children, skeletonCards }: LoadedProps<Da
   }
   if (!isOnline)
     return <EmptyState title={t('common.offline.title')} message={t('common.offline.message')} />;
+  if (query.error instanceof ApiError && query.error.body.code === 'NOT_FOUND')
+    return <EmptyState title={t('errors.NOT_FOUND')} message={t('common.notFoundHint')} />;
   return failure || <Skeleton cards={skeletonCards} />;
 };

@@ -1,4 +1,3 @@
-import { ApiError } from '@intercity/api-client';
 import { type Piastres, piastres } from '@intercity/domain/money';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -7,9 +6,9 @@ import { useAction } from '../hooks/useAction';
 import { t } from '../i18n';
 import { formatMoney } from '../i18n/format';
 import { ActionButton, SubmitButton } from './ActionButton';
-import { Callout } from './Callout';
 import { Fact } from './Fact';
 import { Stack } from './Layout';
+import { Text } from './Text';
 
 interface PayButtonProps {
   amount: Piastres;
@@ -32,7 +31,7 @@ export const PayButton = ({
   const pay = useAction(onPay);
   const missing = piastres(balance === undefined ? 0 : amount - balance);
   // A payment that is under way, or whose answer was lost, may be what lowered the balance.
-  const mayHavePaid = pay.isPending || (pay.error instanceof ApiError && pay.error.isRetryable);
+  const mayHavePaid = pay.isPending || pay.isUnanswered;
   const isShort = missing > 0 && !mayHavePaid;
 
   return (
@@ -47,7 +46,9 @@ export const PayButton = ({
       )}
       {isShort && disabledReason === undefined ? (
         <>
-          <Callout tone="warning" icon="wallet" message={t('wallet.pay.short', { missing })} />
+          <Text variant="label" tone="warning">
+            {t('wallet.pay.short', { missing })}
+          </Text>
           <ActionButton
             icon="add"
             label={t('wallet.topUp.title')}

@@ -5,8 +5,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '../theme/metrics';
 import { Callout } from './Callout';
 
+const SHORTEST_MS = 3000;
+const READING_MS_PER_LETTER = 60;
+
 export function showToast(message: string, type: 'success' | 'danger' | 'info' = 'success'): void {
-  showMessage({ message, type });
+  const duration = Math.max(SHORTEST_MS, message.length * READING_MS_PER_LETTER);
+  showMessage({ message, type, duration });
   AccessibilityInfo.announceForAccessibility(message);
 }
 
@@ -21,7 +25,7 @@ const Toast = ({ message: { message, type } }: MessageComponentProps): ReactNode
 /** Taps pass through, so a toast never blocks the header under it. */
 export const Toasts = (): ReactNode => (
   <View pointerEvents="none" style={StyleSheet.absoluteFill}>
-    <FlashMessage position="top" duration={3000} MessageComponent={Toast} />
+    <FlashMessage position="top" MessageComponent={Toast} />
   </View>
 );
 

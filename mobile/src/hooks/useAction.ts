@@ -1,3 +1,4 @@
+import { ApiError } from '@intercity/api-client';
 import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
 
@@ -5,6 +6,8 @@ export interface Action {
   run(): void;
   isPending: boolean;
   error: Error | null;
+  /** No answer came, so the server may or may not have acted. */
+  isUnanswered: boolean;
 }
 
 /** Tracks something that a tap starts. A second tap while it runs does nothing. */
@@ -19,5 +22,5 @@ export function useAction(perform: () => Promise<unknown>): Action {
     isRunning.current = true;
     mutate();
   };
-  return { run, isPending, error };
+  return { run, isPending, error, isUnanswered: error instanceof ApiError && error.isRetryable };
 }

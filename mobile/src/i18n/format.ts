@@ -111,7 +111,7 @@ const CATALOGUE_FORMATS = {
   date: formatDate,
   dates: formatInterval,
   clock: formatClock,
-  moment: formatDateTime,
+  moment: (at: Instant) => t('common.moment', { date: formatDate(at), time: formatClock(at) }),
   duration: formatDuration,
   hours: (count: number) => t('common.units.hours', { count }),
   place: formatPlace,

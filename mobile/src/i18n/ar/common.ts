@@ -23,11 +23,13 @@ export const common: Translation<typeof english, typeof COMMON_ERRORS> = {
   choose: 'اختر',
   loading: 'جارٍ التحميل',
   failed: 'لم تنجح العملية. حاول مرة أخرى.',
+  notFoundHint: 'ربما حُذف، أو أن الرابط ناقص أو يخص حسابًا آخر.',
   optional: '{{label}} (اختياري)',
   step: 'الخطوة {{number}} من {{total}}',
   increase: 'زيادة: {{label}}',
   decrease: 'تقليل: {{label}}',
   linkCopied: 'تم نسخ الرابط',
+  moment: '{{date}} الساعة {{time}}',
   route: '{{from}} ← {{to}}',
   governorate: 'محافظة {{name}}',
   offline: {

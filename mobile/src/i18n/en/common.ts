@@ -19,11 +19,13 @@ export const common = {
   choose: 'Choose',
   loading: 'Loading',
   failed: 'That did not work. Try again.',
+  notFoundHint: 'It may have been removed, or the link is incomplete or meant for another account.',
   optional: '{{label}} (optional)',
   step: 'Step {{number}} of {{total}}',
   increase: 'Increase: {{label}}',
   decrease: 'Decrease: {{label}}',
   linkCopied: 'Link copied',
+  moment: '{{date}} at {{time}}',
   route: '{{from}} → {{to}}',
   governorate: '{{name}} Governorate',
   offline: {

@@ -21,6 +21,7 @@ export const PassengerCard = ({ booking }: { booking: Ticket }): ReactNode => {
   const earning = afterFee(piastres(booking.seatCharge * booking.seats));
   return (
     <Stack>
+      {status === 'completed' && <RatePrompt deal={{ bookingId: id }} person={passenger} />}
       <Card tone={status === 'pending' ? 'warning' : undefined}>
         <PersonLink person={passenger} />
         <Stack gap="none">
@@ -52,7 +53,6 @@ export const PassengerCard = ({ booking }: { booking: Ticket }): ReactNode => {
           </Stack>
         )}
       </Card>
-      {status === 'completed' && <RatePrompt deal={{ bookingId: id }} person={passenger} />}
     </Stack>
   );
 };

@@ -7,7 +7,7 @@ import { Text } from '../../components/Text';
 import { StopList } from '../../components/trips/StopList';
 import { t } from '../../i18n';
 
-const MAP_HEIGHT = 140;
+const MAP_HEIGHT = 176;
 
 export const RouteCard = ({ stops, part }: Pick<TripView, 'stops'> & { part: Part }): ReactNode => {
   const [from, to] = [stopAt(stops, part.fromIndex), stopAt(stops, part.toIndex)];

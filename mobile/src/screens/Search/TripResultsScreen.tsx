@@ -1,4 +1,5 @@
-import { TRIP_SORTS } from '@intercity/domain/trip-search';
+import { refusalOf } from '@intercity/domain/refusal';
+import { assertSearchable, TRIP_SORTS } from '@intercity/domain/trip-search';
 import { type ReactNode, useState } from 'react';
 import { itemsOf } from '../../api/queries';
 import { IconButton } from '../../components/IconButton';
@@ -29,7 +30,10 @@ import { SearchForm } from './SearchForm';
 
 export const TripResultsScreen = (screen: ScreenProps<'TripResults'>): ReactNode => {
   const { search, sort, filters, dates, days, trips, nearby } = useResults(screen);
-  const [sheet, setSheet] = useState<'search' | 'filters'>();
+  // A link with a mistyped town opens the form that mends it.
+  const [sheet, setSheet] = useState<'search' | 'filters' | undefined>(
+    () => refusalOf(() => assertSearchable(search)) && 'search',
+  );
   const filterCount = countFilters(filters);
   const hasTrips = itemsOf(trips.data).length > 0;
   const hasNearby = itemsOf(nearby.data).length > 0;

@@ -64,7 +64,7 @@ const CarAndSeats = ({ form, vehicles }: StepProps & { vehicles: VehicleView[] }
         </Stack>
       </Field>
       <Button
-        variant="secondary"
+        variant={newest ? 'secondary' : 'primary'}
         icon="add"
         label={t('trips.vehicles.add')}
         onPress={() => navigation.navigate('Vehicle')}
