@@ -106,6 +106,9 @@ test('an open report stops a payout, but not its rejection', async () => {
 
   const operator = await server.operator();
   expect(await inQueue(operator, withdrawal)).toMatchObject({ obstacle: 'open_report' });
+  expect(await ok(rider.get(`/withdrawals/${withdrawal.id}`))).toMatchObject({
+    awaitsReport: true,
+  });
   await refused(reserve(operator, withdrawal));
   expect(await refused(pay(operator, withdrawal))).toMatchObject({ code: 'PAYOUT_AWAITS_REPORT' });
   await ok(reject(operator, withdrawal));

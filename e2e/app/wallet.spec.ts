@@ -8,7 +8,7 @@ test('declined and cancelled top-ups change nothing, and a lost reply credits on
   person,
 }) => {
   const phone = await open(await person(), 'wallet');
-  await phone.tap(t('wallet.topUp.title'));
+  await phone.tap(t('wallet.actions.topUp'));
   await startTopUp(phone, 49);
   await phone.sees(t('errors.OUT_OF_RANGE', { min: 50, max: 10_000 }));
 
@@ -46,7 +46,7 @@ test('check 11: withdrawing 600 with 500 available is refused, and nothing is de
   await rider.call('bookSeats', { body: { tripId: trip.id, seats: 2 } });
   const phone = await open(rider, 'wallet');
 
-  await phone.tap(t('wallet.withdraw.title'));
+  await phone.tap(t('wallet.actions.withdraw'));
   await phone.fill(t('wallet.amount'), '600');
   await phone.tap(formatPhone(rider.phone));
   await phone.tap(t('wallet.withdraw.submit'));
@@ -93,7 +93,7 @@ test.describe('with the transfer gateway', () => {
     server,
   }) => {
     const phone = await open(await person(), 'wallet');
-    await phone.tap(t('wallet.topUp.title'));
+    await phone.tap(t('wallet.actions.topUp'));
     await startTopUp(phone, 750);
     await phone.tapInDialog(t('wallet.transfer.copy', { label: t('wallet.reference') }));
     await phone.sees(formatIban(AN_IBAN));

@@ -16,12 +16,13 @@ interface DialogProps extends PropsWithChildren {
   wide?: boolean;
 }
 
-/** Open for as long as it is rendered. Close comes last, so that the first field gets the focus. */
+/** Open for as long as it is rendered. Its first field gets the focus. */
 export const Dialog = ({ title, onClose, wide, children }: DialogProps): ReactNode => {
   const element = useRef<HTMLDialogElement>(null);
   useLayoutEffect(() => {
     const dialog = element.current;
     dialog?.showModal();
+    dialog?.querySelector<HTMLElement>('input, textarea')?.focus();
     return () => dialog?.close();
   }, []);
 

@@ -182,6 +182,15 @@ a.figure:hover {
   border-color: var(--primary);
 }
 
+@media (max-width: 1200px) {
+  .shell {
+    grid-template-columns: 224px minmax(0, 1fr);
+  }
+  .figures {
+    grid-template-columns: repeat(2, 1fr);
+  }
+}
+
 @media (max-width: 900px) {
   .shell,
   .review {

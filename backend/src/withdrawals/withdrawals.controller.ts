@@ -5,7 +5,7 @@ import { Creates, IdParam, Returns } from '../http/routes';
 import { Command } from '../idempotency/command';
 import { type Page, pageOf, PageQuery, ReturnsPage } from '../paging/paging';
 import { NewWithdrawal } from './withdrawals.requests';
-import { toWithdrawalView, WithdrawalView } from './withdrawals.responses';
+import { toWithdrawalView, WithdrawalDetails, WithdrawalView } from './withdrawals.responses';
 import { WithdrawalsService } from './withdrawals.service';
 
 @Controller('withdrawals')
@@ -32,8 +32,9 @@ export class WithdrawalsController {
   }
 
   @Get(':id')
-  @Returns(WithdrawalView)
-  async getWithdrawal(@Me() me: SignedInUser, @IdParam() id: string): Promise<WithdrawalView> {
-    return toWithdrawalView(await this.withdrawals.getOwn(me.id, id));
+  @Returns(WithdrawalDetails)
+  async getWithdrawal(@Me() me: SignedInUser, @IdParam() id: string): Promise<WithdrawalDetails> {
+    const withdrawal = await this.withdrawals.getOwn(me.id, id);
+    return { ...toWithdrawalView(withdrawal), awaitsReport: withdrawal.awaitsReport };
   }
 }

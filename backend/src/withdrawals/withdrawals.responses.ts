@@ -28,6 +28,11 @@ export class WithdrawalView {
   @Out.Instant() createdAt!: Instant;
 }
 
+export class WithdrawalDetails extends WithdrawalView {
+  @Out.Flag({ description: 'An open report against the person holds it back.' })
+  awaitsReport!: boolean;
+}
+
 export class PayoutReservation {
   @Out.Text() operatorName!: string;
   @Out.Flag() isMine!: boolean;

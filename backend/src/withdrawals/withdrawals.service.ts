@@ -6,6 +6,7 @@ import {
   readPayoutAccount,
 } from '@intercity/domain/withdrawals';
 import { Injectable } from '@nestjs/common';
+import { isReportedSql } from '../cases/cases.sql';
 import { Clock } from '../clock/clock';
 import { newId } from '../database/columns';
 import { Database } from '../database/database';
@@ -19,6 +20,9 @@ import { Withdrawal } from './withdrawal.entity';
 import type { NewWithdrawal } from './withdrawals.requests';
 
 const OF_USER = 'SELECT * FROM withdrawals WHERE "userId" = $1';
+const ONE_OF_USER = `
+  SELECT *, status = 'requested' AND ${isReportedSql('withdrawals."userId"')} AS "awaitsReport"
+  FROM withdrawals WHERE "userId" = $1 AND id = $2`;
 
 @Injectable()
 export class WithdrawalsService {
@@ -46,8 +50,8 @@ export class WithdrawalsService {
     ]);
   }
 
-  getOwn(userId: string, id: string): Promise<Withdrawal> {
-    return this.db.one<Withdrawal>(`${OF_USER} AND id = $2`, [userId, id]);
+  getOwn(userId: string, id: string): Promise<Withdrawal & { awaitsReport: boolean }> {
+    return this.db.one(ONE_OF_USER, [userId, id]);
   }
 
   /** A closing withdrawal has no minimum, and takes exactly the whole balance. */

@@ -1,7 +1,9 @@
+import type { RentalDetails, RentalView } from '@intercity/api-client';
+import type { RentalRole } from '@intercity/domain/rentals';
 import { command } from './commands';
-import { pagedQuery, query } from './queries';
+import { itemsOf, pagedQuery, query } from './queries';
 
-export const useRental = query('getRental', { keepOffline: true });
+const useRentalDetails = query('getRental', { keepOffline: true });
 export const useMyRentals = pagedQuery('listMyRentals', { keepOffline: true });
 export const useCarEarnings = query('listCarEarnings', { keepOffline: true });
 
@@ -25,3 +27,30 @@ export const makeClaim = command('makeClaim');
 export const acceptClaim = command('acceptClaim');
 export const disputeClaim = command('disputeClaim');
 export const releaseDeposit = command('releaseDeposit');
+
+export function useCurrentRentals(
+  role: RentalRole,
+  enabled: boolean,
+): { items: RentalView[]; loadedAt: number } {
+  const { data, dataUpdatedAt } = useMyRentals({ query: { role, when: 'current' } }, { enabled });
+  return { items: itemsOf(data), loadedAt: dataUpdatedAt };
+}
+
+interface RentalQuery {
+  data: RentalDetails | undefined;
+  error: Error | null;
+  refetch(): Promise<unknown>;
+}
+
+/** A newer list fills in for it, so that the handover address is there without a signal. */
+export function useRental(input: { id: string }): RentalQuery {
+  const { data, dataUpdatedAt, error, refetch } = useRentalDetails(input);
+  const listed = [useCurrentRentals('renter', false), useCurrentRentals('owner', false)]
+    .flatMap(({ items, loadedAt }) => (loadedAt > dataUpdatedAt ? items : []))
+    .find(({ id }) => id === input.id);
+  return {
+    data: listed ? { timeline: [], isCarDelayed: false, ...data, ...listed } : data,
+    error,
+    refetch,
+  };
+}

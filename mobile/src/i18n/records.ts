@@ -18,5 +18,8 @@ export function transactionText({ type, purpose }: TransactionView): string {
   if (purpose === 'operator_refund') {
     return t(`wallet.statement.${type === 'refund' ? 'refundedByUs' : 'refundedByYou'}`);
   }
+  if (type === 'earning' && (purpose === 'deposit' || purpose === 'claim')) {
+    return t('wallet.statement.compensation');
+  }
   return t(`wallet.statement.type.${type}`, { purpose: t(`wallet.statement.purpose.${purpose}`) });
 }

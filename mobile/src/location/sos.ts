@@ -17,5 +17,9 @@ async function alertOperators(tripId: string): Promise<void> {
 
 /** The call comes first, and neither half waits for the other or fails with it. */
 export async function callForHelp(tripId: string): Promise<void> {
-  await Promise.allSettled([openURL(`tel:${EMERGENCY_NUMBER}`), alertOperators(tripId)]);
+  await Promise.allSettled([dialEmergency(), alertOperators(tripId)]);
+}
+
+export function dialEmergency(): Promise<unknown> {
+  return openURL(`tel:${EMERGENCY_NUMBER}`);
 }

@@ -1,4 +1,5 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon } from '../components/Icon';
@@ -16,6 +17,7 @@ import { Accent } from '../theme/accent';
 import { colors } from '../theme/colors';
 import { space } from '../theme/metrics';
 import type { TabRoutes } from './routes';
+import { SCREENS } from './screens';
 import { ScreenScope } from './ScreenScope';
 
 const TABS = [
@@ -60,8 +62,18 @@ const TabBar = ({ state, navigation, insets }: BottomTabBarProps): ReactNode => 
   </Row>
 );
 
+/** The tab of the screen that a link or a reload opened, so that Back leads there. */
+function useOpeningTab(): keyof TabRoutes | undefined {
+  const opened = useNavigation().getState()?.routes[1];
+  return TABS.find(({ accent }) => opened && accent === SCREENS[opened.name]?.accent)?.name;
+}
+
 export const HomeTabs = (): ReactNode => (
-  <Tabs.Navigator tabBar={(bar) => <TabBar {...bar} />} screenOptions={{ headerShown: false }}>
+  <Tabs.Navigator
+    initialRouteName={useOpeningTab()}
+    tabBar={(bar) => <TabBar {...bar} />}
+    screenOptions={{ headerShown: false }}
+  >
     {TABS.map(({ name, component, accent }) => (
       <Tabs.Screen
         key={name}

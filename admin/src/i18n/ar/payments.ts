@@ -4,6 +4,7 @@ import type { payments as english } from '../en/payments';
 export const payments: Arabic<typeof english> = {
   noWithdrawals: 'لا توجد طلبات سحب هنا. تظهر الطلبات الجديدة فور وصولها.',
   destination: 'يُحوَّل إلى',
+  copy: 'انسخ',
   ready: 'جاهز للصرف',
   notYet: 'موقوف مؤقتًا',
   obstacles: {
@@ -13,8 +14,8 @@ export const payments: Arabic<typeof english> = {
   reservation: {
     underWay: 'قيد الصرف',
     unfinished: 'بدأ صرفه ولم يكتمل',
-    holder: 'مع {{operatorName, isolated}} حتى {{until, moment}}',
-    yours: 'هذا الطلب معك وحدك حتى {{until, moment}}. إغلاق النافذة يتيحه لزملائك.',
+    holder: 'مع {{operatorName, isolated}} حتى {{until, clock}}',
+    yours: 'هذا الطلب معك وحدك حتى {{until, clock}}. إغلاق النافذة يتيحه لزملائك.',
     inherited:
       'سبق أن بدأ {{operatorName, isolated}} صرف هذا الطلب. راجع كشف الحساب أولًا، فربما حُوّل المبلغ.',
     lapsed: 'انتهت مهلتك. جدّدها قبل أن تحوّل أي مبلغ.',

@@ -1,6 +1,7 @@
 export const payments = {
   noWithdrawals: 'No withdrawals here. New requests appear as they arrive.',
   destination: 'Send to',
+  copy: 'Copy',
   ready: 'Ready to pay',
   notYet: 'Not yet',
   obstacles: {
@@ -10,8 +11,8 @@ export const payments = {
   reservation: {
     underWay: 'Being paid',
     unfinished: 'Left unfinished',
-    holder: '{{operatorName, isolated}}, until {{until, moment}}',
-    yours: 'Reserved for you until {{until, moment}}. Closing this window frees it for others.',
+    holder: '{{operatorName, isolated}}, until {{until, clock}}',
+    yours: 'Reserved for you until {{until, clock}}. Closing this window frees it for others.',
     inherited:
       '{{operatorName, isolated}} started paying this earlier. Check the bank statement first: the money may have been sent.',
     lapsed: 'Your reservation has ended. Renew it before you send any money.',

@@ -1,9 +1,11 @@
 import type { PayoutView } from '@intercity/api-client';
+import { nationalNumber } from '@intercity/domain/phone';
 import type { ReactNode } from 'react';
 import { send } from '../../api/client';
 import { ActionButton } from '../../components/ActionButton';
 import { Callout } from '../../components/Callout';
 import { Fact } from '../../components/Fact';
+import { showSuccess } from '../../components/Toast';
 import { appText, t } from '../../i18n';
 import { PaymentDialog } from './PaymentDialog';
 import { ReferenceForm } from './ReferenceForm';
@@ -15,12 +17,21 @@ interface PayDialogProps {
   onClose(): void;
 }
 
-export const Destination = ({ method, accountDetails }: PayoutView): ReactNode => (
-  <span className="lines">
-    <code dir="ltr">{accountDetails}</code>
-    <small>{appText(`wallet.withdraw.methods.${method}`)}</small>
-  </span>
-);
+const Destination = ({ method, accountDetails }: PayoutView): ReactNode => {
+  const account = method === 'bank' ? accountDetails : nationalNumber(accountDetails);
+  const copy = async (): Promise<void> => {
+    await navigator.clipboard.writeText(account);
+    showSuccess(appText('wallet.transfer.copied'));
+  };
+  return (
+    <Fact label={appText(`wallet.withdraw.methods.${method}`)}>
+      <span className="row">
+        <code dir="ltr">{account}</code>
+        <ActionButton label={t('payments.copy')} onClick={copy} />
+      </span>
+    </Fact>
+  );
+};
 
 /** Whether it is still safe to send the money. */
 const Clearance = ({ id, obstacle, payableAt, reservation }: PayoutView): ReactNode => {
@@ -50,9 +61,7 @@ export const PayDialog = ({ payout, queue, onPay, onClose }: PayDialogProps): Re
   const operatorName = payout.reservation?.operatorName;
   return (
     <PaymentDialog title={t('payments.paying')} payment={payout} queue={queue} onClose={onClose}>
-      <Fact label={t('payments.destination')}>
-        <Destination {...payout} />
-      </Fact>
+      <Destination {...payout} />
       {operatorName !== undefined && (
         <Callout tone="warning" message={t('payments.reservation.inherited', { operatorName })} />
       )}

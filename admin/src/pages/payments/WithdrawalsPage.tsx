@@ -17,12 +17,22 @@ import { RejectionForm } from '../../components/RejectionForm';
 import { type Column, Table } from '../../components/Table';
 import { useAddressParam } from '../../components/useAddressParam';
 import { appText, reasonText, t } from '../../i18n';
-import { Destination, PayDialog } from './PayDialog';
+import { PayDialog } from './PayDialog';
 import { paymentColumns, PaymentDialog } from './PaymentDialog';
 import { isPayable, isWithColleague, usePayoutRun } from './usePayoutRun';
 
 // Nothing announces that a reservation has lapsed or that earnings have become payable.
 const AS_TIME_PASSES = { refetchInterval: 30 * SECOND };
+
+/** While it waits, only the pay dialog has the whole number, so nobody pays without reserving. */
+const Destination = ({ status, method, accountDetails }: PayoutView): ReactNode => (
+  <span className="lines">
+    <code dir="ltr">
+      {status === 'requested' ? `…${accountDetails.slice(-4)}` : accountDetails}
+    </code>
+    <small>{appText(`wallet.withdraw.methods.${method}`)}</small>
+  </span>
+);
 
 const Progress = (payout: PayoutView): ReactNode => {
   const { status, obstacle, reservation, payableAt, reference, reason } = payout;

@@ -6,7 +6,7 @@ export const operations: Translation<typeof english, typeof OPERATIONS_ERRORS> =
   report: {
     open: 'أبلغ عن مشكلة',
     intro: 'لا يقرأ بلاغك إلا فريقنا، ولن يرى الطرف الآخر ما تكتبه.',
-    emergency: 'في خطر الآن؟ اتصل بالنجدة {{number}} أولًا.',
+    emergency: 'في خطر الآن؟ اتصل بالنجدة {{number}}',
     reason: 'ما المشكلة؟',
     note: 'احكِ لنا ما حدث',
     noteHint: 'اذكر الوقت والمكان. المحادثة وتفاصيل الدفع عندنا بالفعل.',

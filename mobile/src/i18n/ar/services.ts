@@ -49,8 +49,11 @@ export const services: Translation<typeof english, typeof SERVICES_ERRORS> = {
     withdraw: 'اسحب العرض',
     choose: 'اختر هذا العرض',
     accept: 'اقبل العرض',
-    terms:
-      'يبقى المبلغ معلّقًا حتى يتم النقل. الإلغاء مجاني حتى {{hours}} ساعة قبل بداية يوم {{date, date}}، وبعدها تسترد $t(rules.lateRefund).',
+    terms: 'يبقى المبلغ معلّقًا حتى يتم النقل.',
+    cancelling: {
+      free: 'الإلغاء مجاني حتى {{until, moment}}، وبعدها تسترد {{percent}}% منه.',
+      late: 'فات موعد الإلغاء المجاني، فإذا قبلت العرض ثم ألغيت تسترد {{percent}}% منه.',
+    },
   },
   myOffer: {
     sent: 'عرضك بسعر {{price, pounds}} في انتظار الرد.',

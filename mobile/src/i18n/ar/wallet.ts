@@ -9,6 +9,7 @@ export const wallet: Translation<typeof english, typeof WALLET_ERRORS> = {
   amount: 'المبلغ',
   date: 'التاريخ',
   reference: 'الرقم المرجعي',
+  actions: { topUp: 'اشحن', withdraw: 'اسحب' },
   pay: {
     total: 'الإجمالي',
     balance: 'رصيد المحفظة',
@@ -40,6 +41,7 @@ export const wallet: Translation<typeof english, typeof WALLET_ERRORS> = {
       claim: 'مطالبة إيجار',
       service: 'خدمة نقل',
     },
+    compensation: 'تعويض عن مطالبة إيجار',
     refundedByUs: 'استرداد بقرار من فريقنا',
     refundedByYou: 'مبلغ أعاده فريقنا إلى عميل',
     givenUp: 'تنازل عن الرصيد',
@@ -84,6 +86,7 @@ export const wallet: Translation<typeof english, typeof WALLET_ERRORS> = {
   withdraw: {
     title: 'اسحب رصيدك',
     minimum: 'الحد الأدنى {{min, pounds}}، وبدون عمولة.',
+    tooLittle: 'يمكنك السحب عندما يصل رصيدك إلى {{min, pounds}}.',
     all: 'الرصيد كله',
     method: 'استلم المبلغ على',
     methods: { mobile_wallet: 'محفظة موبايل', bank: 'حساب بنكي' },
@@ -92,9 +95,10 @@ export const wallet: Translation<typeof english, typeof WALLET_ERRORS> = {
       mobile_wallet: 'فودافون كاش أو أورنج كاش أو أي محفظة أخرى باسمك.',
       bank: 'يبدأ بـ EG وبعدها 27 رقمًا، وتجده في تطبيق البنك.',
     },
+    timing: 'الأرباح الحديثة نحوّلها بعد انتهاء مهلة الإبلاغ عن المشكلات.',
     submit: 'اطلب السحب',
     question: 'سحب {{amount, money}}؟',
-    check: 'سنحوّل المبلغ إلى {{account}}. راجع الرقم، فالتحويل لا يمكن استرجاعه.',
+    check: 'سنحوّل المبلغ إلى\n{{account}}\nراجع الرقم، فالتحويل لا يمكن استرجاعه.',
     confirm: 'نعم، اسحب',
   },
   withdrawal: {
@@ -103,6 +107,7 @@ export const wallet: Translation<typeof english, typeof WALLET_ERRORS> = {
     earliest: 'أقرب موعد للتحويل',
     anyTime: 'في أي وقت',
     recentEarnings: 'المبلغ يشمل أرباحًا حديثة، نحوّلها بعد انتهاء مهلة الإبلاغ عن المشكلات.',
+    awaitsReport: 'سنحوّل المبلغ بعد أن ينتهي فريقنا من مراجعة بلاغ يخصّك.',
     queued: 'سيحوّل فريقنا المبلغ ونخبرك فور إرساله.',
     returned: 'عاد المبلغ إلى محفظتك.',
     paidAt: 'تاريخ التحويل',

@@ -2,7 +2,7 @@ export const operations = {
   report: {
     open: 'Report a problem',
     intro: 'Only our support team reads this. The other person does not see what you write.',
-    emergency: 'In danger now? Call {{number}} first.',
+    emergency: 'In danger now? Call {{number}}',
     reason: 'What went wrong?',
     note: 'Tell us what happened',
     noteHint: 'Say when and where. We can already see your chat and the payment.',

@@ -41,8 +41,11 @@ export const services = {
     withdraw: 'Withdraw offer',
     choose: 'Choose this offer',
     accept: 'Accept offer',
-    terms:
-      'The price is held until the job is done. Cancelling is free until {{hours}} hours before {{date, date}} begins; after that you get $t(rules.lateRefund) back.',
+    terms: 'The price is held until the job is done.',
+    cancelling: {
+      free: 'Cancel free until {{until, moment}}; after that, {{percent}}% comes back.',
+      late: 'Free cancellation has ended: if you accept and then cancel, {{percent}}% comes back.',
+    },
   },
   myOffer: {
     sent: 'Your offer of {{price, pounds}} is waiting for an answer.',

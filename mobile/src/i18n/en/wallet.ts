@@ -5,6 +5,7 @@ export const wallet = {
   amount: 'Amount',
   date: 'Date',
   reference: 'Reference',
+  actions: { topUp: 'Top up', withdraw: 'Withdraw' },
   pay: {
     total: 'Total',
     balance: 'Wallet balance',
@@ -36,6 +37,7 @@ export const wallet = {
       claim: 'a rental claim',
       service: 'a transport job',
     },
+    compensation: 'Compensation for a rental claim',
     refundedByUs: 'Refund decided by our team',
     refundedByYou: 'Refunded to a customer by our team',
     givenUp: 'Balance given up',
@@ -80,6 +82,7 @@ export const wallet = {
   withdraw: {
     title: 'Withdraw',
     minimum: 'At least {{min, pounds}}. There is no fee.',
+    tooLittle: 'You can withdraw once your balance reaches {{min, pounds}}.',
     all: 'Whole balance',
     method: 'Send it to',
     methods: { mobile_wallet: 'Mobile wallet', bank: 'Bank account' },
@@ -88,9 +91,10 @@ export const wallet = {
       mobile_wallet: 'Vodafone Cash, Orange Cash or any other wallet in your name.',
       bank: 'EG and 27 digits. You will find it in your bank’s app.',
     },
+    timing: 'Recent earnings are sent only once the time to report a problem has passed.',
     submit: 'Request withdrawal',
     question: 'Withdraw {{amount, money}}?',
-    check: 'We will send it to {{account}}. Check the number: a transfer cannot be undone.',
+    check: 'We will send it to\n{{account}}\nCheck the number: a transfer cannot be undone.',
     confirm: 'Yes, withdraw',
   },
   withdrawal: {
@@ -100,6 +104,7 @@ export const wallet = {
     anyTime: 'Any time now',
     recentEarnings:
       'It includes recent earnings, which we pay out once the time to report a problem has passed.',
+    awaitsReport: 'We will send it once our team has finished with a report that concerns you.',
     queued: 'Our team will send it and tell you when it is done.',
     returned: 'The amount is back in your wallet.',
     paidAt: 'Paid on',

@@ -4,12 +4,13 @@ import { REASON_LENGTH } from '@intercity/domain/limits';
 import { type ReactNode, useState } from 'react';
 import { acceptBooking, declineBooking } from '../../api/bookings';
 import { ActionButton } from '../../components/ActionButton';
+import { ActionRow } from '../../components/ActionRow';
 import { Button } from '../../components/Button';
 import { TextField } from '../../components/inputs/TextField';
-import { Row } from '../../components/Layout';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/Toasts';
+import { useAction } from '../../hooks/useAction';
 import { useForm } from '../../hooks/useForm';
 import { useNow } from '../../hooks/useNow';
 import { t } from '../../i18n';
@@ -22,18 +23,17 @@ export const RequestAnswer = ({ booking: { id, answerBy } }: { booking: Ticket }
   const [isDeclining, setDeclining] = useState(false);
   const form = useForm({ reason: '' }, READERS);
 
-  const accept = async (): Promise<void> => {
+  const accept = useAction(async () => {
     await acceptBooking({ id });
     showToast(t('bookings.request.accepted'));
-  };
+  });
 
   return (
     <>
       <Text variant="label" tone="warning">
         {t('bookings.request.timeLeft', { left })}
       </Text>
-      <Row align="flex-start">
-        <ActionButton grow compact label={t('bookings.request.accept')} onPress={accept} />
+      <ActionRow buttons={[{ compact: true, label: t('bookings.request.accept'), action: accept }]}>
         <Button
           grow
           compact
@@ -41,7 +41,7 @@ export const RequestAnswer = ({ booking: { id, answerBy } }: { booking: Ticket }
           label={t('bookings.request.decline')}
           onPress={() => setDeclining(true)}
         />
-      </Row>
+      </ActionRow>
       <Sheet
         title={t('bookings.request.declineTitle')}
         isOpen={isDeclining}

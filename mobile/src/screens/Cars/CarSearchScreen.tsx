@@ -1,24 +1,17 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useCarSearch } from '../../api/cars';
-import { Button } from '../../components/Button';
-import { Row } from '../../components/Layout';
+import { refreshEverything } from '../../api/queryClient';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { t } from '../../i18n';
+import { RentalShortcuts } from '../Rentals/RentalShortcuts';
 import { CarCard } from './CarCard';
 import { useCarCriteria } from './search/carCriteria';
 import { CarSearchBar } from './search/CarSearchBar';
 import { NoCars } from './search/NoCars';
 
-const SHORTCUTS = [
-  { screen: 'MyRentals', icon: 'key-outline', label: 'rentals.mine.title' },
-  { screen: 'MyCars', icon: 'car-sport-outline', label: 'cars.mine.title' },
-] as const;
-
 export const CarSearchScreen = (): ReactNode => {
-  const navigation = useNavigation();
   const { cityPlaceId, range, sort, filters } = useCarCriteria();
   const cars = useCarSearch({
     query: { cityPlaceId, withNearby: true, sort, ...range, ...filters },
@@ -28,21 +21,10 @@ export const CarSearchScreen = (): ReactNode => {
     <Screen scrolls={false}>
       <PagedList
         query={cars}
+        onRefresh={refreshEverything}
         header={
           <>
-            <Row>
-              {SHORTCUTS.map(({ screen, icon, label }) => (
-                <Button
-                  key={screen}
-                  compact
-                  grow
-                  variant="secondary"
-                  icon={icon}
-                  label={t(label)}
-                  onPress={() => navigation.navigate(screen)}
-                />
-              ))}
-            </Row>
+            <RentalShortcuts />
             <CarSearchBar />
           </>
         }

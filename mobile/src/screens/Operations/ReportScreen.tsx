@@ -16,6 +16,7 @@ import { useForm } from '../../hooks/useForm';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { t } from '../../i18n';
 import { problemText } from '../../i18n/problems';
+import { dialEmergency } from '../../location/sos';
 import type { ScreenProps } from '../../navigation/screenTable';
 import { FiledReport } from './FiledReport';
 
@@ -51,10 +52,12 @@ export const ReportScreen = ({ route }: ScreenProps<'Report'>): ReactNode => {
       <Loaded query={reporting}>{({ against }) => <PersonRow person={against} />}</Loaded>
       {isWriting && (
         <>
-          <Callout
-            tone="warning"
+          <Button
+            compact
+            variant="danger"
             icon="call"
-            message={t('operations.report.emergency', { number: EMERGENCY_NUMBER })}
+            label={t('operations.report.emergency', { number: EMERGENCY_NUMBER })}
+            onPress={dialEmergency}
           />
           <ChoiceField
             {...form.bind('reason')}

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { acceptRental, declineRental } from '../../api/rentals';
-import { ActionButton } from '../../components/ActionButton';
-import { Row } from '../../components/Layout';
+import { ActionRow } from '../../components/ActionRow';
+import { confirm } from '../../components/ConfirmModal';
+import { useAction } from '../../hooks/useAction';
 import { t } from '../../i18n';
 
 interface AnswerButtonsProps {
@@ -9,23 +10,26 @@ interface AnswerButtonsProps {
   onDecline(): Promise<unknown>;
 }
 
-export const AnswerButtons = ({ onAccept, onDecline }: AnswerButtonsProps): ReactNode => (
-  <Row align="flex-end">
-    <ActionButton grow label={t('rentals.answer.accept')} onPress={onAccept} />
-    <ActionButton
-      grow
-      variant="secondary"
-      label={t('rentals.answer.decline')}
-      asks={{
-        title: t('rentals.answer.declineTitle'),
-        message: t('rentals.answer.declineMessage'),
-        confirmLabel: t('rentals.answer.decline'),
-        isDestructive: true,
-      }}
-      onPress={onDecline}
+const askToDecline = (): Promise<boolean> =>
+  confirm({
+    title: t('rentals.answer.declineTitle'),
+    message: t('rentals.answer.declineMessage'),
+    confirmLabel: t('rentals.answer.decline'),
+    isDestructive: true,
+  });
+
+export const AnswerButtons = ({ onAccept, onDecline }: AnswerButtonsProps): ReactNode => {
+  const accept = useAction(onAccept);
+  const decline = useAction(async () => (await askToDecline()) && onDecline());
+  return (
+    <ActionRow
+      buttons={[
+        { label: t('rentals.answer.accept'), action: accept },
+        { label: t('rentals.answer.decline'), action: decline, variant: 'secondary' },
+      ]}
     />
-  </Row>
-);
+  );
+};
 
 export const RequestAnswer = ({ id }: { id: string }): ReactNode => (
   <AnswerButtons onAccept={() => acceptRental({ id })} onDecline={() => declineRental({ id })} />

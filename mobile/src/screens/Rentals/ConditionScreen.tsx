@@ -11,7 +11,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { confirmInspection, disputeInspection } from '../../api/rentals';
-import { ActionButton } from '../../components/ActionButton';
+import { ActionRow } from '../../components/ActionRow';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
@@ -22,6 +22,7 @@ import { Row, Stack } from '../../components/Layout';
 import { Pill } from '../../components/Pill';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { useAction } from '../../hooks/useAction';
 import { useForm } from '../../hooks/useForm';
 import { t } from '../../i18n';
 import { carName } from '../../i18n/carText';
@@ -97,8 +98,9 @@ const Verdict = ({
     { licenceSeen: false },
     { licenceSeen: (isSeen) => asksForLicence && readLicenceSeen(isSeen) },
   );
-  const agree = (): Promise<void> =>
-    form.submit((check) => confirmInspection({ id, body: { inspectionId, ...check } }).then(leave));
+  const agree = useAction(() =>
+    form.submit((check) => confirmInspection({ id, body: { inspectionId, ...check } }).then(leave)),
+  );
 
   return (
     <>
@@ -108,8 +110,7 @@ const Verdict = ({
       <Text variant="caption">
         {t(`rentals.stages.${stage}.effect`, { amount: rental.amount })}
       </Text>
-      <Row align="flex-start">
-        <ActionButton grow label={t(`rentals.stages.${stage}.confirm`)} onPress={agree} />
+      <ActionRow buttons={[{ label: t(`rentals.stages.${stage}.confirm`), action: agree }]}>
         {mayDo('dispute_inspection', situation) && (
           <ComplaintButton
             rentalId={id}
@@ -119,7 +120,7 @@ const Verdict = ({
             }
           />
         )}
-      </Row>
+      </ActionRow>
     </>
   );
 };

@@ -48,13 +48,21 @@ const RentalBody = ({
   const { id, status, ending, timeline } = rental;
   const { role } = situation;
   const other = otherRole(role);
-  const wasAgreed = timeline.some((entry) => entry.status === 'confirmed');
+  const wasAgreed = isUnderWay(rental) || timeline.some((entry) => entry.status === 'confirmed');
   const needsAnotherCar = role === 'renter' && ending && !RENTERS_OWN_DOING.includes(ending);
   const hasOpenClaim = rental.claim !== null && rental.claimBy !== null;
   const history = timeline.map((entry) => ({
     title: t(`rentals.events.${entry.status as RentalEvent}`),
     detail: formatDateTime(entry.at),
   }));
+  const plan = (
+    <Card>
+      {role === 'renter' && rental.car.photoUrl && (
+        <Photo fileUrl={rental.car.photoUrl} label="" style={styles.cover} />
+      )}
+      <Facts lines={[...planLines(rental), ...whereaboutsLines(rental)]} />
+    </Card>
+  );
 
   return (
     <>
@@ -68,12 +76,7 @@ const RentalBody = ({
       {status === 'returned' && !hasOpenClaim && (
         <RatePrompt deal={{ rentalId: id }} person={rental[other]} />
       )}
-      <Card>
-        {rental.car.photoUrl && (
-          <Photo fileUrl={rental.car.photoUrl} label="" style={styles.cover} />
-        )}
-        <Facts lines={[...planLines(rental), ...whereaboutsLines(rental)]} />
-      </Card>
+      {role === 'renter' && plan}
       <Card title={t(`rentals.roles.${other}`)}>
         <PersonLink person={rental[other]} />
         {role === 'owner' && !rental.endedAt && (
@@ -90,6 +93,7 @@ const RentalBody = ({
           />
         )}
       </Card>
+      {role === 'owner' && plan}
       <RentalMenu situation={situation} />
       <Card title={t('rentals.receipt')}>
         <Facts lines={receiptLines(rental, role)} />

@@ -27,7 +27,7 @@ export const RequestCard = ({ request, onPress, children }: RequestCardProps): R
     <CardHeadline
       title={formatRoute(request.originPlaceId, request.destPlaceId)}
       detail={formatDate(request.date)}
-      price={formatPounds(request.budget)}
+      price={request.status === 'open' ? formatPounds(request.budget) : undefined}
       priceNote={t('services.form.budget')}
     />
     {request.description !== '' && <Text numberOfLines={onPress && 2}>{request.description}</Text>}

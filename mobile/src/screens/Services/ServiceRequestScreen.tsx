@@ -1,44 +1,32 @@
 import type { ReactNode } from 'react';
 import { useMe } from '../../api/account';
 import { useServiceRequest } from '../../api/services';
-import { Loaded } from '../../components/Loaded';
-import { PersonLink } from '../../components/PersonLink';
+import { LoadedScreen } from '../../components/LoadedScreen';
 import { Screen } from '../../components/Screen';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/screenTable';
-import { RequestCard } from './RequestCard';
 import { JobProgress } from './request/JobProgress';
 import { MyOffer } from './request/MyOffer';
 import { ReceivedOffers } from './request/ReceivedOffers';
+import { RequestPage, type RequestProps } from './request/RequestPage';
 
-export const ServiceRequestScreen = ({ route }: ScreenProps<'ServiceRequest'>): ReactNode => {
-  const query = useServiceRequest({ id: route.params.requestId });
-  const isMine = useMe().id === query.data?.requesterId;
-  const isChoosing = isMine && query.data?.status === 'open';
+const Stage = ({ request }: RequestProps): ReactNode => {
+  const role = useMe().id === request.requesterId ? 'requester' : 'driver';
+  if (request.job) return <JobProgress request={request} job={request.job} role={role} />;
+  if (role === 'driver') return <MyOffer request={request} />;
+  if (request.status !== 'open') return <RequestPage request={request} />;
   return (
-    <Screen title={t('services.title')} scrolls={!isChoosing} onRefresh={query.refetch}>
-      <Loaded query={query}>
-        {(request) =>
-          isChoosing ? (
-            <ReceivedOffers request={request} />
-          ) : (
-            <>
-              <RequestCard request={request}>
-                {!isMine && <PersonLink person={request.requester} />}
-              </RequestCard>
-              {request.job ? (
-                <JobProgress
-                  request={request}
-                  job={request.job}
-                  role={isMine ? 'requester' : 'driver'}
-                />
-              ) : (
-                !isMine && <MyOffer request={request} />
-              )}
-            </>
-          )
-        }
-      </Loaded>
+    <Screen title={t('services.title')} scrolls={false}>
+      <ReceivedOffers request={request} />
     </Screen>
   );
 };
+
+export const ServiceRequestScreen = ({ route }: ScreenProps<'ServiceRequest'>): ReactNode => (
+  <LoadedScreen
+    title={t('services.title')}
+    query={useServiceRequest({ id: route.params.requestId })}
+  >
+    {(request) => <Stage request={request} />}
+  </LoadedScreen>
+);

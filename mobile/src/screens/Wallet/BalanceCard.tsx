@@ -20,12 +20,17 @@ export const BalanceCard = ({ balance, held }: WalletView): ReactNode => {
         {held > 0 && <Text variant="caption">{t('wallet.heldHint')}</Text>}
       </Stack>
       <Row>
-        <Button grow icon="add" label={t('wallet.topUp.title')} onPress={() => navigate('TopUp')} />
+        <Button
+          grow
+          icon="add"
+          label={t('wallet.actions.topUp')}
+          onPress={() => navigate('TopUp')}
+        />
         <Button
           grow
           variant="secondary"
           icon="arrow-up"
-          label={t('wallet.withdraw.title')}
+          label={t('wallet.actions.withdraw')}
           onPress={() => navigate('Withdraw')}
         />
       </Row>

@@ -1,14 +1,16 @@
 import { readAmount } from '@intercity/domain/banking';
-import { type Piastres, poundsFigure } from '@intercity/domain/money';
+import { type Piastres, poundsFigure, toPiastres } from '@intercity/domain/money';
 import { assertWithdrawable, MIN_WITHDRAWAL } from '@intercity/domain/withdrawals';
 import { type ReactNode, useRef } from 'react';
 import { requestWithdrawal, useWallet } from '../../api/wallet';
 import { SubmitButton } from '../../components/ActionButton';
+import { Callout } from '../../components/Callout';
 import { Chip } from '../../components/Chip';
 import { Fact } from '../../components/Fact';
 import { PoundsField } from '../../components/inputs/PoundsField';
 import { Row } from '../../components/Layout';
 import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
 import { useAction } from '../../hooks/useAction';
 import { useForm } from '../../hooks/useForm';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
@@ -17,6 +19,8 @@ import { formatMoney } from '../../i18n/format';
 import type { ScreenProps } from '../../navigation/screenTable';
 import { BLANK_PAYOUT, confirmPayout, PAYOUT_READERS } from './withdraw/payoutForm';
 import { PayoutFields } from './withdraw/PayoutFields';
+
+const LEAST = toPiastres(MIN_WITHDRAWAL);
 
 export const WithdrawScreen = ({ navigation }: ScreenProps<'Withdraw'>): ReactNode => {
   const wallet = useWallet().data;
@@ -50,13 +54,16 @@ export const WithdrawScreen = ({ navigation }: ScreenProps<'Withdraw'>): ReactNo
       footer={<SubmitButton label={t('wallet.withdraw.submit')} action={withdraw} />}
     >
       {wallet && <Fact label={t('wallet.available')} value={formatMoney(wallet.balance)} />}
+      {wallet && wallet.balance < LEAST && !form.isDirty && (
+        <Callout tone="warning" message={t('wallet.withdraw.tooLittle', { min: MIN_WITHDRAWAL })} />
+      )}
       <PoundsField
         {...amount}
         label={t('wallet.amount')}
         hint={t('wallet.withdraw.minimum', { min: MIN_WITHDRAWAL })}
         inputMode="decimal"
       />
-      {wallet && wallet.balance > 0 && (
+      {wallet && wallet.balance >= LEAST && (
         <Row>
           <Chip
             label={t('wallet.withdraw.all')}
@@ -65,6 +72,7 @@ export const WithdrawScreen = ({ navigation }: ScreenProps<'Withdraw'>): ReactNo
         </Row>
       )}
       <PayoutFields method={form.bind('method')} account={form.bind('accountDetails')} />
+      <Text variant="caption">{t('wallet.withdraw.timing')}</Text>
     </Screen>
   );
 };

@@ -1,4 +1,4 @@
-import type { WithdrawalView } from '@intercity/api-client';
+import type { WithdrawalDetails } from '@intercity/api-client';
 import type { ReactNode } from 'react';
 import { useWithdrawal } from '../../api/wallet';
 import { Button } from '../../components/Button';
@@ -10,13 +10,21 @@ import { useNow } from '../../hooks/useNow';
 import { t } from '../../i18n';
 import { formatDateTime, isolated } from '../../i18n/format';
 import type { ScreenProps } from '../../navigation/screenTable';
+import { SupportRow } from '../Account/SupportRow';
 import { Receipt } from './Receipt';
 import { formatPayoutAccount } from './withdraw/payoutForm';
 
 const TONES = { requested: 'warning', paid: 'success', rejected: 'danger' } as const;
 
-const PayoutTiming = ({ payableAt, createdAt }: WithdrawalView): ReactNode => {
+const PayoutTiming = ({ payableAt, createdAt, awaitsReport }: WithdrawalDetails): ReactNode => {
   const now = useNow();
+  if (awaitsReport) {
+    return (
+      <Callout tone="warning" icon="time" message={t('wallet.withdrawal.awaitsReport')}>
+        <SupportRow />
+      </Callout>
+    );
+  }
   const mustWait = payableAt !== createdAt && new Date(payableAt) > now;
   return (
     <>
@@ -33,7 +41,7 @@ const PayoutTiming = ({ payableAt, createdAt }: WithdrawalView): ReactNode => {
   );
 };
 
-const WithdrawalReceipt = ({ withdrawal }: { withdrawal: WithdrawalView }): ReactNode => {
+const WithdrawalReceipt = ({ withdrawal }: { withdrawal: WithdrawalDetails }): ReactNode => {
   const { status, method, reference, decidedAt } = withdrawal;
   return (
     <Receipt of={withdrawal} status={t(`wallet.withdrawal.status.${status}`)} tone={TONES[status]}>

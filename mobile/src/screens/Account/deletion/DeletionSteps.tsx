@@ -2,13 +2,12 @@ import type { DeletionCheck } from '@intercity/api-client';
 import { type ReactNode, useState } from 'react';
 import { deleteAccount } from '../../../api/accountDeletion';
 import { ActionButton } from '../../../components/ActionButton';
-import { Callout } from '../../../components/Callout';
 import { Card } from '../../../components/Card';
 import { Toggle } from '../../../components/inputs/Toggle';
 import { Divider } from '../../../components/Layout';
 import { showToast } from '../../../components/Toasts';
 import { t } from '../../../i18n';
-import { problemText } from '../../../i18n/problems';
+import { Blocker } from './Blocker';
 import { ClosingWithdrawal } from './ClosingWithdrawal';
 
 export const DeletionSteps = ({ blockers, balance }: DeletionCheck): ReactNode => {
@@ -22,7 +21,7 @@ export const DeletionSteps = ({ blockers, balance }: DeletionCheck): ReactNode =
     return (
       <Card title={t('account.deletion.blocked')}>
         {blockers.map((blocker) => (
-          <Callout key={blocker.code} tone="warning" icon="time" message={problemText(blocker)} />
+          <Blocker key={blocker.code} problem={blocker} />
         ))}
       </Card>
     );

@@ -4,12 +4,14 @@ import type { ReactNode } from 'react';
 import { inviteCompanion, withdrawInvitation } from '../../../api/bookings';
 import { SERVER_URL } from '../../../api/serverUrl';
 import { ActionButton } from '../../../components/ActionButton';
+import { ActionRow } from '../../../components/ActionRow';
 import { Card } from '../../../components/Card';
 import { Row, Stack } from '../../../components/Layout';
 import { PersonRow } from '../../../components/PersonRow';
 import { Pill } from '../../../components/Pill';
 import { Text } from '../../../components/Text';
 import { shareLink } from '../../../device/shareLink';
+import { useAction } from '../../../hooks/useAction';
 import { t } from '../../../i18n';
 import { formatName, formatRoute } from '../../../i18n/format';
 
@@ -21,6 +23,24 @@ function shareInvitation(booking: Ticket, token: string): Promise<void> {
     `${SERVER_URL}/app/invitations/${token}`,
   );
 }
+
+const InvitationActions = ({ booking, token }: { booking: Ticket; token: string }): ReactNode => {
+  const share = useAction(() => shareInvitation(booking, token));
+  const withdraw = useAction(() => withdrawInvitation({ token }));
+  return (
+    <ActionRow
+      buttons={[
+        {
+          label: t('bookings.companions.shareAgain'),
+          action: share,
+          variant: 'secondary',
+          compact: true,
+        },
+        { label: t('bookings.companions.withdraw'), action: withdraw, variant: 'link' },
+      ]}
+    />
+  );
+};
 
 const Invitations = ({ booking }: { booking: Ticket }): ReactNode => {
   const { id, invitations, ownSeats, seatPrice: price } = booking;
@@ -34,21 +54,7 @@ const Invitations = ({ booking }: { booking: Ticket }): ReactNode => {
           <Text variant="label" tone="warning">
             {t('bookings.companions.waiting', { number: index + 1 })}
           </Text>
-          <Row align="flex-start">
-            <ActionButton
-              grow
-              compact
-              variant="secondary"
-              label={t('bookings.companions.shareAgain')}
-              onPress={() => shareInvitation(booking, token)}
-            />
-            <ActionButton
-              grow
-              variant="link"
-              label={t('bookings.companions.withdraw')}
-              onPress={() => withdrawInvitation({ token })}
-            />
-          </Row>
+          <InvitationActions booking={booking} token={token} />
         </Stack>
       ))}
       {invitations.length < ownSeats - 1 && (

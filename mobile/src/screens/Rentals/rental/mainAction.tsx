@@ -1,10 +1,13 @@
+import { afterFee } from '@intercity/domain/money';
 import { mayDo } from '@intercity/domain/rental-actions';
 import { stageOf } from '@intercity/domain/rental-inspections';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Button, type ButtonProps } from '../../../components/Button';
+import { Fact } from '../../../components/Fact';
 import { Row } from '../../../components/Layout';
 import { t } from '../../../i18n';
+import { formatMoney } from '../../../i18n/format';
 import { RequestAnswer } from '../AnswerButtons';
 import type { RentalSituation } from '../situation';
 import { ClaimAnswer } from './ClaimAnswer';
@@ -24,7 +27,18 @@ const StepButton = ({ screen, rentalId, ...button }: StepButtonProps): ReactNode
 export function mainActionFor(situation: RentalSituation): ReactNode {
   const { rental } = situation;
   const stage = stageOf(rental);
-  if (mayDo('answer_request', situation)) return <RequestAnswer id={rental.id} />;
+  if (mayDo('answer_request', situation)) {
+    return (
+      <>
+        <Fact
+          isTotal
+          label={t('rentals.money.willEarn')}
+          value={formatMoney(afterFee(rental.amount))}
+        />
+        <RequestAnswer id={rental.id} />
+      </>
+    );
+  }
   if (mayDo('accept_claim', situation)) return <ClaimAnswer situation={situation} />;
   if (stage && mayDo('confirm_inspection', situation)) {
     const label = t(`rentals.stages.${stage}.review`);

@@ -1,4 +1,4 @@
-import type { JobView, ServiceRequestDetails } from '@intercity/api-client';
+import type { JobView } from '@intercity/api-client';
 import { afterFee, FEE_PERCENT, toPiastres } from '@intercity/domain/money';
 import { jobCancellation, type JobRole } from '@intercity/domain/service-jobs';
 import type { ReactNode } from 'react';
@@ -11,16 +11,15 @@ import { ActionButton } from '../../../components/ActionButton';
 import { Callout } from '../../../components/Callout';
 import { Card } from '../../../components/Card';
 import { Fact } from '../../../components/Fact';
-import { PersonLink } from '../../../components/PersonLink';
 import { Text } from '../../../components/Text';
 import { useNow, useToday } from '../../../hooks/useNow';
 import { t } from '../../../i18n';
 import { formatMoney, formatPounds } from '../../../i18n/format';
 import { ChatButton } from '../../Chat/ChatButton';
 import { ReportButton } from '../../Operations/ReportButton';
+import { RequestPage, type RequestProps } from './RequestPage';
 
-interface JobProps {
-  request: ServiceRequestDetails;
+interface JobProps extends RequestProps {
   job: JobView;
   role: JobRole;
 }
@@ -64,10 +63,15 @@ export const JobProgress = (props: JobProps): ReactNode => {
   const { request, job, role } = props;
   const isActive = request.status === 'accepted';
   const stage = job.deliveredAt ? 'delivered' : 'agreed';
+  const chat = <ChatButton kind="service_request" id={request.id} />;
+  const finish = isActive && (role === 'requester' || !job.deliveredAt) && (
+    <FinishButton {...props} />
+  );
+  // Until the day comes, the two have an address and an hour to agree on.
+  const [main, other] = useToday() < request.date ? [chat, finish] : [finish, chat];
   return (
-    <>
+    <RequestPage request={request} footer={main}>
       <Card>
-        {role === 'requester' && <PersonLink person={job.driver} />}
         <Fact isTotal label={t('services.job.price')} value={formatPounds(job.price)} />
         {job.refund ? (
           <Fact label={t('services.job.refund')} value={formatMoney(job.refund)} />
@@ -84,10 +88,9 @@ export const JobProgress = (props: JobProps): ReactNode => {
           <Callout message={t(`services.job.${stage}.${role}`, { dueAt: job.dueAt })} />
         )}
       </Card>
-      {isActive && (role === 'requester' || !job.deliveredAt) && <FinishButton {...props} />}
-      <ChatButton kind="service_request" id={request.id} />
+      {other}
       {isActive && !job.deliveredAt && <CancelButton {...props} />}
       <ReportButton kind="service_request" id={request.id} />
-    </>
+    </RequestPage>
   );
 };

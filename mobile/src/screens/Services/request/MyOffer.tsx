@@ -1,4 +1,3 @@
-import type { ServiceRequestDetails } from '@intercity/api-client';
 import { optional, readText } from '@intercity/domain/input';
 import { afterFee, FEE_PERCENT, toPiastres } from '@intercity/domain/money';
 import { ifValid } from '@intercity/domain/refusal';
@@ -7,26 +6,29 @@ import type { ReactNode } from 'react';
 import { sendOffer, withdrawOffer } from '../../../api/services';
 import { ActionButton } from '../../../components/ActionButton';
 import { Card } from '../../../components/Card';
+import { Heading } from '../../../components/Heading';
 import { PoundsField } from '../../../components/inputs/PoundsField';
 import { TextField } from '../../../components/inputs/TextField';
 import { Text } from '../../../components/Text';
 import { useForm } from '../../../hooks/useForm';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { t } from '../../../i18n';
+import { RequestPage, type RequestProps } from './RequestPage';
 
-interface MyOfferProps {
-  request: ServiceRequestDetails;
-}
-
-const OfferForm = ({ request }: MyOfferProps): ReactNode => {
+const OfferForm = ({ request }: RequestProps): ReactNode => {
   const form = useForm(
     { price: String(request.budget), message: '' },
     { price: readServicePrice, message: optional((text) => readText(text, OFFER_MESSAGE_LENGTH)) },
   );
   useLeaveGuard(form.isDirty);
   const earning = ifValid(() => afterFee(toPiastres(readServicePrice(form.values.price))));
+  const send = (): Promise<void> => form.submit((body) => sendOffer({ id: request.id, body }));
   return (
-    <Card title={t('services.offer.make')}>
+    <RequestPage
+      request={request}
+      footer={<ActionButton label={t('services.offer.send')} onPress={send} />}
+    >
+      <Heading>{t('services.offer.make')}</Heading>
       <PoundsField
         {...form.bind('price')}
         label={t('services.offer.price')}
@@ -37,32 +39,30 @@ const OfferForm = ({ request }: MyOfferProps): ReactNode => {
         label={t('common.optional', { label: t('services.offer.message') })}
         multiline
       />
-      <ActionButton
-        label={t('services.offer.send')}
-        onPress={() => form.submit((body) => sendOffer({ id: request.id, body }))}
-      />
-    </Card>
+    </RequestPage>
   );
 };
 
-export const MyOffer = ({ request }: MyOfferProps): ReactNode => {
+export const MyOffer = ({ request }: RequestProps): ReactNode => {
   const { myOffer, status } = request;
   if (status === 'open' && myOffer?.status !== 'sent') return <OfferForm request={request} />;
   return (
-    myOffer && (
-      <Card>
-        <Text variant="strong">
-          {t(`services.myOffer.${myOffer.status}`, { price: myOffer.price })}
-        </Text>
-        {myOffer.message !== '' && <Text tone="muted">{myOffer.message}</Text>}
-        {myOffer.status === 'sent' && (
-          <ActionButton
-            variant="secondary"
-            label={t('services.offer.withdraw')}
-            onPress={() => withdrawOffer({ id: myOffer.id })}
-          />
-        )}
-      </Card>
-    )
+    <RequestPage request={request}>
+      {myOffer && (
+        <Card>
+          <Text variant="strong">
+            {t(`services.myOffer.${myOffer.status}`, { price: myOffer.price })}
+          </Text>
+          {myOffer.message !== '' && <Text tone="muted">{myOffer.message}</Text>}
+          {myOffer.status === 'sent' && (
+            <ActionButton
+              variant="secondary"
+              label={t('services.offer.withdraw')}
+              onPress={() => withdrawOffer({ id: myOffer.id })}
+            />
+          )}
+        </Card>
+      )}
+    </RequestPage>
   );
 };

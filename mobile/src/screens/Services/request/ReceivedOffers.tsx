@@ -1,5 +1,10 @@
 import type { ReceivedOffer, ServiceRequestDetails } from '@intercity/api-client';
-import { FREE_CANCELLATION_HOURS } from '@intercity/domain/cancellation';
+import { cairoMoment, toInstant } from '@intercity/domain/cairo-time';
+import {
+  freeCancellationUntil,
+  isLateCancellation,
+  LATE_REFUND_PERCENT,
+} from '@intercity/domain/cancellation';
 import { toPiastres } from '@intercity/domain/money';
 import { type ReactNode, useState } from 'react';
 import { acceptOffer, cancelServiceRequest, useReceivedOffers } from '../../../api/services';
@@ -14,12 +19,20 @@ import { PersonLink } from '../../../components/PersonLink';
 import { PersonRow } from '../../../components/PersonRow';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
+import { useNow } from '../../../hooks/useNow';
 import { t } from '../../../i18n';
 import { formatPounds } from '../../../i18n/format';
 import { RequestCard } from '../RequestCard';
 
+const cancellationText = (startsAt: Date, now: Date): string =>
+  t(`services.offer.cancelling.${isLateCancellation(startsAt, now) ? 'late' : 'free'}`, {
+    percent: LATE_REFUND_PERCENT,
+    until: toInstant(freeCancellationUntil(startsAt)),
+  });
+
 export const ReceivedOffers = ({ request }: { request: ServiceRequestDetails }): ReactNode => {
   const [chosen, choose] = useState<ReceivedOffer>();
+  const now = useNow();
 
   return (
     <>
@@ -58,7 +71,7 @@ export const ReceivedOffers = ({ request }: { request: ServiceRequestDetails }):
         <Sheet isOpen title={t('services.offer.accept')} onClose={() => choose(undefined)}>
           <PersonRow person={chosen.driver} />
           <Text variant="caption">
-            {t('services.offer.terms', { hours: FREE_CANCELLATION_HOURS, date: request.date })}
+            {t('services.offer.terms')} {cancellationText(cairoMoment(request.date), now)}
           </Text>
           <PayButton
             amount={toPiastres(chosen.price)}
