@@ -16,6 +16,20 @@ const server = useTestServer();
 const TERMS = { deposit: 2000, dailyKm: 100, extraKmRate: 5 };
 const DENT = { damage: 1500, note: 'A dent in the rear door.' };
 
+test('a refund after payment is listed for both sides, and lowers what the car earned', async () => {
+  const { owner, renter, rental } = await returnedRental(server);
+  const report = { subject: { kind: 'rental', id: rental.id }, reason: 'other', note: COMPLAINT.note };
+  const { id } = await ok(renter.post('/reports', report));
+  const operator = await server.operator();
+  await ok(operator.post(`/admin/cases/${id}/refund`, { payerId: renter.id, amount: 20_000 }));
+
+  for (const side of [renter, owner]) {
+    const { items } = await ok(side.get('/wallet/transactions', { purpose: 'operator_refund' }));
+    expect(items).toMatchObject([{ refId: rental.id, amount: 20_000 }]);
+  }
+  expect((await ok(owner.get('/me/car-earnings'))).items[0].earned).toBe(250_000);
+});
+
 describe('claims', () => {
   test('late days and kilometres are worked out, and an accepted claim goes beyond the deposit', async () => {
     const { owner, renter, path } = await returnedRental(server, TERMS, {

@@ -69,12 +69,13 @@ test('accepting holds the price and rejects the others; done pays less the fee',
   await ok(requester.post(`/offers/${chosen.id}/accept`));
   expect(await requester.wallet()).toEqual({ balance: 50_000, held: 50_000 });
   expect(await other.driver.notices()).toEqual(['offer_rejected']);
-  expect(await ok(other.driver.get(path))).toMatchObject({ job: null });
+  expect(await ok(other.driver.get(path))).toMatchObject({ job: null, agreedPrice: null });
   expect((await refused(chosen.driver.post(`${path}/complete`))).status).toBe(404);
 
   expect(await ok(requester.post(`${path}/complete`))).toMatchObject({ status: 'done' });
   await refused(requester.post(`${path}/complete`));
   expect(await chosen.driver.wallet()).toEqual({ balance: 45_000, held: 0 });
+  expect((await ok(requester.get('/me/service-requests'))).items[0].agreedPrice).toBe(500);
 });
 
 test.each([

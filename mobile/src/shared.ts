@@ -5,6 +5,7 @@ export { type Binding, type Form, useForm } from './hooks/useForm';
 export { currentDirection, isRtl, type Language, LANGUAGE_NAMES, t } from './i18n';
 export { carName } from './i18n/carText';
 export * from './i18n/format';
+export type { Line } from './i18n/lines';
 export { errorText } from './i18n/problems';
 export * from './i18n/records';
 export * from './i18n/rentalLines';

@@ -24,7 +24,8 @@ export class CarSummary {
   @Out.Choice(TRANSMISSIONS) transmission!: Transmission;
   @Out.Pounds() dailyRate!: Pounds;
   @Out.Pounds() deposit!: Pounds;
-  @Out.Text() cityPlaceId!: string;
+  @Out.Text() city!: string;
+  @Out.Text({ description: '`city`, under the name that requests give it.' }) cityPlaceId!: string;
   @Out.Text({ list: true }) photoUrls!: string[];
   @Out.Flag() instantBooking!: boolean;
   @Out.Flag() verifiedOnly!: boolean;
@@ -35,8 +36,8 @@ export class CarSummary {
 
 /** SQL that selects a `CarSummary` from `cars`. */
 export const CAR_SUMMARY_SQL = `cars.id, "ownerId", model, year, seats, transmission, "dailyRate",
-  deposit, "cityPlaceId", "photoUrls", "instantBooking", "verifiedOnly", active, "ratingAvg",
-  "ratingCount"`;
+  deposit, "cityPlaceId" AS city, "cityPlaceId", "photoUrls", "instantBooking", "verifiedOnly",
+  active, "ratingAvg", "ratingCount"`;
 
 export class CarMatch extends CarSummary {
   @Out.Piastres({ nullable: true, description: 'Days × rate for the dates asked.' })
@@ -100,6 +101,7 @@ export function toCarDetails(
     features: car.features,
     description: car.description,
     photoUrls: car.photoUrls,
+    city: car.cityPlaceId,
     cityPlaceId: car.cityPlaceId,
     ...termsOf(car),
     instantBooking: car.instantBooking,

@@ -48,9 +48,12 @@ const CURRENT = myList(
   'urgency, id',
 );
 
+const TAKEN_BACK = `(SELECT coalesce(sum(refund.amount), 0) FROM transactions refund
+  WHERE "refId" = rentals.id AND purpose = 'operator_refund' AND type = 'payment')::bigint`;
+
 const EARNINGS = `
   SELECT cars.id, cars.model, cars.year, totals.* FROM cars, LATERAL (
-    SELECT coalesce(sum(earning), 0) AS earned,
+    SELECT coalesce(sum(earning - ${TAKEN_BACK}), 0) AS earned,
       coalesce(sum(amount) FILTER (WHERE status IN ('confirmed', 'active')), 0) AS booked,
       coalesce(sum(days) FILTER (WHERE status = 'returned'), 0) AS "daysRented"
     FROM rentals WHERE "carId" = cars.id) totals

@@ -15,7 +15,7 @@ import { PushSender } from '../notifications/push-sender';
 import { Holds, type Payee, payeeFor } from '../wallet/holds';
 import { OpenRequests } from './open-requests';
 import { serviceNotice } from './service-notices';
-import { isActiveJob, type Job, ServiceRequest } from './service-request.entity';
+import { isActiveJob, isPartyTo, type Job, ServiceRequest } from './service-request.entity';
 
 /** SQL for a request that silence has ended. An open report keeps a job's money held. */
 const IS_DUE = `"dueAt" <= $1 AND NOT ${hasOpenCaseSql('subjectId', 'service_requests.id')}`;
@@ -68,7 +68,7 @@ export class ServiceJobs {
   cancel(userId: string, id: string, expectedRefund?: Piastres): Promise<void> {
     return this.db.transaction(async () => {
       const request = await this.db.lock(ServiceRequest, id);
-      if (![request.requesterId, request.driverId].includes(userId)) throw new Refusal('NOT_FOUND');
+      if (!isPartyTo(request, userId)) throw new Refusal('NOT_FOUND');
       if (request.status === 'open') return this.openRequests.close(request);
 
       const job = await this.stillActive(request);

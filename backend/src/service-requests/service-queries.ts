@@ -8,7 +8,7 @@ import { newestFirst, type Page, pageOf, type PageQuery, soonestFirst } from '..
 import { profileSql, type PublicProfile } from '../users/public-profile';
 import { UsersService } from '../users/users.service';
 import type { Offer } from './offer.entity';
-import type { Job } from './service-request.entity';
+import { isPartyTo, type Job } from './service-request.entity';
 import {
   type JobView,
   type ReceivedOffer,
@@ -40,11 +40,11 @@ export class ServiceQueries {
       'SELECT * FROM offers WHERE "requestId" = $1 AND "driverId" = $2 ORDER BY id DESC LIMIT 1',
       [id, viewer.id],
     );
-    const isParty = [request.requesterId, request.driverId].includes(viewer.id);
+    const isParty = isPartyTo(request, viewer.id);
     const mayOffer = request.status === 'open' && viewer.driverVerified;
     if (!isParty && !mayOffer && !offer) throw new Refusal('NOT_FOUND');
     return {
-      ...toServiceRequestView(request),
+      ...toServiceRequestView(request, viewer.id),
       myOffer: offer ? toOfferView(offer) : null,
       job: isParty && request.driverId ? await this.jobView(request as Job) : null,
     };
@@ -55,7 +55,7 @@ export class ServiceQueries {
       `${REQUESTS} WHERE "requesterId" = $1 AND request.id < $2 ORDER BY request.id DESC LIMIT $3`,
       [requesterId, ...newestFirst(query)],
     );
-    return pageOf(rows, query, toServiceRequestView);
+    return pageOf(rows, query, (row) => toServiceRequestView(row, requesterId));
   }
 
   /** Soonest first. */
@@ -66,7 +66,12 @@ export class ServiceQueries {
        ORDER BY date, request.id LIMIT $5`,
       [this.clock.now(), driverId, ...soonestFirst(query)],
     );
-    return pageOf(rows, query, toServiceRequestView, ({ date }) => Date.parse(date));
+    return pageOf(
+      rows,
+      query,
+      (row) => toServiceRequestView(row, driverId),
+      ({ date }) => Date.parse(date),
+    );
   }
 
   async offersReceived(
@@ -96,7 +101,7 @@ export class ServiceQueries {
     );
     return pageOf(rows, query, (row) => ({
       ...toOfferView(row),
-      request: toServiceRequestView(row.request),
+      request: toServiceRequestView(row.request, driverId),
     }));
   }
 

@@ -33,6 +33,10 @@ export class ServiceRequest extends StoredRecord {
 /** A request whose offer was accepted. */
 export type Job = ServiceRequest & { driverId: string; price: Pounds; holdId: string };
 
+export function isPartyTo({ requesterId, driverId }: ServiceRequest, userId: string): boolean {
+  return userId === requesterId || userId === driverId;
+}
+
 export function isActiveJob(request: ServiceRequest): request is Job {
   return request.status === 'accepted';
 }

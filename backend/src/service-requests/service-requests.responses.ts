@@ -11,7 +11,9 @@ import { statusesOf } from '@intercity/domain/status';
 import * as Out from '../http/response-fields';
 import { PublicProfile } from '../users/public-profile';
 import type { Offer } from './offer.entity';
-import type { ServiceRequest } from './service-request.entity';
+import { isPartyTo, type ServiceRequest } from './service-request.entity';
+
+const FOR_ITS_PARTIES = { nullable: true, description: 'For its two parties, once accepted.' };
 
 export class ServiceRequestView {
   @Out.Id() id!: string;
@@ -22,6 +24,7 @@ export class ServiceRequestView {
   @Out.CalendarDate() date!: CalendarDate;
   @Out.Text() description!: string;
   @Out.Pounds() budget!: Pounds;
+  @Out.Pounds(FOR_ITS_PARTIES) agreedPrice!: Pounds | null;
   @Out.Choice(statusesOf(SERVICE_TRANSITIONS)) status!: ServiceStatus;
   @Out.WholeNumber({ description: 'Offers that wait for an answer.' }) offerCount!: number;
 }
@@ -56,13 +59,12 @@ export class JobView {
 export class ServiceRequestDetails extends ServiceRequestView {
   @Out.Nested(OfferView, { nullable: true, description: "The caller's latest offer." })
   myOffer!: OfferView | null;
-  @Out.Nested(JobView, { nullable: true, description: 'For its two parties, once accepted.' })
-  job!: JobView | null;
+  @Out.Nested(JobView, FOR_ITS_PARTIES) job!: JobView | null;
 }
 
 export type RequestRow = ServiceRequest & { requester: PublicProfile; offerCount: number };
 
-export function toServiceRequestView(row: RequestRow): ServiceRequestView {
+export function toServiceRequestView(row: RequestRow, viewerId: string): ServiceRequestView {
   const { id, requesterId, requester, originPlaceId, destPlaceId, date } = row;
   const { description, budget, status, offerCount } = row;
   return {
@@ -74,6 +76,7 @@ export function toServiceRequestView(row: RequestRow): ServiceRequestView {
     date,
     description,
     budget,
+    agreedPrice: isPartyTo(row, viewerId) ? row.price : null,
     status,
     offerCount,
   };

@@ -1,12 +1,18 @@
 import type { Details } from '@intercity/domain/refusal';
 import type { SubjectKind } from '@intercity/domain/subject';
+import { type Purpose, PURPOSES } from '@intercity/domain/wallet';
 import { Injectable } from '@nestjs/common';
 import { Database, type Identified } from '../database/database';
-import { newestFirst, type Page, pageOf, type PageQuery } from '../paging/paging';
+import * as In from '../http/request-fields';
+import { newestFirst, type Page, pageOf, PageQuery } from '../paging/paging';
 import type { Transaction } from './transaction.entity';
 import { toTransactionView, type TransactionView } from './wallet.responses';
 
 const LINES_ABOUT = 'FROM transactions WHERE "userId" = $1 AND "refId" = $2';
+
+export class StatementQuery extends PageQuery {
+  @In.Choice(PURPOSES, { optional: true }) purpose?: Purpose;
+}
 
 @Injectable()
 export class Statement {
@@ -19,10 +25,11 @@ export class Statement {
     this.descriptions.set(kind, `${select} WHERE id = ANY($1)`);
   }
 
-  async of(userId: string, query: PageQuery): Promise<Page<TransactionView>> {
+  async of(userId: string, query: StatementQuery): Promise<Page<TransactionView>> {
     const rows = await this.db.rows<Transaction>(
-      'SELECT * FROM transactions WHERE "userId" = $1 AND id < $2 ORDER BY id DESC LIMIT $3',
-      [userId, ...newestFirst(query)],
+      `SELECT * FROM transactions WHERE "userId" = $1 AND id < $2 AND coalesce(purpose = $4, true)
+       ORDER BY id DESC LIMIT $3`,
+      [userId, ...newestFirst(query), query.purpose],
     );
     const about = await this.factsByRefId(rows);
     return pageOf(rows, query, (row) => toTransactionView(row, about.get(row.refId)));

@@ -2,8 +2,8 @@ import { Controller, Get, Query } from '@nestjs/common';
 import { Me } from '../access/access.decorators';
 import type { SignedInUser } from '../access/caller';
 import { Returns } from '../http/routes';
-import { type Page, PageQuery, ReturnsPage } from '../paging/paging';
-import { Statement } from './statement';
+import { type Page, ReturnsPage } from '../paging/paging';
+import { Statement, StatementQuery } from './statement';
 import { toWalletView, TransactionView, WalletView } from './wallet.responses';
 import { WalletService } from './wallet.service';
 
@@ -24,7 +24,7 @@ export class WalletController {
   @ReturnsPage(TransactionView)
   listTransactions(
     @Me() me: SignedInUser,
-    @Query() query: PageQuery,
+    @Query() query: StatementQuery,
   ): Promise<Page<TransactionView>> {
     return this.statement.of(me.id, query);
   }

@@ -9,7 +9,7 @@ const FIELDS = {
   TripLocation: 'tripId lat lon recordedAt',
   ShareLink: 'id tripId token expiresAt',
   Message: 'id bookingId senderId body sentAt readAt',
-  Car: 'id ownerId model year seats transmission dailyRate cityPlaceId photoUrls active',
+  Car: 'id ownerId model year seats transmission dailyRate city cityPlaceId photoUrls active',
   Rental: 'id carId renterId startDate endDate days amount status',
   ServiceRequest: 'id requesterId originPlaceId destPlaceId date description budget status',
   Offer: 'id requestId driverId price message status',

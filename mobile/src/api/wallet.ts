@@ -1,3 +1,5 @@
+import { PAGE_SIZE } from '@intercity/domain/limits';
+import { type Piastres, totalOf } from '@intercity/domain/money';
 import { command } from './commands';
 import { pagedQuery, query } from './queries';
 
@@ -15,3 +17,18 @@ export const abandonTransfer = command('abandonTransfer');
 export const useWithdrawal = query('getWithdrawal');
 export const useRecentWithdrawals = query('listWithdrawals');
 export const requestWithdrawal = command('requestWithdrawal');
+
+const useLatestTransactions = query('listTransactions', { keepOffline: true });
+
+/**
+ * What operators refunded on these bookings, rentals or jobs after they were paid: given to the
+ * reader as the payer, or taken from them as the payee. One read serves every receipt.
+ */
+export function useLaterRefund(dealIds: string[]): Piastres {
+  const { data } = useLatestTransactions(
+    { query: { purpose: 'operator_refund', limit: PAGE_SIZE.max } },
+    { enabled: dealIds.length > 0 },
+  );
+  const refunds = data?.items.filter(({ refId }) => dealIds.includes(refId)) ?? [];
+  return totalOf(refunds.map(({ amount }) => amount));
+}

@@ -2,6 +2,7 @@
 import type { RentalView } from '@intercity/api-client';
 import { afterFee, FEE_PERCENT, feeOn, piastres } from '@intercity/domain/money';
 import {
+  costOf,
   depositOf,
   earningOf,
   kmDrivenOf,
@@ -11,12 +12,7 @@ import {
 import type { ClaimItems, Inspection, RentalRole } from '@intercity/domain/rentals';
 import { t } from '.';
 import { formatDateTime, formatMoney, formatPlace, formatPounds, isolated } from './format';
-
-export interface Line {
-  label: string;
-  value: string;
-  isTotal?: boolean;
-}
+import { type Line, linesOf, moneyIfAny, settledLines, totalLine } from './lines';
 
 type Price = Pick<RentalView, 'days' | 'amount' | 'terms'>;
 type Plan = Price & Pick<RentalView, 'pickupAt' | 'returnAt'>;
@@ -25,18 +21,6 @@ export const formatKm = (km: number): string =>
   t('common.units.km', { km: km.toLocaleString('en-US') });
 export const formatFuel = (percent: number): string => `${percent}%`;
 const formatDays = (count: number): string => t('common.units.days', { count });
-
-/** Leaves out whatever has no value. */
-const linesOf = (...pairs: [label: string, value: string | false | null][]): Line[] =>
-  pairs.flatMap(([label, value]) => (value ? [{ label, value }] : []));
-
-const money = (amount = 0): string | false => amount > 0 && formatMoney(piastres(amount));
-
-const total = (label: string, amount: number): Line => ({
-  label,
-  value: formatMoney(piastres(amount)),
-  isTotal: true,
-});
 
 export function planLines({ pickupAt, returnAt, days, terms }: Plan): Line[] {
   const { dailyKm, extraKmRate } = terms;
@@ -72,47 +56,50 @@ export function priceLines(plan: Price): Line[] {
   ];
 }
 
-function renterReceipt(rental: RentalView): Line[] {
+function renterReceipt(rental: RentalView, laterRefund: number): Line[] {
   const { amount, paid, claim, claimBy, extension, endedAt } = rental;
   if (!endedAt) {
     return [
       ...priceLines(rental),
-      ...linesOf([t('rentals.money.extension'), money(extension?.amount)]),
-      total(t('rentals.money.held'), amount + depositOf(rental) + (extension?.amount ?? 0)),
+      ...linesOf([t('rentals.money.extension'), moneyIfAny(extension?.amount)]),
+      totalLine(t('rentals.money.held'), amount + depositOf(rental) + (extension?.amount ?? 0)),
     ];
   }
   const claimPaid = claim?.paid ?? piastres(0);
   return [
     ...priceLines(rental),
     ...linesOf(
-      [t('rentals.money.refund'), money(amount - paid)],
-      [t('rentals.money.claim'), money(claimPaid)],
+      [t('rentals.money.refund'), moneyIfAny(amount - paid)],
+      [t('rentals.money.claim'), moneyIfAny(claimPaid)],
       [
         t(claimBy ? 'rentals.money.depositHeld' : 'rentals.money.depositBack'),
-        money(splitClaim(rental, claimPaid).depositLeft),
+        moneyIfAny(splitClaim(rental, claimPaid).depositLeft),
       ],
     ),
-    total(t('rentals.money.paid'), paid + claimPaid),
+    ...settledLines(t('rentals.money.paid'), costOf(rental), laterRefund),
   ];
 }
 
-function ownerReceipt(rental: RentalView): Line[] {
+function ownerReceipt(rental: RentalView, laterRefund: number): Line[] {
   const { amount, paid, claim, endedAt } = rental;
   return [
     rentLine(rental),
     ...linesOf(
-      [t('rentals.money.refund'), endedAt && money(amount - paid)],
-      [t('rentals.money.fee', { percent: FEE_PERCENT }), money(feeOn(endedAt ? paid : amount))],
-      [t('rentals.money.claim'), money(claim?.paid)],
+      [t('rentals.money.refund'), endedAt && moneyIfAny(amount - paid)],
+      [
+        t('rentals.money.fee', { percent: FEE_PERCENT }),
+        moneyIfAny(feeOn(endedAt ? paid : amount)),
+      ],
+      [t('rentals.money.claim'), moneyIfAny(claim?.paid)],
     ),
-    endedAt
-      ? total(t('rentals.money.earned'), earningOf(rental))
-      : total(t('rentals.money.willEarn'), afterFee(amount)),
+    ...(endedAt
+      ? settledLines(t('rentals.money.earned'), earningOf(rental), laterRefund)
+      : [totalLine(t('rentals.money.willEarn'), afterFee(amount))]),
   ];
 }
 
-export const receiptLines = (rental: RentalView, role: RentalRole): Line[] =>
-  role === 'renter' ? renterReceipt(rental) : ownerReceipt(rental);
+export const receiptLines = (rental: RentalView, role: RentalRole, laterRefund = 0): Line[] =>
+  (role === 'renter' ? renterReceipt : ownerReceipt)(rental, laterRefund);
 
 export function inspectionLines(inspection: Inspection): Line[] {
   return linesOf(
@@ -138,12 +125,15 @@ export function usageLines(rental: RentalView): Line[] {
 export function claimLines(claim: ClaimItems): Line[] {
   return [
     ...linesOf(
-      [t('rentals.claim.late', { days: formatDays(claim.lateDays) }), money(claim.lateAmount)],
-      [t('rentals.claim.extraKm', { km: formatKm(claim.extraKm) }), money(claim.extraKmAmount)],
-      [t('rentals.claim.fuel'), money(claim.fuelAmount)],
-      [t('rentals.claim.damage'), money(claim.damageAmount)],
+      [t('rentals.claim.late', { days: formatDays(claim.lateDays) }), moneyIfAny(claim.lateAmount)],
+      [
+        t('rentals.claim.extraKm', { km: formatKm(claim.extraKm) }),
+        moneyIfAny(claim.extraKmAmount),
+      ],
+      [t('rentals.claim.fuel'), moneyIfAny(claim.fuelAmount)],
+      [t('rentals.claim.damage'), moneyIfAny(claim.damageAmount)],
     ),
-    total(t('rentals.claim.total'), claim.amount),
+    totalLine(t('rentals.claim.total'), claim.amount),
   ];
 }
 

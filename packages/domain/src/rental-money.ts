@@ -29,6 +29,10 @@ export function refundOnCancelling(rental: RentalState, role: RentalRole, now: D
   return cancellationRefund(rental.amount, cancelsLate(rental, role, now));
 }
 
+export function costOf({ paid, claim }: RentalState): Piastres {
+  return piastres(paid + (claim?.paid ?? 0));
+}
+
 /** A claim is compensation, so it carries no fee. */
 export function earningOf({ paid, claim }: RentalState): Piastres {
   return piastres(afterFee(paid) + (claim?.paid ?? 0));

@@ -44,6 +44,7 @@ export const wallet: Translation<typeof english, typeof WALLET_ERRORS> = {
     compensation: 'تعويض عن مطالبة إيجار',
     refundedByUs: 'استرداد بقرار من فريقنا',
     refundedByYou: 'مبلغ أعاده فريقنا إلى عميل',
+    netCharge: 'صافي ما خُصم منك',
     givenUp: 'تنازل عن الرصيد',
     feeHint: 'مخصومة من الأرباح بالفعل',
     paymentHint: 'من المبلغ المعلّق',

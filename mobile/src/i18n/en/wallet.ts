@@ -40,6 +40,7 @@ export const wallet = {
     compensation: 'Compensation for a rental claim',
     refundedByUs: 'Refund decided by our team',
     refundedByYou: 'Refunded to a customer by our team',
+    netCharge: 'Net cost to you',
     givenUp: 'Balance given up',
     feeHint: 'Already taken from the earning',
     paymentHint: 'From the held amount',

@@ -1,11 +1,12 @@
 import type { RentalView } from '@intercity/api-client';
-import { afterFee, type Piastres } from '@intercity/domain/money';
+import { afterFee, type Piastres, piastres } from '@intercity/domain/money';
 import { mayDo } from '@intercity/domain/rental-actions';
-import { earningOf } from '@intercity/domain/rental-money';
+import { costOf, earningOf } from '@intercity/domain/rental-money';
 import { otherRole } from '@intercity/domain/rentals';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useLaterRefund } from '../../api/wallet';
 import { CarCover } from '../../components/CarCover';
 import { Card } from '../../components/Card';
 import { Row, Stack } from '../../components/Layout';
@@ -21,9 +22,11 @@ import { RequestAnswer } from './AnswerButtons';
 import { LicencePill } from './LicencePill';
 import { phaseOf, type RentalSituation, useSituation } from './situation';
 
-function amountFor({ rental, role }: RentalSituation): Piastres {
-  if (role === 'renter') return rental.endedAt ? rental.paid : rental.amount;
-  return rental.endedAt ? earningOf(rental) : afterFee(rental.amount);
+/** What it costs the renter, or earns the owner. */
+function useAmount({ rental, role }: RentalSituation): Piastres {
+  const laterRefund = useLaterRefund(rental.paid > 0 ? [rental.id] : []);
+  if (!rental.endedAt) return role === 'renter' ? rental.amount : afterFee(rental.amount);
+  return piastres((role === 'renter' ? costOf(rental) : earningOf(rental)) - laterRefund);
 }
 
 export const RentalCard = ({ rental }: { rental: RentalView }): ReactNode => {
@@ -31,7 +34,7 @@ export const RentalCard = ({ rental }: { rental: RentalView }): ReactNode => {
   const situation = useSituation(rental);
   const { role, now } = situation;
   const phase = phaseOf(situation);
-  const amount = amountFor(situation);
+  const amount = useAmount(situation);
 
   return (
     <Card>

@@ -21,7 +21,7 @@ import { Timeline } from '../../components/Timeline';
 import { t } from '../../i18n';
 import { carName } from '../../i18n/carText';
 import { formatDateRange, formatDateTime } from '../../i18n/format';
-import { planLines, receiptLines, whereaboutsLines } from '../../i18n/rentalLines';
+import { planLines, whereaboutsLines } from '../../i18n/rentalLines';
 import type { ScreenProps } from '../../navigation/screenTable';
 import { SimilarCars } from '../Cars/SimilarCars';
 import { ChatButton } from '../Chat/ChatButton';
@@ -34,9 +34,9 @@ import { ClaimCard } from './rental/ClaimCard';
 import { ExtensionCard } from './rental/ExtensionCard';
 import { mainActionFor } from './rental/mainAction';
 import { PhaseCard } from './rental/PhaseCard';
+import { ReceiptCard } from './rental/ReceiptCard';
 import { RentalMenu } from './rental/RentalMenu';
 import type { SituationProps } from './situation';
-import { PrintButton } from './summary/PrintButton';
 import { WithRental } from './WithRental';
 
 const RENTERS_OWN_DOING: RentalEnding[] = ['renter_cancelled', 'renter_absent'];
@@ -95,10 +95,7 @@ const RentalBody = ({
       </Card>
       {role === 'owner' && plan}
       <RentalMenu situation={situation} />
-      <Card title={t('rentals.receipt')}>
-        <Facts lines={receiptLines(rental, role)} />
-        {(isUnderWay(rental) || status === 'returned') && <PrintButton rental={rental} />}
-      </Card>
+      <ReceiptCard situation={situation} />
       <Card title={t('rentals.history')}>
         <Timeline steps={history} />
       </Card>

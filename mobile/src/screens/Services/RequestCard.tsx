@@ -27,8 +27,8 @@ export const RequestCard = ({ request, onPress, children }: RequestCardProps): R
     <CardHeadline
       title={formatRoute(request.originPlaceId, request.destPlaceId)}
       detail={formatDate(request.date)}
-      price={request.status === 'open' ? formatPounds(request.budget) : undefined}
-      priceNote={t('services.form.budget')}
+      price={formatPounds(request.agreedPrice ?? request.budget)}
+      priceNote={t(request.agreedPrice ? 'services.offer.price' : 'services.form.budget')}
     />
     {request.description !== '' && <Text numberOfLines={onPress && 2}>{request.description}</Text>}
     <Row wrap>

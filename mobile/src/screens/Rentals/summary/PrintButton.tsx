@@ -8,7 +8,7 @@ import { ErrorCallout } from '../../../components/ErrorCallout';
 import { printPage } from '../../../device/printPage';
 import { useAction } from '../../../hooks/useAction';
 import { t } from '../../../i18n';
-import { type PrintedPhotos, summaryPage } from './summaryPage';
+import { type PrintedPhotos, type Summary, summaryPage } from './summaryPage';
 
 function photosOf(rental: RentalView): Promise<PrintedPhotos[]> {
   return Promise.all(
@@ -20,10 +20,10 @@ function photosOf(rental: RentalView): Promise<PrintedPhotos[]> {
 }
 
 /** It works without a connection too, and then leaves out the photos. */
-export const PrintButton = ({ rental }: { rental: RentalView }): ReactNode => {
+export const PrintButton = ({ summary }: { summary: Summary }): ReactNode => {
   const isOnline = useIsOnline();
   const print = useAction(async () =>
-    printPage(summaryPage(rental, isOnline ? await photosOf(rental) : [])),
+    printPage(summaryPage(summary, isOnline ? await photosOf(summary.rental) : [])),
   );
   return (
     <>

@@ -22,7 +22,7 @@ const rental = {
 };
 
 test('the summary is in both languages, and leaves the app in its own', () => {
-  const page = summaryPage(rental, []);
+  const page = summaryPage({ rental }, []);
   for (const text of ['Cairo<', 'القاهرة', '3 days × EGP\u00A01,000', '3,000\u00A0ج.م']) {
     expect(page).toContain(text);
   }
@@ -30,7 +30,18 @@ test('the summary is in both languages, and leaves the app in its own', () => {
 });
 
 test('what people typed is printed as text', () => {
-  expect(summaryPage(rental, [])).toMatch(/Mona &#60;3.*Hassan &#38; Sons/s);
+  expect(summaryPage({ rental }, [])).toMatch(/Mona &#60;3.*Hassan &#38; Sons/s);
+});
+
+test.each([
+  ['renter', 50_000, 'Total paid</dt><dd>EGP\u00A02,500'],
+  ['owner', 50_000, 'You earned</dt><dd>EGP\u00A02,200'],
+  ['owner', 300_000, 'Net cost to you</dt><dd>EGP\u00A0300'],
+])('the %s’s receipt counts a later refund of %d', (role, laterRefund, total) => {
+  const returned = { ...rental, status: 'returned', endedAt: rental.returnAt, paid: rental.amount };
+  const page = summaryPage({ rental: returned, role, laterRefund }, []);
+  expect(page).toContain('Refund decided by our team');
+  expect(page).toContain(total);
 });
 
 test('closing the print dialog is no failure, but a printer fault is', async () => {

@@ -1,19 +1,27 @@
 import type { RentalView } from '@intercity/api-client';
+import type { Piastres } from '@intercity/domain/money';
 import { inspectionsOf } from '@intercity/domain/rental-inspections';
-import { type InspectionStage, RENTAL_ROLES } from '@intercity/domain/rentals';
+import { type InspectionStage, RENTAL_ROLES, type RentalRole } from '@intercity/domain/rentals';
 import { currentDirection, currentLanguage, inLanguage, t } from '../../../i18n';
 import { carName } from '../../../i18n/carText';
 import { formatName, isolated, leftToRight } from '../../../i18n/format';
+import type { Line } from '../../../i18n/lines';
 import {
   claimLines,
   inspectionLines,
   licenceText,
-  type Line,
   planLines,
   receiptLines,
   usageLines,
   whereaboutsLines,
 } from '../../../i18n/rentalLines';
+
+export interface Summary {
+  rental: RentalView;
+  /** Who prints it. */
+  role: RentalRole;
+  laterRefund: Piastres;
+}
 
 export interface PrintedPhotos {
   stage: InspectionStage;
@@ -71,14 +79,19 @@ const gallery = ({ stage, sources }: PrintedPhotos): string => `<figure>
   ${sources.map((source) => `<img alt="" src="${escaped(source)}">`).join('')}</figure>`;
 
 /** The agreed terms and the recorded condition, as a page to print or save. */
-export function summaryPage(rental: RentalView, photos: PrintedPhotos[]): string {
+export function summaryPage(
+  { rental, role, laterRefund }: Summary,
+  photos: PrintedPhotos[],
+): string {
   const { id, claim } = rental;
+  // Until it ends, both sides print the same agreement. Afterwards each has their own receipt.
+  const side = rental.endedAt ? role : 'renter';
   const parts = [
     () =>
       tag('h1', t('rentals.summary.title')) +
       tag('p', `${t('common.appName')} · ${leftToRight(id)}`),
     () => table(t('rentals.summary.agreement'), agreementLines(rental)),
-    () => table(t('rentals.receipt'), receiptLines(rental, 'renter')),
+    () => table(t('rentals.receipt'), receiptLines(rental, side, laterRefund)),
     () => tag('h2', t('rentals.summary.rules')) + tag('p', t('rentals.summary.rulesText')),
     ...inspectionsOf(rental).map(
       ({ stage, inspection }) =>

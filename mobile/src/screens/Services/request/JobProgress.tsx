@@ -1,6 +1,4 @@
-import type { JobView } from '@intercity/api-client';
-import { afterFee, FEE_PERCENT, toPiastres } from '@intercity/domain/money';
-import { jobCancellation, type JobRole } from '@intercity/domain/service-jobs';
+import { jobCancellation } from '@intercity/domain/service-jobs';
 import type { ReactNode } from 'react';
 import {
   cancelServiceRequest,
@@ -9,20 +7,12 @@ import {
 } from '../../../api/services';
 import { ActionButton } from '../../../components/ActionButton';
 import { Callout } from '../../../components/Callout';
-import { Card } from '../../../components/Card';
-import { Fact } from '../../../components/Fact';
-import { Text } from '../../../components/Text';
 import { useNow, useToday } from '../../../hooks/useNow';
 import { t } from '../../../i18n';
-import { formatMoney, formatPounds } from '../../../i18n/format';
 import { ChatButton } from '../../Chat/ChatButton';
 import { ReportButton } from '../../Operations/ReportButton';
-import { RequestPage, type RequestProps } from './RequestPage';
-
-interface JobProps extends RequestProps {
-  job: JobView;
-  role: JobRole;
-}
+import { type JobProps, JobReceipt } from './JobReceipt';
+import { RequestPage } from './RequestPage';
 
 const FinishButton = ({ request: { id, date }, job: { price }, role }: JobProps): ReactNode => {
   const isEarly = useToday() < date && role === 'driver';
@@ -71,23 +61,8 @@ export const JobProgress = (props: JobProps): ReactNode => {
   const [main, other] = useToday() < request.date ? [chat, finish] : [finish, chat];
   return (
     <RequestPage request={request} footer={main}>
-      <Card>
-        <Fact isTotal label={t('services.job.price')} value={formatPounds(job.price)} />
-        {job.refund ? (
-          <Fact label={t('services.job.refund')} value={formatMoney(job.refund)} />
-        ) : null}
-        {role === 'driver' && !job.refund && (
-          <Text variant="caption">
-            {t('services.offer.earning', {
-              earning: afterFee(toPiastres(job.price)),
-              fee: FEE_PERCENT,
-            })}
-          </Text>
-        )}
-        {job.dueAt && (
-          <Callout message={t(`services.job.${stage}.${role}`, { dueAt: job.dueAt })} />
-        )}
-      </Card>
+      {job.dueAt && <Callout message={t(`services.job.${stage}.${role}`, { dueAt: job.dueAt })} />}
+      <JobReceipt {...props} />
       {other}
       {isActive && !job.deliveredAt && <CancelButton {...props} />}
       <ReportButton kind="service_request" id={request.id} />
