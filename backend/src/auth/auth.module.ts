@@ -2,6 +2,7 @@ import { Module } from '@nestjs/common';
 import { Settings } from '../config/settings';
 import { AuthController } from './auth.controller';
 import { KannelSmsSender } from './kannel-sms-sender';
+import { SessionStore } from './session-store';
 import { Sessions } from './sessions';
 import { SignInCodes } from './sign-in-codes';
 import { LoggingSmsSender, SmsSender } from './sms-sender';
@@ -13,8 +14,10 @@ const smsSenderFor = ({ kannelUrl }: Settings): SmsSender =>
   controllers: [AuthController],
   providers: [
     SignInCodes,
+    SessionStore,
     Sessions,
     { provide: SmsSender, inject: [Settings], useFactory: smsSenderFor },
   ],
+  exports: [SessionStore],
 })
 export class AuthModule {}

@@ -26,7 +26,7 @@ export class OperatorSignInController {
   @Command('sign-out')
   @ReturnsNothing()
   signOutOperator(@Me() me: SignedInOperator): Promise<void> {
-    return this.sessions.signOut(me.sessionId);
+    return this.sessions.signOut(me);
   }
 
   @Get('me')

@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { AuthModule } from '../auth/auth.module';
 import { AuditLog } from './audit-log';
 import { OperatorSessions } from './operator-sessions';
 import { OperatorSignInController } from './operator-sign-in.controller';
@@ -6,6 +7,7 @@ import { OperatorsController } from './operators.controller';
 import { OperatorsService } from './operators.service';
 
 @Module({
+  imports: [AuthModule],
   controllers: [OperatorSignInController, OperatorsController],
   providers: [OperatorsService, OperatorSessions, AuditLog],
   exports: [OperatorsService],

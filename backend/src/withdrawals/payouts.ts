@@ -1,4 +1,5 @@
 import { toInstant } from '@intercity/domain/cairo-time';
+import { later } from '@intercity/domain/durations';
 import { Refusal } from '@intercity/domain/refusal';
 import { assertTransition } from '@intercity/domain/status';
 import { PAYOUT_RESERVATION, type PayoutObstacle } from '@intercity/domain/withdrawals';
@@ -66,7 +67,7 @@ export class Payouts {
       await this.assertPayable(withdrawal);
       await this.db.update(Withdrawal, withdrawal, {
         reservedBy: operatorId,
-        reservedUntil: new Date(this.clock.now().getTime() + PAYOUT_RESERVATION),
+        reservedUntil: later(this.clock.now(), PAYOUT_RESERVATION),
       });
       this.realtime.refreshOperators();
     });
