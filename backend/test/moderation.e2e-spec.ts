@@ -81,7 +81,7 @@ describe('filing a report', () => {
     const { rider, driver, trip, booking } = await acceptedBooking(server);
     await driveToTheEnd(driver, trip);
     server.clock.set(trip.arriveAt);
-    server.clock.advance(48 * HOUR);
+    server.clock.advance(48 * HOUR - 1);
     const { reasons } = await ok(rider.get('/reporting', { kind: 'booking', id: booking.id }));
     expect(reasons).toContain('no_show');
     server.clock.advance(1);

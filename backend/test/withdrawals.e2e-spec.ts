@@ -2,7 +2,7 @@ import { HOUR } from '@intercity/domain/durations';
 import { balanceChange } from '@intercity/domain/wallet';
 import { PAYOUT_RESERVATION } from '@intercity/domain/withdrawals';
 import { auditedActions } from './support/audit';
-import { completedBooking, pendingBooking } from './support/bookings';
+import { acceptedBooking, completedBooking, pendingBooking } from './support/bookings';
 import { type Client, ok, refused } from './support/client';
 import { addColleague } from './support/colleagues';
 import { AN_IBAN, statementOf, toBank } from './support/payments';
@@ -97,6 +97,34 @@ test('earnings wait until 48 hours after the scheduled arrival, but own money do
   await server.pass(payableAt - server.clock.now().getTime());
   await ok(pay(await server.operator(), earned));
 });
+
+test.each([
+  ['early', 0],
+  ['late', 6],
+  ['by its deadline', 12],
+])(
+  'the money of a trip completed %s is reportable or payable, never both',
+  async (_when, hoursLate) => {
+    const { rider, driver, trip, booking } = await acceptedBooking(server);
+    const passUntil = (afterArrival: number) =>
+      server.pass(Date.parse(trip.arriveAt) + afterArrival - server.clock.now().getTime());
+    const reasons = async () =>
+      (await ok(rider.get('/reporting', { kind: 'booking', id: booking.id }))).reasons;
+    await ok(driver.post(`/trips/${trip.id}/start`));
+    if (hoursLate > 0) await passUntil(hoursLate * HOUR);
+    if (hoursLate < 12) await ok(driver.post(`/trips/${trip.id}/complete`));
+    const earned = await ok(withdraw(driver, 45_000));
+
+    await passUntil(48 * HOUR - 1);
+    const operator = await server.operator();
+    expect(await reasons()).toContain('no_show');
+    expect(await refused(pay(operator, earned))).toMatchObject({ code: 'PAYOUT_TOO_EARLY' });
+
+    await passUntil(48 * HOUR);
+    expect(await reasons()).toEqual(['unsafe_driving', 'harassment', 'other']);
+    await ok(pay(operator, earned));
+  },
+);
 
 test('an open report stops a payout, but not its rejection', async () => {
   const { rider, driver, booking } = await completedBooking(server);

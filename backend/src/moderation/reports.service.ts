@@ -17,6 +17,10 @@ import { type Reporting, toReportView } from './reports.responses';
 
 const REPORTS: RateLimit = { name: 'reports', max: MAX_REPORTS_A_DAY, per: DAY };
 
+const EARNINGS = `
+  SELECT max("reportableUntil") AS "withheldUntil" FROM transactions
+  WHERE "userId" = $1 AND "refId" = $2 AND "reportableUntil" IS NOT NULL`;
+
 @Injectable()
 export class ReportsService {
   constructor(
@@ -63,8 +67,10 @@ export class ReportsService {
   private async reportingFor(userId: string, deal: Deal): Promise<Reporting> {
     const againstId = await this.otherSideOf(userId, deal);
     if (!againstId || deal.stage === 'unagreed') throw new Refusal('NOTHING_TO_REPORT');
-    const now = this.clock.now();
-    const withheldUntil = await this.statement.withheldUntil(deal.providerId, deal.id, now);
+    const earnings = await this.db.one<{ withheldUntil: Date | null }>(EARNINGS, [
+      deal.providerId,
+      deal.id,
+    ]);
     const latest = await this.db.row<Case>(
       `SELECT * FROM cases WHERE "subjectId" = $1 AND "reporterId" = $2 AND kind = 'report'
        ORDER BY id DESC LIMIT 1`,
@@ -72,7 +78,7 @@ export class ReportsService {
     );
     return {
       against: await this.users.publicProfileOf(againstId),
-      reasons: reportableReasons({ endedAt: deal.endedAt, withheldUntil }, now),
+      reasons: reportableReasons({ ...deal, ...earnings }, this.clock.now()),
       latest: latest ? toReportView(latest) : null,
     };
   }

@@ -1,6 +1,5 @@
 import { cancellationRefund } from '@intercity/domain/cancellation';
-import { later } from '@intercity/domain/durations';
-import { REPORT_WINDOW } from '@intercity/domain/limits';
+import { moneyReportableUntil } from '@intercity/domain/cases';
 import { afterFee, feeOn, type Piastres, piastres } from '@intercity/domain/money';
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../clock/clock';
@@ -17,7 +16,7 @@ export interface Payee {
 }
 
 export function payeeFor(payeeId: string, dealEndsAt: Date): Payee {
-  return { payeeId, reportableUntil: later(dealEndsAt, REPORT_WINDOW) };
+  return { payeeId, reportableUntil: moneyReportableUntil(dealEndsAt) };
 }
 
 interface Settlement extends Payee {

@@ -12,11 +12,12 @@ test('the reason decides the kind of case', () => {
 });
 
 test('money can be reported for 48 hours, and conduct for 30 days', () => {
-  expect(reasonsAfter(48 * HOUR)).toEqual(REPORT_REASONS);
-  expect(reasonsAfter(48 * HOUR + 1)).toEqual(['unsafe_driving', 'harassment', 'other']);
-  expect(reasonsAfter(30 * DAY + 1)).toEqual([]);
+  expect(reasonsAfter(48 * HOUR - 1)).toEqual(REPORT_REASONS);
+  expect(reasonsAfter(48 * HOUR)).toEqual(['unsafe_driving', 'harassment', 'other']);
+  expect(reasonsAfter(30 * DAY)).toEqual([]);
 });
 
-test('completing a trip early does not shorten the time to report it', () => {
+test('completing a trip early or late does not change the time to report it', () => {
   expect(reasonsAfter(60 * HOUR, later(endedAt, 70 * HOUR))).toContain('no_show');
+  expect(reasonsAfter(36 * HOUR, later(endedAt, 36 * HOUR))).not.toContain('no_show');
 });

@@ -55,14 +55,19 @@ export function caseKindOf(reason: CaseReason): CaseKind {
   return DISPUTE_REASONS.some((dispute) => dispute === reason) ? 'dispute' : 'report';
 }
 
-/** Money can be reported while it is still withheld from payout, and conduct for longer. */
+/** From this moment a deal's money can no longer be reported, and so can be paid out. */
+export function moneyReportableUntil(dealEndsAt: Date): Date {
+  return later(dealEndsAt, REPORT_WINDOW);
+}
+
+/** Money can be reported for exactly as long as it is withheld from payout, and conduct for longer. */
 export function reportableReasons(
   { endedAt, withheldUntil }: { endedAt: Date | null; withheldUntil: Date | null },
   now: Date,
 ): ReportReason[] {
-  const isWithheld = withheldUntil !== null && now <= withheldUntil;
-  if (!endedAt || isWithheld || now <= later(endedAt, REPORT_WINDOW)) return [...REPORT_REASONS];
-  return now <= later(endedAt, CONDUCT_REPORT_WINDOW) ? CONDUCT_REASONS : [];
+  if (!endedAt || now < (withheldUntil ?? moneyReportableUntil(endedAt)))
+    return [...REPORT_REASONS];
+  return now < later(endedAt, CONDUCT_REPORT_WINDOW) ? CONDUCT_REASONS : [];
 }
 
 export function assertRefundable(amount: Piastres, refundable: Piastres): void {

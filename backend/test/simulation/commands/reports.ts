@@ -35,7 +35,7 @@ export const REPORT_COMMANDS = {
       },
       isAllowed:
         provider !== undefined &&
-        world.now <= deal.reportableUntil(about) &&
+        world.now < deal.reportableUntil(about) &&
         !openReportsOn(deal).some((report) => report.reporter === reporter),
       apply: ({ id }) => world.add(new Report(deal, reporter), id),
     };

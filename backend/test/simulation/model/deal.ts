@@ -13,7 +13,7 @@ export abstract class Deal extends Tracked {
   /** Set once both sides have agreed. */
   provider?: Person;
   protected endedAt = Infinity;
-  private withheldUntil = -Infinity;
+  private withheldUntil?: number;
   private readonly paidBy = new Map<Person, number>();
 
   constructor(readonly customer: Person) {
@@ -25,8 +25,8 @@ export abstract class Deal extends Tracked {
   }
 
   reportableUntil(about: 'money' | 'conduct'): number {
-    const window = about === 'money' ? REPORT_TIME : CONDUCT_REPORT_TIME;
-    return Math.max(this.endedAt + window, this.withheldUntil);
+    const money = this.withheldUntil ?? this.endedAt + REPORT_TIME;
+    return about === 'money' ? money : Math.max(money, this.endedAt + CONDUCT_REPORT_TIME);
   }
 
   onReport(): void {}
