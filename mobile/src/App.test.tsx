@@ -1,4 +1,4 @@
-import { act, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 import { api } from './api/client';
 import { queryClient } from './api/queryClient';
@@ -7,7 +7,7 @@ import { t } from './i18n';
 import { startingLink } from './navigation/address';
 import { TAB_PATHS } from './navigation/HomeTabs';
 import { SCREENS } from './navigation/screens';
-import { useCarDraft } from './screens/Cars/listing/carDraft';
+import { carDrafts } from './screens/Cars/listing/carDraft';
 import { startSession } from './storage/session';
 
 jest.mock('./navigation/address', () => ({ startingLink: jest.fn() }));
@@ -60,10 +60,12 @@ test.each(Object.entries(SCREENS))(
 
 test("the phone's back button goes back one step of a form", async () => {
   const listen = jest.spyOn(BackHandler, 'addEventListener');
+  carDrafts.setState({ draft: { values: { model: 'Lada', year: '2020' }, trail: ['basics'] } });
   await openLink('list-car');
-  await act(async () => useCarDraft.setState({ step: 2 }));
+  await act(async () => fireEvent.press(screen.getByLabelText(t('common.continue'))));
+  expect(screen.getByText(t('cars.listing.steps.photos'))).toBeTruthy();
 
   await act(async () => listen.mock.lastCall[1]());
 
-  expect(useCarDraft.getState().step).toBe(1);
+  expect(screen.getByText(t('cars.listing.steps.basics'))).toBeTruthy();
 });

@@ -137,7 +137,6 @@ export const cars: Translation<typeof english, typeof CARS_ERRORS> = {
     title: 'اعرض سيارتك',
     resume: 'أكمل إعلانك',
     discard: 'حذف المسودة',
-    draftKept: 'نحفظ ما تكتبه أولًا بأول',
     steps: {
       basics: 'بيانات السيارة',
       photos: 'الصور والكماليات',

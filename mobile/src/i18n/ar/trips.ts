@@ -39,7 +39,7 @@ export const trips: Translation<typeof english, typeof TRIPS_ERRORS> = {
       review: 'راجع التفاصيل',
     },
     change: 'تعديل: {{title}}',
-    startOver: 'ابدأ من جديد',
+    discard: 'حذف المسودة',
     from: 'مسافر من',
     to: 'مسافر إلى',
     pickup: 'مكان الركوب',

@@ -121,7 +121,6 @@ export const cars = {
     title: 'List a car',
     resume: 'Finish your listing',
     discard: 'Discard draft',
-    draftKept: 'Saved as you go',
     steps: {
       basics: 'Your car',
       photos: 'Photos and features',

@@ -31,7 +31,7 @@ export const trips = {
       review: 'Check everything',
     },
     change: 'Change: {{title}}',
-    startOver: 'Start over',
+    discard: 'Discard draft',
     from: 'Leaving from',
     to: 'Going to',
     pickup: 'Pickup point',

@@ -11,10 +11,13 @@ import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/screenTable';
 import { asTyped, useCarForm } from './listing/carForm';
-import { LISTING_STEPS } from './listing/listingSteps';
+import { QUESTIONS } from './listing/listingSteps';
 
 // A listed car's days are changed on its calendar, where its rentals show too.
-const PARTS = LISTING_STEPS.filter(({ name }) => name !== 'calendar');
+const PARTS = (['basics', 'photos', 'price', 'handover'] as const).map((name) => ({
+  name,
+  Fields: QUESTIONS[name],
+}));
 
 const CarEditor = ({ car, onSaved }: { car: CarDetails; onSaved(): void }): ReactNode => {
   const form = useCarForm(asTyped(car));

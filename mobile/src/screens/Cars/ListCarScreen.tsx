@@ -1,65 +1,103 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { createCar } from '../../api/cars';
 import { ActionButton } from '../../components/ActionButton';
 import { Button } from '../../components/Button';
+import { Callout } from '../../components/Callout';
 import { Stack } from '../../components/Layout';
-import { Screen } from '../../components/Screen';
-import { Section } from '../../components/Section';
-import { StepProgress } from '../../components/StepProgress';
+import { DiscardDraftButton } from '../../components/steps/DiscardDraftButton';
+import { useDraftSaving, useResumedDraft } from '../../components/steps/drafts';
+import { StepScreen } from '../../components/steps/StepScreen';
+import { type Steps, useSteps } from '../../components/steps/useSteps';
 import { showToast } from '../../components/Toasts';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/screenTable';
-import { DiscardDraftButton } from './listing/DiscardDraftButton';
-import { LISTING_STEPS } from './listing/listingSteps';
-import { useListingFlow } from './listing/useListingFlow';
+import { carDrafts } from './listing/carDraft';
+import { BLANK_CAR, type CarForm, useCarForm } from './listing/carForm';
+import { FIELDS_OF_STEP, type ListingStep, QUESTIONS } from './listing/listingSteps';
 
-const PHOTOS_STEP = LISTING_STEPS.findIndex(({ name }) => name === 'photos');
+interface PublishButtonProps {
+  form: CarForm;
+  steps: Steps<ListingStep>;
+  isUploading: boolean;
+  onPublish(): Promise<void>;
+}
 
-export const ListCarScreen = ({ navigation }: ScreenProps<'ListCar'>): ReactNode => {
-  const [isUploading, setUploading] = useState(false);
-  const allowLeaving = useLeaveGuard(isUploading);
-  const { form, step, goTo, goOn, publish } = useListingFlow(() => {
-    showToast(t('cars.listing.published'));
-    navigation.popTo('MyCars');
-  });
-  const leave = (): void => {
-    allowLeaving();
-    navigation.goBack();
-  };
-  const finish = isUploading ? (
+/** Leads first to any earlier step that stands in the way. */
+const PublishButton = ({ form, steps, isUploading, onPublish }: PublishButtonProps): ReactNode => {
+  const errorIn = (step: ListingStep): string | undefined =>
+    FIELDS_OF_STEP[step].map((name) => form.bind(name).error).find(Boolean);
+  const faultyStep = steps.all.find(errorIn);
+  if (faultyStep) {
+    return (
+      <>
+        <Callout tone="danger" icon="alert-circle" message={errorIn(faultyStep) ?? ''} />
+        <Button
+          icon="pencil"
+          label={t(`cars.listing.steps.${faultyStep}`)}
+          onPress={() => steps.open(faultyStep)}
+        />
+      </>
+    );
+  }
+  return isUploading ? (
     <Button
       variant="secondary"
       icon="cloud-upload-outline"
       label={t('cars.listing.stillUploading')}
-      onPress={() => goTo(PHOTOS_STEP)}
+      onPress={() => steps.open('photos')}
     />
   ) : (
-    <ActionButton label={t('cars.listing.publish')} onPress={publish} />
+    <ActionButton label={t('cars.listing.publish')} onPress={onPublish} />
   );
-  const isLast = step === LISTING_STEPS.length - 1;
+};
 
+export const ListCarScreen = ({ navigation }: ScreenProps<'ListCar'>): ReactNode => {
+  const start = useResumedDraft(carDrafts, { values: BLANK_CAR, trail: ['basics'] });
+  const form = useCarForm(start.values);
+  const steps = useSteps(form, FIELDS_OF_STEP, start.trail);
+  useDraftSaving(carDrafts, start, form, steps);
+  const [isUploading, setUploading] = useState(false);
+  const allowLeaving = useLeaveGuard(isUploading);
+
+  const leave = (): void => {
+    allowLeaving();
+    navigation.goBack();
+  };
+  const publish = (): Promise<void> =>
+    form.submit(async (body) => {
+      await createCar({ body });
+      carDrafts.setState({ draft: undefined });
+      showToast(t('cars.listing.published'));
+      navigation.popTo('MyCars');
+    });
+
+  const Question = QUESTIONS[steps.current];
+  const fields = { form, onUploadingChange: setUploading };
+  const isOnPhotos = steps.current === 'photos';
   return (
-    <Screen
+    <StepScreen
       title={t('cars.listing.title')}
-      subtitle={t('cars.listing.draftKept')}
-      onBack={step > 0 ? () => goTo(step - 1) : undefined}
-      actions={<DiscardDraftButton onDiscarded={leave} />}
-      footer={isLast ? finish : <Button label={t('common.continue')} onPress={goOn} />}
+      subtitle={t(`cars.listing.steps.${steps.current}`)}
+      actions={
+        <DiscardDraftButton
+          label={t('cars.listing.discard')}
+          store={carDrafts}
+          onDiscarded={leave}
+        />
+      }
+      steps={steps}
+      submitButton={
+        <PublishButton form={form} steps={steps} isUploading={isUploading} onPublish={publish} />
+      }
     >
-      <StepProgress step={step} count={LISTING_STEPS.length} />
-      {LISTING_STEPS.map(
-        ({ name, Fields }, index) =>
-          // Photos go on uploading while the later steps are filled in.
-          (index === step || index === PHOTOS_STEP) && (
-            <Stack key={name} style={index !== step && styles.hidden}>
-              <Section title={t(`cars.listing.steps.${name}`)}>
-                <Fields form={form} onUploadingChange={setUploading} />
-              </Section>
-            </Stack>
-          ),
-      )}
-    </Screen>
+      {!isOnPhotos && <Question {...fields} />}
+      {/* Photos go on uploading while the other steps are filled in. */}
+      <Stack style={!isOnPhotos && styles.hidden}>
+        <QUESTIONS.photos {...fields} />
+      </Stack>
+    </StepScreen>
   );
 };
 

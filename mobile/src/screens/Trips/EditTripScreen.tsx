@@ -1,17 +1,18 @@
 import type { TripView } from '@intercity/api-client';
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { updateTrip, useTrip } from '../../api/trips';
 import { ActionButton } from '../../components/ActionButton';
 import { Callout } from '../../components/Callout';
 import { LoadedScreen } from '../../components/LoadedScreen';
+import { useSteps } from '../../components/steps/useSteps';
 import { showToast } from '../../components/Toasts';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/screenTable';
 import { usePassengers } from './manage/usePassengers';
 import { draftOf, textOf } from './post/draft';
-import type { Step } from './post/steps';
+import { FIELDS_OF_STEP } from './post/steps';
 import { TripFlow } from './post/TripFlow';
 import { useTripForm } from './post/useTripForm';
 
@@ -20,7 +21,7 @@ const Editing = ({ trip }: { trip: TripView }): ReactNode => {
   const posted = draftOf(trip);
   const postedDeparture = textOf(posted.departAt);
   const form = useTripForm(posted, postedDeparture);
-  const [trail, setTrail] = useState<Step[]>(['review']);
+  const steps = useSteps(form, FIELDS_OF_STEP, ['review']);
   const { requests, aboard } = usePassengers(trip.id);
   const hasBookings = requests.length + aboard.length > 0;
   const allowLeaving = useLeaveGuard(form.isDirty);
@@ -40,11 +41,10 @@ const Editing = ({ trip }: { trip: TripView }): ReactNode => {
       title={t('trips.manage.edit')}
       form={form}
       hasBookings={hasBookings}
-      trail={trail}
-      onTrailChange={setTrail}
+      steps={steps}
       submitButton={<ActionButton label={t('common.save')} onPress={save} />}
     >
-      {hasBookings && trail.length === 1 && (
+      {hasBookings && steps.current === 'review' && (
         <Callout tone="warning" message={t('trips.manage.editWarning')} />
       )}
     </TripFlow>

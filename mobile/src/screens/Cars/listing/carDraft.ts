@@ -1,11 +1,9 @@
+import { type DraftStore, useHasDraft } from '../../../components/steps/drafts';
 import { createAccountStore } from '../../../storage/accountStore';
 import type { TypedCar } from './carForm';
+import type { ListingStep } from './listingSteps';
 
 /** The listing being written. Its photos are already on the server. */
-export const useCarDraft = createAccountStore<{ step: number; values?: TypedCar }>('carDraft', {
-  step: 0,
-});
+export const carDrafts: DraftStore<TypedCar, ListingStep> = createAccountStore('carDraft', {});
 
-export const useHasCarDraft = (): boolean => useCarDraft(({ values }) => values !== undefined);
-
-export const discardCarDraft = (): void => useCarDraft.setState({ step: 0 }, true);
+export const useHasCarDraft = (): boolean => useHasDraft(carDrafts);

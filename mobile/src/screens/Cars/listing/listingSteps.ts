@@ -6,25 +6,20 @@ import { HandoverFields } from './HandoverFields';
 import { PriceFields } from './PriceFields';
 import { type ListingFieldsProps, ShowcaseFields } from './ShowcaseFields';
 
-interface ListingStep {
-  name: 'basics' | 'photos' | 'price' | 'handover' | 'calendar';
-  Fields: ComponentType<ListingFieldsProps>;
-  /** Those that can be wrong. */
-  checks: (keyof TypedCar)[];
-}
+export const FIELDS_OF_STEP = {
+  basics: ['model', 'year', 'plate'],
+  photos: ['photoUrls', 'description'],
+  price: ['dailyRate', 'deposit', 'dailyKm', 'extraKmRate'],
+  handover: ['cityPlaceId', 'handoverAddress', 'pickupTime', 'returnTime'],
+  calendar: [],
+} satisfies Record<string, (keyof TypedCar)[]>;
 
-export const LISTING_STEPS: ListingStep[] = [
-  { name: 'basics', Fields: BasicsFields, checks: ['model', 'year', 'plate'] },
-  { name: 'photos', Fields: ShowcaseFields, checks: ['photoUrls', 'description'] },
-  {
-    name: 'price',
-    Fields: PriceFields,
-    checks: ['dailyRate', 'deposit', 'dailyKm', 'extraKmRate'],
-  },
-  {
-    name: 'handover',
-    Fields: HandoverFields,
-    checks: ['cityPlaceId', 'handoverAddress', 'pickupTime', 'returnTime'],
-  },
-  { name: 'calendar', Fields: BlockedDaysField, checks: ['blockedDates'] },
-];
+export type ListingStep = keyof typeof FIELDS_OF_STEP;
+
+export const QUESTIONS: Record<ListingStep, ComponentType<ListingFieldsProps>> = {
+  basics: BasicsFields,
+  photos: ShowcaseFields,
+  price: PriceFields,
+  handover: HandoverFields,
+  calendar: BlockedDaysField,
+};

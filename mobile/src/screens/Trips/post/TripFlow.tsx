@@ -1,15 +1,13 @@
-import type { PropsWithChildren, ReactNode } from 'react';
-import { Button } from '../../../components/Button';
-import type { HeaderProps } from '../../../components/Header';
-import { Screen } from '../../../components/Screen';
-import { StepProgress } from '../../../components/StepProgress';
+import type { ComponentProps, ReactNode } from 'react';
+import { StepScreen } from '../../../components/steps/StepScreen';
+import type { Steps } from '../../../components/steps/useSteps';
 import { t } from '../../../i18n';
 import { CarStep } from './CarStep';
 import { PriceStep } from './PriceStep';
 import { ReviewStep } from './ReviewStep';
 import { RouteStep } from './RouteStep';
 import { RulesStep } from './RulesStep';
-import { FIELDS_OF_STEP, type Step, type StepProps, STEPS } from './steps';
+import type { Step, StepProps } from './steps';
 import { TimeStep } from './TimeStep';
 
 const QUESTIONS = {
@@ -20,68 +18,29 @@ const QUESTIONS = {
   rules: RulesStep,
 };
 
-interface TripFlowProps
-  extends StepProps, Pick<HeaderProps, 'title' | 'actions'>, PropsWithChildren {
-  /** The steps that led here, with the current one last. */
-  trail: Step[];
-  onTrailChange(trail: Step[]): void;
-  /** The review's main action. */
-  submitButton: ReactNode;
-  /** Lets the date be changed on the review itself. */
-  asksDeparture?: boolean;
+interface TripFlowProps extends StepProps, ComponentProps<typeof StepScreen> {
+  steps: Steps<Step>;
 }
 
 /** The steps of posting or editing a trip. Its children show above each. */
 export const TripFlow = ({
-  title,
-  actions,
-  trail,
-  onTrailChange,
-  submitButton,
-  asksDeparture,
+  form,
+  isEditing,
+  hasBookings,
   children,
-  ...stepProps
+  ...screen
 }: TripFlowProps): ReactNode => {
-  const step = trail.at(-1) ?? 'route';
-  const position = STEPS.indexOf(step);
-  const isCorrection = trail.at(-2) === 'review';
-  const goBack = (): void => onTrailChange(trail.slice(0, -1));
-  const goTo = (next: Step): void => onTrailChange([...trail, next]);
-  const finishStep = async (): Promise<void> => {
-    if (!(await stepProps.form.check(FIELDS_OF_STEP[step]))) return;
-    if (isCorrection) goBack();
-    else goTo(STEPS[position + 1] ?? 'review');
-  };
-
-  const Question = step === 'review' ? undefined : QUESTIONS[step];
+  const { current, trail, open } = screen.steps;
+  const Question = current === 'review' ? undefined : QUESTIONS[current];
+  const isRepost = !isEditing && trail[0] === 'review';
   return (
-    <Screen
-      // Each step starts scrolled to its top.
-      key={step}
-      title={title}
-      subtitle={t(`trips.post.steps.${step}`)}
-      actions={actions}
-      onBack={trail.length > 1 ? goBack : undefined}
-      footer={
-        Question ? (
-          <Button
-            label={t(isCorrection ? 'common.done' : 'common.continue')}
-            onPress={finishStep}
-          />
-        ) : (
-          submitButton
-        )
-      }
-    >
-      {trail[0] === 'route' && !isCorrection && (
-        <StepProgress step={position} count={STEPS.length} />
-      )}
+    <StepScreen {...screen} subtitle={t(`trips.post.steps.${current}`)}>
       {children}
       {Question ? (
-        <Question {...stepProps} />
+        <Question form={form} isEditing={isEditing} hasBookings={hasBookings} />
       ) : (
-        <ReviewStep form={stepProps.form} asksDeparture={asksDeparture} onChange={goTo} />
+        <ReviewStep form={form} asksDeparture={isRepost} onChange={open} />
       )}
-    </Screen>
+    </StepScreen>
   );
 };

@@ -1,10 +1,7 @@
 import type { TripDraft } from './draft';
 import type { TripForm } from './useTripForm';
 
-export const STEPS = ['route', 'time', 'car', 'price', 'rules', 'review'] as const;
-export type Step = (typeof STEPS)[number];
-
-export const FIELDS_OF_STEP: Record<Step, (keyof TripDraft)[]> = {
+export const FIELDS_OF_STEP = {
   route: ['originPlaceId', 'destPlaceId', 'pickupText', 'dropoffText', 'stops'],
   // A return trip picks up at the drop-off point, so this step may need it too.
   time: ['departAt', 'returnAt', 'repeat', 'dropoffText'],
@@ -12,7 +9,9 @@ export const FIELDS_OF_STEP: Record<Step, (keyof TripDraft)[]> = {
   price: ['pricePerSeat', 'legPrices', 'sharedCost', 'tolls'],
   rules: ['notes', 'verifiedOnly', 'womenOnly'],
   review: [],
-};
+} satisfies Record<string, (keyof TripDraft)[]>;
+
+export type Step = keyof typeof FIELDS_OF_STEP;
 
 export interface StepProps {
   form: TripForm;

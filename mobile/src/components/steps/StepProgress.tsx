@@ -1,20 +1,15 @@
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { t } from '../i18n';
-import { useTint } from '../theme/accent';
-import { colors } from '../theme/colors';
-import { radius, space } from '../theme/metrics';
-import { useReveal } from './reveal';
+import { t } from '../../i18n';
+import { useTint } from '../../theme/accent';
+import { colors } from '../../theme/colors';
+import { radius, space } from '../../theme/metrics';
 
-/** Heads a form of several steps, counted from zero, and scrolls back up at each new one. */
+/** Heads a form of several steps, counted from zero. */
 export const StepProgress = ({ step, count }: { step: number; count: number }): ReactNode => {
   const { solid } = useTint();
-  const [view, reveal] = useReveal();
-  useEffect(() => reveal(), [step, reveal]);
-
   return (
     <View
-      ref={view}
       accessible
       role="img"
       aria-label={t('common.step', { number: step + 1, total: count })}
