@@ -20,7 +20,7 @@ export type List<Item> = UseInfiniteQueryResult<Item[]>;
 
 /** Loaded when its page opens or on request, and not after every change. */
 export const ON_OPENING = { staleTime: 'static', gcTime: 0 } as const;
-type Timing = typeof ON_OPENING | { refetchInterval: number };
+type Timing = typeof ON_OPENING | { refetchInterval: number; refetchIntervalInBackground?: true };
 
 export function useAnswer<Name extends CallName>(
   name: Name,

@@ -1,3 +1,4 @@
+import { SECOND } from '@intercity/domain/durations';
 import { type ReactNode, useEffect } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { Link, Navigate, Route, Routes, useLocation } from 'react-router';
@@ -12,11 +13,14 @@ import { CrashNotice } from './CrashNotice';
 import { SECTIONS } from './sections';
 import { Sidebar } from './Sidebar';
 
+// The reload that announces an SOS can be lost while the socket stays up.
+const STEADILY = { refetchInterval: 15 * SECOND, refetchIntervalInBackground: true } as const;
+
 export const Shell = (): ReactNode => {
   useLiveQueues();
   const { pathname } = useLocation();
   useEffect(() => void window.scrollTo(0, 0), [pathname]);
-  const queues = useAnswer('getQueueSizes', {}).data;
+  const queues = useAnswer('getQueueSizes', {}, STEADILY).data;
   const sosIds = queues?.sosIds ?? [];
   const newestSos = `/cases/${sosIds[0]}`;
   const alarm = sosIds.length > 0 && t('common.sosWaiting', { total: sosIds.length });
