@@ -150,16 +150,83 @@ test('everything that is still active is listed, and blocks deletion', async () 
   expect(await blockersOf((await returnedRental(server)).renter)).toEqual(['RENTAL_STILL_OPEN']);
 });
 
-test('a closing withdrawal takes the whole balance, however small', async () => {
-  const person = await server.person({ pounds: 60 });
-  expect(await refused(person.delete('/me'))).toMatchObject({ code: 'BALANCE_REMAINS' });
-  const part = person.post('/me/closing-withdrawal', toBank(5000));
-  expect(await refused(part)).toMatchObject({ code: 'BALANCE_CHANGED' });
+describe('a closing withdrawal', () => {
+  const close = (person: Client, amount = 6000) =>
+    person.post('/me/closing-withdrawal', toBank(amount));
+  const keepAccount = (person: Client) => person.post('/me/closing-withdrawal/cancel');
+  const USES = {
+    async 'topping up'(person: Client) {
+      const { id } = await ok(person.post('/top-ups', { amount: 5000 }));
+      await ok(person.post(`/top-ups/${id}/confirm`));
+    },
+    'posting a trip': (person: Client) => postTrip(server, person),
+  };
 
-  const { id } = await ok(person.post('/me/closing-withdrawal', toBank(6000)));
-  expect(await refused(person.delete('/me'))).toMatchObject({ code: 'WITHDRAWAL_STILL_OPEN' });
-  await ok((await server.operator()).post(`/admin/withdrawals/${id}/pay`, { reference: 'TRX-2' }));
-  await ok(person.delete('/me'));
+  async function leaver() {
+    const person = await server.person({ verified: 'driver', pounds: 60 });
+    const [{ id }, operator] = [await ok(close(person)), await server.operator()];
+    const act = (verb: string, body?: object) =>
+      operator.post(`/admin/withdrawals/${id}/${verb}`, body);
+    return { person, operator, id, act, pay: () => act('pay', { reference: 'TRX-2' }) };
+  }
+
+  test('takes the whole balance, however small', async () => {
+    const person = await server.person({ pounds: 60 });
+    expect(await refused(person.delete('/me'))).toMatchObject({ code: 'BALANCE_REMAINS' });
+    expect(await refused(close(person, 5000))).toMatchObject({ code: 'BALANCE_CHANGED' });
+
+    const { id } = await ok(close(person));
+    expect(await ok(person.get('/me/deletion'))).toMatchObject({
+      balance: 0,
+      closingWithdrawal: { id },
+    });
+    expect(await refused(person.delete('/me'))).toMatchObject({ code: 'WITHDRAWAL_STILL_OPEN' });
+  });
+
+  test('deletes the account as it is paid', async () => {
+    const { person, pay } = await leaver();
+    expect(await ok(pay())).toMatchObject({ status: 'paid', accountDetails: '' });
+    expect(await refused(person.get('/me'))).toMatchObject({ status: 401 });
+    expect(await placesHolding(person.phone)).toEqual([]);
+  });
+
+  test('returns to an open account when it is rejected or called off', async () => {
+    const { person, act } = await leaver();
+    await ok(act('reject', { reason: 'wrong_account' }));
+    await ok(close(person));
+    await ok(keepAccount(person));
+
+    expect(await ok(person.get('/me/deletion'))).toEqual({
+      balance: 6000,
+      blockers: [],
+      closingWithdrawal: null,
+    });
+    expect((await ok(person.get('/withdrawals'))).items).toMatchObject([
+      { status: 'rejected', reason: 'account_kept' },
+      { status: 'rejected', reason: 'wrong_account' },
+    ]);
+  });
+
+  test.each(Object.entries(USES))('cannot be paid after %s', async (_name, use) => {
+    const { person, operator, id, act, pay } = await leaver();
+    await use(person);
+
+    const { items } = await ok(operator.get('/admin/withdrawals'));
+    expect(items.find((payout) => payout.id === id).obstacle).toBe('account_in_use');
+    expect((await refused(act('reserve'))).code).toBe('ACCOUNT_BACK_IN_USE');
+    expect((await refused(pay())).code).toBe('ACCOUNT_BACK_IN_USE');
+    await ok(act('reject', { reason: 'account_kept' }));
+  });
+
+  test('is recorded once an operator has started to send it, and takes no newer money with it', async () => {
+    const { person, act, pay } = await leaver();
+    await ok(act('reserve'));
+    expect((await refused(keepAccount(person))).code).toBe('CLOSING_UNDER_WAY');
+    await USES['topping up'](person);
+
+    await ok(pay());
+    expect(await person.wallet()).toEqual({ balance: 5000, held: 0 });
+  });
 });
 
 test('a suspension follows the number to a new account, until an operator lifts it', async () => {
@@ -213,6 +280,9 @@ test.each(['/privacy', '/account-deletion'])('%s is public, in both languages', 
   const arabic = await server.anonymous.get(path, { lang: 'ar' }).set('Accept-Language', 'en-GB');
   expect(english.text).toMatch(/<html lang=.en.[^]*mailto:help@example\.com/);
   expect(arabic.text).toMatch(/dir=.rtl.[^]*احذف حسابي/);
+  // Other people's messages outlive a deletion, which both pages must admit.
+  expect(english.text).toMatch(/chats, even where (it names|they name) you/);
+  expect(arabic.text).toMatch(/في محادثاتهم حتى لو ذُكر فيها? اسمك/);
 });
 
 test('anyone can learn where to write to support', async () => {

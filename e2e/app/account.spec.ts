@@ -97,10 +97,8 @@ test('deleting an account waits for an open trip, then settles the balance', asy
   await phone.tap(formatPhone(driver.phone));
   await phone.review('deletion-balance');
   await phone.tap(t('account.deletion.withdraw', { amount: 6000 }));
-  await phone.tapInDialog(t('wallet.withdraw.confirm'));
-  await phone.sees(t('wallet.withdrawal.queued'));
-  await phone.tap(t('common.back'));
-  await phone.sees(t('errors.WITHDRAWAL_STILL_OPEN'));
+  await phone.tapInDialog(t('account.deletion.closing.confirm'));
+  await phone.sees(t('account.deletion.closing.title'));
 
   const [{ id }] = (await driver.call('listWithdrawals', {})).items;
   await (await server.operator()).call('rejectWithdrawal', { id, body: { reason: 'over_limit' } });

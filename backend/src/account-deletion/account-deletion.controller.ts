@@ -34,6 +34,12 @@ export class AccountDeletionController {
     return toWithdrawalView(await this.deletion.withdrawEverything(me.id, request));
   }
 
+  @Command('closing-withdrawal/cancel')
+  @ReturnsNothing()
+  keepAccount(@Me() me: SignedInUser): Promise<void> {
+    return this.deletion.keep(me.id);
+  }
+
   @Delete()
   @ReturnsNothing()
   deleteMe(@Me() me: SignedInUser, @Query() { giveUp }: DeletionQuery): Promise<void> {

@@ -33,6 +33,7 @@ export const PRIVACY: Record<PageLanguage, Policy> = {
           'A plate and a handover address are shown only after a booking is accepted.',
           'Anyone with a shared trip link sees the car, its position and the driver’s first name, until the link ends.',
           'Our team sees what it needs to review documents, payments and reports. Every view of a document, a chat or a car’s position is recorded.',
+          'A message belongs to whoever wrote it. Deleting your account erases yours, but what others wrote to you stays in their chats, even where it names you.',
           'The app has no advertising or analytics. We remove the location hidden in each photo that you upload.',
         ],
       },
@@ -60,6 +61,7 @@ export const PRIVACY: Record<PageLanguage, Policy> = {
           'لا يظهر رقم اللوحة وعنوان الاستلام إلا بعد قبول الحجز.',
           'من يصله رابط مشاركة الرحلة يرى السيارة وموقعها والاسم الأول للسائق، إلى أن ينتهي الرابط.',
           'يطّلع فريقنا على ما يحتاجه لمراجعة المستندات والمدفوعات والبلاغات، ونسجّل كل اطّلاع على مستند أو محادثة أو موقع سيارة.',
+          'الرسالة ملك لمن كتبها. حذف حسابك يمحو رسائلك، أما ما كتبه لك الآخرون فيبقى في محادثاتهم حتى لو ذُكر فيه اسمك.',
           'لا إعلانات ولا أدوات تحليل في التطبيق، ونزيل بيانات الموقع المخفية في كل صورة ترفعها.',
         ],
       },
@@ -79,7 +81,8 @@ export const ACCOUNT_DELETION: Record<PageLanguage, Policy> = {
           'Sign in, in the app or in a browser, and open Profile, then Delete account.',
           'The screen lists anything that must end first: a trip, booking, rental, job, payment or report.',
           'Withdraw what is left in your wallet, with no minimum, or choose to give it up.',
-          'Confirm. The account is deleted at once, and this cannot be undone.',
+          'Confirm. The account is deleted at once, or as soon as we have sent your money. This cannot be undone.',
+          'Until we start sending it, you can change your mind. If you do, or you use the account again, or the transfer fails, the money returns to your wallet and the account stays.',
         ],
       },
       {
@@ -87,6 +90,7 @@ export const ACCOUNT_DELETION: Record<PageLanguage, Policy> = {
         points: [
           'We remove your name, number, e-mail, photos, documents, plates, addresses, messages and payout details, and sign you out everywhere.',
           'We keep the record of payments without your name. People you travelled with keep their history, where you appear as “Deleted user”.',
+          'Messages that other people wrote are their own words, so they stay in those people’s chats, even where they name you.',
           'If your account is suspended, we keep a coded fingerprint of your number, and not the number itself, so that a new account with it starts suspended too.',
         ],
       },
@@ -103,7 +107,8 @@ export const ACCOUNT_DELETION: Record<PageLanguage, Policy> = {
           'سجّل الدخول من التطبيق أو المتصفح، وافتح «حسابي» ثم «حذف الحساب».',
           'ستجد ما يجب أن ينتهي أولًا: رحلة أو حجز أو إيجار أو خدمة أو تحويل أو بلاغ.',
           'اسحب ما تبقّى في محفظتك بدون حد أدنى، أو اختر التنازل عنه.',
-          'أكّد الحذف. يُحذف الحساب فورًا، ولا يمكن التراجع.',
+          'أكّد الحذف. يُحذف الحساب فورًا، أو بمجرد أن نحوّل لك رصيدك، ولا يمكن استرجاعه.',
+          'يمكنك التراجع ما لم نبدأ التحويل. إذا تراجعت، أو عدت لاستخدام الحساب، أو فشل التحويل، يعود المبلغ إلى محفظتك ويبقى حسابك.',
         ],
       },
       {
@@ -111,6 +116,7 @@ export const ACCOUNT_DELETION: Record<PageLanguage, Policy> = {
         points: [
           'نحذف اسمك ورقمك وبريدك وصورك ومستنداتك وأرقام لوحاتك وعناوينك ورسائلك وبيانات السحب، ونسجّل خروجك من كل الأجهزة.',
           'نحتفظ بسجل المدفوعات دون اسمك. يبقى سجل من سافروا معك كما هو، وتظهر فيه باسم «حساب محذوف».',
+          'الرسائل التي كتبها غيرك تخص أصحابها، فتبقى في محادثاتهم حتى لو ذُكر فيها اسمك.',
           'إذا كان حسابك موقوفًا، نحتفظ ببصمة مشفّرة لرقمك لا بالرقم نفسه، ليبدأ أي حساب جديد به موقوفًا أيضًا.',
         ],
       },

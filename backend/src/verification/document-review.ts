@@ -4,6 +4,7 @@ import { Injectable } from '@nestjs/common';
 import { Audit } from '../audit/audit';
 import { Database } from '../database/database';
 import { oldestFirst, type Page, pageOf, type PageQuery } from '../paging/paging';
+import type { User } from '../users/user.entity';
 import { UsersService } from '../users/users.service';
 import type { Document } from './document.entity';
 import { type Applicant, toDocumentView } from './verification.responses';
@@ -38,18 +39,34 @@ export class DocumentReview {
   }
 
   approve(operatorId: string, id: string, gender?: Gender): Promise<Document> {
-    return this.audited(operatorId, () => this.verification.approve(id, gender));
+    return this.audited(operatorId, 'approved', () => this.verification.approve(id, gender));
   }
 
   reject(operatorId: string, id: string, reason: string): Promise<Document> {
-    return this.audited(operatorId, () => this.verification.reject(id, reason));
+    return this.audited(operatorId, 'rejected', () => this.verification.reject(id, reason));
   }
 
-  private audited(operatorId: string, decide: () => Promise<Document>): Promise<Document> {
+  revoke(operatorId: string, id: string, reason: string): Promise<Document> {
+    return this.audited(operatorId, 'revoked', () => this.verification.revoke(id, reason));
+  }
+
+  recordGender(operatorId: string, userId: string, gender: Gender): Promise<User> {
+    return this.db.transaction(async () => {
+      const user = await this.verification.recordGender(userId, gender);
+      await this.audit.record(operatorId, 'user.gender_recorded', userId);
+      return user;
+    });
+  }
+
+  private audited(
+    operatorId: string,
+    verdict: 'approved' | 'rejected' | 'revoked',
+    decide: () => Promise<Document>,
+  ): Promise<Document> {
     return this.db.transaction(async () => {
       const document = await decide();
-      const { id, status, userId, type } = document;
-      await this.audit.record(operatorId, `document.${status}`, id, { userId, type });
+      const { id, userId, type } = document;
+      await this.audit.record(operatorId, `document.${verdict}`, id, { userId, type });
       return document;
     });
   }

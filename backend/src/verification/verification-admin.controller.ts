@@ -7,6 +7,7 @@ import * as In from '../http/request-fields';
 import { IdParam, Returns } from '../http/routes';
 import { Command } from '../idempotency/command';
 import { type Page, PageQuery, ReturnsPage } from '../paging/paging';
+import { Account, toAccount } from '../users/users.responses';
 import { DocumentReview } from './document-review';
 import { Applicant, DocumentView, toDocumentView } from './verification.responses';
 import { VerificationService } from './verification.service';
@@ -14,6 +15,10 @@ import { VerificationService } from './verification.service';
 class DocumentApproval {
   @In.Choice(GENDERS, { optional: true, description: 'Recorded only with a side of the ID.' })
   gender?: Gender;
+}
+
+class GenderOnId {
+  @In.Choice(GENDERS) gender!: Gender;
 }
 
 @OperatorsOnly()
@@ -55,5 +60,25 @@ export class VerificationAdminController {
     @Body() { reason }: Rejection,
   ): Promise<DocumentView> {
     return toDocumentView(await this.review.reject(me.id, id, reason));
+  }
+
+  @Command('documents/:id/revoke')
+  @Returns(DocumentView)
+  async revokeDocument(
+    @Me() me: SignedInOperator,
+    @IdParam() id: string,
+    @Body() { reason }: Rejection,
+  ): Promise<DocumentView> {
+    return toDocumentView(await this.review.revoke(me.id, id, reason));
+  }
+
+  @Command('users/:id/gender')
+  @Returns(Account)
+  async recordGender(
+    @Me() me: SignedInOperator,
+    @IdParam() id: string,
+    @Body() { gender }: GenderOnId,
+  ): Promise<Account> {
+    return toAccount(await this.review.recordGender(me.id, id, gender));
   }
 }

@@ -1,11 +1,13 @@
 import type { NoticeType } from '@intercity/domain/codes';
 import {
   DOCUMENT_TYPES,
+  type DocumentStatus,
   type DocumentType,
+  hasApprovedId,
   isIdSide,
   standingFrom,
 } from '@intercity/domain/documents';
-import type { Gender, Standing } from '@intercity/domain/people';
+import { type Gender, hasLostStanding, type Standing } from '@intercity/domain/people';
 import { Refusal } from '@intercity/domain/refusal';
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../clock/clock';
@@ -21,6 +23,7 @@ import { AccountDeleted } from '../users/account.events';
 import { User } from '../users/user.entity';
 import { UsersService } from '../users/users.service';
 import { Document } from './document.entity';
+import { StandingLowered } from './verification.events';
 
 interface Verdict {
   status: 'approved' | 'rejected';
@@ -46,7 +49,7 @@ export class VerificationService {
     private readonly users: UsersService,
     private readonly push: PushSender,
     private readonly realtime: Realtime,
-    events: EventBus,
+    private readonly events: EventBus,
   ) {
     events.on(AccountDeleted, ({ userId }) => db.manager.delete(Document, { userId }));
   }
@@ -86,20 +89,59 @@ export class VerificationService {
     return this.decide(id, { status: 'rejected', reason });
   }
 
+  /** Rejects an approved document, which the person can then send again. */
+  revoke(id: string, reason: string): Promise<Document> {
+    return this.db.transaction(async () => {
+      const { user, document } = await this.lockIf('approved', id);
+      await this.history.move(Document, document, 'rejected', {
+        reason,
+        reviewedAt: this.clock.now(),
+      });
+      await this.applyDecision(user, isIdSide(document.type) ? null : user.gender);
+      await this.push.deliver(user.id, {
+        type: 'document_revoked',
+        subject: { kind: 'document', id },
+      });
+      return document;
+    });
+  }
+
+  /** For an ID that was approved with no gender, or the wrong one. */
+  recordGender(userId: string, gender: Gender): Promise<User> {
+    return this.db.transaction(async () => {
+      const user = await this.db.lock(User, userId);
+      if (!hasApprovedId(await this.documentsOf(userId))) throw new Refusal('NO_APPROVED_ID');
+      await this.applyDecision(user, gender);
+      this.realtime.refresh([userId]);
+      return user;
+    });
+  }
+
   private decide(id: string, { status, reason, gender }: Verdict): Promise<Document> {
     return this.db.transaction(async () => {
-      const user = await this.db.lock(User, (await this.db.get(Document, id)).userId);
-      const document = await this.db.lock(Document, id);
+      const { user, document } = await this.lockIf('pending', id);
       await this.history.move(Document, document, status, { reason, reviewedAt: this.clock.now() });
 
       const before = milestoneOf(user);
-      await this.updateStanding(user, isIdSide(document.type) ? gender : undefined);
+      await this.applyDecision(user, isIdSide(document.type) ? gender : undefined);
       const reached = milestoneOf(user) === before ? undefined : milestoneOf(user);
       const type = status === 'rejected' ? 'document_rejected' : reached;
       if (type) await this.push.deliver(user.id, { type, subject: { kind: 'document', id } });
       else this.realtime.refresh([user.id]);
       return document;
     });
+  }
+
+  /** Naming the status keeps a slow colleague's rejection from undoing an approval. */
+  private async lockIf(
+    expected: DocumentStatus,
+    id: string,
+  ): Promise<{ user: User; document: Document }> {
+    const user = await this.db.lock(User, (await this.db.get(Document, id)).userId);
+    const document = await this.db.lock(Document, id);
+    const { status } = document;
+    if (status !== expected) throw new Refusal('WRONG_STATUS', { status });
+    return { user, document };
   }
 
   private async discardEarlier(userId: string, type: DocumentType): Promise<void> {
@@ -110,7 +152,13 @@ export class VerificationService {
     await this.files.remove(userId, [earlier.fileUrl]);
   }
 
-  private async updateStanding(user: User, gender?: Gender): Promise<void> {
+  private async applyDecision(user: User, gender?: Gender | null): Promise<void> {
+    const before = { ...user };
+    await this.updateStanding(user, gender);
+    if (hasLostStanding(before, user)) await this.events.publish(new StandingLowered(user));
+  }
+
+  private async updateStanding(user: User, gender?: Gender | null): Promise<void> {
     await this.db.update(User, user, { ...standingFrom(await this.documentsOf(user.id)), gender });
     this.realtime.refreshOperators();
   }

@@ -2,20 +2,27 @@ import { toInstant } from '@intercity/domain/cairo-time';
 import { later } from '@intercity/domain/durations';
 import { Refusal } from '@intercity/domain/refusal';
 import { assertTransition } from '@intercity/domain/status';
-import { PAYOUT_RESERVATION, type PayoutObstacle } from '@intercity/domain/withdrawals';
+import {
+  ACCOUNT_KEPT,
+  PAYOUT_RESERVATION,
+  type PayoutObstacle,
+} from '@intercity/domain/withdrawals';
 import { Injectable } from '@nestjs/common';
 import { Audit } from '../audit/audit';
 import { CasesService } from '../cases/cases.service';
 import { isReportedSql } from '../cases/cases.sql';
 import { Clock } from '../clock/clock';
 import { Database } from '../database/database';
+import { EventBus } from '../events/event-bus';
 import { History } from '../history/history';
 import { PushSender } from '../notifications/push-sender';
 import { type Page, pageOf, queueOrder } from '../paging/paging';
 import { Realtime } from '../realtime/realtime';
 import { UsersService } from '../users/users.service';
 import { WalletService } from '../wallet/wallet.service';
+import { ClosingWithdrawals } from './closing-withdrawals';
 import { Withdrawal } from './withdrawal.entity';
+import { ClosingWithdrawalPaid } from './withdrawal.events';
 import type { PayoutQuery } from './withdrawals.requests';
 import { type PayoutReservation, type PayoutView, toWithdrawalView } from './withdrawals.responses';
 
@@ -29,7 +36,7 @@ const WITH_STATUS = `
     (SELECT name FROM operators WHERE id = withdrawals."reservedBy") AS "operatorName"
   FROM withdrawals WHERE status = $1`;
 
-/** The operators' side of withdrawals. */
+/** How a withdrawal is paid, or goes back to the wallet. */
 @Injectable()
 export class Payouts {
   constructor(
@@ -40,6 +47,8 @@ export class Payouts {
     private readonly users: UsersService,
     private readonly wallets: WalletService,
     private readonly cases: CasesService,
+    private readonly closings: ClosingWithdrawals,
+    private readonly events: EventBus,
     private readonly push: PushSender,
     private readonly realtime: Realtime,
   ) {}
@@ -50,10 +59,13 @@ export class Payouts {
       query.status,
       ...bounds,
     ]);
-    return pageOf(await this.users.withAccounts(rows), query, (row) => ({
+    const judged = await Promise.all(
+      rows.map(async (row) => ({ ...row, obstacle: await this.obstacleTo(row, row.isReported) })),
+    );
+    return pageOf(await this.users.withAccounts(judged), query, (row) => ({
       ...toWithdrawalView(row),
       user: row.user,
-      obstacle: this.obstacleTo(row, row.isReported),
+      obstacle: row.obstacle,
       reservation: this.reservationOf(row, operatorId),
     }));
   }
@@ -91,22 +103,33 @@ export class Payouts {
       if (status === 'paid') await this.assertPayable(withdrawal);
       else this.assertFreeFor(operatorId, withdrawal);
 
-      const decidedAt = this.clock.now();
-      await this.history.move(Withdrawal, withdrawal, status, {
-        ...decision,
-        ...UNRESERVED,
-        decidedAt,
-      });
-      await this.wallets.endWithdrawal(withdrawal, status === 'paid' ? 'done' : 'failed');
+      await this.end(withdrawal, decision);
       await this.audit.record(operatorId, `withdrawal.${status}`, id, { userId, amount });
       await this.push.deliver(userId, {
         type: `withdrawal_${status}`,
         subject: { kind: 'withdrawal', id },
         details: { amount },
       });
-      this.realtime.refreshOperators();
-      return withdrawal;
+      if (status === 'rejected' || !withdrawal.isClosing) return withdrawal;
+      await this.events.publish(new ClosingWithdrawalPaid(userId));
+      return this.db.get(Withdrawal, id);
     });
+  }
+
+  /** For a person who keeps their account after all. Whoever reserved it may have sent the money. */
+  callOff(id: string): Promise<void> {
+    return this.db.transaction(async () => {
+      const withdrawal = await this.db.lock(Withdrawal, id);
+      if (withdrawal.reservedBy) throw new Refusal('CLOSING_UNDER_WAY');
+      await this.end(withdrawal, { status: 'rejected', reason: ACCOUNT_KEPT });
+    });
+  }
+
+  private async end(withdrawal: Withdrawal, decision: Decision): Promise<void> {
+    const changes = { ...decision, ...UNRESERVED, decidedAt: this.clock.now() };
+    await this.history.move(Withdrawal, withdrawal, decision.status, changes);
+    await this.wallets.endWithdrawal(withdrawal, decision.status === 'paid' ? 'done' : 'failed');
+    this.realtime.refreshOperators();
   }
 
   private assertFreeFor(operatorId: string, { reservedBy, reservedUntil }: Withdrawal): void {
@@ -130,17 +153,22 @@ export class Payouts {
   }
 
   private async assertPayable(withdrawal: Withdrawal): Promise<void> {
-    const obstacle = this.obstacleTo(withdrawal, await this.cases.isReported(withdrawal.userId));
+    const isReported = await this.cases.isReported(withdrawal.userId);
+    const obstacle = await this.obstacleTo(withdrawal, isReported);
     if (obstacle === 'open_report') throw new Refusal('PAYOUT_AWAITS_REPORT');
+    if (obstacle === 'account_in_use') throw new Refusal('ACCOUNT_BACK_IN_USE');
     if (obstacle) throw new Refusal('PAYOUT_TOO_EARLY', { at: toInstant(withdrawal.payableAt) });
   }
 
-  private obstacleTo(
-    { status, payableAt }: Withdrawal,
+  private async obstacleTo(
+    { userId, status, payableAt, isClosing, reservedBy }: Withdrawal,
     isReported: boolean,
-  ): PayoutObstacle | null {
+  ): Promise<PayoutObstacle | null> {
     if (status !== 'requested') return null;
     if (isReported) return 'open_report';
+    // Once it is reserved the money may have gone, and that must be recorded whatever followed.
+    if (isClosing && !reservedBy && (await this.closings.isAccountInUse(userId)))
+      return 'account_in_use';
     return payableAt > this.clock.now() ? 'recent_earnings' : null;
   }
 }

@@ -22,7 +22,7 @@ export class Withdrawal extends StoredRecord {
   /** An IBAN or a mobile number. Empty once the account is deleted. */
   @Column('text') accountDetails!: string;
   @Column('text') status!: WithdrawalStatus;
-  /** Empties the wallet of someone who means to delete their account. */
+  /** Empties the wallet, and paying it deletes the account. */
   @Column('boolean') isClosing!: boolean;
   @MomentColumn() payableAt!: Date;
   /** The operator who set out to pay it. Kept after a lapse, since they may have sent the money. */

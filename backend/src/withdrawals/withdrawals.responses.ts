@@ -19,7 +19,7 @@ export class WithdrawalView {
   @Out.Choice(PAYOUT_METHODS) method!: PayoutMethod;
   @Out.Text() accountDetails!: string;
   @Out.Choice(WITHDRAWAL_STATUSES) status!: WithdrawalStatus;
-  @Out.Flag() isClosing!: boolean;
+  @Out.Flag({ description: 'Paying it deletes the account.' }) isClosing!: boolean;
   @Out.Instant({ description: 'Later than `createdAt` when it includes recent earnings.' })
   payableAt!: Instant;
   @Out.Text({ nullable: true }) reference!: string | null;

@@ -20,6 +20,7 @@ import { Withdrawal } from './withdrawal.entity';
 import type { NewWithdrawal } from './withdrawals.requests';
 
 const OF_USER = 'SELECT * FROM withdrawals WHERE "userId" = $1';
+const ORDINARY_AND_WAITING = `${OF_USER} AND status = 'requested' AND NOT "isClosing" LIMIT 1`;
 const ONE_OF_USER = `
   SELECT *, status = 'requested' AND ${isReportedSql('withdrawals."userId"')} AS "awaitsReport"
   FROM withdrawals WHERE "userId" = $1 AND id = $2`;
@@ -35,8 +36,8 @@ export class WithdrawalsService {
     events: EventBus,
   ) {
     events.on(AccountDeletionAsked, async ({ userId }) => {
-      const open = await db.row(`${OF_USER} AND status = 'requested' LIMIT 1`, [userId]);
-      if (open) throw new Refusal('WITHDRAWAL_STILL_OPEN');
+      if (await db.exists(ORDINARY_AND_WAITING, [userId]))
+        throw new Refusal('WITHDRAWAL_STILL_OPEN');
     });
     events.on(AccountDeleted, ({ userId }) =>
       db.manager.update(Withdrawal, { userId }, { accountDetails: '', reason: null }),

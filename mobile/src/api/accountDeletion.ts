@@ -6,6 +6,7 @@ import { query } from './queries';
 
 export const useDeletionCheck = query('checkDeletion');
 export const requestClosingWithdrawal = command('requestClosingWithdrawal');
+export const keepAccount = command('keepAccount');
 
 export async function deleteAccount(giveUp: Piastres): Promise<void> {
   await api.call('deleteMe', { query: { giveUp } });

@@ -9,7 +9,7 @@ export type DocumentType = (typeof DOCUMENT_TYPES)[number];
 export type DocumentStatus = 'pending' | 'approved' | 'rejected';
 export const DOCUMENT_TRANSITIONS: StatusTable<DocumentStatus> = {
   pending: ['approved', 'rejected'],
-  approved: [],
+  approved: ['rejected'],
   rejected: [],
 };
 export const DOCUMENT_STATUSES = statusesOf(DOCUMENT_TRANSITIONS);
@@ -31,6 +31,10 @@ interface SentDocument {
 
 export function isIdSide(type: DocumentType): boolean {
   return type === 'national_id_front' || type === 'national_id_back';
+}
+
+export function hasApprovedId(documents: readonly SentDocument[]): boolean {
+  return documents.some(({ type, status }) => isIdSide(type) && status === 'approved');
 }
 
 function identityStatus(documents: readonly SentDocument[]): VerificationStatus {

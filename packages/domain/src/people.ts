@@ -18,6 +18,15 @@ export function isVerifiedWoman({ verification, gender }: Standing): boolean {
   return verification === 'verified' && gender === 'female';
 }
 
+/** Whether something that the person could book or offer is now closed to them. */
+export function hasLostStanding(before: Standing, after: Standing): boolean {
+  return (
+    (before.verification === 'verified' && after.verification !== 'verified') ||
+    (before.driverVerified && !after.driverVerified) ||
+    (isVerifiedWoman(before) && !isVerifiedWoman(after))
+  );
+}
+
 /** A name such as عبد الرحمن or Abu Bakr is written as two words. */
 export function firstNameOf(name: string): string {
   return /^((عبد|[أا]بو|abd|abd[eu]l|abo?u) )?([ae]l )?\S*/i.exec(name)?.[0] ?? '';

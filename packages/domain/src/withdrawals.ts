@@ -21,10 +21,18 @@ export const WITHDRAWAL_TRANSITIONS: StatusTable<WithdrawalStatus> = {
 };
 export const WITHDRAWAL_STATUSES = statusesOf(WITHDRAWAL_TRANSITIONS);
 
-/** Ready reasons, which the app words in the reader's language. */
-export const WITHDRAWAL_REJECTIONS = ['wrong_account', 'not_account_holder', 'over_limit'] as const;
+/** Why a closing withdrawal goes back to the wallet when its account is staying open. */
+export const ACCOUNT_KEPT = 'account_kept';
 
-export const PAYOUT_OBSTACLES = ['open_report', 'recent_earnings'] as const;
+/** Ready reasons, which the app words in the reader's language. */
+export const WITHDRAWAL_REJECTIONS = [
+  'wrong_account',
+  'not_account_holder',
+  'over_limit',
+  ACCOUNT_KEPT,
+] as const;
+
+export const PAYOUT_OBSTACLES = ['account_in_use', 'open_report', 'recent_earnings'] as const;
 export type PayoutObstacle = (typeof PAYOUT_OBSTACLES)[number];
 
 /** How long an operator has a withdrawal to themselves, to send its transfer. */

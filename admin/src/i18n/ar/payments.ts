@@ -7,7 +7,11 @@ export const payments: Arabic<typeof english> = {
   copy: 'انسخ',
   ready: 'جاهز للصرف',
   notYet: 'موقوف مؤقتًا',
+  closesAccount: 'يُغلق الحساب',
+  closingEffects:
+    'طلب صاحب الحساب إغلاقه. تسجيل الصرف يحذف الحساب نهائيًا، فتأكد أولًا من نجاح التحويل.',
   obstacles: {
+    account_in_use: 'عاد الحساب إلى الاستخدام، فارفض هذا الطلب',
     open_report: 'يوجد بلاغ مفتوح ضد صاحب الطلب',
     recent_earnings: 'أرباح حديثة، حتى {{payableAt, moment}}',
   },

@@ -4,7 +4,11 @@ export const payments = {
   copy: 'Copy',
   ready: 'Ready to pay',
   notYet: 'Not yet',
+  closesAccount: 'Closes the account',
+  closingEffects:
+    'They asked to close their account. Marking this as paid deletes it for good, so first make sure that the transfer went through.',
   obstacles: {
+    account_in_use: 'The account is in use again, so reject this',
     open_report: 'A report against this person is open',
     recent_earnings: 'Recent earnings, until {{payableAt, moment}}',
   },

@@ -65,6 +65,7 @@ export const PayDialog = ({ payout, queue, onPay, onClose }: PayDialogProps): Re
       {operatorName !== undefined && (
         <Callout tone="warning" message={t('payments.reservation.inherited', { operatorName })} />
       )}
+      {payout.isClosing && <Callout tone="warning" message={t('payments.closingEffects')} />}
       {latest && <Clearance {...latest} />}
       <ReferenceForm
         label={t('payments.markPaid')}

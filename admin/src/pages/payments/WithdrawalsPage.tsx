@@ -1,6 +1,7 @@
 import type { PayoutView } from '@intercity/api-client';
 import { SECOND } from '@intercity/domain/durations';
 import {
+  ACCOUNT_KEPT,
   WITHDRAWAL_REJECTIONS,
   WITHDRAWAL_STATUSES,
   type WithdrawalStatus,
@@ -25,12 +26,13 @@ import { isPayable, isWithColleague, usePayoutRun } from './usePayoutRun';
 const AS_TIME_PASSES = { refetchInterval: 30 * SECOND };
 
 /** While it waits, only the pay dialog has the whole number, so nobody pays without reserving. */
-const Destination = ({ status, method, accountDetails }: PayoutView): ReactNode => (
+const Destination = ({ status, method, accountDetails, isClosing }: PayoutView): ReactNode => (
   <span className="lines">
     <code dir="ltr">
       {status === 'requested' ? `…${accountDetails.slice(-4)}` : accountDetails}
     </code>
     <small>{appText(`wallet.withdraw.methods.${method}`)}</small>
+    {isClosing && <Badge label={t('payments.closesAccount')} />}
   </span>
 );
 
@@ -127,7 +129,9 @@ export const WithdrawalsPage = (): ReactNode => {
         >
           <RejectionForm
             label={t('payments.rejectAndRefund')}
-            readyReasons={WITHDRAWAL_REJECTIONS}
+            readyReasons={WITHDRAWAL_REJECTIONS.filter(
+              (reason) => rejecting.isClosing || reason !== ACCOUNT_KEPT,
+            )}
             onSubmit={(reason) => reject(rejecting, reason)}
           />
         </PaymentDialog>

@@ -13,22 +13,9 @@ import { Standing } from '../../components/Standing';
 import { Table } from '../../components/Table';
 import { appText, formatDateTime, formatMoney, formatName, t, transactionText } from '../../i18n';
 import { CaseTable } from '../cases/CaseTable';
-import { DocumentCard } from '../verification/DocumentCard';
 import { Strikes } from './Strikes';
 import { SuspensionButton } from './SuspensionButton';
-
-const Documents = ({ id }: UserFile): ReactNode => (
-  <Loaded query={useList('listUserDocuments', { id })}>
-    {(documents) => (
-      <div className="documents">
-        {documents.length === 0 && <small>{t('people.noDocuments')}</small>}
-        {documents.map((document) => (
-          <DocumentCard key={document.id} document={document} />
-        ))}
-      </div>
-    )}
-  </Loaded>
-);
+import { UserDocuments } from './UserDocuments';
 
 const Profile = (user: UserFile): ReactNode => {
   const [showsDocuments, setShowsDocuments] = useState(false);
@@ -53,7 +40,7 @@ const Profile = (user: UserFile): ReactNode => {
       <Fact label={appText('wallet.held')}>{formatMoney(user.wallet.held)}</Fact>
       {showsDocuments && (
         <Dialog wide title={formatName(user)} onClose={() => setShowsDocuments(false)}>
-          <Documents {...user} />
+          <UserDocuments user={user} />
         </Dialog>
       )}
     </Card>

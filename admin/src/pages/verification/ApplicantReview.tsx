@@ -10,7 +10,7 @@ import { PersonLink } from '../../components/PersonLink';
 import { RejectionForm } from '../../components/RejectionForm';
 import { useShortcut } from '../../components/useShortcut';
 import { t } from '../../i18n';
-import { DocumentCard, documentName } from './DocumentCard';
+import { DocumentCard, documentName, DocumentVerdict } from './DocumentCard';
 import { useApproval } from './useApproval';
 
 const GENDER_KEYS = { male: 'M', female: 'F' };
@@ -79,12 +79,18 @@ export const ApplicantReview = ({ applicant, onDeciding }: ApplicantReviewProps)
             shortcut={PHOTO_KEYS[index]}
             isCurrent={document === current}
           >
-            <Button
-              label={t('verification.approve')}
-              disabled={!mayApprove([document])}
-              onClick={() => approve([document])}
-            />
-            <Button label={t('common.reject')} onClick={() => setRejecting(document)} />
+            {document.status === 'pending' ? (
+              <>
+                <Button
+                  label={t('verification.approve')}
+                  disabled={!mayApprove([document])}
+                  onClick={() => approve([document])}
+                />
+                <Button label={t('common.reject')} onClick={() => setRejecting(document)} />
+              </>
+            ) : (
+              <DocumentVerdict {...document} />
+            )}
           </DocumentCard>
         ))}
       </div>

@@ -15,27 +15,31 @@ interface DocumentCardProps extends PropsWithChildren {
 export const documentName = ({ type }: Pick<DocumentView, 'type'>): string =>
   appText(`account.documents.${type}.name`);
 
-/** Its children, the buttons that decide it, show only while it waits. */
+export const DocumentVerdict = ({ status, reason }: DocumentView): ReactNode => (
+  <>
+    <Badge tone={TONES[status]} label={t(`verification.status.${status}`)} />
+    {reason !== null && <small>{reasonText(reason)}</small>}
+  </>
+);
+
 export const DocumentCard = ({
   document,
   shortcut,
   isCurrent,
   children,
 }: DocumentCardProps): ReactNode => {
-  const { status, reason, fileUrl } = document;
   const name = documentName(document);
   return (
     <div className="document stack" role="group" aria-label={name} aria-current={isCurrent}>
       <h3>
         {shortcut && <kbd aria-hidden>{shortcut}</kbd>} {name}
       </h3>
-      <PrivatePhoto fileUrl={fileUrl} label={name} shortcut={isCurrent ? 'Z' : undefined} />
-      <div className="row">
-        {(status === 'pending' && children) || (
-          <Badge tone={TONES[status]} label={t(`verification.status.${status}`)} />
-        )}
-        {reason !== null && <small>{reasonText(reason)}</small>}
-      </div>
+      <PrivatePhoto
+        fileUrl={document.fileUrl}
+        label={name}
+        shortcut={isCurrent ? 'Z' : undefined}
+      />
+      <div className="row">{children}</div>
     </div>
   );
 };

@@ -39,6 +39,14 @@ export const ACCOUNT_COMMANDS = {
     apply: () => document.decide('rejected'),
   })),
 
+  'revoke a document': on(Document, 1, (document) => ({
+    by: 'operator',
+    path: `/admin/documents/${document.id}/revoke`,
+    body: { reason: SOME_WORDS },
+    isAllowed: document.status === 'approved',
+    apply: () => document.revoke(),
+  })),
+
   'suspend an account': on(Person, 2, (person) => ({
     by: 'operator',
     path: `/admin/users/${person.id}/suspend`,
@@ -63,7 +71,18 @@ export const ACCOUNT_COMMANDS = {
       path: '/me/closing-withdrawal',
       body: toBank(amount),
       isAllowed: owner.isIdle && amount > 0 && amount === owner.balance,
-      apply: ({ id }) => owner.world.add(new Withdrawal(owner, amount), id),
+      apply: ({ id }) => owner.world.add(new Withdrawal(owner, amount, true), id),
+    };
+  }),
+
+  'keep an account': on(Withdrawal, 1, (withdrawal) => {
+    if (!withdrawal.isClosing || withdrawal.status !== 'requested') return undefined;
+    return {
+      by: withdrawal.owner,
+      evenIfSuspended: true,
+      path: '/me/closing-withdrawal/cancel',
+      isAllowed: true,
+      apply: () => withdrawal.decide('rejected'),
     };
   }),
 

@@ -118,6 +118,11 @@ export class Booking extends Deal {
     person.release(this.heldForSeat);
   }
 
+  override onRevocation(person: Person): void {
+    const { verifiedOnly, womenOnly } = this.trip.terms;
+    if ((verifiedOnly || womenOnly) && !person.isVerified) this.onSuspension(person);
+  }
+
   override blocksDeletionOf(person: Person): boolean {
     return this.isLive && this.payers.includes(person);
   }

@@ -76,6 +76,10 @@ export class Car extends Tracked {
     if (person === this.owner) this.isListed = false;
   }
 
+  override onRevocation(person: Person): void {
+    this.onSuspension(person);
+  }
+
   override onDeletion(person: Person): void {
     if (person === this.owner) this.remove();
   }

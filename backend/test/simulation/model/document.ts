@@ -24,6 +24,11 @@ export class Document extends Tracked {
     if (verdict === 'approved') this.owner.approved.add(this.type);
   }
 
+  revoke(): void {
+    this.status = 'rejected';
+    this.owner.revoke(this.type);
+  }
+
   override onDeletion(person: Person): void {
     if (person === this.owner) this.status = 'gone';
   }

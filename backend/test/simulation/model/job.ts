@@ -32,6 +32,10 @@ export class Offer extends Tracked {
     if (person === this.driver) this.reject();
   }
 
+  override onRevocation(person: Person): void {
+    this.onSuspension(person);
+  }
+
   override onDeletion(person: Person): void {
     this.onSuspension(person);
   }
@@ -122,6 +126,10 @@ export class Job extends Deal {
 
   override onDeletion(person: Person): void {
     this.onSuspension(person);
+  }
+
+  override onRevocation(person: Person): void {
+    if (person === this.provider) this.onSuspension(person);
   }
 
   override blocksDeletionOf(person: Person): boolean {

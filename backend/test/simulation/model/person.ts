@@ -51,7 +51,12 @@ export class Person extends Tracked {
 
   /** Nothing but a balance stands in the way of deleting the account. */
   get isIdle(): boolean {
-    return this.held === 0 && !this.world.records.some((record) => record.blocksDeletionOf(this));
+    return this.isIdleBut();
+  }
+
+  isIdleBut(ignored?: Tracked): boolean {
+    const blocks = (record: Tracked) => record !== ignored && record.blocksDeletionOf(this);
+    return this.held === 0 && !this.world.records.some(blocks);
   }
 
   facts(): unknown[] {
@@ -75,6 +80,14 @@ export class Person extends Tracked {
   suspend(): void {
     this.isSuspended = true;
     for (const record of this.world.records) record.onSuspension(this);
+  }
+
+  revoke(type: string): void {
+    const [wasVerified, wasDriver] = [this.isVerified, this.isDriver];
+    this.approved.delete(type);
+    if (wasVerified === this.isVerified && wasDriver === this.isDriver) return;
+    this.world.reach('a verified person lost a document');
+    for (const record of this.world.records) record.onRevocation(this);
   }
 
   /** Whatever is left is given up. */

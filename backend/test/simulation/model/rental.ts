@@ -200,6 +200,10 @@ export class Rental extends Deal {
     else this.turnDown();
   }
 
+  override onRevocation(person: Person): void {
+    if (person === this.car.owner || !person.isVerified) this.onSuspension(person);
+  }
+
   override blocksDeletionOf(person: Person): boolean {
     const isOpen = this.status === 'requested' || this.isUnderWay || this.isSettling;
     return isOpen && this.sides.includes(person);

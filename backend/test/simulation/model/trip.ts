@@ -149,6 +149,10 @@ export class Trip extends Tracked {
     if (person === this.driver && !this.hasEnded && !isOnTheRoad) this.callOff();
   }
 
+  override onRevocation(person: Person): void {
+    this.onSuspension(person);
+  }
+
   override blocksDeletionOf(person: Person): boolean {
     return person === this.driver && !this.hasEnded;
   }

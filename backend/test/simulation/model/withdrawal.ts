@@ -8,8 +8,9 @@ export class Withdrawal extends Tracked {
   private readonly leftInWallet: number;
 
   constructor(
-    private readonly owner: Person,
+    readonly owner: Person,
     private readonly amount: number,
+    readonly isClosing = false,
   ) {
     super(owner.world);
     this.moveOut(amount);
@@ -22,6 +23,7 @@ export class Withdrawal extends Tracked {
       .filter(({ reportableUntil }) => reportableUntil > this.world.now)
       .map(({ amount }) => amount);
     const isReported = this.world.all(Report).some((report) => report.isOpenAgainst(this.owner));
+    if (this.isClosing && (this.owner.balance > 0 || !this.owner.isIdleBut(this))) return false;
     return this.status === 'requested' && !isReported && sum(reportable) <= this.leftInWallet;
   }
 
@@ -32,6 +34,7 @@ export class Withdrawal extends Tracked {
   decide(verdict: 'paid' | 'rejected'): void {
     this.status = verdict;
     if (verdict === 'rejected') this.moveOut(-this.amount);
+    else if (this.isClosing) this.owner.deleteAccount();
   }
 
   override moments(): number[] {

@@ -24,6 +24,7 @@ export abstract class Tracked {
 
   onSweep(): void {}
   onSuspension(_person: Person): void {}
+  onRevocation(_person: Person): void {}
   onDeletion(_person: Person): void {}
 
   blocksDeletionOf(_person: Person): boolean {

@@ -34,6 +34,7 @@ export function accountEntries({ signIn, document }: World): Entries {
     checkDeletion: { by: USERS },
     deleteMe: { ...leaving, query: { giveUp: everything } },
     requestClosingWithdrawal: { ...leaving, body: { ...PAYOUT, amount: everything } },
+    keepAccount: { by: USERS, evenIfSuspended: true },
 
     uploadPhoto: { by: USERS },
     getFile: { by: ['newcomer', 'operator'], id: document.fileId },

@@ -40,6 +40,8 @@ export function operatorEntries(world: World): Entries {
     listVerificationQueue: { by },
     approveDocument: { by, id: document.id, body: { gender: 'female' } },
     rejectDocument: { by, id: document.id, body: { reason } },
+    revokeDocument: { by, id: world.approvedDocument, body: { reason } },
+    recordGender: { by, id: users.provider, body: { gender: 'female' } },
 
     listTransfers: { by },
     confirmTransfer: { by, id: topUps.transfer, body: { bankReference: 'FT27001' } },

@@ -30,6 +30,7 @@ export async function addOperations(
   const report = { subject, reason: 'payment', note: 'He asked for cash as well.' };
   const colleague = { ...OPERATOR, name: 'Rania', email: 'rania@example.com' };
   return {
+    approvedDocument: (await ok(provider.get('/documents'))).items[0].id as string,
     report: await idOf(customer.post('/reports', report)),
     colleague: await idOf(operator.post('/admin/operators', colleague)),
     suspendedUser: (await suspendSomeone()).id,

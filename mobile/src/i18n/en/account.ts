@@ -75,6 +75,7 @@ export const account = {
     wrong_account: 'The account or wallet number did not accept the transfer.',
     not_account_holder: 'The account or wallet is not in your name.',
     over_limit: 'The amount is more than this account or wallet can receive.',
+    account_kept: 'This was to close the account, which is staying open.',
   },
   notifications: {
     title: 'Notifications',
@@ -102,14 +103,26 @@ export const account = {
     title: 'Delete account',
     removed:
       'We remove your name, number, e-mail, photos, documents, vehicles, messages and payout details for good.',
-    kept: 'We keep the record of payments, without your name. People you travelled with see “Deleted user”.',
+    kept: 'We keep the record of payments, without your name. People you travelled with see “Deleted user”, and keep the messages that they wrote.',
     blocked: 'These must end first',
     balance: 'You still have {{balance, money}}',
-    withdraw: 'Withdraw {{amount, money}}',
-    afterPayout:
-      'There is no minimum. We tell you once it is sent, and you can then finish deleting.',
+    withdraw: 'Withdraw {{amount, money}} and delete',
+    afterPayout: 'There is no minimum. Your account is deleted as soon as we have sent it.',
+    closing: {
+      question: 'Send {{amount, money}} and delete your account?',
+      check:
+        'Check the number: {{account}}. Once we have sent the money, your account is deleted for good.',
+      confirm: 'Yes, send it and delete',
+      title: 'Your account is closing',
+      waiting:
+        'We will send your {{amount, money}}, then delete your account. If the transfer fails or you use the account again, the money returns to your wallet and the account stays.',
+      inUse:
+        'Your account is in use again, so we cannot close it. Keep it to get your {{amount, money}} back in your wallet now.',
+      receipt: 'See the withdrawal',
+      keep: 'Keep my account',
+      kept: 'Your account stays, and the money is back in your wallet',
+    },
     giveUp: 'Give up this balance instead',
-    settleFirst: 'Withdraw your balance or give it up first.',
     submit: 'Delete my account',
     question: 'Delete your account for good?',
     final: 'This cannot be undone.',
@@ -122,5 +135,7 @@ export const account = {
     licence_verified: 'Your identity and driving licence are approved.',
     driver_verified: 'You are a verified driver. You can now post trips and list cars.',
     document_rejected: 'We could not accept one of your photos. See why, and send it again.',
+    document_revoked:
+      'One of your documents is no longer approved. Anything coming up that needed it is cancelled and refunded. See why, and send a new one.',
   },
 } as const;

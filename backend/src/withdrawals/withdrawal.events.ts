@@ -1,0 +1,4 @@
+/** Delete the account that it emptied. */
+export class ClosingWithdrawalPaid {
+  constructor(readonly userId: string) {}
+}
