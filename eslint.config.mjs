@@ -83,7 +83,7 @@ export default typescript.config(
         {
           name: '@nestjs/common',
           importNames: ['Post'],
-          message: 'Use Command, from http/command.',
+          message: 'Use Command, from idempotency/command.',
         },
       ],
     },

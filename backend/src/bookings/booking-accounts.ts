@@ -65,8 +65,8 @@ export class BookingAccounts {
 
   /** A note or a reason may hold a phone number or an address. */
   private async eraseWordsOf(userId: string): Promise<void> {
-    await this.db.rows(`UPDATE bookings SET note = '' WHERE "passengerId" = $1`, [userId]);
-    await this.db.rows(
+    await this.db.write(`UPDATE bookings SET note = '' WHERE "passengerId" = $1`, [userId]);
+    await this.db.write(
       `UPDATE bookings SET "declineReason" = NULL
        WHERE "tripId" IN (SELECT id FROM trips WHERE "driverId" = $1 AND "endedAt" IS NOT NULL)`,
       [userId],

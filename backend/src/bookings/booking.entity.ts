@@ -6,11 +6,12 @@ import {
 import type { Piastres, Pounds } from '@intercity/domain/money';
 import { Check, Column, Entity, Index } from 'typeorm';
 import { MomentColumn, PiastresColumn, Reference, StoredRecord } from '../database/columns';
+import { refusing } from '../database/constraints';
 import { Trip } from '../trips/trip.entity';
 import { User } from '../users/user.entity';
 
 export const IS_LIVE = `status IN ('pending', 'accepted')`;
-export const ONE_LIVE_BOOKING = 'bookings_one_live';
+const ONE_LIVE_BOOKING = refusing('bookings_one_live', 'ALREADY_BOOKED');
 
 @Entity('bookings')
 @Check('bookings_seats_on_some_legs', 'seats > 0 AND "fromIndex" < "toIndex"')

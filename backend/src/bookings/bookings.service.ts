@@ -16,7 +16,6 @@ import { stopAt, timeAtStop } from '@intercity/domain/trip-legs';
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../clock/clock';
 import { newId } from '../database/columns';
-import { onBreachOf } from '../database/constraints';
 import { Database, type Identified } from '../database/database';
 import { EventBus } from '../events/event-bus';
 import { History } from '../history/history';
@@ -27,7 +26,7 @@ import { Holds } from '../wallet/holds';
 import { BookingEndings } from './booking-endings';
 import { BookingNotices } from './booking-notices';
 import { BookingStore } from './booking-store';
-import { Booking, ONE_LIVE_BOOKING } from './booking.entity';
+import { Booking } from './booking.entity';
 import { BookingAccepted } from './booking.events';
 import type { BookingCancellation, BookingDecline, NewBooking } from './bookings.requests';
 
@@ -84,14 +83,17 @@ export class BookingsService {
 
   book(passenger: Rider, request: NewBooking): Promise<Booking> {
     return this.db.transaction(async () => {
-      await this.users.lockActive(passenger.id);
-      const trip = await this.db.lock(Trip, request.tripId);
-      if (await this.store.isCompanionOn(trip.id, passenger.id)) {
-        throw new Refusal('ALREADY_BOOKED');
-      }
-      const booking = await this.db
-        .insert(Booking, draftBooking(trip, passenger, request, this.clock.now()))
-        .catch(onBreachOf(ONE_LIVE_BOOKING, () => new Refusal('ALREADY_BOOKED')));
+      // Sent together, and run in this order.
+      const [, trip, isCompanion] = await Promise.all([
+        this.users.lockActive(passenger.id),
+        this.db.lock(Trip, request.tripId),
+        this.store.isCompanionOn(request.tripId, passenger.id),
+      ]);
+      if (isCompanion) throw new Refusal('ALREADY_BOOKED');
+      const booking = await this.db.insert(
+        Booking,
+        draftBooking(trip, passenger, request, this.clock.now()),
+      );
       const cause = { purpose: 'seats', refKind: 'booking', refId: booking.id } as const;
       await this.holds.place(passenger.id, booking.amount, cause, booking.holdId);
 

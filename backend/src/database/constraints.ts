@@ -1,8 +1,14 @@
-import type { Refusal } from '@intercity/domain/refusal';
+import type { ErrorCode } from '@intercity/domain/codes';
+import { Refusal } from '@intercity/domain/refusal';
 
-/** A `catch` handler that turns the breach of one named constraint into its refusal. */
-export function onBreachOf(constraint: string, refusal: () => Refusal): (error: unknown) => never {
-  return (error) => {
-    throw (error as { constraint?: string }).constraint === constraint ? refusal() : error;
-  };
+const refusals = new Map<unknown, () => Refusal>();
+
+/** Names a constraint that a request can breach, and says how such a request is refused. */
+export function refusing(constraint: string, code: ErrorCode, field?: string): string {
+  refusals.set(constraint, () => (field ? new Refusal(code).at(field) : new Refusal(code)));
+  return constraint;
+}
+
+export function refusalForBreach(error: unknown): Refusal | undefined {
+  return refusals.get((error as { constraint?: string }).constraint)?.();
 }

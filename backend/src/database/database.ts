@@ -5,6 +5,8 @@ import type { Pool, PoolClient, QueryConfig, QueryResultRow } from 'pg';
 import type { EntityManager, EntityTarget } from 'typeorm';
 import { Log } from '../config/log';
 import { Connection, poolOf } from './connection';
+import { refusalForBreach } from './constraints';
+import { type Objection, Pipeline } from './pipeline';
 
 const DEADLOCK = '40P01';
 const MAX_ATTEMPTS = 4;
@@ -13,7 +15,7 @@ type Effect = () => unknown;
 
 interface Transaction {
   manager: EntityManager;
-  client: PoolClient;
+  pipeline: Pipeline;
   onCommit: Effect[];
   isOpen: boolean;
 }
@@ -26,7 +28,7 @@ export interface Identified {
 @Injectable()
 export class Database implements OnApplicationShutdown {
   private readonly transactions = new AsyncLocalStorage<Transaction>();
-  private readonly statements = new Map<string, QueryConfig>();
+  private readonly statementNames = new Map<string, string>();
 
   constructor(
     private readonly connection: Connection,
@@ -48,7 +50,8 @@ export class Database implements OnApplicationShutdown {
       try {
         return await this.runOnce(work);
       } catch (error) {
-        if ((error as { code?: string }).code !== DEADLOCK || attempt === MAX_ATTEMPTS) throw error;
+        const mayRetry = (error as { code?: string }).code === DEADLOCK && attempt < MAX_ATTEMPTS;
+        if (!mayRetry) throw refusalForBreach(error) ?? error;
       }
     }
   }
@@ -61,8 +64,25 @@ export class Database implements OnApplicationShutdown {
 
   /** Runs a prepared statement. Values go in `values`, so that the set of SQL texts stays small. */
   async rows<Row extends QueryResultRow>(text: string, values: unknown[] = []): Promise<Row[]> {
-    const client = this.current?.client ?? this.pool;
-    return (await client.query<Row>(this.prepared(text), values)).rows;
+    const query = this.prepared(text, values);
+    return this.current?.pipeline.read<Row>(query) ?? (await this.pool.query<Row>(query)).rows;
+  }
+
+  /** In a transaction, this does not wait for the database; a failure ends the transaction. */
+  async write(text: string, values: unknown[] = []): Promise<void> {
+    if (this.current) this.current.pipeline.write(this.prepared(text, values));
+    else await this.rows(text, values);
+  }
+
+  /** As `write`, for a statement whose rows matter only as a possible reason to stop. */
+  async ensure<Row extends QueryResultRow>(
+    text: string,
+    values: unknown[],
+    objection: Objection<Row>,
+  ): Promise<void> {
+    if (this.current) return this.current.pipeline.ensure(this.prepared(text, values), objection);
+    const reason = objection(await this.rows<Row>(text, values));
+    if (reason) throw reason;
   }
 
   async row<Row extends QueryResultRow>(
@@ -102,7 +122,7 @@ export class Database implements OnApplicationShutdown {
 
   async insert<Row extends object>(entity: EntityTarget<Row>, row: NoInfer<Row>): Promise<Row> {
     const { names, slots, values } = this.columnsOf(entity, row);
-    await this.rows(`INSERT INTO ${this.tableOf(entity)} (${names}) VALUES (${slots})`, values);
+    await this.write(`INSERT INTO ${this.tableOf(entity)} (${names}) VALUES (${slots})`, values);
     return row;
   }
 
@@ -114,7 +134,7 @@ export class Database implements OnApplicationShutdown {
   ): Promise<void> {
     const { names, slots, values, given } = this.columnsOf(entity, changes);
     if (values.length === 0) return;
-    await this.rows(
+    await this.write(
       `UPDATE ${this.tableOf(entity)} SET (${names}) = ROW(${slots}) WHERE id = $${values.length + 1}`,
       [...values, row.id],
     );
@@ -125,12 +145,11 @@ export class Database implements OnApplicationShutdown {
     return this.connection.dataSource.getMetadata(entity).tableName;
   }
 
-  private prepared(text: string): QueryConfig {
+  private prepared(text: string, values: unknown[]): QueryConfig {
+    const name = this.statementNames.get(text) ?? `s${this.statementNames.size}`;
+    this.statementNames.set(text, name);
     // The driver copies a query's own properties on every call, but not inherited ones.
-    const statement: QueryConfig =
-      this.statements.get(text) ?? Object.create({ name: `s${this.statements.size}`, text });
-    this.statements.set(text, statement);
-    return statement;
+    return Object.create({ name, text, values });
   }
 
   private columnsOf(
@@ -166,11 +185,14 @@ export class Database implements OnApplicationShutdown {
 
   private async runOnce<Result>(work: () => Promise<Result>): Promise<Result> {
     const onCommit: Effect[] = [];
-    const result = await this.connection.dataSource.transaction(async (manager) => {
-      const client = (await manager.queryRunner?.connect()) as PoolClient;
-      const transaction: Transaction = { manager, client, onCommit, isOpen: true };
-      return this.transactions.run(transaction, work).finally(() => (transaction.isOpen = false));
+    const { result, pipeline } = await this.connection.dataSource.transaction(async (manager) => {
+      const pipeline = new Pipeline((await manager.queryRunner?.connect()) as PoolClient);
+      const transaction: Transaction = { manager, pipeline, onCommit, isOpen: true };
+      const working = pipeline.carry(() => this.transactions.run(transaction, work));
+      return { result: await working.finally(() => (transaction.isOpen = false)), pipeline };
     });
+    // After a failed write, PostgreSQL answers COMMIT by rolling back, with no error.
+    pipeline.assertSound();
     await this.runEffects(onCommit);
     return result;
   }

@@ -1,10 +1,11 @@
 import { QueryRunnerAlreadyReleasedError, QueryRunnerProviderAlreadyReleasedError } from 'typeorm';
 
-// A broken connection, too many connections, and a server that is stopping or starting.
-const POSTGRES_CODES = /^(0800\d|53300|57P0[123])$/;
+// A broken connection, too many, a server that is stopping or starting, and a stalled transaction.
+const POSTGRES_CODES = /^(0800\d|53300|57P0[123]|25P03)$/;
 const NETWORK_CODES = /^E(CONNREFUSED|CONNRESET|PIPE|TIMEDOUT|HOSTUNREACH|NOTFOUND|AI_AGAIN)$/;
 // The driver gives these no code.
-const DRIVER_MESSAGES = /^Connection terminated|is not queryable$|when trying to connect$/;
+const DRIVER_MESSAGES =
+  /^Connection terminated|^Query read timeout|is not queryable$|when trying to connect$/;
 
 /** Whether the database was out of reach or too busy, so that the same call may work shortly. */
 export function isOutage(error: unknown): boolean {

@@ -1,10 +1,11 @@
 import type { MigrationInterface, QueryRunner } from 'typeorm';
+import { withoutTimeout } from './timeouts';
 
 export abstract class SqlMigration implements MigrationInterface {
   abstract readonly statements: string[];
 
-  async up(runner: QueryRunner): Promise<void> {
-    for (const statement of this.statements) await runner.query(statement);
+  async up({ manager }: QueryRunner): Promise<void> {
+    for (const statement of this.statements) await withoutTimeout(manager, statement);
   }
 
   async down(): Promise<void> {

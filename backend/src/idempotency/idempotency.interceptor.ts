@@ -21,6 +21,15 @@ const ANY_ID = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/g;
 type CommandRequest = CallerRequest & { photo?: { thumbnail: Buffer } };
 type Claim = Pick<IdempotencyKey, 'callerId' | 'key' | 'fingerprint'>;
 
+const CLAIM = `
+  INSERT INTO idempotency_keys AS used ("callerId", key, fingerprint, "expiresAt")
+  VALUES ($1, $2, $3, $4)
+  ON CONFLICT ("callerId", key) DO UPDATE SET fingerprint = $3, "expiresAt" = $4
+    WHERE used."expiresAt" <= $5
+  RETURNING 1`;
+
+class KeyUsedBefore extends Error {}
+
 function fingerprintOf({ originalUrl, body, photo }: CommandRequest): string {
   return createHash('sha256')
     .update(JSON.stringify([originalUrl, body ?? {}]))
@@ -54,25 +63,25 @@ export class IdempotencyInterceptor implements NestInterceptor {
     // Keyed, since a request can hold a password.
     const fingerprint = this.secret.hash(fingerprintOf(request));
     const claim = { callerId: request.caller.id, key, fingerprint };
-    return from(this.db.transaction(() => this.runOnce(claim, next)));
+    const answer = this.db
+      .transaction(() => this.runOnce(claim, next))
+      .catch((error: unknown) => {
+        if (error instanceof KeyUsedBefore) return this.firstAnswer(claim);
+        throw error;
+      });
+    return from(answer);
   }
 
   private async runOnce(claim: Claim, command: CallHandler<unknown>): Promise<unknown> {
     const { callerId, key, fingerprint } = claim;
     const now = this.clock.now();
-    const isFirst = await this.db.row(
-      `INSERT INTO idempotency_keys AS used ("callerId", key, fingerprint, "expiresAt")
-       VALUES ($1, $2, $3, $4)
-       ON CONFLICT ("callerId", key) DO UPDATE SET fingerprint = $3, "expiresAt" = $4
-         WHERE used."expiresAt" <= $5
-       RETURNING 1`,
-      [callerId, key, fingerprint, later(now, DAY), now],
+    await this.db.ensure(CLAIM, [callerId, key, fingerprint, later(now, DAY), now], (claimed) =>
+      claimed.length === 0 ? new KeyUsedBefore() : undefined,
     );
-    if (!isFirst) return this.firstAnswer(claim);
 
     const answer = await lastValueFrom(command.handle());
     const json = JSON.stringify(answer);
-    await this.db.rows(
+    await this.db.write(
       'UPDATE idempotency_keys SET answer = $3, "mentionedIds" = $4 WHERE "callerId" = $1 AND key = $2',
       [callerId, key, json, otherIdsIn(json, callerId)],
     );

@@ -40,7 +40,7 @@ export class JourneyAccounts {
 
   /** A meeting point can be the driver's own door. */
   private async erasePersonalDetails(driverId: string): Promise<void> {
-    await this.db.rows(
+    await this.db.write(
       `UPDATE trips SET notes = '', car = car || '{"plate": ""}', stops = (
          SELECT jsonb_agg(stop || '{"meetingPoint": ""}' ORDER BY position)
          FROM jsonb_array_elements(stops) WITH ORDINALITY AS listed(stop, position))

@@ -48,7 +48,7 @@ export class NotificationsService {
 
   /** For a notice of something that the person has since seen for themselves. */
   async withdrawUnread(userId: string, { type, subject }: Notice): Promise<void> {
-    await this.db.rows(
+    await this.db.write(
       `DELETE FROM notifications
        WHERE "userId" = $1 AND "readAt" IS NULL AND type = $2 AND payload->'subject'->>'id' = $3`,
       [userId, type, subject.id],
@@ -57,7 +57,7 @@ export class NotificationsService {
 
   /** Without `upToId`, marks them all. */
   async markRead(userId: string, upToId?: string): Promise<void> {
-    await this.db.rows(
+    await this.db.write(
       `UPDATE notifications SET "readAt" = $3
        WHERE "userId" = $1 AND "readAt" IS NULL AND id <= coalesce($2, id)`,
       [userId, upToId, this.clock.now()],

@@ -14,6 +14,15 @@ export interface RateLimit {
   per: number;
 }
 
+const COUNT_AND_FIND_EXCESS = `
+  WITH spent AS (
+    INSERT INTO rate_counts AS counted (key, count, "resetsAt") VALUES ($1, 1, $3)
+    ON CONFLICT (key) DO UPDATE SET
+      count = CASE WHEN counted."resetsAt" <= $2 THEN 1 ELSE counted.count + 1 END,
+      "resetsAt" = CASE WHEN counted."resetsAt" <= $2 THEN $3 ELSE counted."resetsAt" END
+    RETURNING *
+  ) SELECT "resetsAt" FROM spent WHERE count > $4`;
+
 export function minutesUntil(moment: Date, now: Date): number {
   return Math.ceil((moment.getTime() - now.getTime()) / MINUTE);
 }
@@ -30,19 +39,15 @@ export class RateLimiter {
     deadlines.expire(RateCount, '"resetsAt" <= $1');
   }
 
-  async spend(limit: RateLimit, party: string): Promise<void> {
+  spend(limit: RateLimit, party: string): Promise<void> {
     const now = this.clock.now();
-    const { count, resetsAt } = await this.db.one<RateCount>(
-      `INSERT INTO rate_counts AS counted (key, count, "resetsAt") VALUES ($1, 1, $3)
-       ON CONFLICT (key) DO UPDATE SET
-         count = CASE WHEN counted."resetsAt" <= $2 THEN 1 ELSE counted.count + 1 END,
-         "resetsAt" = CASE WHEN counted."resetsAt" <= $2 THEN $3 ELSE counted."resetsAt" END
-       RETURNING *`,
-      [this.keyOf(limit, party), now, later(now, limit.per)],
+    const values = [this.keyOf(limit, party), now, later(now, limit.per), limit.max];
+    return this.db.ensure<Pick<RateCount, 'resetsAt'>>(
+      COUNT_AND_FIND_EXCESS,
+      values,
+      ([excess]) =>
+        excess && new Refusal('RATE_LIMITED', { minutes: minutesUntil(excess.resetsAt, now) }),
     );
-    if (count > limit.max) {
-      throw new Refusal('RATE_LIMITED', { minutes: minutesUntil(resetsAt, now) });
-    }
   }
 
   /** For an attempt that should not count after all. */

@@ -1,9 +1,10 @@
 import type { RatedKind } from '@intercity/domain/ratings';
 import { Check, Column, Entity, Index, Unique } from 'typeorm';
 import { Reference, StoredRecord } from '../database/columns';
+import { refusing } from '../database/constraints';
 import { User } from '../users/user.entity';
 
-export const ONE_RATING_EACH = 'ratings_one_from_each_side';
+const ONE_RATING_EACH = refusing('ratings_one_from_each_side', 'ALREADY_RATED');
 
 @Entity('ratings')
 @Unique(ONE_RATING_EACH, ['fromUserId', 'dealId'])

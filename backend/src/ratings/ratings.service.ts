@@ -2,14 +2,13 @@ import { Refusal } from '@intercity/domain/refusal';
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../clock/clock';
 import { newId } from '../database/columns';
-import { onBreachOf } from '../database/constraints';
 import { Database } from '../database/database';
 import { Deals } from '../deals/deals';
 import { EventBus } from '../events/event-bus';
 import { PushSender } from '../notifications/push-sender';
 import { AccountDeleted } from '../users/account.events';
 import { PersonRated } from '../users/person-rated';
-import { ONE_RATING_EACH, Rating } from './rating.entity';
+import { Rating } from './rating.entity';
 import { dealNamedBy, type NewRating, type RatedDeal } from './ratings.requests';
 
 @Injectable()
@@ -23,9 +22,10 @@ export class RatingsService {
   ) {
     // A comment by or about someone often names them.
     events.on(AccountDeleted, ({ userId }) =>
-      this.db.rows('UPDATE ratings SET comment = NULL WHERE "fromUserId" = $1 OR "toUserId" = $1', [
-        userId,
-      ]),
+      this.db.write(
+        'UPDATE ratings SET comment = NULL WHERE "fromUserId" = $1 OR "toUserId" = $1',
+        [userId],
+      ),
     );
   }
 
@@ -35,19 +35,17 @@ export class RatingsService {
       const deal = await this.deals.getFor(fromUserId, dealKind, dealId);
       if (deal.stage !== 'completed') throw new Refusal('RATING_TOO_EARLY');
 
-      const rating = await this.db
-        .insert(Rating, {
-          id: newId(),
-          createdAt: this.clock.now(),
-          fromUserId,
-          toUserId: deal.otherId,
-          dealKind,
-          dealId,
-          carId: (fromUserId === deal.customerId && deal.carId) || null,
-          stars,
-          comment: comment ?? null,
-        })
-        .catch(onBreachOf(ONE_RATING_EACH, () => new Refusal('ALREADY_RATED')));
+      const rating = await this.db.insert(Rating, {
+        id: newId(),
+        createdAt: this.clock.now(),
+        fromUserId,
+        toUserId: deal.otherId,
+        dealKind,
+        dealId,
+        carId: (fromUserId === deal.customerId && deal.carId) || null,
+        stars,
+        comment: comment ?? null,
+      });
 
       if (rating.carId) await this.addToAverage('cars', rating.carId, stars);
       await this.addToAverage('users', rating.toUserId, stars);
@@ -70,7 +68,7 @@ export class RatingsService {
 
   /** Rounding recovers the whole sum of earlier stars, so the mean stays exact. */
   private async addToAverage(table: 'users' | 'cars', id: string, stars: number): Promise<void> {
-    await this.db.rows(
+    await this.db.write(
       `UPDATE ${table} SET "ratingCount" = "ratingCount" + 1,
          "ratingAvg" = (round("ratingAvg" * "ratingCount") + $2) / ("ratingCount" + 1)
        WHERE id = $1`,

@@ -80,7 +80,7 @@ export class RideAlertsService {
     fromPlaceId,
     toPlaceId,
   }: Booking): Promise<void> {
-    await this.db.rows(
+    await this.db.write(
       `DELETE FROM ride_alerts WHERE id IN (
          SELECT id FROM ride_alerts
          WHERE "userId" = $1 AND date = $2 AND "originPlaceId" = ANY($3) AND "destPlaceId" = ANY($4)

@@ -2,10 +2,11 @@ import type { Pounds } from '@intercity/domain/money';
 import { OFFER_TRANSITIONS, type OfferStatus } from '@intercity/domain/service-jobs';
 import { Column, Entity, Index } from 'typeorm';
 import { Reference, StoredRecord } from '../database/columns';
+import { refusing } from '../database/constraints';
 import { User } from '../users/user.entity';
 import { ServiceRequest } from './service-request.entity';
 
-export const ONE_LIVE_OFFER = 'offers_one_live_from_each_driver';
+const ONE_LIVE_OFFER = refusing('offers_one_live_from_each_driver', 'OFFER_ALREADY_SENT');
 
 /** Its price never changes, so accepting it charges what was shown. */
 @Entity('offers')

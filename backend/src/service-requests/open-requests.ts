@@ -10,14 +10,13 @@ import { assertDifferentCities } from '@intercity/domain/trip-route';
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../clock/clock';
 import { newId } from '../database/columns';
-import { onBreachOf } from '../database/constraints';
 import { Database } from '../database/database';
 import { History } from '../history/history';
 import { PushSender } from '../notifications/push-sender';
 import { Realtime } from '../realtime/realtime';
 import { UsersService } from '../users/users.service';
 import { Holds } from '../wallet/holds';
-import { Offer, ONE_LIVE_OFFER } from './offer.entity';
+import { Offer } from './offer.entity';
 import { serviceNotice } from './service-notices';
 import { ServiceRequest } from './service-request.entity';
 import type { NewOffer, NewServiceRequest } from './service-requests.requests';
@@ -71,16 +70,14 @@ export class OpenRequests {
       const request = await this.db.lock(ServiceRequest, requestId);
       if (request.requesterId === driverId) throw new Refusal('OWN_SERVICE_REQUEST');
       this.assertOpen(request);
-      const offer = await this.db
-        .insert(Offer, {
-          ...terms,
-          id: newId(),
-          createdAt: this.clock.now(),
-          requestId,
-          driverId,
-          status: 'sent',
-        })
-        .catch(onBreachOf(ONE_LIVE_OFFER, () => new Refusal('OFFER_ALREADY_SENT')));
+      const offer = await this.db.insert(Offer, {
+        ...terms,
+        id: newId(),
+        createdAt: this.clock.now(),
+        requestId,
+        driverId,
+        status: 'sent',
+      });
       await this.push.deliver(
         request.requesterId,
         serviceNotice('offer_received', request, toPiastres(offer.price)),

@@ -1,12 +1,10 @@
 import { randomInt } from 'node:crypto';
 import { bankReferenceKey } from '@intercity/domain/banking';
 import type { Piastres } from '@intercity/domain/money';
-import { Refusal } from '@intercity/domain/refusal';
 import type { TopUpStatus } from '@intercity/domain/top-ups';
 import { Injectable } from '@nestjs/common';
-import { onBreachOf } from '../database/constraints';
 import { Database } from '../database/database';
-import { BANK_REFERENCE_ONCE, PaymentSession } from './payment-session.entity';
+import { PaymentSession } from './payment-session.entity';
 
 // A payer types the id into their bank's app, so it has no characters that look alike.
 const ID_CHARACTERS = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
@@ -32,9 +30,6 @@ export class PaymentSessions {
 
   async end(id: string, status: TopUpStatus, bankReference?: string): Promise<void> {
     const changes = { status, bankReference: bankReference && bankReferenceKey(bankReference) };
-    const refusal = (): Refusal => new Refusal('BANK_REFERENCE_USED').at('bankReference');
-    await this.db
-      .update(PaymentSession, { id }, changes)
-      .catch(onBreachOf(BANK_REFERENCE_ONCE, refusal));
+    await this.db.update(PaymentSession, { id }, changes);
   }
 }

@@ -29,7 +29,7 @@ export class PositionPurge {
     events.on(TripEnded, ({ trip }) =>
       db.insert(EndedTrack, { id: trip.id, purgeAt: later(clock.now(), POSITIONS_KEPT_FOR) }),
     );
-    events.on(AccountDeleted, ({ userId }) => db.rows(BRING_FORWARD, [userId, clock.now()]));
+    events.on(AccountDeleted, ({ userId }) => db.write(BRING_FORWARD, [userId, clock.now()]));
     deadlines.register({
       name: 'purge positions',
       entity: EndedTrack,

@@ -53,15 +53,15 @@ export class TripListing {
     private readonly db: Database,
     private readonly events: EventBus,
   ) {
-    events.on(PersonRated, async ({ userId }) => void (await db.rows(RERANK, [userId])));
+    events.on(PersonRated, ({ userId }) => db.write(RERANK, [userId]));
   }
 
   async publish(trip: Trip): Promise<void> {
-    await this.db.rows(PUBLISH, [trip.driverId, JSON.stringify(listingsOf(trip))]);
+    await this.db.write(PUBLISH, [trip.driverId, JSON.stringify(listingsOf(trip))]);
     await this.events.publish(new TripPosted(trip));
   }
 
   async withdraw(trip: Trip): Promise<void> {
-    await this.db.rows('DELETE FROM trip_parts WHERE "tripId" = $1', [trip.id]);
+    await this.db.write('DELETE FROM trip_parts WHERE "tripId" = $1', [trip.id]);
   }
 }

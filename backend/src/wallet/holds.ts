@@ -35,7 +35,7 @@ export class Holds {
     private readonly ledger: Ledger,
   ) {}
 
-  /** Returns the hold's id, or refuses with INSUFFICIENT_BALANCE. */
+  /** Returns the hold's id. A short balance fails the transaction with INSUFFICIENT_BALANCE. */
   async place(payerId: string, amount: Piastres, cause: Cause, id = newId()): Promise<string> {
     await this.ledger.post(
       cause,

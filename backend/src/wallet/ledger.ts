@@ -1,16 +1,13 @@
 import type { Piastres } from '@intercity/domain/money';
-import { Refusal } from '@intercity/domain/refusal';
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../clock/clock';
 import { newId } from '../database/columns';
-import { onBreachOf } from '../database/constraints';
 import { Database } from '../database/database';
 import { anyIdOf } from '../database/plans';
 import type { Hold } from './hold.entity';
 import type { AccountKind } from './ledger-entry.entity';
 import type { Cause } from './movement';
 import type { Transaction } from './transaction.entity';
-import { BALANCE_NOT_NEGATIVE, type Wallet } from './wallet.entity';
 
 type Account = readonly [kind: AccountKind, userId?: string];
 
@@ -85,24 +82,20 @@ export class Ledger {
     );
 
     if (userIds.length > 1) await this.lock(userIds);
-    await this.db
-      .rows(POST, [
-        toJson(entries),
-        toJson(lines.map((line) => ({ status: 'done', ...line }))),
-        userIds,
-        userIds.map((userId) => changeIn(spendableOf(userId), transfers)),
-        userIds.map((userId) => changeIn(heldOf(userId), transfers)),
-        toJson(newHolds),
-      ])
-      .catch(
-        onBreachOf(BALANCE_NOT_NEGATIVE, () => new Refusal('INSUFFICIENT_BALANCE').at('amount')),
-      );
+    await this.db.write(POST, [
+      toJson(entries),
+      toJson(lines.map((line) => ({ status: 'done', ...line }))),
+      userIds,
+      userIds.map((userId) => changeIn(spendableOf(userId), transfers)),
+      userIds.map((userId) => changeIn(heldOf(userId), transfers)),
+      toJson(newHolds),
+    ]);
   }
 
   /** In id order, so that two payments between the same people never deadlock. */
-  lock(userIds: readonly string[]): Promise<Wallet[]> {
-    return this.db.rows<Wallet>(
-      `SELECT * FROM wallets WHERE "userId" = ${anyIdOf('$1')} ORDER BY "userId" FOR NO KEY UPDATE`,
+  lock(userIds: readonly string[]): Promise<void> {
+    return this.db.write(
+      `SELECT FROM wallets WHERE "userId" = ${anyIdOf('$1')} ORDER BY "userId" FOR NO KEY UPDATE`,
       [userIds],
     );
   }

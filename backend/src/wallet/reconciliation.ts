@@ -1,6 +1,7 @@
 import type { Piastres } from '@intercity/domain/money';
 import { Injectable } from '@nestjs/common';
 import { Database } from '../database/database';
+import { withoutTimeout } from '../database/timeouts';
 import * as Out from '../http/response-fields';
 
 export class ReconciliationReport {
@@ -48,7 +49,8 @@ export class Reconciliation {
   constructor(private readonly db: Database) {}
 
   async run(): Promise<ReconciliationReport> {
-    const totals = await this.db.one<Omit<ReconciliationReport, 'balanced'>>(RECOMPUTE);
+    const rows = await this.db.transaction(() => withoutTimeout(this.db.manager, RECOMPUTE));
+    const totals = rows[0] as Omit<ReconciliationReport, 'balanced'>;
     const balanced =
       totals.moneyIn === totals.moneyOut + totals.moneyOwed + totals.fees &&
       totals.walletMismatches.length + totals.holdMismatches.length === 0;

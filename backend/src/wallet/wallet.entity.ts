@@ -1,8 +1,13 @@
 import type { Piastres } from '@intercity/domain/money';
 import { Check, Entity, PrimaryColumn } from 'typeorm';
 import { PiastresColumn } from '../database/columns';
+import { refusing } from '../database/constraints';
 
-export const BALANCE_NOT_NEGATIVE = 'wallets_balance_not_negative';
+const BALANCE_NOT_NEGATIVE = refusing(
+  'wallets_balance_not_negative',
+  'INSUFFICIENT_BALANCE',
+  'amount',
+);
 
 /** A running total of one person's ledger entries. */
 @Entity('wallets')

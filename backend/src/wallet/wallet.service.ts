@@ -47,7 +47,7 @@ export class WalletService {
   }
 
   /** A command that will touch several people's wallets locks them all first. */
-  lock(userIds: readonly string[]): Promise<Wallet[]> {
+  lock(userIds: readonly string[]): Promise<void> {
     return this.ledger.lock(userIds);
   }
 

@@ -1,0 +1,70 @@
+import type { PoolClient, QueryConfig, QueryResult, QueryResultRow } from 'pg';
+
+/** Looks at a statement's rows, and gives a reason to undo the transaction if there is one. */
+export type Objection<Row> = (rows: Row[]) => Error | undefined;
+
+/**
+ * One transaction's statements. PostgreSQL runs them in order, so nobody has to wait for a write:
+ * it travels with the next read or the commit. The first one to fail decides the outcome.
+ */
+export class Pipeline {
+  private failure?: Error;
+  private lastWrite?: Promise<void>;
+  private lastObjection?: Promise<void>;
+
+  constructor(private readonly client: PoolClient) {}
+
+  /** Runs `work` up to the point of committing. Its last writes may still be on their way. */
+  async carry<Result>(work: () => Promise<Result>): Promise<Result> {
+    try {
+      const result = await work();
+      await this.lastObjection;
+      this.assertSound();
+      return result;
+    } catch (error) {
+      await this.lastWrite;
+      throw this.failure ?? error;
+    }
+  }
+
+  async read<Row extends QueryResultRow>(query: QueryConfig): Promise<Row[]> {
+    this.gatherThisTick();
+    const { rows } = await this.client.query<Row>(query);
+    this.assertSound();
+    return rows;
+  }
+
+  write(query: QueryConfig): void {
+    this.lastWrite = this.send(query);
+  }
+
+  ensure<Row extends QueryResultRow>(query: QueryConfig, objection: Objection<Row>): void {
+    this.lastWrite = this.lastObjection = this.send(query, objection);
+  }
+
+  assertSound(): void {
+    if (this.failure) throw this.failure;
+  }
+
+  private send<Row extends QueryResultRow>(
+    query: QueryConfig,
+    objection?: Objection<Row>,
+  ): Promise<void> {
+    this.gatherThisTick();
+    return new Promise((resolve) => {
+      // A callback, since promises would not report failures in the order of their statements.
+      this.client.query(query, (error: Error | null, result: QueryResult<Row>) => {
+        this.failure ??= error ?? objection?.(result.rows);
+        resolve();
+      });
+    });
+  }
+
+  /** A write to the socket costs more than all else in a statement, so statements share one. */
+  private gatherThisTick(): void {
+    const { stream } = this.client.connection;
+    if (stream.writableCorked) return;
+    stream.cork();
+    process.nextTick(() => stream.uncork());
+  }
+}
