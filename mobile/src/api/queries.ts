@@ -3,13 +3,15 @@ import {
   type InfiniteData,
   keepPreviousData,
   useInfiniteQuery,
+  type UseInfiniteQueryOptions,
   type UseInfiniteQueryResult,
   useQuery,
+  type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useIsScreenShown } from '../hooks/useIsScreenShown';
 import { api } from './client';
-import { OFFLINE_LIFETIME } from './queryClient';
+import { OFFLINE_LIFETIME, queryClient } from './queryClient';
 import { noteSeen } from './unanswered';
 
 export interface QueryOptions {
@@ -35,6 +37,12 @@ export type Arguments<Name extends CallName, Options> =
     ? [input?: Input<Name>, options?: Options]
     : [input: Input<Name>, options?: Options];
 
+interface ReadHook<Name extends CallName, Result> {
+  (...given: Arguments<Name, QueryOptions>): Result;
+  /** Asks ahead of the screen that will show the answer. */
+  prefetch(input: Input<Name>): void;
+}
+
 function useSharedOptions({ enabled, keepOffline, keepPrevious }: QueryOptions): object {
   return {
     enabled,
@@ -49,35 +57,39 @@ function useSharedOptions({ enabled, keepOffline, keepPrevious }: QueryOptions):
 export function query<Name extends CallName>(
   name: Name,
   defaults?: QueryOptions,
-): (...given: Arguments<Name, QueryOptions>) => UseQueryResult<Answer<Name>> {
-  return function useAnswer(...[input = {} as Input<Name>, options]) {
-    return useQuery({
-      queryKey: [name, input],
-      async queryFn({ signal }) {
-        const answer = await api.call(name, input, { signal });
-        noteSeen(input);
-        return answer;
-      },
-      ...useSharedOptions({ ...defaults, ...options }),
-    });
-  };
+): ReadHook<Name, UseQueryResult<Answer<Name>>> {
+  const requestFor = (input: Input<Name>): UseQueryOptions<Answer<Name>> => ({
+    queryKey: [name, input],
+    async queryFn({ signal }) {
+      const answer = await api.call(name, input, { signal });
+      noteSeen(input);
+      return answer;
+    },
+  });
+  const useAnswer: ReturnType<typeof query<Name>> = (...[input = {} as Input<Name>, options]) =>
+    useQuery({ ...requestFor(input), ...useSharedOptions({ ...defaults, ...options }) });
+  useAnswer.prefetch = (input) => void queryClient.prefetchQuery(requestFor(input));
+  return useAnswer;
 }
 
 /** Makes the hook for one list, which `PagedList` shows. */
 export function pagedQuery<Name extends ListName>(
   name: Name,
   defaults?: QueryOptions,
-): (...given: Arguments<Name, QueryOptions>) => PagedQuery<Answer<Name>> {
-  return function usePages(...[input = {} as Input<Name>, options]) {
-    return useInfiniteQuery({
-      queryKey: [name, 'pages', input],
-      queryFn: ({ signal, pageParam: cursor }) =>
-        api.call(name, { ...input, query: { ...(input.query as object), cursor } }, { signal }),
-      initialPageParam: null as string | null,
-      getNextPageParam: (page) => (page as Page<unknown>).nextCursor,
-      ...useSharedOptions({ ...defaults, ...options }),
-    });
-  };
+): ReadHook<Name, PagedQuery<Answer<Name>>> {
+  const requestFor = (
+    input: Input<Name>,
+  ): UseInfiniteQueryOptions<Answer<Name>, Error, InfiniteData<Answer<Name>>> => ({
+    queryKey: [name, 'pages', input],
+    queryFn: ({ signal, pageParam: cursor }) =>
+      api.call(name, { ...input, query: { ...(input.query as object), cursor } }, { signal }),
+    initialPageParam: null,
+    getNextPageParam: (page) => (page as Page<unknown>).nextCursor,
+  });
+  const usePages: ReturnType<typeof pagedQuery<Name>> = (...[input = {} as Input<Name>, options]) =>
+    useInfiniteQuery({ ...requestFor(input), ...useSharedOptions({ ...defaults, ...options }) });
+  usePages.prefetch = (input) => void queryClient.prefetchInfiniteQuery(requestFor(input));
+  return usePages;
 }
 
 export function itemsOf<Item>(data: InfiniteData<Page<Item>> | undefined): Item[] {

@@ -43,7 +43,7 @@ export const Button = ({
   disabledReason,
 }: ButtonProps): ReactNode => {
   const tone = INKS[variant];
-  const ink = useInk(tone);
+  const { color } = useInk(tone);
   const fill = { backgroundColor: useTint().solid };
   return (
     <Stack gap="xs" grow={grow}>
@@ -59,7 +59,7 @@ export const Button = ({
         ]}
       >
         {isBusy ? (
-          <ActivityIndicator aria-hidden color={ink} />
+          <ActivityIndicator aria-hidden color={color} />
         ) : (
           icon && <Icon name={icon} tone={tone} />
         )}

@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ComponentProps, ReactNode } from 'react';
+import { type ComponentProps, memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { isRtl } from '../i18n';
 import { type Ink, useInk } from '../theme/accent';
@@ -15,14 +15,15 @@ interface IconProps {
 const POINTS_SIDEWAYS = /back|forward|send|log-|enter|exit|undo|redo/;
 
 /** Decoration only: the control or text beside it carries the meaning. */
-export const Icon = ({ name, size = 20, tone = 'plain' }: IconProps): ReactNode => (
-  <Ionicons
-    aria-hidden
-    name={name}
-    size={size}
-    color={useInk(tone)}
-    style={isRtl() && POINTS_SIDEWAYS.test(name) && styles.mirrored}
-  />
-);
+export const Icon = memo(function Icon({ name, size = 20, tone = 'plain' }: IconProps): ReactNode {
+  return (
+    <Ionicons
+      aria-hidden
+      name={name}
+      size={size}
+      style={[useInk(tone), isRtl() && POINTS_SIDEWAYS.test(name) && styles.mirrored]}
+    />
+  );
+});
 
 const styles = StyleSheet.create({ mirrored: { transform: [{ scaleX: -1 }] } });

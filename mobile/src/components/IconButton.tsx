@@ -25,9 +25,11 @@ export const IconButton = ({
 }: IconButtonProps): ReactNode => (
   <Touchable aria-label={count > 0 ? `${label} (${count})` : label} style={styles.circle} {...rest}>
     <Icon name={icon} tone={tone} />
-    <View style={styles.corner}>
-      <CountBadge count={count} />
-    </View>
+    {count > 0 && (
+      <View style={styles.corner}>
+        <CountBadge count={count} />
+      </View>
+    )}
   </Touchable>
 );
 

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { colors } from '../theme/colors';
-import { type Space, space } from '../theme/metrics';
+import { space } from '../theme/metrics';
+import { styleEach } from '../theme/styleEach';
 
 interface StackProps extends ViewProps {
-  gap?: Space | 'none';
-  align?: ViewStyle['alignItems'];
+  gap?: keyof typeof gaps;
+  align?: keyof typeof alignments;
   /** Takes the free space of its parent. */
   grow?: boolean;
 }
@@ -17,14 +18,7 @@ interface RowProps extends StackProps {
 }
 
 export const Stack = ({ gap = 'md', align, grow, style, ...rest }: StackProps): ReactNode => (
-  <View
-    style={[
-      { gap: gap === 'none' ? 0 : space[gap], alignItems: align },
-      grow && styles.grow,
-      style,
-    ]}
-    {...rest}
-  />
+  <View style={[gaps[gap], align && alignments[align], grow && styles.grow, style]} {...rest} />
 );
 
 export const Row = ({
@@ -44,6 +38,15 @@ export const Row = ({
 );
 
 export const Divider = (): ReactNode => <View style={styles.divider} />;
+
+const gaps = styleEach({ ...space, none: 0 }, (gap) => ({ gap }));
+
+const alignments = StyleSheet.create({
+  'flex-start': { alignItems: 'flex-start' },
+  'flex-end': { alignItems: 'flex-end' },
+  center: { alignItems: 'center' },
+  stretch: { alignItems: 'stretch' },
+});
 
 const styles = StyleSheet.create({
   grow: { flex: 1 },

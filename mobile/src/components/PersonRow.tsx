@@ -1,5 +1,6 @@
 import type { PublicProfile } from '@intercity/api-client';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { t } from '../i18n';
 import { formatName } from '../i18n/format';
 import { Avatar } from './Avatar';
@@ -25,7 +26,7 @@ export const PersonRow = ({ person, onPress }: PersonRowProps): ReactNode => {
           {formatName(person)}
         </Text>
         {!person.isDeleted && (
-          <Row wrap style={{ rowGap: 0 }}>
+          <Row wrap style={styles.standing}>
             <RatingSummary of={person} />
             <Row gap="xs">
               {isVerified && <Icon name="shield-checkmark" size={14} tone="success" />}
@@ -46,3 +47,5 @@ export const PersonRow = ({ person, onPress }: PersonRowProps): ReactNode => {
   );
   return onPress ? <Touchable onPress={onPress}>{row}</Touchable> : row;
 };
+
+const styles = StyleSheet.create({ standing: { rowGap: 0 } });

@@ -20,7 +20,7 @@ export const Text = ({
   style,
   ...rest
 }: TextProps): ReactNode => {
-  const color = useInk(tone ?? (variant === 'caption' ? 'muted' : 'plain'));
+  const ink = useInk(tone ?? (variant === 'caption' ? 'muted' : 'plain'));
   return (
     <NativeText
       maxFontSizeMultiplier={1.6}
@@ -28,7 +28,7 @@ export const Text = ({
         styles.text,
         styles[variant],
         textDirection(),
-        { color },
+        ink,
         centered && styles.centered,
         grow && styles.grow,
         style,

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { reloadAppAsync } from 'expo';
-import { I18nManager, type TextStyle } from 'react-native';
+import { I18nManager, StyleSheet, type TextStyle } from 'react-native';
 import { currentDirection, isRtl } from '.';
 
 const RELOADED_FOR = 'reloadedForDirection';
@@ -16,10 +16,12 @@ export async function applyDirection(): Promise<void> {
   await reloadAppAsync();
 }
 
-/** React Native swaps left and right itself. */
-export const textDirection = (): TextStyle => ({
-  textAlign: 'left',
-  writingDirection: currentDirection(),
+// React Native swaps left and right itself.
+const styles = StyleSheet.create({
+  ltr: { textAlign: 'left', writingDirection: 'ltr' },
+  rtl: { textAlign: 'left', writingDirection: 'rtl' },
 });
+
+export const textDirection = (): TextStyle => styles[currentDirection()];
 
 export const layoutDirection = (): object => ({});

@@ -1,5 +1,4 @@
-// Hermes has no plural rules of its own, and Arabic has six forms.
-import 'intl-pluralrules';
+import './pluralRules';
 import type { Piastres, Pounds } from '@intercity/domain/money';
 import i18next from 'i18next';
 import { CATALOGUES } from './catalogues';

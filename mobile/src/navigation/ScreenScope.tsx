@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ComponentProps, ReactElement } from 'react';
+import { type ComponentProps, type ReactElement, useDeferredValue } from 'react';
 import { CrashBoundary } from '../components/CrashBoundary';
 import { ScreenShown } from '../hooks/useIsScreenShown';
 import { Accent } from '../theme/accent';
@@ -8,10 +8,15 @@ import type { AccentName } from '../theme/colors';
 export const ScreenScope = ({
   accent,
   ...screen
-}: ComponentProps<typeof CrashBoundary> & { accent: AccentName }): ReactElement => (
-  <ScreenShown value={useIsFocused()}>
-    <Accent value={accent}>
-      <CrashBoundary {...screen} />
-    </Accent>
-  </ScreenShown>
-);
+}: ComponentProps<typeof CrashBoundary> & { accent: AccentName }): ReactElement => {
+  const isFocused = useIsFocused();
+  // Being covered redraws much of a screen, which can wait until the one on top is drawn.
+  const wasFocused = useDeferredValue(isFocused);
+  return (
+    <ScreenShown value={isFocused || wasFocused}>
+      <Accent value={accent}>
+        <CrashBoundary {...screen} />
+      </Accent>
+    </ScreenShown>
+  );
+};

@@ -1,5 +1,6 @@
 import { createContext, useContext } from 'react';
 import { type AccentName, accents, colors, type Tint, tints } from './colors';
+import { styleEach } from './styleEach';
 
 /** A meaning, or the accent of the part of the app that is on screen. */
 export type Tone = keyof typeof tints | 'accent';
@@ -16,9 +17,12 @@ const PLAIN_INKS = { plain: colors.text, muted: colors.secondaryText, onAccent: 
 /** The colour of text or an icon. */
 export type Ink = Tone | keyof typeof PLAIN_INKS;
 
-const isTone = (ink: Ink): ink is Tone => !(ink in PLAIN_INKS);
+const inks = {
+  ...styleEach(PLAIN_INKS, (color) => ({ color })),
+  ...styleEach({ ...tints, ...accents }, ({ text }: Tint) => ({ color: text })),
+};
 
-export function useInk(ink: Ink): string {
-  const tint = useTint(isTone(ink) ? ink : 'neutral');
-  return isTone(ink) ? tint.text : PLAIN_INKS[ink];
+export function useInk(ink: Ink): { color: string } {
+  const accent = useContext(Accent);
+  return inks[ink === 'accent' ? accent : ink];
 }

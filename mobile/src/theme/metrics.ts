@@ -10,5 +10,3 @@ export const radius = {
 } as const;
 
 export const size = { touch: 44, control: 54, phoneWidth: 480 } as const;
-
-export type Space = keyof typeof space;

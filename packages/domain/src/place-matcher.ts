@@ -53,16 +53,20 @@ function doubtOfTypo(typed: string, name: string): number {
   return isBegun ? DOUBT.typo + DOUBT.unfinishedGuess : Infinity;
 }
 
-function doubtOfForm(typed: Form, name: Form): number {
-  if (name.spelling === typed.spelling) return 0;
-  if (name.spelling.startsWith(typed.spelling)) return DOUBT.unfinished;
+/** Gives the doubt that `typed` was meant as a name. */
+function doubtsOf(typed: Form): (name: Form) => number {
   const letters = Math.min(typed.spelling.length, typed.sound.length);
-  if (letters < SHORTEST_BY_SOUND) return Infinity;
-  const distance = soundDistance(typed.sound, name.sound, {
+  const allowance = {
     limit: Math.min((letters - 1) * SOUND_LIMIT.perLetter, SOUND_LIMIT.max),
     unfinished: DOUBT.unfinishedGuess,
-  });
-  return Math.min(DOUBT.bySound + distance, doubtOfTypo(typed.spelling, name.spelling));
+  };
+  return ({ spelling, sound }) => {
+    if (spelling.startsWith(typed.spelling))
+      return spelling === typed.spelling ? 0 : DOUBT.unfinished;
+    if (letters < SHORTEST_BY_SOUND) return Infinity;
+    const distance = soundDistance(typed.sound, sound, allowance);
+    return Math.min(DOUBT.bySound + distance, doubtOfTypo(typed.spelling, spelling));
+  };
 }
 
 function doubtOfName({ place, alias, isTail }: NameForm): number {
@@ -73,9 +77,9 @@ function doubtOfName({ place, alias, isTail }: NameForm): number {
   );
 }
 
-/** Does the matcher's one slow step ahead of the first key. */
+/** The first search builds the index and runs cold code, so one is made ahead of the first key. */
 export function preparePlaceMatcher(): void {
-  allNameForms();
+  matchPlaces('el qantara');
 }
 
 /** The places that someone may mean, best first. With nothing typed: all, the best known first. */
@@ -86,11 +90,14 @@ export function matchPlaces(query: string): PlaceMatch[] {
   const typed = formOf(withoutLinkingWords(words));
   const bare = formOf(bareWords(words));
   const hasArticle = bare.spelling !== typed.spelling;
+  const [doubtAsTyped, doubtIfBare] = [doubtsOf(typed), doubtsOf(bare)];
   const best = new Map<Place, PlaceMatch & { doubt: number }>();
   for (const name of allNameForms()) {
     const { form, place, alias } = name;
-    const ifBare = hasArticle ? DOUBT.strayArticle + doubtOfForm(bare, form) : Infinity;
-    const doubt = doubtOfName(name) + Math.min(doubtOfForm(typed, form), ifBare);
+    const ifBare = hasArticle ? DOUBT.strayArticle + doubtIfBare(form) : Infinity;
+    const ofForm = Math.min(doubtAsTyped(form), ifBare);
+    if (ofForm === Infinity) continue;
+    const doubt = doubtOfName(name) + ofForm;
     if (doubt < (best.get(place)?.doubt ?? Infinity)) best.set(place, { place, alias, doubt });
   }
 

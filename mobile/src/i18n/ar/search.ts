@@ -12,6 +12,7 @@ export const search: Translation<typeof english, typeof SEARCH_ERRORS> = {
     none: 'لم نجد مكانًا بهذا الاسم',
     noneHint: 'جرّب كتابته بطريقة أخرى، أو اختر أقرب مدينة.',
   },
+  more: 'اعرض المزيد',
   today: 'اليوم',
   tomorrow: 'غدًا',
   nextAvailable: 'أقرب موعد',
@@ -87,7 +88,6 @@ export const search: Translation<typeof english, typeof SEARCH_ERRORS> = {
   nearby: {
     title: 'مدن قريبة',
     about: 'رحلات تبدأ أو تنتهي في حدود {{km}}\u00A0كم مما اخترته.',
-    more: 'اعرض المزيد',
   },
   empty: {
     title: 'لا توجد رحلات بعد',

@@ -8,6 +8,7 @@ export const search = {
     none: 'No place by that name',
     noneHint: 'Try another spelling, or the nearest town.',
   },
+  more: 'Show more',
   today: 'Today',
   tomorrow: 'Tomorrow',
   nextAvailable: 'Next available',
@@ -75,7 +76,6 @@ export const search = {
   nearby: {
     title: 'Nearby towns',
     about: 'These start or end within {{km}}\u00A0km of the places you chose.',
-    more: 'Show more',
   },
   empty: {
     title: 'No trips yet',

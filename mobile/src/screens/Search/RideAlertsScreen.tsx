@@ -1,5 +1,4 @@
 import type { RideAlertView } from '@intercity/api-client';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { removeRideAlert, useRideAlerts } from '../../api/search';
 import { ActionButton } from '../../components/ActionButton';
@@ -14,16 +13,17 @@ import { formatRoute } from '../../i18n/format';
 import type { ScreenProps } from '../../navigation/screenTable';
 import { dateAndSeats } from './days';
 import { toParams } from './results/params';
+import { useOpenResults } from './results/useResults';
 
 const AlertCard = ({ id, ...search }: RideAlertView): ReactNode => {
-  const { navigate } = useNavigation();
+  const openResults = useOpenResults();
   return (
     <Card>
       <MenuRow
         icon="notifications"
         label={formatRoute(search.originPlaceId, search.destPlaceId)}
         detail={dateAndSeats(search)}
-        onPress={() => navigate('TripResults', toParams(search))}
+        onPress={() => openResults(toParams(search))}
       />
       <ActionButton
         compact

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { refreshEverything } from '../../api/queryClient';
 import { Screen } from '../../components/Screen';
@@ -10,10 +9,11 @@ import { RecentSearches } from './home/RecentSearches';
 import { TripShortcuts } from './home/TripShortcuts';
 import { WaitingMenu } from './home/WaitingMenu';
 import { toParams } from './results/params';
+import { useOpenResults } from './results/useResults';
 import { SearchForm } from './SearchForm';
 
 export const TripSearchScreen = (): ReactNode => {
-  const { navigate } = useNavigation();
+  const openResults = useOpenResults();
   const latest = useRecentSearches(({ searches }) => searches[0]);
   return (
     <Screen onRefresh={refreshEverything}>
@@ -22,7 +22,7 @@ export const TripSearchScreen = (): ReactNode => {
         <SearchForm
           key={JSON.stringify(latest)}
           initial={latest}
-          onSearch={(search) => navigate('TripResults', toParams(search))}
+          onSearch={(search) => openResults(toParams(search))}
         />
       </Hero>
       <TripShortcuts />

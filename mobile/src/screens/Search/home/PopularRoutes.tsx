@@ -2,7 +2,6 @@ import { roadKm } from '@intercity/domain/distance';
 import { placeOf } from '@intercity/domain/places';
 import { ifValid } from '@intercity/domain/refusal';
 import { MAIN_ROUTES, type Route } from '@intercity/domain/trip-search';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { usePopularRoutes } from '../../../api/search';
@@ -14,17 +13,15 @@ import { t } from '../../../i18n';
 import { formatPlace } from '../../../i18n/format';
 import { space } from '../../../theme/metrics';
 import { typography } from '../../../theme/typography';
+import { useOpenResults } from '../results/useResults';
 import { RouteRail } from '../RouteRail';
 
 const RouteTile = ({ originPlaceId, destPlaceId }: Route): ReactNode => {
-  const { navigate } = useNavigation();
+  const openResults = useOpenResults();
   // A newer server can know a town that this version of the app does not.
   const km = ifValid(() => Math.round(roadKm(placeOf(originPlaceId), placeOf(destPlaceId))));
   return (
-    <Card
-      onPress={() => navigate('TripResults', { originPlaceId, destPlaceId })}
-      style={styles.tile}
-    >
+    <Card onPress={() => openResults({ originPlaceId, destPlaceId })} style={styles.tile}>
       <Row>
         <RouteRail rowHeight={typography.strong.lineHeight} />
         <Stack gap="none" grow>

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
@@ -10,11 +9,12 @@ import { t } from '../../../i18n';
 import { formatRoute } from '../../../i18n/format';
 import { forgetSearches, type Search, useRecentSearches } from '../../../storage/recentSearches';
 import { toParams } from '../results/params';
+import { useOpenResults } from '../results/useResults';
 import { dateAndSeats } from '../days';
 
 /** Once its day has passed, it opens on the route's next day with trips. */
 const RecentSearch = ({ search }: { search: Search }): ReactNode => {
-  const { navigate } = useNavigation();
+  const openResults = useOpenResults();
   const today = useToday();
   const date = search.date < today ? undefined : search.date;
   return (
@@ -22,7 +22,7 @@ const RecentSearch = ({ search }: { search: Search }): ReactNode => {
       icon="time-outline"
       label={formatRoute(search.originPlaceId, search.destPlaceId)}
       detail={dateAndSeats({ ...search, date })}
-      onPress={() => navigate('TripResults', { ...toParams(search), date })}
+      onPress={() => openResults({ ...toParams(search), date })}
     />
   );
 };

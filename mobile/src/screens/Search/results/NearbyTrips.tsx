@@ -25,7 +25,7 @@ export const NearbyTrips = ({ query, search }: { query: TripPages; search: Searc
         <TripCard key={trip.id} trip={trip} search={search} />
       ))}
       {isOnline && <ErrorCallout error={query.error} onRetry={query.refetch} />}
-      <MoreButton query={query} label={t('search.nearby.more')} />
+      <MoreButton query={query} label={t('search.more')} />
     </>
   );
 };

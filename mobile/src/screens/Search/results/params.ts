@@ -23,7 +23,7 @@ export interface Filters {
   wishes: TripWish[];
 }
 
-interface Asked extends Route {
+export interface Asked extends Route {
   date?: CalendarDate;
   seats: number;
   sort: TripSort;

@@ -1,15 +1,19 @@
-import type { TripDay } from '@intercity/api-client';
+import type { Input, TripDay } from '@intercity/api-client';
+import { cairoDate } from '@intercity/domain/cairo-time';
 import { addDays, type CalendarDate, datesIn } from '@intercity/domain/calendar';
 import type { TripSort } from '@intercity/domain/trip-search';
+import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue, useEffect, useMemo } from 'react';
 import { forgetOldResults, useTripDays, useTripSearch } from '../../../api/search';
 import { useToday } from '../../../hooks/useNow';
 import type { ScreenProps } from '../../../navigation/screenTable';
 import { rememberSearch, type Search } from '../../../storage/recentSearches';
-import { type Filters, readParams } from './params';
+import { type Asked, type Filters, readParams, type ResultsParams } from './params';
 
 const DAYS_EITHER_SIDE = 2;
 const NEARBY_AT_ONCE = 5;
+
+type DaysQuery = Input<'listTripDays'>['query'];
 
 export type TripPages = ReturnType<typeof useTripSearch>;
 
@@ -25,21 +29,55 @@ interface Results {
   nearby: TripPages;
 }
 
+function criteriaOf({
+  originPlaceId,
+  destPlaceId,
+  seats,
+  filters,
+}: Asked): Omit<DaysQuery, 'date'> {
+  return {
+    originPlaceId,
+    destPlaceId,
+    seats,
+    ...filters,
+    wishes: filters.wishes.join() || undefined,
+  };
+}
+
+function daysQuery(asked: Asked, today: CalendarDate): DaysQuery {
+  const earlierDate = addDays(asked.date ?? today, -DAYS_EITHER_SIDE);
+  return { ...criteriaOf(asked), date: earlierDate < today ? today : earlierDate };
+}
+
+function tripsQuery(asked: Asked, date: CalendarDate): Input<'searchTrips'>['query'] {
+  return { ...criteriaOf(asked), date, sort: asked.sort };
+}
+
+/** The requests leave first, so that the server works while a slow phone draws the screen. */
+export function useOpenResults(): (params: ResultsParams) => void {
+  const { navigate } = useNavigation();
+  return (params) => {
+    const today = cairoDate(new Date());
+    const asked = readParams(params, today);
+    if (asked.date) useTripSearch.prefetch({ query: tripsQuery(asked, asked.date) });
+    useTripDays.prefetch({ query: daysQuery(asked, today) });
+    setTimeout(() => navigate('TripResults', params));
+  };
+}
+
 /** The address holds the whole search, so that reloading or sharing it shows the same list. */
 export function useResults({ route, navigation }: ScreenProps<'TripResults'>): Results {
   const today = useToday();
-  const { date: askedDate, sort, filters, ...wanted } = readParams(route.params, today);
-  const { originPlaceId, destPlaceId, seats } = wanted;
-  const criteria = { ...wanted, ...filters, wishes: filters.wishes.join() || undefined };
+  const asked = readParams(route.params, today);
+  const { originPlaceId, destPlaceId, date: askedDate, seats, sort, filters } = asked;
 
-  const earlierDate = addDays(askedDate ?? today, -DAYS_EITHER_SIDE);
-  const startDate = earlierDate < today ? today : earlierDate;
-  const outlook = useTripDays({ query: { ...criteria, date: startDate } });
+  const strip = daysQuery(asked, today);
+  const outlook = useTripDays({ query: strip });
   const days = outlook.data?.items ?? [];
   const date = askedDate ?? days.find((day) => day.trips > 0)?.date ?? today;
   const isDateKnown = askedDate !== undefined || !outlook.isFetching;
 
-  const query = { ...criteria, date, sort };
+  const query = tripsQuery(asked, date);
   const trips = useTripSearch({ query }, { enabled: isDateKnown });
   const nearby = useTripSearch(
     { query: { ...query, nearby: true, limit: NEARBY_AT_ONCE } },
@@ -62,6 +100,9 @@ export function useResults({ route, navigation }: ScreenProps<'TripResults'>): R
     forgetOldResults();
   }, [isShowingTrips, search]);
 
-  const dates = datesIn({ startDate, endDate: addDays(startDate, 2 * DAYS_EITHER_SIDE) });
+  const dates = datesIn({
+    startDate: strip.date,
+    endDate: addDays(strip.date, 2 * DAYS_EITHER_SIDE),
+  });
   return { search, sort, filters, dates, days, trips, nearby };
 }
