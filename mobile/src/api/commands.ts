@@ -55,8 +55,8 @@ export function command<Name extends CallName>(
       await refreshEverything();
       return answer;
     } catch (error) {
-      // A refusal often means that the screen was out of date.
-      if (isRefusal(error)) void refreshEverything();
+      // A refusal often means that the screen was out of date, and a lost answer may hide a change.
+      void refreshEverything();
       throw error;
     }
   };
