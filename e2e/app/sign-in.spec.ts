@@ -12,6 +12,8 @@ test('check 1: a new number signs in to an empty wallet and no trips', async ({ 
   await phone.tap(t('common.signIn.sendCode'));
   await phone.sees(/010\s0123\s4567/);
   await phone.review('code');
+  // The app may be closed while its owner reads the message.
+  await phone.page.reload();
   await phone.fill(t('common.signIn.code'), await server.codeSentTo('+201001234567'));
   await phone.fill(t('common.signIn.name'), 'منى حسن');
   await phone.review('name');

@@ -1,5 +1,6 @@
 import type { Account } from '@intercity/api-client';
 import { createContext, useContext } from 'react';
+import { awaitCode } from '../storage/awaitedCode';
 import { endSession, startSession } from '../storage/session';
 import { api } from './client';
 import { command } from './commands';
@@ -21,6 +22,7 @@ export function useMe(): Account {
 
 export async function requestCode(phone: string): Promise<void> {
   await api.call('requestCode', { body: { phone } });
+  awaitCode(phone);
 }
 
 export async function signIn(phone: string, code: string): Promise<void> {

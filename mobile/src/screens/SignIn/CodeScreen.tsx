@@ -2,24 +2,20 @@ import { readSignInCode } from '@intercity/domain/phone';
 import { attempt, Refusal } from '@intercity/domain/refusal';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { requestCode, signIn } from '../../api/account';
-import { ActionButton, SubmitButton } from '../../components/ActionButton';
+import { signIn } from '../../api/account';
+import { SubmitButton } from '../../components/ActionButton';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { TextField } from '../../components/inputs/TextField';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { showToast } from '../../components/Toasts';
 import { useAction } from '../../hooks/useAction';
 import { useForm } from '../../hooks/useForm';
 import { t } from '../../i18n';
+import { type AwaitedCode, stopAwaitingCode } from '../../storage/awaitedCode';
+import { ResendButton } from './ResendButton';
 
-interface CodeScreenProps {
-  phone: string;
-  onChangePhone(): void;
-}
-
-export const CodeScreen = ({ phone, onChangePhone }: CodeScreenProps): ReactNode => {
+export const CodeScreen = ({ phone, sentAt }: AwaitedCode): ReactNode => {
   const form = useForm({ code: '' }, { code: readSignInCode });
   const verify = useAction(() => form.submit((typed) => signIn(phone, typed.code)));
   const code = form.bind('code');
@@ -27,13 +23,9 @@ export const CodeScreen = ({ phone, onChangePhone }: CodeScreenProps): ReactNode
     code.onChange(typed);
     if (!(attempt(() => readSignInCode(typed)) instanceof Refusal)) verify.run();
   };
-  const resend = async (): Promise<void> => {
-    await requestCode(phone);
-    showToast(t('common.signIn.resent'));
-  };
 
   return (
-    <Screen standalone onBack={onChangePhone}>
+    <Screen standalone onBack={stopAwaitingCode}>
       <Text role="heading" variant="title">
         {t('common.signIn.codeTitle')}
       </Text>
@@ -52,8 +44,8 @@ export const CodeScreen = ({ phone, onChangePhone }: CodeScreenProps): ReactNode
         />
         <SubmitButton label={t('common.signIn.verify')} action={verify} />
       </Card>
-      <ActionButton variant="link" label={t('common.signIn.resend')} onPress={resend} />
-      <Button variant="link" label={t('common.signIn.changePhone')} onPress={onChangePhone} />
+      <ResendButton phone={phone} sentAt={sentAt} />
+      <Button variant="link" label={t('common.signIn.changePhone')} onPress={stopAwaitingCode} />
     </Screen>
   );
 };

@@ -1,5 +1,5 @@
-import { readPhone } from '@intercity/domain/phone';
-import { type ReactNode, useState } from 'react';
+import { nationalNumber, readPhone } from '@intercity/domain/phone';
+import type { ReactNode } from 'react';
 import { requestCode } from '../../api/account';
 import { SubmitButton } from '../../components/ActionButton';
 import { Card } from '../../components/Card';
@@ -9,19 +9,15 @@ import { Screen } from '../../components/Screen';
 import { useAction } from '../../hooks/useAction';
 import { useForm } from '../../hooks/useForm';
 import { t } from '../../i18n';
+import { useAwaitedCode } from '../../storage/awaitedCode';
 import { CodeScreen } from './CodeScreen';
 import { Welcome } from './Welcome';
 
 export const SignInScreen = (): ReactNode => {
-  const form = useForm({ phone: '' }, { phone: readPhone });
-  const [sentTo, setSentTo] = useState<string>();
-  const send = useAction(() =>
-    form.submit(async ({ phone }) => {
-      await requestCode(phone);
-      setSentTo(phone);
-    }),
-  );
-  if (sentTo) return <CodeScreen phone={sentTo} onChangePhone={() => setSentTo(undefined)} />;
+  const awaited = useAwaitedCode();
+  const form = useForm({ phone: nationalNumber(awaited?.phone ?? '') }, { phone: readPhone });
+  const send = useAction(() => form.submit(({ phone }) => requestCode(phone)));
+  if (awaited) return <CodeScreen {...awaited} />;
 
   return (
     <Screen standalone>
