@@ -5,6 +5,7 @@ import { useIsOnline } from '../api/socket';
 import { t } from '../i18n';
 import { tints } from '../theme/colors';
 import { space } from '../theme/metrics';
+import { largestScale } from '../theme/typography';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Row, Stack } from './Layout';
@@ -17,6 +18,9 @@ export interface HeaderProps {
   actions?: ReactNode;
   onBack?(): void;
 }
+
+// A header never scrolls away, so it must leave room for the screen.
+const FITTED = { numberOfLines: 2, maxFontSizeMultiplier: largestScale.header };
 
 const OfflineStrip = (): ReactNode => (
   <Row role="status" gap="xs" style={styles.offline}>
@@ -35,11 +39,11 @@ export const Header = ({ title, subtitle, actions, onBack }: HeaderProps): React
       <Row style={[styles.header, { paddingTop: top + space.md }]}>
         {onBack && <IconButton icon="chevron-back" label={t('common.back')} onPress={onBack} />}
         <Stack gap="none" grow>
-          <Text role="heading" variant={onBack ? 'heading' : 'title'} numberOfLines={2}>
+          <Text role="heading" variant={onBack ? 'heading' : 'title'} {...FITTED}>
             {title}
           </Text>
           {subtitle !== undefined && (
-            <Text variant="caption" numberOfLines={2}>
+            <Text variant="caption" {...FITTED}>
               {subtitle}
             </Text>
           )}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors } from '../theme/colors';
 import { radius, space } from '../theme/metrics';
+import { largestScale } from '../theme/typography';
 import { Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -29,7 +30,12 @@ export const Segments = <Value extends string>({
         onPress={() => onChange(option)}
         style={[styles.segment, option === value && styles.selected]}
       >
-        <Text variant="label" tone={option === value ? 'onAccent' : 'muted'} centered>
+        <Text
+          variant="label"
+          tone={option === value ? 'onAccent' : 'muted'}
+          centered
+          maxFontSizeMultiplier={largestScale.tight}
+        >
           {labelOf(option)}
         </Text>
       </Touchable>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { textDirection } from '../i18n/direction';
 import { type Ink, useInk } from '../theme/accent';
-import { type TextVariant, typography } from '../theme/typography';
+import { largestScale, type TextVariant, typography } from '../theme/typography';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -23,7 +23,7 @@ export const Text = ({
   const ink = useInk(tone ?? (variant === 'caption' ? 'muted' : 'plain'));
   return (
     <NativeText
-      maxFontSizeMultiplier={1.6}
+      maxFontSizeMultiplier={largestScale.content}
       style={[
         styles.text,
         styles[variant],

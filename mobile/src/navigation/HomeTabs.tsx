@@ -16,6 +16,7 @@ import { WalletScreen } from '../screens/Wallet/WalletScreen';
 import { Accent } from '../theme/accent';
 import { colors } from '../theme/colors';
 import { space } from '../theme/metrics';
+import { largestScale } from '../theme/typography';
 import type { TabRoutes } from './routes';
 import { SCREENS } from './screens';
 import { ScreenScope } from './ScreenScope';
@@ -52,7 +53,12 @@ const TabBar = ({ state, navigation, insets }: BottomTabBarProps): ReactNode => 
             style={styles.tab}
           >
             <Icon name={isSelected ? icon : `${icon}-outline`} size={22} tone={tone} />
-            <Text variant="label" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.15}>
+            <Text
+              variant="label"
+              tone={tone}
+              numberOfLines={1}
+              maxFontSizeMultiplier={largestScale.tight}
+            >
               {t(`common.tabs.${name}`)}
             </Text>
           </Touchable>

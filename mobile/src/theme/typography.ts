@@ -21,4 +21,7 @@ export const typography = {
   caption: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 22 },
 } as const;
 
+/** How far a phone's large-text setting may enlarge text, by the room that it has. */
+export const largestScale = { content: 1.6, header: 1.25, tight: 1.15 } as const;
+
 export type TextVariant = keyof typeof typography;

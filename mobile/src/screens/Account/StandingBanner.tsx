@@ -10,6 +10,7 @@ import { Touchable } from '../../components/Touchable';
 import { t } from '../../i18n';
 import { useTint } from '../../theme/accent';
 import { radius, space } from '../../theme/metrics';
+import { largestScale } from '../../theme/typography';
 import { SupportRow } from './SupportRow';
 import { STAGE_LOOKS, useIdentityStage } from './verification/useIdentityStage';
 
@@ -38,7 +39,7 @@ export const StandingBanner = (): ReactNode => {
     >
       <Row>
         <Icon name={icon} tone={tone} />
-        <Text variant="label" tone={tone} grow>
+        <Text variant="label" tone={tone} grow maxFontSizeMultiplier={largestScale.header}>
           {t(`account.banner.${stage}`)}
         </Text>
         <Icon name="chevron-forward" size={16} tone={tone} />

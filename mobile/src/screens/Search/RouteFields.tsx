@@ -9,7 +9,7 @@ import { Touchable } from '../../components/Touchable';
 import { t } from '../../i18n';
 import { formatPlace } from '../../i18n/format';
 import { space } from '../../theme/metrics';
-import { RouteRail } from './RouteRail';
+import { RouteEnd } from './RouteEnd';
 
 const ROW_HEIGHT = 50;
 
@@ -24,35 +24,31 @@ export const RouteFields = ({ route, error, onChoose, onChange }: RouteFieldsPro
   const fieldFor = (end: keyof Route): ReactNode => {
     const [label, name] = [t(`search.form.${end}.label`), route[end] && formatPlace(route[end])];
     return (
-      <Touchable
-        aria-label={name ? `${label}: ${name}` : label}
-        onPress={() => onChoose(end)}
-        style={styles.end}
-      >
-        <Row>
-          <Text variant="caption" style={styles.label}>
-            {label}
-          </Text>
-          <Text
-            variant={name ? 'heading' : 'body'}
-            tone={name ? 'plain' : 'muted'}
-            numberOfLines={1}
-            grow
-          >
-            {name || t(`search.form.${end}.question`)}
-          </Text>
-        </Row>
-      </Touchable>
+      <RouteEnd end={end} lineHeight={ROW_HEIGHT}>
+        <Touchable
+          aria-label={name ? `${label}: ${name}` : label}
+          onPress={() => onChoose(end)}
+          style={styles.end}
+        >
+          <Row>
+            <Text variant="caption" style={styles.label}>
+              {label}
+            </Text>
+            <Text variant={name ? 'heading' : 'body'} tone={name ? 'plain' : 'muted'} grow>
+              {name || t(`search.form.${end}.question`)}
+            </Text>
+          </Row>
+        </Touchable>
+        {end === 'originPlaceId' && <Divider />}
+      </RouteEnd>
     );
   };
 
   return (
     <Field error={error}>
       <View style={[boxStyles.box, styles.box, error !== undefined && boxStyles.invalid]}>
-        <RouteRail rowHeight={ROW_HEIGHT} />
         <Stack gap="none" grow>
           {fieldFor('originPlaceId')}
-          <Divider />
           {fieldFor('destPlaceId')}
         </Stack>
         <IconButton

@@ -1,6 +1,5 @@
 import { SEATS } from '@intercity/domain/limits';
-import { refusalOf } from '@intercity/domain/refusal';
-import { assertSearchable, type Route } from '@intercity/domain/trip-search';
+import type { Route } from '@intercity/domain/trip-search';
 import { type ReactNode, useState } from 'react';
 import { Button } from '../../components/Button';
 import { ChoiceField } from '../../components/inputs/ChoiceField';
@@ -13,6 +12,7 @@ import { t } from '../../i18n';
 import { problemText } from '../../i18n/problems';
 import type { Search } from '../../storage/recentSearches';
 import { RouteFields } from './RouteFields';
+import { routeRefusal } from './routeRefusal';
 
 const BLANK: Search = { originPlaceId: '', destPlaceId: '', date: '', seats: SEATS.min };
 const SEAT_COUNTS = Array.from({ length: SEATS.max }, (_, index) => index + 1);
@@ -27,7 +27,7 @@ export const SearchForm = ({ initial = BLANK, onSearch }: SearchFormProps): Reac
   const [draft, setDraft] = useState(initial);
   const [choosing, setChoosing] = useState<keyof Route | 'seats'>();
   const search = { ...draft, date: draft.date < today ? today : draft.date };
-  const refusal = search.originPlaceId && refusalOf(() => assertSearchable(search));
+  const refusal = routeRefusal(search);
 
   const change = (changes: Partial<Search>): void => {
     setDraft({ ...draft, ...changes });

@@ -1,7 +1,7 @@
-import { refusalOf } from '@intercity/domain/refusal';
-import { assertSearchable, TRIP_SORTS } from '@intercity/domain/trip-search';
+import { TRIP_SORTS } from '@intercity/domain/trip-search';
 import { type ReactNode, useState } from 'react';
 import { itemsOf } from '../../api/queries';
+import { refreshEverything } from '../../api/queryClient';
 import { IconButton } from '../../components/IconButton';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
@@ -26,13 +26,14 @@ import {
 } from './results/params';
 import { TripCard } from './results/TripCard';
 import { useResults } from './results/useResults';
+import { routeRefusal } from './routeRefusal';
 import { SearchForm } from './SearchForm';
 
 export const TripResultsScreen = (screen: ScreenProps<'TripResults'>): ReactNode => {
   const { search, sort, filters, dates, days, trips, nearby } = useResults(screen);
   // A link with a mistyped town opens the form that mends it.
   const [sheet, setSheet] = useState<'search' | 'filters' | undefined>(
-    () => refusalOf(() => assertSearchable(search)) && 'search',
+    () => routeRefusal(search) && 'search',
   );
   const filterCount = countFilters(filters);
   const hasTrips = itemsOf(trips.data).length > 0;
@@ -73,6 +74,7 @@ export const TripResultsScreen = (screen: ScreenProps<'TripResults'>): ReactNode
     >
       <PagedList
         query={trips}
+        onRefresh={refreshEverything}
         firstRows={3}
         renderItem={(trip) => <TripCard trip={trip} search={search} />}
         header={

@@ -3,7 +3,6 @@ import { refreshEverything } from '../../api/queryClient';
 import { Screen } from '../../components/Screen';
 import { useRecentSearches } from '../../storage/recentSearches';
 import { Hero } from './home/Hero';
-import { NextTrip } from './home/NextTrip';
 import { PopularRoutes } from './home/PopularRoutes';
 import { RecentSearches } from './home/RecentSearches';
 import { TripShortcuts } from './home/TripShortcuts';
@@ -17,7 +16,6 @@ export const TripSearchScreen = (): ReactNode => {
   const latest = useRecentSearches(({ searches }) => searches[0]);
   return (
     <Screen onRefresh={refreshEverything}>
-      <NextTrip />
       <Hero>
         <SearchForm
           key={JSON.stringify(latest)}

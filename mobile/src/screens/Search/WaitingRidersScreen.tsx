@@ -15,17 +15,17 @@ import { PostRouteButton } from './PostRouteButton';
 
 const DemandCard = ({ demand }: { demand: RouteDemandView }): ReactNode => (
   <Card>
-    <Row align="flex-start">
-      <Stack gap="none" grow>
-        <Text variant="heading">{formatRoute(demand.originPlaceId, demand.destPlaceId)}</Text>
+    <Stack gap="xs">
+      <Text variant="heading">{formatRoute(demand.originPlaceId, demand.destPlaceId)}</Text>
+      <Row wrap spread>
         <Text variant="caption">{dateAndSeats(demand)}</Text>
-      </Stack>
-      <Pill
-        tone="success"
-        icon="people"
-        label={t('search.demand.people', { count: demand.people })}
-      />
-    </Row>
+        <Pill
+          tone="success"
+          icon="people"
+          label={t('search.demand.people', { count: demand.people })}
+        />
+      </Row>
+    </Stack>
     <PostRouteButton compact route={demand} date={demand.date} />
   </Card>
 );

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Row, Stack } from '../../components/Layout';
+import { Skyline } from '../../components/Skyline';
 import { Text } from '../../components/Text';
 import { t } from '../../i18n';
 import { Accent } from '../../theme/accent';
-import { space } from '../../theme/metrics';
+import { radius, space } from '../../theme/metrics';
 
 const PITCH = [
   ['trips', 'people'],
@@ -16,9 +17,9 @@ const PITCH = [
 export const Welcome = (): ReactNode => (
   <Stack gap="sm" style={styles.welcome}>
     <Accent value="trips">
-      <Text variant="heading" tone="accent">
-        {t('common.appName')}
-      </Text>
+      <View style={styles.picture}>
+        <Skyline headline={t('common.appName')} />
+      </View>
     </Accent>
     <Text role="heading" variant="title">
       {t('common.signIn.headline')}
@@ -36,4 +37,7 @@ export const Welcome = (): ReactNode => (
   </Stack>
 );
 
-const styles = StyleSheet.create({ welcome: { paddingVertical: space.md } });
+const styles = StyleSheet.create({
+  welcome: { paddingBottom: space.xs },
+  picture: { borderRadius: radius.card, overflow: 'hidden' },
+});

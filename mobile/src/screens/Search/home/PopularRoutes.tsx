@@ -12,26 +12,28 @@ import { Text } from '../../../components/Text';
 import { t } from '../../../i18n';
 import { formatPlace } from '../../../i18n/format';
 import { space } from '../../../theme/metrics';
-import { typography } from '../../../theme/typography';
+import { largestScale, typography } from '../../../theme/typography';
 import { useOpenResults } from '../results/useResults';
-import { RouteRail } from '../RouteRail';
+import { RouteEnd } from '../RouteEnd';
+
+const ENDS = ['originPlaceId', 'destPlaceId'] as const;
 
 const RouteTile = ({ originPlaceId, destPlaceId }: Route): ReactNode => {
   const openResults = useOpenResults();
+  const route = { originPlaceId, destPlaceId };
   // A newer server can know a town that this version of the app does not.
   const km = ifValid(() => Math.round(roadKm(placeOf(originPlaceId), placeOf(destPlaceId))));
   return (
-    <Card onPress={() => openResults({ originPlaceId, destPlaceId })} style={styles.tile}>
-      <Row>
-        <RouteRail rowHeight={typography.strong.lineHeight} />
-        <Stack gap="none" grow>
-          {[originPlaceId, destPlaceId].map((placeId) => (
-            <Text key={placeId} variant="strong" numberOfLines={1}>
-              {formatPlace(placeId)}
+    <Card onPress={() => openResults(route)} style={styles.tile}>
+      <Stack gap="none">
+        {ENDS.map((end) => (
+          <RouteEnd key={end} end={end} lineHeight={typography.strong.lineHeight}>
+            <Text variant="strong" maxFontSizeMultiplier={largestScale.tight}>
+              {formatPlace(route[end])}
             </Text>
-          ))}
-        </Stack>
-      </Row>
+          </RouteEnd>
+        ))}
+      </Stack>
       {km !== undefined && <Text variant="caption">{t('search.home.aboutKm', { km })}</Text>}
     </Card>
   );
@@ -53,5 +55,11 @@ export const PopularRoutes = (): ReactNode => {
 
 const styles = StyleSheet.create({
   section: { paddingTop: space.sm },
-  tile: { flexGrow: 1, flexBasis: '40%', gap: space.xs, paddingVertical: space.md },
+  tile: {
+    flexGrow: 1,
+    flexBasis: '40%',
+    justifyContent: 'space-between',
+    gap: space.xs,
+    padding: space.md,
+  },
 });

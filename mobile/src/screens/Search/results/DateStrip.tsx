@@ -12,6 +12,7 @@ import { formatDate, formatDateParts, formatPounds } from '../../../i18n/format'
 import { useTint } from '../../../theme/accent';
 import { colors } from '../../../theme/colors';
 import { radius, space } from '../../../theme/metrics';
+import { largestScale } from '../../../theme/typography';
 import { nearDayName } from '../days';
 
 // Five days share the width of a small phone.
@@ -19,10 +20,13 @@ const FITTED = {
   centered: true,
   numberOfLines: 1,
   adjustsFontSizeToFit: true,
-  maxFontSizeMultiplier: 1.15,
+  maxFontSizeMultiplier: largestScale.tight,
 };
 /** Keeps a line's height while its text is on the way. */
 const BLANK = '\u00A0';
+
+const priceOf = ({ lowestPrice }: TripDay): string =>
+  lowestPrice ? formatPounds(lowestPrice) : '–';
 
 function countOf({ trips }: TripDay): string {
   if (trips === 0) return t('search.days.none');
@@ -76,7 +80,7 @@ export const DateStrip = ({ dates, days, value, onChange }: DateStripProps): Rea
               tone={day?.lowestPrice ? 'accent' : 'muted'}
               style={styles.small}
             >
-              {day?.lowestPrice ? formatPounds(day.lowestPrice) : '–'}
+              {day ? priceOf(day) : BLANK}
             </Text>
             <Text {...FITTED} variant="caption" style={styles.small}>
               {day ? countOf(day) : BLANK}

@@ -21,7 +21,9 @@ import {
 } from '../../../i18n/format';
 import type { Search } from '../../../storage/recentSearches';
 import { typography } from '../../../theme/typography';
-import { RouteRail } from '../RouteRail';
+import { RouteEnd } from '../RouteEnd';
+
+const { lineHeight } = typography.heading;
 
 interface TripCardProps {
   trip: TripMatch;
@@ -78,9 +80,8 @@ export const TripCard = memo(function TripCard({ trip, search }: TripCardProps):
 
   return (
     <Card onPress={open}>
-      <Row align="flex-start">
-        <RouteRail rowHeight={typography.heading.lineHeight} />
-        <Stack gap="none" grow>
+      <Stack gap="none">
+        <RouteEnd end="originPlaceId" lineHeight={lineHeight}>
           <Row align="flex-start">
             <Stack grow>
               <StopLine at={departAt} placeId={fromPlaceId} />
@@ -97,13 +98,15 @@ export const TripCard = memo(function TripCard({ trip, search }: TripCardProps):
               {t(trip.sharedCost === null ? 'search.card.perSeat' : 'search.card.perSeatAtMost')}
             </Text>
           </Row>
+        </RouteEnd>
+        <RouteEnd end="destPlaceId" lineHeight={lineHeight}>
           <StopLine
             at={arriveAt}
             placeId={toPlaceId}
             note={isOnLaterDay ? formatDate(arriveAt) : formatDuration(minutes)}
           />
-        </Stack>
-      </Row>
+        </RouteEnd>
+      </Stack>
       <Divider />
       <PersonRow person={trip.driver} />
       <Highlights trip={trip} search={search} />
