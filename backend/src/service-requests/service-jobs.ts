@@ -80,12 +80,10 @@ export class ServiceJobs {
     });
   }
 
-  /** An operator's refund. Tells whether the money was still held; if so, the job ends. */
-  async refundFromHold(id: string, refund: Piastres): Promise<boolean> {
-    const job = await this.db.lock(ServiceRequest, id);
-    if (!isActiveJob(job)) return false;
+  /** An operator's refund of money that is still held, which ends the job. */
+  async refundFromHold(id: string, refund: Piastres): Promise<void> {
+    const job = await this.stillActive(await this.db.lock(ServiceRequest, id));
     await (refund < toPiastres(job.price) ? this.pay(job, refund) : this.refund(job));
-    return true;
   }
 
   /** Locks a request, and ends it if it is due, so that a late sweep gives nobody more time. */

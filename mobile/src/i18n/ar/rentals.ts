@@ -10,6 +10,8 @@ export const rentals: Translation<typeof english, typeof RENTALS_ERRORS> = {
   dispute: 'اعترض',
   viewCar: 'تفاصيل السيارة',
   rentAgain: 'استأجرها مرة أخرى',
+  newRequest: 'طلب على سيارتك ينتظر ردّك',
+  alreadyYours: 'افتح حجزك في {{days}}',
   timeLeft: 'باقي {{time}}',
   carDelayed: 'السيارة متأخرة عند المستأجر السابق. تابعا معًا في المحادثة.',
   resolution: 'قرار فريقنا',
@@ -20,7 +22,6 @@ export const rentals: Translation<typeof english, typeof RENTALS_ERRORS> = {
     current: 'الحالية',
     past: 'السابقة',
     car: 'السيارة',
-    allCars: 'كل السيارات',
     none: { current: 'لا توجد إيجارات الآن', past: 'لا توجد إيجارات سابقة' },
     groups: {
       requested: 'الطلبات',
@@ -71,10 +72,11 @@ export const rentals: Translation<typeof english, typeof RENTALS_ERRORS> = {
       action: 'أرسل الطلب',
       hint: 'يردّ المالك خلال $t(rules.answerWindow)، وإلا يعود إليك المبلغ.',
     },
-    freeCancellation: 'الإلغاء مجاني حتى {{until, moment}}، وبعدها تسترد {{percent}}% من الإيجار.',
-    lateCancellation:
-      'الاستلام خلال $t(rules.freeCancellation)، فإذا ألغيت بعد التأكيد تسترد {{percent}}% من الإيجار.',
     verifyLicence: 'وثّق رخصتك لتحجز فورًا',
+  },
+  cancelling: {
+    free: 'الإلغاء مجاني حتى {{until, moment}}، وبعدها تسترد {{percent}}% من الإيجار.',
+    late: 'الاستلام خلال $t(rules.freeCancellation)، فإذا ألغيت بعد التأكيد تسترد {{percent}}% من الإيجار.',
   },
   answer: {
     accept: 'اقبل',

@@ -50,10 +50,10 @@ export const services: Translation<typeof english, typeof SERVICES_ERRORS> = {
     choose: 'اختر هذا العرض',
     accept: 'اقبل العرض',
     terms: 'يبقى المبلغ معلّقًا حتى يتم النقل.',
-    cancelling: {
-      free: 'الإلغاء مجاني حتى {{until, moment}}، وبعدها تسترد {{percent}}% منه.',
-      late: 'فات موعد الإلغاء المجاني، فإذا قبلت العرض ثم ألغيت تسترد {{percent}}% منه.',
-    },
+  },
+  cancelling: {
+    free: 'الإلغاء مجاني حتى {{until, moment}}، وبعدها تسترد {{percent}}% منه.',
+    late: 'فات موعد الإلغاء المجاني، فإذا قبلت العرض ثم ألغيت تسترد {{percent}}% منه.',
   },
   myOffer: {
     sent: 'عرضك بسعر {{price, pounds}} في انتظار الرد.',
@@ -76,7 +76,7 @@ export const services: Translation<typeof english, typeof SERVICES_ERRORS> = {
     requester: {
       label: 'أكّد التوصيل وادفع',
       title: 'هل تم النقل؟',
-      message: 'سيُدفع الآن المبلغ المحجوز، وهو {{price, pounds}}.',
+      message: 'سيُدفع الآن المبلغ المعلّق، وهو {{price, pounds}}.',
     },
     driver: {
       label: 'أكّد التوصيل',

@@ -112,7 +112,6 @@ export const wallet: Translation<typeof english, typeof WALLET_ERRORS> = {
     queued: 'سيحوّل فريقنا المبلغ ونخبرك فور إرساله.',
     returned: 'عاد المبلغ إلى محفظتك.',
     paidAt: 'تاريخ التحويل',
-    finishClosing: 'أكمل حذف حسابي',
   },
   notices: {
     transfer_confirmed: 'وصل تحويلك، وأضفنا {{amount, money}} إلى محفظتك.',

@@ -7,6 +7,8 @@ export const rentals = {
   dispute: 'Dispute',
   viewCar: 'See the car',
   rentAgain: 'Rent this car again',
+  newRequest: 'A request for your car',
+  alreadyYours: 'Open your booking for {{days}}',
   timeLeft: '{{time}} left',
   carDelayed: 'This car is late from the rental before. Keep in touch in the chat.',
   resolution: 'Our team’s decision',
@@ -17,7 +19,6 @@ export const rentals = {
     current: 'Current',
     past: 'Past',
     car: 'Car',
-    allCars: 'All cars',
     none: { current: 'No rentals right now', past: 'No past rentals' },
     groups: {
       requested: 'Requests',
@@ -64,11 +65,11 @@ export const rentals = {
       action: 'Send request',
       hint: 'The owner answers within $t(rules.answerWindow), or your money is released.',
     },
-    freeCancellation:
-      'Cancel free until {{until, moment}}; after that, {{percent}}% of the rent comes back.',
-    lateCancellation:
-      'Pickup is within $t(rules.freeCancellation), so cancelling once it is confirmed returns {{percent}}% of the rent.',
     verifyLicence: 'Verify your licence to book instantly',
+  },
+  cancelling: {
+    free: 'Cancel free until {{until, moment}}; after that, {{percent}}% of the rent comes back.',
+    late: 'Pickup is within $t(rules.freeCancellation), so cancelling once it is confirmed returns {{percent}}% of the rent.',
   },
   answer: {
     accept: 'Accept',

@@ -42,10 +42,10 @@ export const services = {
     choose: 'Choose this offer',
     accept: 'Accept offer',
     terms: 'The price is held until the job is done.',
-    cancelling: {
-      free: 'Cancel free until {{until, moment}}; after that, {{percent}}% comes back.',
-      late: 'Free cancellation has ended: if you accept and then cancel, {{percent}}% comes back.',
-    },
+  },
+  cancelling: {
+    free: 'Cancel free until {{until, moment}}; after that, {{percent}}% comes back.',
+    late: 'Free cancellation has ended: if you accept and then cancel, {{percent}}% comes back.',
   },
   myOffer: {
     sent: 'Your offer of {{price, pounds}} is waiting for an answer.',

@@ -109,7 +109,6 @@ export const wallet = {
     queued: 'Our team will send it and tell you when it is done.',
     returned: 'The amount is back in your wallet.',
     paidAt: 'Paid on',
-    finishClosing: 'Finish deleting my account',
   },
   notices: {
     transfer_confirmed: 'Your transfer arrived: {{amount, money}} is in your wallet.',

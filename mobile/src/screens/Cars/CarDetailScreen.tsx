@@ -1,17 +1,20 @@
 import type { Account, CarDetails } from '@intercity/api-client';
-import type { DateRange } from '@intercity/domain/calendar';
+import { type DateRange, rangesOverlap } from '@intercity/domain/calendar';
 import { assertDaysFree } from '@intercity/domain/car-calendar';
 import { Refusal, refusalOf } from '@intercity/domain/refusal';
 import { assertMayRent, assertRentalPeriod, quoteRental } from '@intercity/domain/rental-terms';
 import { type ReactNode, useRef, useState } from 'react';
 import { useMe } from '../../api/account';
 import { useCar } from '../../api/cars';
+import { useCurrentRentals } from '../../api/rentals';
+import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Facts } from '../../components/Fact';
 import { Loaded } from '../../components/Loaded';
 import { PersonLink } from '../../components/PersonLink';
 import { Screen } from '../../components/Screen';
 import { t } from '../../i18n';
+import { formatDateRange } from '../../i18n/format';
 import { priceLines } from '../../i18n/rentalLines';
 import type { ScreenProps } from '../../navigation/screenTable';
 import { CarReviews } from '../Ratings/Reviews';
@@ -45,24 +48,40 @@ export const CarDetailScreen = ({ route, navigation }: ScreenProps<'CarDetail'>)
   const [isBooking, setBooking] = useState(false);
 
   const obstacle = query.data && obstacleTo(query.data, me, range);
+  const booked = useCurrentRentals('renter', true).items.find(
+    (rental) => rental.carId === carId && !rental.endedAt && range && rangesOverlap(rental, range),
+  );
   const isUnavailable =
-    obstacle?.code === 'CAR_DATES_OVERLAP' || obstacle?.code === 'CAR_NOT_LISTED';
+    !booked && (obstacle?.code === 'CAR_DATES_OVERLAP' || obstacle?.code === 'CAR_NOT_LISTED');
   const chooseRange = (chosen?: DateRange): void =>
     navigation.setParams({ startDate: chosen?.startDate, endDate: chosen?.endDate });
-  const bookingBar = query.data && (
-    <BookingBar
-      car={query.data}
-      range={range}
-      onChooseDates={() => days.current?.scrollIntoView()}
-      onBook={() => setBooking(true)}
-    />
-  );
+
+  const footerFor = (car: CarDetails): ReactNode => {
+    if (booked) {
+      return (
+        <Button
+          icon="key"
+          label={t('rentals.alreadyYours', { days: formatDateRange(booked) })}
+          onPress={() => navigation.navigate('Rental', { rentalId: booked.id })}
+        />
+      );
+    }
+    if (obstacle) return <ObstacleNotice obstacle={obstacle} />;
+    return (
+      <BookingBar
+        car={car}
+        range={range}
+        onChooseDates={() => days.current?.scrollIntoView()}
+        onBook={() => setBooking(true)}
+      />
+    );
+  };
 
   return (
     <Screen
       title={t('cars.detail.title')}
       onRefresh={query.refetch}
-      footer={obstacle ? <ObstacleNotice obstacle={obstacle} /> : bookingBar}
+      footer={query.data && footerFor(query.data)}
     >
       <Loaded query={query}>
         {(car) => (

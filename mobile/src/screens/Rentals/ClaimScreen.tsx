@@ -20,13 +20,13 @@ import { TextField } from '../../components/inputs/TextField';
 import { Toggle } from '../../components/inputs/Toggle';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { discardDraft, draftOr, useDraft } from '../../hooks/useDraft';
 import { useForm } from '../../hooks/useForm';
 import { t } from '../../i18n';
 import { carName } from '../../i18n/carText';
 import { formatMoney } from '../../i18n/format';
 import { formatKm } from '../../i18n/rentalLines';
 import type { ScreenProps } from '../../navigation/screenTable';
-import { draftOr, useDraft } from './drafts';
 import { EvidenceField } from './EvidenceField';
 import { WithRental } from './WithRental';
 
@@ -52,7 +52,7 @@ const ClaimForm = ({ rental }: { rental: RentalView }): ReactNode => {
     damage: (typed) => readOptionalPounds(typed, DAMAGE_CLAIM_POUNDS),
     note: readConditionNote,
   });
-  const discardDraft = useDraft(draftKey, form.values);
+  useDraft(draftKey, form);
 
   const choices = {
     ...form.values,
@@ -70,7 +70,9 @@ const ClaimForm = ({ rental }: { rental: RentalView }): ReactNode => {
       <ActionButton
         label={t('rentals.claim.send')}
         disabledReason={isUploading ? t('common.photo.wait') : undefined}
-        onPress={() => form.submit((body) => makeClaim({ id, body }).then(discardDraft))}
+        onPress={() =>
+          form.submit((body) => makeClaim({ id, body }).then(() => discardDraft(draftKey)))
+        }
       />
     </>
   );

@@ -1,5 +1,5 @@
 import type { RentalComplaint } from '@intercity/api-client';
-import { REPORT_NOTE_LENGTH } from '@intercity/domain/cases';
+import { type DisputeReason, REPORT_NOTE_LENGTH } from '@intercity/domain/cases';
 import { readText } from '@intercity/domain/input';
 import { type ReactNode, useState } from 'react';
 import { ActionButton } from '../../components/ActionButton';
@@ -7,12 +7,14 @@ import { Button } from '../../components/Button';
 import { TextField } from '../../components/inputs/TextField';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
+import { discardDraft, draftOr, useDraft } from '../../hooks/useDraft';
 import { useForm } from '../../hooks/useForm';
 import { t } from '../../i18n';
 import { EvidenceField } from './EvidenceField';
 
 interface ComplaintButtonProps {
   rentalId: string;
+  reason: DisputeReason;
   label: string;
   onSend(complaint: RentalComplaint): Promise<unknown>;
   grow?: boolean;
@@ -21,6 +23,7 @@ interface ComplaintButtonProps {
 /** Asks what happened, and puts the rental before an operator. */
 export const ComplaintButton = ({
   rentalId,
+  reason,
   label,
   onSend,
   grow,
@@ -28,10 +31,17 @@ export const ComplaintButton = ({
   const [isOpen, setOpen] = useState(false);
   const [isUploading, setUploading] = useState(false);
   const close = (): void => setOpen(false);
-  const form = useForm(
-    { note: '', photoUrls: [] as string[] },
-    { note: (note) => readText(note, REPORT_NOTE_LENGTH) },
-  );
+  const draftKey = `${rentalId}/${reason}`;
+  const form = useForm(draftOr(draftKey, { note: '', photoUrls: [] as string[] }), {
+    note: (note) => readText(note, REPORT_NOTE_LENGTH),
+  });
+  useDraft(draftKey, form);
+  const send = (): Promise<void> =>
+    form.submit(async (complaint) => {
+      await onSend(complaint);
+      discardDraft(draftKey);
+      close();
+    });
   return (
     <>
       <Button grow={grow} variant="secondary" label={label} onPress={() => setOpen(true)} />
@@ -47,7 +57,7 @@ export const ComplaintButton = ({
         <ActionButton
           label={t('rentals.complaint.send')}
           disabledReason={isUploading ? t('common.photo.wait') : undefined}
-          onPress={() => form.submit((complaint) => onSend(complaint).then(close))}
+          onPress={send}
         />
       </Sheet>
     </>

@@ -9,7 +9,6 @@ import {
 } from '@intercity/domain/rental-inspections';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { confirmInspection, disputeInspection } from '../../api/rentals';
 import { ActionRow } from '../../components/ActionRow';
 import { Button } from '../../components/Button';
@@ -35,16 +34,26 @@ import { backToRental, WithRental } from './WithRental';
 
 const STATUS_TONES = { pending: 'warning', confirmed: 'success', disputed: 'danger' } as const;
 
-const Readings = ({ stage, inspection }: StagedInspection): ReactNode => (
-  <Stack gap="sm" style={styles.column}>
+const RecordHeading = ({ stage, inspection: { status } }: StagedInspection): ReactNode => (
+  <>
     <Heading>{t(`rentals.stages.${stage}.name`)}</Heading>
-    <Row>
-      <Pill
-        tone={STATUS_TONES[inspection.status]}
-        label={t(`rentals.condition.statuses.${inspection.status}`)}
-      />
+    <Pill tone={STATUS_TONES[status]} label={t(`rentals.condition.statuses.${status}`)} />
+  </>
+);
+
+const OnlyRecord = (record: StagedInspection): ReactNode => (
+  <Stack grow>
+    <Row spread wrap>
+      <RecordHeading {...record} />
     </Row>
-    {inspectionLines(inspection).map(({ label, value }) => (
+    <Facts lines={inspectionLines(record.inspection)} />
+  </Stack>
+);
+
+const RecordColumn = (record: StagedInspection): ReactNode => (
+  <Stack gap="sm" align="flex-start" grow>
+    <RecordHeading {...record} />
+    {inspectionLines(record.inspection).map(({ label, value }) => (
       <Stack key={label} gap="none" accessible role="group" aria-label={`${label}: ${value}`}>
         <Text variant="caption">{label}</Text>
         <Text variant="label">{value}</Text>
@@ -60,6 +69,7 @@ const SideBySide = ({ rental }: { rental: RentalView }): ReactNode => {
       <EmptyState title={t('rentals.condition.none')} message={t('rentals.condition.noneHint')} />
     );
   }
+  const Readings = records.length === 1 ? OnlyRecord : RecordColumn;
   return (
     <>
       <Card>
@@ -72,7 +82,7 @@ const SideBySide = ({ rental }: { rental: RentalView }): ReactNode => {
       </Card>
       <Row align="flex-start">
         {records.map(({ stage, inspection }) => (
-          <Stack key={stage} gap="sm" style={styles.column}>
+          <Stack key={stage} gap="sm" grow>
             <Text variant="label" tone="muted">
               {t(`rentals.stages.${stage}.photos`)}
             </Text>
@@ -114,6 +124,7 @@ const Verdict = ({
         {mayDo('dispute_inspection', situation) && (
           <ComplaintButton
             rentalId={id}
+            reason={`${stage}_disputed`}
             label={t('rentals.dispute')}
             onSend={(complaint) =>
               disputeInspection({ id, body: { inspectionId, ...complaint } }).then(leave)
@@ -159,7 +170,3 @@ export const ConditionScreen = ({
     </WithRental>
   );
 };
-
-const styles = StyleSheet.create({
-  column: { flex: 1 },
-});

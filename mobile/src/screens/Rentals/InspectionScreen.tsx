@@ -18,12 +18,12 @@ import { TextField } from '../../components/inputs/TextField';
 import { Toggle } from '../../components/inputs/Toggle';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { discardDraft, draftOr, useDraft } from '../../hooks/useDraft';
 import { useForm } from '../../hooks/useForm';
 import { t } from '../../i18n';
 import { carName } from '../../i18n/carText';
 import { formatFuel, formatKm } from '../../i18n/rentalLines';
 import type { ScreenProps } from '../../navigation/screenTable';
-import { draftOr, useDraft } from './drafts';
 import { EvidenceField } from './EvidenceField';
 import type { SituationProps } from './situation';
 import { backToRental, WithRental } from './WithRental';
@@ -57,12 +57,12 @@ const InspectionForm = ({
       licenceSeen: (isSeen) => asksForLicence && readLicenceSeen(isSeen),
     },
   );
-  const discardDraft = useDraft(draftKey, form.values);
+  useDraft(draftKey, form);
 
   const send = (): Promise<void> =>
     form.submit(async (record) => {
       await recordInspection({ id, body: { stage, ...record } });
-      discardDraft();
+      discardDraft(draftKey);
       navigation.dispatch(backToRental(id));
     });
 

@@ -5,10 +5,11 @@ import { useMe } from '../../api/account';
 import { useMyRentals } from '../../api/rentals';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { Chip } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
 import { Heading } from '../../components/Heading';
-import { ChoiceField, Choices } from '../../components/inputs/ChoiceField';
-import { Stack } from '../../components/Layout';
+import { Choices } from '../../components/inputs/ChoiceField';
+import { Row, Stack } from '../../components/Layout';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { Segments } from '../../components/Segments';
@@ -21,30 +22,6 @@ import { RentalCard } from './RentalCard';
 const PERIODS = ['current', 'past'] as const;
 
 type CurrentStatus = Exclude<RentalStatus, 'declined' | 'cancelled'>;
-
-interface CarChoiceProps {
-  carId: string | undefined;
-  onChange(carId: string | undefined): void;
-}
-
-const EarningsByCar = ({ carId, onChange }: CarChoiceProps): ReactNode => {
-  const names = new Map(useEarningsByCar().map((car) => [car.id, carName(car)]));
-  if (names.size === 0) return null;
-  return (
-    <Card>
-      {names.size > 1 && (
-        <ChoiceField
-          label={t('rentals.mine.car')}
-          options={['', ...names.keys()]}
-          labelOf={(id) => names.get(id) ?? t('rentals.mine.allCars')}
-          value={carId ?? ''}
-          onChange={(id) => onChange(id || undefined)}
-        />
-      )}
-      <CarEarnings carId={carId} />
-    </Card>
-  );
-};
 
 const underItsStatus = (rental: RentalView, previous: RentalView | undefined): ReactElement => (
   <Stack gap="sm">
@@ -61,6 +38,8 @@ export const MyRentalsScreen = ({ route, navigation }: ScreenProps<'MyRentals'>)
   const when = route.params?.when === 'past' ? 'past' : 'current';
   const carId = role === 'owner' ? route.params?.carId : undefined;
   const rentals = useMyRentals({ query: { role, when, carId } });
+  const cars = useEarningsByCar();
+  const chosenCar = cars.find(({ id }) => id === carId);
 
   const header = (
     <>
@@ -72,8 +51,10 @@ export const MyRentalsScreen = ({ route, navigation }: ScreenProps<'MyRentals'>)
           onChange={(chosen) => navigation.setParams({ role: chosen })}
         />
       )}
-      {role === 'owner' && (
-        <EarningsByCar carId={carId} onChange={(id) => navigation.setParams({ carId: id })} />
+      {role === 'owner' && cars.some(({ earned, expected }) => earned + expected > 0) && (
+        <Card>
+          <CarEarnings carId={carId} />
+        </Card>
       )}
       <Choices
         label={t('rentals.mine.title')}
@@ -82,6 +63,16 @@ export const MyRentalsScreen = ({ route, navigation }: ScreenProps<'MyRentals'>)
         value={when}
         onChange={(period) => navigation.setParams({ when: period })}
       />
+      {chosenCar && (
+        <Row>
+          <Chip
+            isSelected
+            icon="close"
+            label={carName(chosenCar)}
+            onPress={() => navigation.setParams({ carId: undefined })}
+          />
+        </Row>
+      )}
     </>
   );
   const empty = (

@@ -2,11 +2,6 @@ import type { CarDetails } from '@intercity/api-client';
 import { toInstant } from '@intercity/domain/cairo-time';
 import type { DateRange } from '@intercity/domain/calendar';
 import {
-  freeCancellationUntil,
-  isLateCancellation,
-  LATE_REFUND_PERCENT,
-} from '@intercity/domain/cancellation';
-import {
   booksInstantly,
   pickupMoment,
   quoteRental,
@@ -24,6 +19,7 @@ import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { useNow } from '../../hooks/useNow';
 import { t } from '../../i18n';
+import { cancellationText } from '../../i18n/cancellationText';
 import { carName } from '../../i18n/carText';
 import { planLines, priceLines } from '../../i18n/rentalLines';
 
@@ -32,16 +28,6 @@ interface RentalBookingSheetProps {
   range: DateRange;
   isOpen: boolean;
   onClose(): void;
-}
-
-function cancellationText(pickupAt: Date, now: Date): string {
-  const percent = LATE_REFUND_PERCENT;
-  return isLateCancellation(pickupAt, now)
-    ? t('rentals.book.lateCancellation', { percent })
-    : t('rentals.book.freeCancellation', {
-        percent,
-        until: toInstant(freeCancellationUntil(pickupAt)),
-      });
 }
 
 export const RentalBookingSheet = ({
@@ -69,7 +55,7 @@ export const RentalBookingSheet = ({
     <Sheet title={carName(car)} {...sheet}>
       <Facts lines={planLines(plan)} />
       <Text variant="caption">
-        {t(`rentals.book.${way}.hint`)} {cancellationText(pickupAt, now)}
+        {t(`rentals.book.${way}.hint`)} {cancellationText('rentals', pickupAt, now)}
       </Text>
       <Divider />
       <Facts lines={priceLines(plan)} />

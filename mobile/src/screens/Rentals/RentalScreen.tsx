@@ -1,5 +1,5 @@
 import type { RentalDetails } from '@intercity/api-client';
-import { mayDo } from '@intercity/domain/rental-actions';
+import { mayDo, noShowReportedBy } from '@intercity/domain/rental-actions';
 import {
   isUnderWay,
   otherRole,
@@ -32,7 +32,7 @@ import { LicencePill } from './LicencePill';
 import { CancelButton } from './rental/CancelButton';
 import { ClaimCard } from './rental/ClaimCard';
 import { ExtensionCard } from './rental/ExtensionCard';
-import { mainActionFor } from './rental/mainAction';
+import { mainActionFor, onlyNeedsChat } from './rental/mainAction';
 import { PhaseCard } from './rental/PhaseCard';
 import { ReceiptCard } from './rental/ReceiptCard';
 import { RentalMenu } from './rental/RentalMenu';
@@ -76,6 +76,7 @@ const RentalBody = ({
       {status === 'returned' && !hasOpenClaim && (
         <RatePrompt deal={{ rentalId: id }} person={rental[other]} />
       )}
+      {rental.endedAt && <ReceiptCard situation={situation} />}
       {role === 'renter' && plan}
       <Card title={t(`rentals.roles.${other}`)}>
         <PersonLink person={rental[other]} />
@@ -84,10 +85,11 @@ const RentalBody = ({
             <LicencePill rental={rental} />
           </Row>
         )}
-        {wasAgreed && <ChatButton kind="rental" id={id} />}
+        {wasAgreed && !onlyNeedsChat(situation) && <ChatButton kind="rental" id={id} />}
         {mayDo('report_no_show', situation) && (
           <ComplaintButton
             rentalId={id}
+            reason={noShowReportedBy(role)}
             label={t(`rentals.noShow.${other}`)}
             onSend={(body) => reportRentalNoShow({ id, body })}
           />
@@ -95,7 +97,7 @@ const RentalBody = ({
       </Card>
       {role === 'owner' && plan}
       <RentalMenu situation={situation} />
-      <ReceiptCard situation={situation} />
+      {!rental.endedAt && <ReceiptCard situation={situation} />}
       <Card title={t('rentals.history')}>
         <Timeline steps={history} />
       </Card>

@@ -13,13 +13,17 @@ import { phaseOf, useSituation } from './situation';
 
 const CurrentRental = ({ rental }: { rental: RentalView }): ReactNode => {
   const { navigate } = useNavigation();
-  const { name, tone } = phaseOf(useSituation(rental));
+  const situation = useSituation(rental);
+  const { name, tone } = phaseOf(situation);
+  const isOwner = situation.role === 'owner';
   return (
     <Card tone={tone}>
       <MenuRow
-        icon="key"
+        icon={isOwner ? 'car-sport' : 'key'}
         tone={tone}
-        label={t(`rentals.phases.${name}.title`)}
+        label={t(
+          isOwner && name === 'requested' ? 'rentals.newRequest' : `rentals.phases.${name}.title`,
+        )}
         detail={`${formatDateRange(rental)} · ${isolated(rental.car.model)}`}
         onPress={() => navigate('Rental', { rentalId: rental.id })}
       />

@@ -12,17 +12,25 @@ import { PlaceField } from '../../components/inputs/PlaceField';
 import { PoundsField } from '../../components/inputs/PoundsField';
 import { TextField } from '../../components/inputs/TextField';
 import { Screen } from '../../components/Screen';
+import { discardDraft, draftOr, useDraft } from '../../hooks/useDraft';
 import { useForm } from '../../hooks/useForm';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/screenTable';
+
+const DRAFT = 'serviceRequest';
 
 export const NewServiceRequestScreen = ({
   navigation,
 }: ScreenProps<'NewServiceRequest'>): ReactNode => {
   const tomorrow = firstServiceDate(new Date());
   const form = useForm(
-    { originPlaceId: '', destPlaceId: '', date: tomorrow, description: '', budget: '' },
+    draftOr(DRAFT, {
+      originPlaceId: '',
+      destPlaceId: '',
+      date: tomorrow,
+      description: '',
+      budget: '',
+    }),
     {
       originPlaceId: readFigures,
       destPlaceId: readFigures,
@@ -31,11 +39,11 @@ export const NewServiceRequestScreen = ({
       budget: readServicePrice,
     },
   );
-  const allowLeaving = useLeaveGuard(form.isDirty);
+  useDraft(DRAFT, form);
   const send = (): Promise<void> =>
     form.submit(async (body) => {
       const { id } = await createServiceRequest({ body });
-      allowLeaving();
+      discardDraft(DRAFT);
       navigation.replace('ServiceRequest', { requestId: id });
     });
 

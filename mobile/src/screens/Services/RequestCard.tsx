@@ -7,7 +7,7 @@ import { Row } from '../../components/Layout';
 import { Pill } from '../../components/Pill';
 import { Text } from '../../components/Text';
 import { t } from '../../i18n';
-import { formatDate, formatPounds, formatRoute } from '../../i18n/format';
+import { formatDate, formatPounds, formatRoute, isolated } from '../../i18n/format';
 import type { Tone } from '../../theme/accent';
 
 const TONES: Record<ServiceStatus, Tone> = {
@@ -30,7 +30,9 @@ export const RequestCard = ({ request, onPress, children }: RequestCardProps): R
       price={formatPounds(request.agreedPrice ?? request.budget)}
       priceNote={t(request.agreedPrice ? 'services.offer.price' : 'services.form.budget')}
     />
-    {request.description !== '' && <Text numberOfLines={onPress && 2}>{request.description}</Text>}
+    {request.description !== '' && (
+      <Text numberOfLines={onPress && 2}>{isolated(request.description)}</Text>
+    )}
     <Row wrap>
       <Pill tone={TONES[request.status]} label={t(`services.status.${request.status}`)} />
       {request.offerCount > 0 && (

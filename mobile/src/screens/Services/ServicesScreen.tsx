@@ -1,6 +1,7 @@
 import type { ServiceRequestView } from '@intercity/api-client';
 import { useNavigation } from '@react-navigation/native';
-import { type PropsWithChildren, type ReactNode, useState } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useMe } from '../../api/account';
 import { useMyOffers, useMyServiceRequests, useOpenServiceRequests } from '../../api/services';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -11,6 +12,7 @@ import { Segments } from '../../components/Segments';
 import { Text } from '../../components/Text';
 import { useDriverGate } from '../../hooks/useDriverGate';
 import { t } from '../../i18n';
+import { createAccountStore } from '../../storage/accountStore';
 import { RequestCard } from './RequestCard';
 
 type ListName = 'mine' | 'open' | 'offered';
@@ -64,10 +66,15 @@ const LISTS: Record<ListName, typeof MyRequests> = {
   offered: MyOffers,
 };
 
+// Kept across restarts, since a driver comes back for jobs and not for requests of their own.
+const useLastList = createAccountStore<{ list: ListName }>('servicesList', { list: 'mine' });
+const show = (list: ListName): void => void useLastList.setState({ list });
+
 export const ServicesScreen = (): ReactNode => {
   const navigation = useNavigation();
   const asDriver = useDriverGate();
-  const [shown, show] = useState<ListName>('mine');
+  const last = useLastList().list;
+  const shown = useMe().driverVerified ? last : 'mine';
   const List = LISTS[shown];
   return (
     <Screen

@@ -2,6 +2,7 @@ import type { TopUpView } from '@intercity/api-client';
 import type { ReactNode } from 'react';
 import { abandonTransfer, useTopUp } from '../../api/wallet';
 import { ActionButton } from '../../components/ActionButton';
+import { Button } from '../../components/Button';
 import { Fact } from '../../components/Fact';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
@@ -18,6 +19,9 @@ const TONES = {
   cancelled: 'neutral',
 } as const;
 
+const wentUnpaid = ({ status }: TopUpView): boolean =>
+  status === 'failed' || status === 'cancelled';
+
 const TopUpReceipt = ({ topUp }: { topUp: TopUpView }): ReactNode => {
   const { id, status, reference, transferTo } = topUp;
   return (
@@ -26,9 +30,7 @@ const TopUpReceipt = ({ topUp }: { topUp: TopUpView }): ReactNode => {
         {!transferTo && <Fact label={t('wallet.reference')} value={reference} />}
         <TransferDetails topUp={topUp} />
       </Receipt>
-      {(status === 'failed' || status === 'cancelled') && (
-        <Text tone="muted">{t('wallet.topUp.unchanged')}</Text>
-      )}
+      {wentUnpaid(topUp) && <Text tone="muted">{t('wallet.topUp.unchanged')}</Text>}
       {transferTo && (
         <ActionButton
           variant="secondary"
@@ -46,10 +48,16 @@ const TopUpReceipt = ({ topUp }: { topUp: TopUpView }): ReactNode => {
   );
 };
 
-export const TopUpReceiptScreen = ({ route }: ScreenProps<'TopUpReceipt'>): ReactNode => {
+export const TopUpReceiptScreen = ({
+  route,
+  navigation,
+}: ScreenProps<'TopUpReceipt'>): ReactNode => {
   const topUp = useTopUp({ id: route.params.topUpId });
+  const tryAgain = topUp.data && wentUnpaid(topUp.data) && (
+    <Button icon="add" label={t('wallet.topUp.title')} onPress={() => navigation.popTo('TopUp')} />
+  );
   return (
-    <Screen title={t('wallet.statement.type.topup')} onRefresh={topUp.refetch}>
+    <Screen title={t('wallet.statement.type.topup')} onRefresh={topUp.refetch} footer={tryAgain}>
       <Loaded query={topUp} skeletonCards={1}>
         {(found) => <TopUpReceipt topUp={found} />}
       </Loaded>

@@ -1,8 +1,9 @@
 import type { TopUpView } from '@intercity/api-client';
 import { readPounds } from '@intercity/domain/input';
 import { TOP_UP_POUNDS } from '@intercity/domain/limits';
-import { piastres, pounds, toPiastres } from '@intercity/domain/money';
+import { type Piastres, piastres, pounds, toPiastres } from '@intercity/domain/money';
 import { topUpCovering, topUpsToCover } from '@intercity/domain/top-ups';
+import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { createTopUp, useWallet } from '../../api/wallet';
 import { SubmitButton } from '../../components/ActionButton';
@@ -11,6 +12,7 @@ import { Chip } from '../../components/Chip';
 import { Fact } from '../../components/Fact';
 import { PoundsField } from '../../components/inputs/PoundsField';
 import { Row } from '../../components/Layout';
+import { LoadedScreen } from '../../components/LoadedScreen';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/Toasts';
@@ -19,14 +21,15 @@ import { useForm } from '../../hooks/useForm';
 import { t } from '../../i18n';
 import { formatMoney, formatPounds } from '../../i18n/format';
 import type { ScreenProps } from '../../navigation/screenTable';
+import { AwaitedTransfers } from './topUp/AwaitedTransfers';
 import { PaymentSheet } from './topUp/PaymentSheet';
 
 const USUAL_AMOUNTS = [250, 500, 1000].map(pounds);
 const LIMITS = { min: pounds(TOP_UP_POUNDS.min), max: pounds(TOP_UP_POUNDS.max) };
 
-export const TopUpScreen = ({ route, navigation }: ScreenProps<'TopUp'>): ReactNode => {
-  const wallet = useWallet().data;
-  const missing = piastres(Number(route.params?.needed ?? 0) - (wallet?.balance ?? 0));
+const TopUpForm = ({ balance, needed }: { balance: Piastres; needed: number }): ReactNode => {
+  const navigation = useNavigation();
+  const missing = piastres(needed - balance);
   const form = useForm(
     { amount: missing > 0 ? String(topUpCovering(missing)) : '' },
     { amount: (typed) => toPiastres(readPounds(typed, TOP_UP_POUNDS)) },
@@ -37,7 +40,10 @@ export const TopUpScreen = ({ route, navigation }: ScreenProps<'TopUp'>): ReactN
   const start = useAction(() => form.submit((body) => createTopUp({ body }).then(setTopUp)));
   const finish = (ended: TopUpView): void => {
     setTopUp(ended);
-    if (ended.status === 'pending') return navigation.goBack();
+    if (ended.status === 'pending') {
+      showToast(t('wallet.transfer.wait'));
+      return navigation.goBack();
+    }
     if (ended.status !== 'done') return;
     showToast(t('wallet.topUp.added', { amount: ended.amount }));
     const stillMissing = piastres(missing - ended.amount);
@@ -50,7 +56,8 @@ export const TopUpScreen = ({ route, navigation }: ScreenProps<'TopUp'>): ReactN
       title={t('wallet.topUp.title')}
       footer={<SubmitButton label={t('common.continue')} action={start} />}
     >
-      {wallet && <Fact label={t('wallet.available')} value={formatMoney(wallet.balance)} />}
+      <Fact label={t('wallet.available')} value={formatMoney(balance)} />
+      {topUp?.status !== 'pending' && <AwaitedTransfers />}
       {missing > 0 && <Callout message={t('wallet.topUp.needed', { missing })} />}
       {topUpsToCover(missing) > 1 && (
         <Text tone="muted">
@@ -82,3 +89,9 @@ export const TopUpScreen = ({ route, navigation }: ScreenProps<'TopUp'>): ReactN
     </Screen>
   );
 };
+
+export const TopUpScreen = ({ route }: ScreenProps<'TopUp'>): ReactNode => (
+  <LoadedScreen title={t('wallet.topUp.title')} query={useWallet()} skeletonCards={1}>
+    {({ balance }) => <TopUpForm balance={balance} needed={Number(route.params?.needed ?? 0)} />}
+  </LoadedScreen>
+);

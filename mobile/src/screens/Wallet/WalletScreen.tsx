@@ -1,38 +1,21 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { refreshEverything } from '../../api/queryClient';
-import { useAwaitedTransfers, useTransactions, useWallet } from '../../api/wallet';
-import { Card } from '../../components/Card';
+import { useTransactions, useWallet } from '../../api/wallet';
 import { DayHeading } from '../../components/DayHeading';
 import { EmptyState } from '../../components/EmptyState';
 import { Heading } from '../../components/Heading';
 import { Stack } from '../../components/Layout';
 import { Loaded } from '../../components/Loaded';
-import { MenuRow } from '../../components/MenuRow';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { t } from '../../i18n';
 import { BalanceCard } from './BalanceCard';
+import { AwaitedTransfers } from './topUp/AwaitedTransfers';
 import { TransactionRow } from './TransactionRow';
-
-const AwaitedTransfers = (): ReactNode => {
-  const navigation = useNavigation();
-  return useAwaitedTransfers().data?.items.map(({ id, amount, reference }) => (
-    <Card key={id} tone="warning">
-      <MenuRow
-        icon="time"
-        tone="warning"
-        label={t('wallet.transfer.awaited', { amount })}
-        detail={reference}
-        onPress={() => navigation.navigate('TopUpReceipt', { topUpId: id })}
-      />
-    </Card>
-  ));
-};
 
 const WalletSummary = (): ReactNode => (
   <>
-    <Loaded query={useWallet()} skeletonCards={1}>
+    <Loaded query={{ ...useWallet(), refetch: refreshEverything }} skeletonCards={1}>
       {(wallet) => <BalanceCard {...wallet} />}
     </Loaded>
     <AwaitedTransfers />

@@ -1,7 +1,7 @@
 import { readAmount } from '@intercity/domain/banking';
 import { type Piastres, poundsFigure, toPiastres } from '@intercity/domain/money';
 import { assertWithdrawable, MIN_WITHDRAWAL } from '@intercity/domain/withdrawals';
-import { type ReactNode, useRef } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { requestWithdrawal, useWallet } from '../../api/wallet';
 import { SubmitButton } from '../../components/ActionButton';
 import { Callout } from '../../components/Callout';
@@ -12,6 +12,7 @@ import { Row } from '../../components/Layout';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useAction } from '../../hooks/useAction';
+import { discardDraft, draftOr, useDraft } from '../../hooks/useDraft';
 import { useForm } from '../../hooks/useForm';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { t } from '../../i18n';
@@ -20,6 +21,7 @@ import type { ScreenProps } from '../../navigation/screenTable';
 import { BLANK_PAYOUT, confirmPayout, PAYOUT_READERS } from './withdraw/payoutForm';
 import { PayoutFields } from './withdraw/PayoutFields';
 
+const DRAFT = 'withdrawal';
 const LEAST = toPiastres(MIN_WITHDRAWAL);
 
 export const WithdrawScreen = ({ navigation }: ScreenProps<'Withdraw'>): ReactNode => {
@@ -31,12 +33,15 @@ export const WithdrawScreen = ({ navigation }: ScreenProps<'Withdraw'>): ReactNo
     if (wallet && amount !== sentAmount.current) assertWithdrawable(amount, wallet.balance);
     return amount;
   };
-  const form = useForm(
-    { amount: '', ...BLANK_PAYOUT },
-    { amount: readWithdrawable, ...PAYOUT_READERS },
-  );
+  const form = useForm(draftOr(DRAFT, { amount: '', ...BLANK_PAYOUT }), {
+    amount: readWithdrawable,
+    ...PAYOUT_READERS,
+  });
   const amount = form.bind('amount');
-  const allowLeaving = useLeaveGuard(form.isDirty);
+  const allowLeaving = useLeaveGuard(amount.value !== '' || form.values.accountDetails !== '');
+  useDraft(DRAFT, form);
+  // It outlives a restart, but not a visit: a payment form should not open filled in days later.
+  useEffect(() => () => discardDraft(DRAFT), []);
 
   const withdraw = useAction(() =>
     form.submit(async (body) => {

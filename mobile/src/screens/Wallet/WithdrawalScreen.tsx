@@ -61,18 +61,18 @@ const WithdrawalReceipt = ({ withdrawal }: { withdrawal: WithdrawalDetails }): R
 
 export const WithdrawalScreen = ({ route, navigation }: ScreenProps<'Withdrawal'>): ReactNode => {
   const withdrawal = useWithdrawal({ id: route.params.withdrawalId });
-  const finishClosing = withdrawal.data?.isClosing && withdrawal.data.status === 'paid' && (
+  const aboutClosing = withdrawal.data?.isClosing && withdrawal.data.status === 'requested' && (
     <Button
-      variant="danger"
-      label={t('wallet.withdrawal.finishClosing')}
-      onPress={() => navigation.navigate('DeleteAccount')}
+      variant="secondary"
+      label={t('account.deletion.closing.title')}
+      onPress={() => navigation.popTo('DeleteAccount')}
     />
   );
   return (
     <Screen
       title={t('wallet.withdrawal.title')}
       onRefresh={withdrawal.refetch}
-      footer={finishClosing}
+      footer={aboutClosing}
     >
       <Loaded query={withdrawal} skeletonCards={1}>
         {(found) => <WithdrawalReceipt withdrawal={found} />}

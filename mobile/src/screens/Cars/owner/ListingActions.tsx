@@ -1,10 +1,7 @@
 import type { CarDetails } from '@intercity/api-client';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { removeCar, updateCar } from '../../../api/cars';
 import { ActionButton } from '../../../components/ActionButton';
-import { Card } from '../../../components/Card';
-import { MenuRow } from '../../../components/MenuRow';
 import { showToast } from '../../../components/Toasts';
 import { t } from '../../../i18n';
 
@@ -21,47 +18,18 @@ export const PauseButton = ({ car }: { car: CarDetails }): ReactNode => (
   />
 );
 
-interface ListingActionsProps {
-  car: CarDetails;
-  onRemoved(): void;
-}
-
-export const ListingActions = ({ car, onRemoved }: ListingActionsProps): ReactNode => {
-  const navigation = useNavigation();
-  const remove = async (): Promise<void> => {
-    await removeCar({ id: car.id });
-    showToast(t('cars.manage.removed'));
-    onRemoved();
-  };
-
-  return (
-    <>
-      <Card>
-        <MenuRow
-          icon="create-outline"
-          label={t('cars.manage.edit')}
-          onPress={() => navigation.navigate('EditCar', { carId: car.id })}
-        />
-        <MenuRow
-          icon="eye-outline"
-          label={t('cars.manage.preview')}
-          onPress={() => navigation.navigate('CarDetail', { carId: car.id })}
-        />
-      </Card>
-      <PauseButton car={car} />
-      <ActionButton
-        compact
-        variant="danger"
-        icon="trash-outline"
-        label={t('cars.manage.remove')}
-        asks={{
-          title: t('cars.manage.removeTitle'),
-          message: t('cars.manage.removeMessage'),
-          confirmLabel: t('common.remove'),
-          isDestructive: true,
-        }}
-        onPress={remove}
-      />
-    </>
-  );
-};
+export const RemoveButton = ({ car }: { car: CarDetails }): ReactNode => (
+  <ActionButton
+    compact
+    variant="danger"
+    icon="trash-outline"
+    label={t('cars.manage.remove')}
+    asks={{
+      title: t('cars.manage.removeTitle'),
+      message: t('cars.manage.removeMessage'),
+      confirmLabel: t('common.remove'),
+      isDestructive: true,
+    }}
+    onPress={() => removeCar({ id: car.id }).then(() => showToast(t('cars.manage.removed')))}
+  />
+);

@@ -9,6 +9,7 @@ import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { showToast } from '../../../components/Toasts';
 import { t } from '../../../i18n';
+import { cancellationText } from '../../../i18n/cancellationText';
 import { formatMoney } from '../../../i18n/format';
 import type { SituationProps } from '../situation';
 
@@ -33,6 +34,11 @@ export const CancelButton = ({ situation: { rental, role, now } }: SituationProp
   return (
     <>
       <ActionButton variant="danger" label={label} onPress={open} />
+      {role === 'renter' && rental.status === 'confirmed' && (
+        <Text variant="caption" centered>
+          {cancellationText('rentals', new Date(rental.pickupAt), now)}
+        </Text>
+      )}
       <Sheet title={label} isOpen={isOpen} onClose={() => setOpen(false)}>
         {role === 'owner' && <Callout tone="warning" message={t('rentals.cancel.strike')} />}
         {refund < amount && (

@@ -27,6 +27,7 @@ export const ClaimAnswer = ({ situation }: SituationProps): ReactNode => {
       {mayDo('dispute_claim', situation) && (
         <ComplaintButton
           rentalId={id}
+          reason="claim_disputed"
           grow
           label={t('rentals.dispute')}
           onSend={(body) => disputeClaim({ id, body })}

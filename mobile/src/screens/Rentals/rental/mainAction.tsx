@@ -8,8 +8,9 @@ import { Fact } from '../../../components/Fact';
 import { Row } from '../../../components/Layout';
 import { t } from '../../../i18n';
 import { formatMoney } from '../../../i18n/format';
+import { ChatButton } from '../../Chat/ChatButton';
 import { RequestAnswer } from '../AnswerButtons';
-import type { RentalSituation } from '../situation';
+import { phaseOf, type RentalSituation } from '../situation';
 import { ClaimAnswer } from './ClaimAnswer';
 import { ReleaseButton } from './ReleaseButton';
 
@@ -22,6 +23,10 @@ const StepButton = ({ screen, rentalId, ...button }: StepButtonProps): ReactNode
   const navigation = useNavigation();
   return <Button {...button} onPress={() => navigation.navigate(screen, { rentalId })} />;
 };
+
+/** Between confirmation and handover, all that the two can do is arrange their meeting. */
+export const onlyNeedsChat = (situation: RentalSituation): boolean =>
+  phaseOf(situation).name === 'confirmed';
 
 /** The step that the rental is waiting for from this person, if there is one. */
 export function mainActionFor(situation: RentalSituation): ReactNode {
@@ -39,6 +44,7 @@ export function mainActionFor(situation: RentalSituation): ReactNode {
       </>
     );
   }
+  if (onlyNeedsChat(situation)) return <ChatButton kind="rental" id={rental.id} />;
   if (mayDo('accept_claim', situation)) return <ClaimAnswer situation={situation} />;
   if (stage && mayDo('confirm_inspection', situation)) {
     const label = t(`rentals.stages.${stage}.review`);

@@ -10,19 +10,22 @@ import { Heading } from '../../../components/Heading';
 import { PoundsField } from '../../../components/inputs/PoundsField';
 import { TextField } from '../../../components/inputs/TextField';
 import { Text } from '../../../components/Text';
+import { discardDraft, draftOr, useDraft } from '../../../hooks/useDraft';
 import { useForm } from '../../../hooks/useForm';
-import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { t } from '../../../i18n';
+import { isolated } from '../../../i18n/format';
 import { RequestPage, type RequestProps } from './RequestPage';
 
 const OfferForm = ({ request }: RequestProps): ReactNode => {
-  const form = useForm(
-    { price: String(request.budget), message: '' },
-    { price: readServicePrice, message: optional((text) => readText(text, OFFER_MESSAGE_LENGTH)) },
-  );
-  useLeaveGuard(form.isDirty);
+  const draftKey = `${request.id}/offer`;
+  const form = useForm(draftOr(draftKey, { price: String(request.budget), message: '' }), {
+    price: readServicePrice,
+    message: optional((text) => readText(text, OFFER_MESSAGE_LENGTH)),
+  });
+  useDraft(draftKey, form);
   const earning = ifValid(() => afterFee(toPiastres(readServicePrice(form.values.price))));
-  const send = (): Promise<void> => form.submit((body) => sendOffer({ id: request.id, body }));
+  const send = (): Promise<void> =>
+    form.submit((body) => sendOffer({ id: request.id, body }).then(() => discardDraft(draftKey)));
   return (
     <RequestPage
       request={request}
@@ -53,7 +56,7 @@ export const MyOffer = ({ request }: RequestProps): ReactNode => {
           <Text variant="strong">
             {t(`services.myOffer.${myOffer.status}`, { price: myOffer.price })}
           </Text>
-          {myOffer.message !== '' && <Text tone="muted">{myOffer.message}</Text>}
+          {myOffer.message !== '' && <Text tone="muted">{isolated(myOffer.message)}</Text>}
           {myOffer.status === 'sent' && (
             <ActionButton
               variant="secondary"

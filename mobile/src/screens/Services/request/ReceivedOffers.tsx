@@ -1,10 +1,5 @@
 import type { ReceivedOffer, ServiceRequestDetails } from '@intercity/api-client';
-import { cairoMoment, toInstant } from '@intercity/domain/cairo-time';
-import {
-  freeCancellationUntil,
-  isLateCancellation,
-  LATE_REFUND_PERCENT,
-} from '@intercity/domain/cancellation';
+import { cairoMoment } from '@intercity/domain/cairo-time';
 import { toPiastres } from '@intercity/domain/money';
 import { type ReactNode, useState } from 'react';
 import { acceptOffer, cancelServiceRequest, useReceivedOffers } from '../../../api/services';
@@ -21,14 +16,9 @@ import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { useNow } from '../../../hooks/useNow';
 import { t } from '../../../i18n';
-import { formatPounds } from '../../../i18n/format';
+import { cancellationText } from '../../../i18n/cancellationText';
+import { formatPounds, isolated } from '../../../i18n/format';
 import { RequestCard } from '../RequestCard';
-
-const cancellationText = (startsAt: Date, now: Date): string =>
-  t(`services.offer.cancelling.${isLateCancellation(startsAt, now) ? 'late' : 'free'}`, {
-    percent: LATE_REFUND_PERCENT,
-    until: toInstant(freeCancellationUntil(startsAt)),
-  });
 
 export const ReceivedOffers = ({ request }: { request: ServiceRequestDetails }): ReactNode => {
   const [chosen, choose] = useState<ReceivedOffer>();
@@ -42,7 +32,7 @@ export const ReceivedOffers = ({ request }: { request: ServiceRequestDetails }):
         renderItem={(offer) => (
           <Card>
             <PersonLink person={offer.driver} />
-            {offer.message !== '' && <Text>{offer.message}</Text>}
+            {offer.message !== '' && <Text>{isolated(offer.message)}</Text>}
             <Fact isTotal label={t('services.offer.price')} value={formatPounds(offer.price)} />
             <Button compact label={t('services.offer.choose')} onPress={() => choose(offer)} />
           </Card>
@@ -71,7 +61,8 @@ export const ReceivedOffers = ({ request }: { request: ServiceRequestDetails }):
         <Sheet isOpen title={t('services.offer.accept')} onClose={() => choose(undefined)}>
           <PersonRow person={chosen.driver} />
           <Text variant="caption">
-            {t('services.offer.terms')} {cancellationText(cairoMoment(request.date), now)}
+            {t('services.offer.terms')}{' '}
+            {cancellationText('services', cairoMoment(request.date), now)}
           </Text>
           <PayButton
             amount={toPiastres(chosen.price)}

@@ -48,7 +48,7 @@ export const PayoutFields = ({ method, account }: PayoutFieldsProps): ReactNode 
       {likely !== null && account.value === '' && (
         <Row>
           <Chip
-            icon="add"
+            icon={isBank ? 'card-outline' : 'phone-portrait-outline'}
             label={formatPayoutAccount({ method: method.value, accountDetails: likely })}
             onPress={() => account.onChange(isBank ? likely : nationalNumber(likely))}
           />
