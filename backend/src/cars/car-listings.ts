@@ -13,6 +13,7 @@ import { EventBus } from '../events/event-bus';
 import { FilesService } from '../files/files.service';
 import { AccountDeleted, AccountSuspended } from '../users/account.events';
 import { UsersService } from '../users/users.service';
+import { StandingLowered } from '../verification/verification.events';
 import { CarCalendar } from './car-calendar';
 import { Car } from './car.entity';
 import { CarWithdrawn } from './car.events';
@@ -56,6 +57,7 @@ export class CarListings {
     private readonly files: FilesService,
   ) {
     events.on(AccountSuspended, ({ userId }) => this.pauseAllOf(userId));
+    events.on(StandingLowered, ({ user }) => user.driverVerified || this.pauseAllOf(user.id));
     events.on(AccountDeleted, ({ userId }) => this.retireAllOf(userId));
   }
 

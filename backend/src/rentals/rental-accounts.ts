@@ -4,6 +4,7 @@ import { Injectable } from '@nestjs/common';
 import { Database } from '../database/database';
 import { EventBus } from '../events/event-bus';
 import { AccountDeleted, AccountDeletionAsked, AccountSuspended } from '../users/account.events';
+import { StandingLowered } from '../verification/verification.events';
 import { WalletService } from '../wallet/wallet.service';
 import { CancellationsService } from './cancellations.service';
 import { DeclinesService } from './declines.service';
@@ -23,7 +24,7 @@ function scrubbed<Evidence extends object>(evidence: Evidence, isTheirs: boolean
   return { ...evidence, note: '', ...(isTheirs && { photoUrls: [] }) };
 }
 
-/** What suspending or deleting an account means for its rentals. */
+/** What a suspension, a revoked document or a deletion means for a person's rentals. */
 @Injectable()
 export class RentalAccounts {
   constructor(
@@ -35,6 +36,12 @@ export class RentalAccounts {
     events: EventBus,
   ) {
     events.on(AccountSuspended, ({ userId }) => this.callOffUpcoming(userId));
+    // A renter who has lost only a licence keeps the rental, and must show one at handover.
+    events.on(StandingLowered, ({ user }) =>
+      this.callOffUpcoming(user.id, ({ ownerId }) =>
+        ownerId === user.id ? user.driverVerified : user.verification === 'verified',
+      ),
+    );
     events.on(AccountDeletionAsked, async ({ userId }) => {
       if ((await this.lockOpen(userId)).length > 0) throw new Refusal('RENTAL_STILL_OPEN');
     });
@@ -42,8 +49,11 @@ export class RentalAccounts {
   }
 
   /** A car that may have changed hands still has to come back, and a dispute keeps its operator. */
-  private async callOffUpcoming(userId: string): Promise<void> {
-    const open = await this.lockOpen(userId);
+  private async callOffUpcoming(
+    userId: string,
+    mayStay?: (rental: Rental) => boolean,
+  ): Promise<void> {
+    const open = (await this.lockOpen(userId)).filter((rental) => !mayStay?.(rental));
     await this.wallets.lock(open.map(({ renterId }) => renterId));
     for (const rental of open) {
       const isUpcoming = ['requested', 'confirmed'].includes(rental.status) && !rental.handover;

@@ -1,6 +1,6 @@
 import { Body, Controller, Get, Query } from '@nestjs/common';
 import { Me } from '../access/access.decorators';
-import { assertDriverVerified, type SignedInUser } from '../access/caller';
+import type { SignedInUser } from '../access/caller';
 import { Creates, IdParam, Returns } from '../http/routes';
 import { Command } from '../idempotency/command';
 import { type Page, PageQuery, ReturnsPage } from '../paging/paging';
@@ -23,7 +23,6 @@ export class OffersController {
     @IdParam() id: string,
     @Body() terms: NewOffer,
   ): Promise<OfferView> {
-    assertDriverVerified(me);
     return toOfferView(await this.openRequests.offer(me.id, id, terms));
   }
 

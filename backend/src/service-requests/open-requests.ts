@@ -8,6 +8,7 @@ import {
 } from '@intercity/domain/service-jobs';
 import { assertDifferentCities } from '@intercity/domain/trip-route';
 import { Injectable } from '@nestjs/common';
+import { assertDriverVerified } from '../access/caller';
 import { Clock } from '../clock/clock';
 import { newId } from '../database/columns';
 import { Database } from '../database/database';
@@ -66,7 +67,7 @@ export class OpenRequests {
 
   offer(driverId: string, requestId: string, terms: NewOffer): Promise<Offer> {
     return this.db.transaction(async () => {
-      await this.users.lockActive(driverId);
+      assertDriverVerified(await this.users.lockActive(driverId));
       const request = await this.db.lock(ServiceRequest, requestId);
       if (request.requesterId === driverId) throw new Refusal('OWN_SERVICE_REQUEST');
       this.assertOpen(request);

@@ -39,12 +39,6 @@ export class Statement {
     return this.db.exists(`SELECT ${LINES_ABOUT} LIMIT 1`, [userId, refId]);
   }
 
-  /** Null unless something that the payee earned from this record is still kept from payout. */
-  async withheldUntil(payeeId: string | null, refId: string, now: Date): Promise<Date | null> {
-    const latest = `SELECT max("reportableUntil") AS until ${LINES_ABOUT} AND "reportableUntil" >= $3`;
-    return (await this.db.one<{ until: Date | null }>(latest, [payeeId, refId, now])).until;
-  }
-
   private async factsByRefId(lines: Transaction[]): Promise<Map<string, Details>> {
     const found = new Map<string, Details>();
     for (const [kind, sql] of this.descriptions) {
