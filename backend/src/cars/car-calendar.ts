@@ -42,7 +42,7 @@ export class CarCalendar {
   }
 
   async reserve({ id, carId, startDate, endDate, state }: CarReservation): Promise<void> {
-    await this.db.rows(
+    await this.db.write(
       `INSERT INTO car_reservations (id, "carId", "startDate", "endDate", state)
        VALUES ($1, $2, $3, $4, $5)
        ON CONFLICT (id) DO UPDATE SET "startDate" = $3, "endDate" = $4, state = $5`,
@@ -51,7 +51,7 @@ export class CarCalendar {
   }
 
   async free(reservationId: string): Promise<void> {
-    await this.db.rows('DELETE FROM car_reservations WHERE id = $1', [reservationId]);
+    await this.db.write('DELETE FROM car_reservations WHERE id = $1', [reservationId]);
   }
 
   isRentedOut(carId: string): Promise<boolean> {
@@ -61,7 +61,7 @@ export class CarCalendar {
 
   async block(carId: string, range: DateRange): Promise<void> {
     assertDaysBlockable(range, await this.periodsIn(carId, range));
-    await this.db.rows(
+    await this.db.write(
       `INSERT INTO blocked_dates ("carId", date) SELECT $1, unnest($2::date[])
        ON CONFLICT DO NOTHING`,
       [carId, datesIn(range)],
@@ -71,12 +71,12 @@ export class CarCalendar {
 
   async unblock(carId: string, { startDate, endDate }: DateRange): Promise<void> {
     const unblock = 'DELETE FROM blocked_dates WHERE "carId" = $1 AND date BETWEEN $2 AND $3';
-    await this.db.rows(unblock, [carId, startDate, endDate]);
+    await this.db.write(unblock, [carId, startDate, endDate]);
   }
 
   /** Leaves exactly these days blocked. */
   async blockOnly(carId: string, dates: CalendarDate[]): Promise<void> {
-    await this.db.rows('DELETE FROM blocked_dates WHERE "carId" = $1', [carId]);
+    await this.db.write('DELETE FROM blocked_dates WHERE "carId" = $1', [carId]);
     for (const run of runsOf([...new Set(dates)].sort())) await this.block(carId, run);
   }
 }

@@ -114,7 +114,9 @@ export class CarListings {
   }
 
   private async pauseAllOf(ownerId: string): Promise<void> {
-    await this.db.rows('UPDATE cars SET active = false WHERE "ownerId" = $1 AND active', [ownerId]);
+    await this.db.write('UPDATE cars SET active = false WHERE "ownerId" = $1 AND active', [
+      ownerId,
+    ]);
   }
 
   private async retireAllOf(ownerId: string): Promise<void> {

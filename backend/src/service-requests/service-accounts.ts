@@ -38,7 +38,7 @@ export class ServiceAccounts {
     userId: string,
     mayStay?: (request: ServiceRequest) => boolean,
   ): Promise<void> {
-    await this.db.rows(
+    await this.db.write(
       `UPDATE offers SET status = 'rejected' WHERE "driverId" = $1 AND status = 'sent'`,
       [userId],
     );
@@ -51,8 +51,8 @@ export class ServiceAccounts {
 
   private async forget(userId: string): Promise<void> {
     await this.withdraw(userId);
-    await this.db.rows(`UPDATE offers SET message = '' WHERE "driverId" = $1`, [userId]);
-    await this.db.rows(`UPDATE service_requests SET description = '' WHERE "requesterId" = $1`, [
+    await this.db.write(`UPDATE offers SET message = '' WHERE "driverId" = $1`, [userId]);
+    await this.db.write(`UPDATE service_requests SET description = '' WHERE "requesterId" = $1`, [
       userId,
     ]);
   }

@@ -108,7 +108,7 @@ export class TopUpsService {
   private async forget(userId: string): Promise<void> {
     const pending = await this.db.rows<TopUp>(`${PENDING_OF_USER} FOR NO KEY UPDATE`, [userId]);
     for (const topUp of pending) await this.followGateway(topUp, 'cancelled');
-    await this.db.rows(
+    await this.db.write(
       'UPDATE top_ups SET reason = NULL WHERE "userId" = $1 AND reason IS NOT NULL',
       [userId],
     );

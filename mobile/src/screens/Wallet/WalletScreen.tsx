@@ -15,7 +15,7 @@ import { TransactionRow } from './TransactionRow';
 
 const WalletSummary = (): ReactNode => (
   <>
-    <Loaded query={{ ...useWallet(), refetch: refreshEverything }} skeletonCards={1}>
+    <Loaded query={useWallet()} skeletonCards={1}>
       {(wallet) => <BalanceCard {...wallet} />}
     </Loaded>
     <AwaitedTransfers />
