@@ -28,7 +28,7 @@ export interface Identified {
 @Injectable()
 export class Database implements OnApplicationShutdown {
   private readonly transactions = new AsyncLocalStorage<Transaction>();
-  private readonly statementNames = new Map<string, string>();
+  private readonly statements = new Map<string, QueryConfig>();
 
   constructor(
     private readonly connection: Connection,
@@ -64,13 +64,13 @@ export class Database implements OnApplicationShutdown {
 
   /** Runs a prepared statement. Values go in `values`, so that the set of SQL texts stays small. */
   async rows<Row extends QueryResultRow>(text: string, values: unknown[] = []): Promise<Row[]> {
-    const query = this.prepared(text, values);
-    return this.current?.pipeline.read<Row>(query) ?? (await this.pool.query<Row>(query)).rows;
+    if (this.current) return this.current.pipeline.read<Row>(this.prepared(text), values);
+    return (await this.pool.query<Row>(this.prepared(text), values)).rows;
   }
 
   /** In a transaction, this does not wait for the database; a failure ends the transaction. */
   async write(text: string, values: unknown[] = []): Promise<void> {
-    if (this.current) this.current.pipeline.write(this.prepared(text, values));
+    if (this.current) this.current.pipeline.write(this.prepared(text), values);
     else await this.rows(text, values);
   }
 
@@ -80,7 +80,7 @@ export class Database implements OnApplicationShutdown {
     values: unknown[],
     objection: Objection<Row>,
   ): Promise<void> {
-    if (this.current) return this.current.pipeline.ensure(this.prepared(text, values), objection);
+    if (this.current) return this.current.pipeline.ensure(this.prepared(text), values, objection);
     const reason = objection(await this.rows<Row>(text, values));
     if (reason) throw reason;
   }
@@ -145,11 +145,12 @@ export class Database implements OnApplicationShutdown {
     return this.connection.dataSource.getMetadata(entity).tableName;
   }
 
-  private prepared(text: string, values: unknown[]): QueryConfig {
-    const name = this.statementNames.get(text) ?? `s${this.statementNames.size}`;
-    this.statementNames.set(text, name);
+  private prepared(text: string): QueryConfig {
     // The driver copies a query's own properties on every call, but not inherited ones.
-    return Object.create({ name, text, values });
+    const statement: QueryConfig =
+      this.statements.get(text) ?? Object.create({ name: `s${this.statements.size}`, text });
+    this.statements.set(text, statement);
+    return statement;
   }
 
   private columnsOf(

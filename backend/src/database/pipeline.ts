@@ -27,19 +27,23 @@ export class Pipeline {
     }
   }
 
-  async read<Row extends QueryResultRow>(query: QueryConfig): Promise<Row[]> {
+  async read<Row extends QueryResultRow>(query: QueryConfig, values: unknown[]): Promise<Row[]> {
     this.gatherThisTick();
-    const { rows } = await this.client.query<Row>(query);
+    const { rows } = await this.client.query<Row>(query, values);
     this.assertSound();
     return rows;
   }
 
-  write(query: QueryConfig): void {
-    this.lastWrite = this.send(query);
+  write(query: QueryConfig, values: unknown[]): void {
+    this.lastWrite = this.send(query, values);
   }
 
-  ensure<Row extends QueryResultRow>(query: QueryConfig, objection: Objection<Row>): void {
-    this.lastWrite = this.lastObjection = this.send(query, objection);
+  ensure<Row extends QueryResultRow>(
+    query: QueryConfig,
+    values: unknown[],
+    objection: Objection<Row>,
+  ): void {
+    this.lastWrite = this.lastObjection = this.send(query, values, objection);
   }
 
   assertSound(): void {
@@ -48,12 +52,13 @@ export class Pipeline {
 
   private send<Row extends QueryResultRow>(
     query: QueryConfig,
+    values: unknown[],
     objection?: Objection<Row>,
   ): Promise<void> {
     this.gatherThisTick();
     return new Promise((resolve) => {
       // A callback, since promises would not report failures in the order of their statements.
-      this.client.query(query, (error: Error | null, result: QueryResult<Row>) => {
+      this.client.query(query, values, (error: Error | null, result: QueryResult<Row>) => {
         this.failure ??= error ?? objection?.(result.rows);
         resolve();
       });
