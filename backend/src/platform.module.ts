@@ -20,7 +20,8 @@ import { OpenUploads } from './files/open-uploads';
 import { HealthController } from './health/health.controller';
 import { History } from './history/history';
 import { RequestPipe } from './http/validation';
-import { KeyExpiry } from './idempotency/key-expiry';
+import { IdempotencyKeys } from './idempotency/idempotency-keys';
+import { DailyLimit } from './rate-limits/daily-limit';
 import { RateLimiter } from './rate-limits/rate-limiter';
 
 /** What exists before the application does. */
@@ -48,6 +49,8 @@ export class PlatformModule {
       Deadlines,
       History,
       RateLimiter,
+      DailyLimit,
+      IdempotencyKeys,
       Tokens,
       Audit,
       FilesService,
@@ -60,7 +63,6 @@ export class PlatformModule {
       providers: [
         ...shared,
         FileContents,
-        KeyExpiry,
         { provide: APP_GUARD, useClass: AccessGuard },
         { provide: APP_PIPE, useClass: RequestPipe },
         { provide: APP_FILTER, useClass: ErrorFilter },

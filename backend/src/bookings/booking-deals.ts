@@ -2,30 +2,19 @@ import { Injectable } from '@nestjs/common';
 import { Database } from '../database/database';
 import { type Deal, Deals } from '../deals/deals';
 import { Statement } from '../wallet/statement';
-import { Booking } from './booking.entity';
 
-function stageOf({ status, acceptedAt }: Booking): Deal['stage'] {
-  if (!acceptedAt) return 'unagreed';
-  return status === 'completed' || status === 'cancelled' ? status : 'agreed';
-}
+const AS_DEAL = `
+  SELECT 'booking' AS kind, id, "passengerId" AS "customerId", "driverId" AS "providerId",
+    "tripId", "endedAt",
+    CASE WHEN "acceptedAt" IS NULL THEN 'unagreed'
+      WHEN status IN ('completed', 'cancelled') THEN status ELSE 'agreed' END AS stage
+  FROM bookings WHERE id = $1`;
 
 /** Lets chat, ratings and reports find the two sides of a booking. */
 @Injectable()
 export class BookingDeals {
   constructor(db: Database, deals: Deals, statement: Statement) {
     statement.describe('booking', 'SELECT id, "fromPlaceId", "toPlaceId" FROM bookings');
-    deals.register('booking', async (id) => {
-      const booking = await db.get(Booking, id);
-      const { passengerId: customerId, driverId: providerId, endedAt, tripId } = booking;
-      return {
-        kind: 'booking',
-        id,
-        customerId,
-        providerId,
-        stage: stageOf(booking),
-        endedAt,
-        tripId,
-      };
-    });
+    deals.register('booking', (id) => db.one<Deal>(AS_DEAL, [id]));
   }
 }

@@ -43,6 +43,13 @@ export const LIVE_IDS_OF_RIDER = `
   SELECT bookings.id FROM invitations JOIN bookings ON bookings.id = "bookingId"
   WHERE "companionId" = $1 AND ${IS_LIVE}`;
 
+/** An array of the accepted passengers and their companions on the trip `$1`. */
+export const RIDER_IDS_OF_TRIP = `ARRAY(
+  SELECT unnest("passengerId" || ARRAY(
+    SELECT "companionId" FROM invitations
+    WHERE "bookingId" = bookings.id AND "companionId" IS NOT NULL))
+  FROM bookings WHERE "tripId" = $1 AND status = 'accepted')`;
+
 export function payersOf(booking: Party): Payer[] {
   const { passengerId, holdId, companions } = booking;
   return [{ userId: passengerId, holdId, seats: seatsPaidByBooker(booking) }, ...companions];

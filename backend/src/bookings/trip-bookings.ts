@@ -6,7 +6,7 @@ import { Database } from '../database/database';
 import type { Trip } from '../trips/trip.entity';
 import { BookingEndings } from './booking-endings';
 import { BookingNotices } from './booking-notices';
-import { BookingStore, type Party, riderIdsOf } from './booking-store';
+import { BookingStore, type Party, RIDER_IDS_OF_TRIP } from './booking-store';
 import { Booking } from './booking.entity';
 
 const only = (status: BookingStatus, bookings: Party[]): Party[] =>
@@ -29,7 +29,8 @@ export class TripBookings {
 
   /** Accepted passengers and their companions. Nobody, once the trip has ended. */
   async riderIdsOf(tripId: string): Promise<string[]> {
-    return only('accepted', await this.store.liveOn(tripId)).flatMap(riderIdsOf);
+    const sql = `SELECT ${RIDER_IDS_OF_TRIP} AS ids`;
+    return (await this.db.one<{ ids: string[] }>(sql, [tripId])).ids;
   }
 
   async tripStarted(trip: Trip, { isEarly }: { isEarly: boolean }): Promise<void> {

@@ -1,4 +1,4 @@
-import type { PoolClient, QueryConfig, QueryResult, QueryResultRow } from 'pg';
+import { type PoolClient, Query, type QueryConfig, type QueryResultRow } from 'pg';
 
 /** Looks at a statement's rows, and gives a reason to undo the transaction if there is one. */
 export type Objection<Row> = (rows: Row[]) => Error | undefined;
@@ -58,10 +58,11 @@ export class Pipeline {
     this.gatherThisTick();
     return new Promise((resolve) => {
       // A callback, since promises would not report failures in the order of their statements.
-      this.client.query(query, values, (error: Error | null, result: QueryResult<Row>) => {
+      const statement = new Query<Row>(query, values, (error, result) => {
         this.failure ??= error ?? objection?.(result.rows);
         resolve();
       });
+      this.client.query(statement);
     });
   }
 

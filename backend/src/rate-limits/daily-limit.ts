@@ -1,13 +1,7 @@
 import { DAY } from '@intercity/domain/durations';
 import { MAX_COMMANDS_OF_A_KIND_PER_DAY } from '@intercity/domain/limits';
-import {
-  type CallHandler,
-  type ExecutionContext,
-  Injectable,
-  type NestInterceptor,
-} from '@nestjs/common';
+import { type ExecutionContext, Injectable } from '@nestjs/common';
 import { Reflector } from '@nestjs/core';
-import { from, lastValueFrom, type Observable } from 'rxjs';
 import type { CallerRequest } from '../access/caller';
 import { Database } from '../database/database';
 import { RateLimiter } from './rate-limiter';
@@ -19,25 +13,22 @@ export const WithoutDailyLimit = Reflector.createDecorator<void, true>({ transfo
  * its own count, kept in the command's transaction, so that only what succeeds is counted.
  */
 @Injectable()
-export class DailyLimitInterceptor implements NestInterceptor {
+export class DailyLimit {
   constructor(
     private readonly db: Database,
     private readonly limiter: RateLimiter,
     private readonly reflector: Reflector,
   ) {}
 
-  intercept(context: ExecutionContext, next: CallHandler<unknown>): Observable<unknown> {
+  count(context: ExecutionContext, command: () => Promise<unknown>): Promise<unknown> {
     const { caller } = context.switchToHttp().getRequest<CallerRequest>();
     const route = context.getHandler();
-    if (caller?.role !== 'user' || this.reflector.get(WithoutDailyLimit, route))
-      return next.handle();
+    if (caller?.role !== 'user' || this.reflector.get(WithoutDailyLimit, route)) return command();
 
     const limit = { name: route.name, max: MAX_COMMANDS_OF_A_KIND_PER_DAY, per: DAY };
-    return from(
-      this.db.transaction(async () => {
-        await this.limiter.spend(limit, caller.id);
-        return lastValueFrom(next.handle());
-      }),
-    );
+    return this.db.transaction(async () => {
+      await this.limiter.spend(limit, caller.id);
+      return command();
+    });
   }
 }

@@ -1,34 +1,35 @@
 import {
   applyDecorators,
-  type CallHandler,
+  type ArgumentsHost,
+  Catch,
   createParamDecorator,
+  type ExceptionFilter,
   type ExecutionContext,
-  Injectable,
-  type NestInterceptor,
   type Type,
-  UseInterceptors,
+  UseFilters,
 } from '@nestjs/common';
 import { WebSocketGateway } from '@nestjs/websockets';
-import { catchError, type Observable, of } from 'rxjs';
 import { Log } from '../config/log';
 import { refusalFor } from '../errors/refusals';
 import { readRequest } from '../http/validation';
 import { SOCKET_OPTIONS } from './realtime';
 
-@Injectable()
-class AcknowledgeRefusals implements NestInterceptor {
+type EventArguments = [socket: unknown, payload: unknown, acknowledge?: (answer: object) => void];
+
+@Catch()
+class AcknowledgeRefusals implements ExceptionFilter {
   constructor(private readonly log: Log) {}
 
-  intercept(_context: ExecutionContext, next: CallHandler<unknown>): Observable<unknown> {
-    return next
-      .handle()
-      .pipe(catchError((error) => of({ error: refusalFor(error, this.log).toJSON() })));
+  catch(error: unknown, host: ArgumentsHost): void {
+    const [, , acknowledge] = host.getArgs<EventArguments>();
+    const refusal = refusalFor(error, this.log);
+    acknowledge?.({ error: refusal.toJSON() });
   }
 }
 
 /** Marks a class of `@SubscribeMessage` handlers. A refusal is acknowledged as `{ error }`. */
 export const SocketEvents = (): ClassDecorator =>
-  applyDecorators(WebSocketGateway(SOCKET_OPTIONS), UseInterceptors(AcknowledgeRefusals));
+  applyDecorators(WebSocketGateway(SOCKET_OPTIONS), UseFilters(AcknowledgeRefusals));
 
 /** An event's payload, validated as a request body is. */
 export const Payload = createParamDecorator((type: Type<object>, context: ExecutionContext) =>

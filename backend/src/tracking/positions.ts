@@ -2,13 +2,15 @@ import type { Point } from '@intercity/domain/distance';
 import { Refusal } from '@intercity/domain/refusal';
 import { POSITION_INTERVAL } from '@intercity/domain/tracking';
 import { Injectable } from '@nestjs/common';
-import { TripBookings } from '../bookings/trip-bookings';
+import { RIDER_IDS_OF_TRIP } from '../bookings/booking-store';
 import { Clock } from '../clock/clock';
 import { Database } from '../database/database';
 import { Realtime } from '../realtime/realtime';
 import type { Trip } from '../trips/trip.entity';
 import { type CarPosition, toCarPosition } from './tracking.responses';
 import type { TripLocation } from './trip-location.entity';
+
+type TrackedTrip = Pick<Trip, 'status' | 'stops' | 'departAt'> & { riderIds: string[] };
 
 const RECORD = `
   WITH trip AS (SELECT id, status, stops, "departAt" FROM trips WHERE id = $1 AND "driverId" = $2),
@@ -17,7 +19,7 @@ const RECORD = `
     SELECT id, $3, $4, $5, $6 FROM trip WHERE status = 'started'
     ON CONFLICT ("tripId", tick) DO UPDATE SET lat = $4, lon = $5, "recordedAt" = $6
   )
-  SELECT * FROM trip`;
+  SELECT *, ${RIDER_IDS_OF_TRIP} AS "riderIds" FROM trip`;
 
 const LATEST = 'SELECT * FROM trip_locations WHERE "tripId" = $1 ORDER BY tick DESC LIMIT 1';
 
@@ -26,7 +28,6 @@ export class Positions {
   constructor(
     private readonly db: Database,
     private readonly clock: Clock,
-    private readonly bookings: TripBookings,
     private readonly realtime: Realtime,
   ) {}
 
@@ -34,12 +35,11 @@ export class Positions {
     const recordedAt = this.clock.now();
     const tick = Math.floor(recordedAt.getTime() / POSITION_INTERVAL);
     const values = [tripId, driverId, tick, lat, lon, recordedAt];
-    const trip = await this.db.one<Pick<Trip, 'status' | 'stops' | 'departAt'>>(RECORD, values);
+    const trip = await this.db.one<TrackedTrip>(RECORD, values);
     if (trip.status !== 'started') throw new Refusal('TRIP_NOT_UNDER_WAY');
 
     const position = toCarPosition({ tripId, tick, lat, lon, recordedAt }, trip, recordedAt);
-    const riderIds = await this.bookings.riderIdsOf(tripId);
-    this.realtime.toUsers([driverId, ...riderIds], 'trip:location', position);
+    this.realtime.toUsers([driverId, ...trip.riderIds], 'trip:location', position);
     return position;
   }
 

@@ -1,6 +1,5 @@
 import { type MiddlewareConsumer, Module, type NestModule } from '@nestjs/common';
 import compression from 'compression';
-import { BookingsModule } from '../bookings/bookings.module';
 import { CasesModule } from '../cases/cases.module';
 import { PositionPurge } from './position-purge';
 import { Positions } from './positions';
@@ -13,7 +12,7 @@ import { TrackingService } from './tracking.service';
 import { Travellers } from './travellers';
 
 @Module({
-  imports: [BookingsModule, CasesModule],
+  imports: [CasesModule],
   controllers: [TrackingController, TrackingAdminController, SharePageController],
   providers: [Travellers, Positions, PositionPurge, ShareLinks, TrackingService, TrackingGateway],
 })

@@ -34,6 +34,6 @@ export function citiesNear(placeId: string): readonly NearbyCity[] {
 }
 
 export function nearestCity(point: Point): Place {
-  const measured = CITIES.map((city) => ({ city, km: greatCircleKm(point, city) }));
-  return measured.reduce((nearest, next) => (next.km < nearest.km ? next : nearest)).city;
+  const distances = CITIES.map((city) => greatCircleKm(point, city));
+  return CITIES[distances.indexOf(Math.min(...distances))] as Place;
 }

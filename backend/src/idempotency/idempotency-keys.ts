@@ -1,17 +1,11 @@
-import { createHash } from 'node:crypto';
 import { DAY, later } from '@intercity/domain/durations';
 import { Refusal } from '@intercity/domain/refusal';
-import {
-  type CallHandler,
-  type ExecutionContext,
-  Injectable,
-  type NestInterceptor,
-} from '@nestjs/common';
-import { from, lastValueFrom, type Observable } from 'rxjs';
+import { Injectable } from '@nestjs/common';
 import type { CallerRequest } from '../access/caller';
 import { Clock } from '../clock/clock';
 import { Secret } from '../config/secret';
 import { Database } from '../database/database';
+import { Deadlines } from '../deadlines/deadlines';
 import { IdempotencyKey } from './idempotency-key.entity';
 
 const HEADER = 'Idempotency-Key';
@@ -28,14 +22,10 @@ const CLAIM = `
     WHERE used."expiresAt" <= $5
   RETURNING 1`;
 
-class KeyUsedBefore extends Error {}
+const STORE_ANSWER =
+  'UPDATE idempotency_keys SET answer = $3, "mentionedIds" = $4 WHERE "callerId" = $1 AND key = $2';
 
-function fingerprintOf({ originalUrl, body, photo }: CommandRequest): string {
-  return createHash('sha256')
-    .update(JSON.stringify([originalUrl, body ?? {}]))
-    .update(photo?.thumbnail ?? '')
-    .digest('base64');
-}
+class KeyUsedBefore extends Error {}
 
 function otherIdsIn(json: string | undefined, callerId: string): string[] {
   return [...new Set(json?.match(ANY_ID))].filter((id) => id !== callerId);
@@ -46,45 +36,48 @@ function otherIdsIn(json: string | undefined, callerId: string): string[] {
  * succeeded. A concurrent repeat waits on the key's row, then gets that answer.
  */
 @Injectable()
-export class IdempotencyInterceptor implements NestInterceptor {
+export class IdempotencyKeys {
   constructor(
     private readonly db: Database,
     private readonly clock: Clock,
     private readonly secret: Secret,
-  ) {}
-
-  intercept(context: ExecutionContext, next: CallHandler<unknown>): Observable<unknown> {
-    const request = context.switchToHttp().getRequest<CommandRequest>();
-    const key = request.get(HEADER);
-    if (!key || !request.caller) return next.handle();
-    if (key.length > MAX_KEY_LENGTH)
-      throw new Refusal('TOO_LONG', { max: MAX_KEY_LENGTH }).at(HEADER);
-
-    // Keyed, since a request can hold a password.
-    const fingerprint = this.secret.hash(fingerprintOf(request));
-    const claim = { callerId: request.caller.id, key, fingerprint };
-    const answer = this.db
-      .transaction(() => this.runOnce(claim, next))
-      .catch((error: unknown) => {
-        if (error instanceof KeyUsedBefore) return this.firstAnswer(claim);
-        throw error;
-      });
-    return from(answer);
+    deadlines: Deadlines,
+  ) {
+    deadlines.expire(IdempotencyKey, '"expiresAt" <= $1');
   }
 
-  private async runOnce(claim: Claim, command: CallHandler<unknown>): Promise<unknown> {
+  async once(request: CommandRequest, command: () => Promise<unknown>): Promise<unknown> {
+    const key = request.get(HEADER);
+    if (!key || !request.caller) return command();
+    if (key.length > MAX_KEY_LENGTH) {
+      throw new Refusal('TOO_LONG', { max: MAX_KEY_LENGTH }).at(HEADER);
+    }
+
+    const claim = { callerId: request.caller.id, key, fingerprint: this.fingerprintOf(request) };
+    try {
+      return await this.db.transaction(() => this.claimAndRun(claim, command));
+    } catch (error) {
+      if (error instanceof KeyUsedBefore) return this.firstAnswer(claim);
+      throw error;
+    }
+  }
+
+  /** Keyed, since a request can hold a password. */
+  private fingerprintOf({ originalUrl, body, photo }: CommandRequest): string {
+    return this.secret.hash(
+      JSON.stringify([originalUrl, body ?? {}, photo?.thumbnail.toString('base64')]),
+    );
+  }
+
+  private async claimAndRun(claim: Claim, command: () => Promise<unknown>): Promise<unknown> {
     const { callerId, key, fingerprint } = claim;
     const now = this.clock.now();
     await this.db.ensure(CLAIM, [callerId, key, fingerprint, later(now, DAY), now], (claimed) =>
       claimed.length === 0 ? new KeyUsedBefore() : undefined,
     );
-
-    const answer = await lastValueFrom(command.handle());
+    const answer = await command();
     const json = JSON.stringify(answer);
-    await this.db.write(
-      'UPDATE idempotency_keys SET answer = $3, "mentionedIds" = $4 WHERE "callerId" = $1 AND key = $2',
-      [callerId, key, json, otherIdsIn(json, callerId)],
-    );
+    await this.db.write(STORE_ANSWER, [callerId, key, json, otherIdsIn(json, callerId)]);
     return answer;
   }
 
