@@ -90,7 +90,9 @@ test('a rider asks for an alert, a driver sees the demand, and the new trip reac
   person,
   open,
 }) => {
-  const rider = await open(await person(), `search/mansoura/cairo?date=${server.date(2)}`);
+  const rider = await open(await person(), `search/mansora/cairo?date=${server.date(2)}`);
+  await choosePlace(rider, t('search.form.originPlaceId.label'), 'mansoura');
+  await rider.tapInDialog(t('search.form.submit'));
   await rider.tap(t('search.alerts.set'));
   await rider.sees(t('search.alerts.isOn'));
   await rider.tap(formatDate(server.date(1)));
@@ -129,7 +131,7 @@ test("a week later, last week's route is booked in four taps from Home", async (
     departAt: `${server.date(9)}T07:00`,
     autoAccept: true,
   });
-  const phone = await open(await person({ pounds: 500, verified: 'identity' }));
+  const phone = await open(await person({ pounds: 500 }));
   await phone.page
     .getByRole('button')
     .filter({ hasText: formatPlace('mansoura') })
@@ -148,6 +150,7 @@ test("a week later, last week's route is booked in four taps from Home", async (
 
   await phone.goTo('');
   await phone.sees(t('search.home.next.riding'));
+  await expect(phone.control(t('search.home.myTrips'))).toBeInViewport({ ratio: 1 });
   await phone.page.setViewportSize({ width: 412, height: 1400 });
   await phone.review('search-home-whole');
 });

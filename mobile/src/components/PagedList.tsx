@@ -13,7 +13,7 @@ interface PagedListProps<Item> {
   /** `previous` lets a row start a new group. */
   renderItem(item: Item, previous: Item | undefined): ReactElement;
   empty: ReactNode;
-  /** How many rows fill a screen. They are drawn first, and the rest a moment later. */
+  /** How many rows fill a screen. No more are drawn at once, so that a tap never waits long. */
   firstRows?: number;
   header?: ReactNode;
   /** Shown after the last page. */
@@ -48,6 +48,7 @@ export const PagedList = <Item extends { id: string }>({
         <View style={styles.spaced}>{renderItem(item, items[index - 1])}</View>
       )}
       initialNumToRender={firstRows}
+      maxToRenderPerBatch={firstRows}
       windowSize={7}
       onEndReached={loadMore}
       ListHeaderComponent={

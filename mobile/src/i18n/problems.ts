@@ -7,10 +7,12 @@ export function problemText({ code, details }: Pick<Problem, 'code' | 'details'>
   return t(`errors.${code}`, { replace: details });
 }
 
+export const causesOf = ({ body }: ApiError): Problem[] =>
+  body.fields ? Object.values(body.fields) : [body];
+
 /** Any failure, in the reader's language, with its cause where it has one. */
 export function errorText(error: unknown): string {
   if (error instanceof Refusal) return problemText(error);
   if (!(error instanceof ApiError)) return t('common.failed');
-  const causes = Object.values(error.body.fields ?? { whole: error.body });
-  return [...new Set(causes.map(problemText))].join('\n');
+  return [...new Set(causesOf(error).map(problemText))].join('\n');
 }

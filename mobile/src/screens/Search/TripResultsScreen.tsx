@@ -1,5 +1,5 @@
 import { TRIP_SORTS } from '@intercity/domain/trip-search';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
 import { itemsOf } from '../../api/queries';
 import { refreshEverything } from '../../api/queryClient';
 import { IconButton } from '../../components/IconButton';
@@ -30,7 +30,7 @@ import { routeRefusal } from './routeRefusal';
 import { SearchForm } from './SearchForm';
 
 export const TripResultsScreen = (screen: ScreenProps<'TripResults'>): ReactNode => {
-  const { search, sort, filters, dates, days, trips, nearby } = useResults(screen);
+  const { search, sort, filters, firstDate, days, trips, nearby } = useResults(screen);
   // A link with a mistyped town opens the form that mends it.
   const [sheet, setSheet] = useState<'search' | 'filters' | undefined>(
     () => routeRefusal(search) && 'search',
@@ -40,12 +40,13 @@ export const TripResultsScreen = (screen: ScreenProps<'TripResults'>): ReactNode
   const hasNearby = itemsOf(nearby.data).length > 0;
   const hasNothingToSort = trips.isSuccess && !hasTrips && !hasNearby && filterCount === 0;
 
+  const { setParams } = screen.navigation;
   const closeSheet = (): void => setSheet(undefined);
   const change = (params: Partial<ResultsParams>): void => {
     closeSheet();
-    screen.navigation.setParams(params);
+    setParams(params);
   };
-  const chooseDate = (date: string): void => change({ date });
+  const chooseDate = useCallback((date: string) => setParams({ date }), [setParams]);
   const applyFilters = (chosen: Filters): void => change(toFilterParams(chosen));
 
   const sortAndFilter = (
@@ -75,11 +76,16 @@ export const TripResultsScreen = (screen: ScreenProps<'TripResults'>): ReactNode
       <PagedList
         query={trips}
         onRefresh={refreshEverything}
-        firstRows={3}
+        firstRows={2}
         renderItem={(trip) => <TripCard trip={trip} search={search} />}
         header={
           <>
-            <DateStrip dates={dates} days={days} value={search.date} onChange={chooseDate} />
+            <DateStrip
+              firstDate={firstDate}
+              days={days}
+              value={search.date}
+              onChange={chooseDate}
+            />
             {!hasNothingToSort && sortAndFilter}
           </>
         }

@@ -7,7 +7,7 @@ import { Row, Stack } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { useToday } from '../../../hooks/useNow';
 import { t } from '../../../i18n';
-import { formatClock, formatDate } from '../../../i18n/format';
+import { formatClock, formatDate, formatRoute } from '../../../i18n/format';
 import type { Tone } from '../../../theme/accent';
 import { space } from '../../../theme/metrics';
 import { nearDayName } from '../days';
@@ -21,7 +21,7 @@ const LOOKS = {
   started: { icon: 'navigate', tone: 'success' },
 } satisfies Record<NextTrip['stage'], { icon: IconName; tone: Tone }>;
 
-export const NextTripBanner = ({ stage, route, departAt, open }: NextTrip): ReactNode => {
+export const NextTripBanner = ({ stage, placeIds, departAt, open }: NextTrip): ReactNode => {
   const { icon, tone } = LOOKS[stage];
   const day = nearDayName(dateOf(departAt), useToday()) ?? formatDate(departAt);
   return (
@@ -32,7 +32,7 @@ export const NextTripBanner = ({ stage, route, departAt, open }: NextTrip): Reac
           <Text variant="label" tone={tone}>
             {[t(`search.home.next.${stage}`), `${day} ${formatClock(departAt)}`].join(' · ')}
           </Text>
-          <Text variant="strong">{route}</Text>
+          <Text variant="strong">{formatRoute(...placeIds)}</Text>
         </Stack>
         <Icon name="chevron-forward" tone="muted" />
       </Row>

@@ -2,7 +2,7 @@ import { roadKm } from '@intercity/domain/distance';
 import { placeOf } from '@intercity/domain/places';
 import { ifValid } from '@intercity/domain/refusal';
 import { MAIN_ROUTES, type Route } from '@intercity/domain/trip-search';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { usePopularRoutes } from '../../../api/search';
 import { Card } from '../../../components/Card';
@@ -18,7 +18,7 @@ import { RouteEnd } from '../RouteEnd';
 
 const ENDS = ['originPlaceId', 'destPlaceId'] as const;
 
-const RouteTile = ({ originPlaceId, destPlaceId }: Route): ReactNode => {
+const RouteTile = memo(function RouteTile({ originPlaceId, destPlaceId }: Route): ReactNode {
   const openResults = useOpenResults();
   const route = { originPlaceId, destPlaceId };
   // A newer server can know a town that this version of the app does not.
@@ -37,7 +37,7 @@ const RouteTile = ({ originPlaceId, destPlaceId }: Route): ReactNode => {
       {km !== undefined && <Text variant="caption">{t('search.home.aboutKm', { km })}</Text>}
     </Card>
   );
-};
+});
 
 export const PopularRoutes = (): ReactNode => {
   const routes = usePopularRoutes().data?.items ?? MAIN_ROUTES;

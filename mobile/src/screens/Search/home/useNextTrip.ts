@@ -5,11 +5,10 @@ import { useMe } from '../../../api/account';
 import { useBookingRequests, useUpcomingBookings } from '../../../api/bookings';
 import { itemsOf } from '../../../api/queries';
 import { useMyTrips } from '../../../api/trips';
-import { formatRoute } from '../../../i18n/format';
 
 export interface NextTrip {
   stage: 'riding' | 'driving' | 'pending' | 'asked' | 'started';
-  route: string;
+  placeIds: [from: string, to: string];
   departAt: Instant;
   open(): void;
 }
@@ -19,28 +18,30 @@ function stageOf({ status, role, trip }: Ticket): NextTrip['stage'] {
   return trip.status === 'started' ? 'started' : 'riding';
 }
 
-/** What needs this person next: a request to answer, or else their soonest ride or drive. */
+/** What needs this person next: a trip under way, a request to answer, or the soonest trip. */
 export function useNextTrip(): NextTrip | undefined {
   const { navigate } = useNavigation();
   const { driverVerified: enabled } = useMe();
-  const [ride] = itemsOf(useUpcomingBookings().data);
-  const [request] = itemsOf(useBookingRequests({}, { enabled }).data);
-  const [drive] = itemsOf(useMyTrips({ query: { when: 'upcoming' } }, { enabled }).data);
+  const rides = itemsOf(useUpcomingBookings().data);
+  const requests = itemsOf(useBookingRequests({}, { enabled }).data);
+  const drives = itemsOf(useMyTrips({ query: { when: 'upcoming' } }, { enabled }).data);
 
   const ofTicket = (ticket: Ticket): NextTrip => ({
     stage: stageOf(ticket),
-    route: formatRoute(ticket.fromPlaceId, ticket.toPlaceId),
+    placeIds: [ticket.fromPlaceId, ticket.toPlaceId],
     departAt: ticket.departAt,
     open: () => navigate('Booking', { bookingId: ticket.id }),
   });
   const ofDrive = (trip: TripView): NextTrip => ({
     stage: trip.status === 'started' ? 'started' : 'driving',
-    route: formatRoute(trip.originPlaceId, trip.destPlaceId),
+    placeIds: [trip.originPlaceId, trip.destPlaceId],
     departAt: trip.departAt,
     open: () => navigate('DriverTrip', { tripId: trip.id }),
   });
 
-  if (request && drive?.status !== 'started') return ofTicket(request);
-  if (drive && (!ride || drive.departAt < ride.departAt)) return ofDrive(drive);
-  return ride && ofTicket(ride);
+  const soonestFirst = [...rides.map(ofTicket), ...drives.map(ofDrive)].sort(
+    (first, second) => Date.parse(first.departAt) - Date.parse(second.departAt),
+  );
+  const onTheRoad = soonestFirst.filter(({ stage }) => stage === 'started');
+  return [...onTheRoad, ...requests.map(ofTicket), ...soonestFirst][0];
 }

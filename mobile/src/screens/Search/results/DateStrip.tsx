@@ -1,7 +1,7 @@
 import type { TripDay } from '@intercity/api-client';
-import type { CalendarDate } from '@intercity/domain/calendar';
+import { addDays, type CalendarDate, datesIn } from '@intercity/domain/calendar';
 import { MOST_TRIPS_COUNTED } from '@intercity/domain/trip-search';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
@@ -14,6 +14,8 @@ import { colors } from '../../../theme/colors';
 import { radius, space } from '../../../theme/metrics';
 import { largestScale } from '../../../theme/typography';
 import { nearDayName } from '../days';
+
+export const DAYS_EITHER_SIDE = 2;
 
 // Five days share the width of a small phone.
 const FITTED = {
@@ -41,13 +43,22 @@ export function describeDay(day: TripDay): string {
 }
 
 interface DateStripProps {
-  dates: CalendarDate[];
+  firstDate: CalendarDate;
   days: TripDay[];
   value: CalendarDate;
   onChange(date: CalendarDate): void;
 }
 
-export const DateStrip = ({ dates, days, value, onChange }: DateStripProps): ReactNode => {
+export const DateStrip = memo(function DateStrip({
+  firstDate,
+  days,
+  value,
+  onChange,
+}: DateStripProps): ReactNode {
+  const dates = datesIn({
+    startDate: firstDate,
+    endDate: addDays(firstDate, 2 * DAYS_EITHER_SIDE),
+  });
   const today = useToday();
   const { solid, fill } = useTint();
   return (
@@ -72,7 +83,7 @@ export const DateStrip = ({ dates, days, value, onChange }: DateStripProps): Rea
               tone={day?.trips === 0 ? 'muted' : 'plain'}
               style={styles.number}
             >
-              {formatDateParts(date, { day: 'numeric' })}
+              {new Date(date).getUTCDate()}
             </Text>
             <Text
               {...FITTED}
@@ -90,7 +101,7 @@ export const DateStrip = ({ dates, days, value, onChange }: DateStripProps): Rea
       })}
     </Row>
   );
-};
+});
 
 const styles = StyleSheet.create({
   day: {

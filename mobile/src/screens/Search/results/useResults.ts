@@ -1,6 +1,6 @@
 import type { Input, TripDay } from '@intercity/api-client';
 import { cairoDate } from '@intercity/domain/cairo-time';
-import { addDays, type CalendarDate, datesIn } from '@intercity/domain/calendar';
+import { addDays, type CalendarDate } from '@intercity/domain/calendar';
 import type { TripSort } from '@intercity/domain/trip-search';
 import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue, useEffect, useMemo } from 'react';
@@ -8,9 +8,10 @@ import { forgetOldResults, useTripDays, useTripSearch } from '../../../api/searc
 import { useToday } from '../../../hooks/useNow';
 import type { ScreenProps } from '../../../navigation/screenTable';
 import { rememberSearch, type Search } from '../../../storage/recentSearches';
+import { DAYS_EITHER_SIDE } from './DateStrip';
 import { type Asked, type Filters, readParams, type ResultsParams } from './params';
 
-const DAYS_EITHER_SIDE = 2;
+const NO_DAYS: TripDay[] = [];
 const NEARBY_AT_ONCE = 5;
 
 type DaysQuery = Input<'listTripDays'>['query'];
@@ -21,8 +22,8 @@ interface Results {
   search: Search;
   sort: TripSort;
   filters: Filters;
-  /** The chosen date with those around it. */
-  dates: CalendarDate[];
+  /** Where the date strip starts. */
+  firstDate: CalendarDate;
   /** Empty until the counts arrive. */
   days: TripDay[];
   trips: TripPages;
@@ -73,7 +74,7 @@ export function useResults({ route, navigation }: ScreenProps<'TripResults'>): R
 
   const strip = daysQuery(asked, today);
   const outlook = useTripDays({ query: strip });
-  const days = outlook.data?.items ?? [];
+  const days = outlook.data?.items ?? NO_DAYS;
   const date = askedDate ?? days.find((day) => day.trips > 0)?.date ?? today;
   const isDateKnown = askedDate !== undefined || !outlook.isFetching;
 
@@ -100,9 +101,5 @@ export function useResults({ route, navigation }: ScreenProps<'TripResults'>): R
     forgetOldResults();
   }, [isShowingTrips, search]);
 
-  const dates = datesIn({
-    startDate: strip.date,
-    endDate: addDays(strip.date, 2 * DAYS_EITHER_SIDE),
-  });
-  return { search, sort, filters, dates, days, trips, nearby };
+  return { search, sort, filters, firstDate: strip.date, days, trips, nearby };
 }
