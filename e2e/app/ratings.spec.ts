@@ -19,7 +19,7 @@ test('check 12: a second rating is blocked, and the average counts one', async (
   await phone.fill(t('common.optional', { label: t('ratings.comment') }), 'سواقة هادية');
   await phone.review('rating-form');
   await phone.tap(t('ratings.send'));
-  await phone.sees(t('ratings.given', { name: driver.name }));
+  await phone.sees(t('ratings.given', { name: 'Karim' }));
   await phone.doesNotSee(t('ratings.send'));
 
   await expect(
@@ -32,4 +32,10 @@ test('check 12: a second rating is blocked, and the average counts one', async (
   await phone.sees('4.0');
   await phone.sees('(1)');
   await phone.review('person');
+
+  await phone.tap(t('common.back'));
+  await phone.restartOffline();
+  await phone.sees(t('common.offline.badge'));
+  await phone.sees(t('bookings.payment.receipt'));
+  await phone.doesNotSee(t('common.retry'));
 });

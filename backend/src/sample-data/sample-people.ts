@@ -17,10 +17,11 @@ export interface SamplePerson {
   phone: string;
   name: string;
   gender: Gender;
-  /** A rider's identity is approved, and a driver's licences too. An applicant awaits review. */
+  /** A rider may book a car instantly, and a driver may post trips. An applicant awaits review. */
   role: 'rider' | 'driver' | 'applicant';
 }
 
+const RIDER_DOCUMENTS = [...IDENTITY_DOCUMENTS, 'driving_licence'] as const;
 const LOW_BALANCE = toPiastres(pounds(1000));
 const TOP_UP = toPiastres(pounds(8000));
 
@@ -42,7 +43,7 @@ export class SamplePeople {
       if (user.name) throw new Refusal('FORBIDDEN');
 
       await this.db.update(User, user, { name, isSample: true });
-      for (const type of role === 'rider' ? IDENTITY_DOCUMENTS : DOCUMENT_TYPES) {
+      for (const type of role === 'rider' ? RIDER_DOCUMENTS : DOCUMENT_TYPES) {
         const { id } = await this.verification.submit(user.id, type, await documentPhoto(type));
         if (role !== 'applicant') await this.verification.approve(id, gender);
       }

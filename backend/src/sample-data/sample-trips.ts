@@ -5,7 +5,7 @@ import { pounds } from '@intercity/domain/money';
 import { stopAt } from '@intercity/domain/trip-legs';
 import { Injectable } from '@nestjs/common';
 import { IsNull, MoreThan } from 'typeorm';
-import { Booking } from '../bookings/booking.entity';
+import type { Booking } from '../bookings/booking.entity';
 import { BookingsService } from '../bookings/bookings.service';
 import { Clock } from '../clock/clock';
 import { Database } from '../database/database';
@@ -96,12 +96,8 @@ export class SampleTrips {
 
   /** This driver runs daily, so the next trip can always be started at once. */
   async bookNextTrip(passenger: User, driver: User): Promise<void> {
-    const { manager } = this.db;
-    const upcoming = { driverId: driver.id, departAt: MoreThan(this.clock.now()) };
-    const booked = { ...upcoming, passengerId: passenger.id, status: 'accepted' } as const;
-    if (await manager.existsBy(Booking, booked)) return;
-    const trip = await manager.findOne(Trip, {
-      where: { ...upcoming, status: 'open' },
+    const trip = await this.db.manager.findOne(Trip, {
+      where: { driverId: driver.id, departAt: MoreThan(this.clock.now()), endedAt: IsNull() },
       order: { departAt: 'ASC' },
     });
     if (trip) await this.seat(passenger, trip);

@@ -117,7 +117,8 @@ export class SharePage {
       : [[words.departure, moment(timeAtStop(trip, fromIndex))]];
     return [
       [words.driver, firstNameOf(driverName)],
-      [words.car, `${make} ${model} · ${color}`],
+      [words.car, `${make} ${model}`],
+      [words.color, color],
       ...whereabouts,
     ];
   }

@@ -1,6 +1,7 @@
 import type { Ticket } from '@intercity/api-client';
 import { command } from './commands';
-import { itemsOf, pagedQuery, query } from './queries';
+import { newestCopy, type Read } from './newestCopy';
+import { pagedQuery, query } from './queries';
 
 const UPCOMING = { query: { when: 'upcoming' } } as const;
 
@@ -21,16 +22,12 @@ export const acceptInvitation = command('acceptInvitation');
 /** Kept fresh in the background, so that a ticket never opened is still there without a signal. */
 export const useUpcomingBookings = (): ReturnType<typeof useMyBookings> => useMyBookings(UPCOMING);
 
-interface TicketQuery {
-  data: Ticket | undefined;
-  error: Error | null;
-  refetch(): Promise<unknown>;
-}
-
-/** One booking, from its own answer or from the upcoming list, whichever is newer. */
-export function useTicket(id: string): TicketQuery {
-  const { data, dataUpdatedAt, error, refetch } = useBooking({ id });
-  const upcoming = useMyBookings(UPCOMING, { enabled: false });
-  const newer = upcoming.dataUpdatedAt > dataUpdatedAt ? itemsOf(upcoming.data) : [];
-  return { data: newer.find((ticket) => ticket.id === id) ?? data, error, refetch };
+export function useTicket(id: string): Read<Ticket> {
+  const own = useBooking({ id });
+  const lists = [
+    useMyBookings(UPCOMING, { enabled: false }),
+    useMyBookings({ query: { when: 'past' } }, { enabled: false }),
+    useBookingRequests({}, { enabled: false }),
+  ];
+  return { data: newestCopy(id, own, lists), error: own.error };
 }

@@ -106,6 +106,18 @@ function visiblePart(line: Pixel[], size: Size): Pixel[] {
   return kept;
 }
 
+/** Points a few pixels apart, all along a line. */
+function pixelsAlong(line: Pixel[]): Pixel[] {
+  return line.flatMap((from, index) => {
+    const to = line[index + 1] ?? from;
+    const count = Math.ceil(Math.hypot(to.x - from.x, to.y - from.y) / (LABEL.height / 2)) || 1;
+    return Array.from({ length: count }, (_, step) => ({
+      x: from.x + ((to.x - from.x) * step) / count,
+      y: from.y + ((to.y - from.y) * step) / count,
+    }));
+  });
+}
+
 /** The ends come first, then other stops, then capitals. A name that would overlap is left out. */
 function placeLabels(
   stops: readonly Place[],
@@ -127,11 +139,13 @@ function placeLabels(
     .filter((label) => !dots.some(covers(label)));
   const overlaps = (first: Pixel) => (second: Pixel) =>
     Math.abs(first.x - second.x) < LABEL.width && Math.abs(first.y - second.y) < LABEL.height;
+  const route = pixelsAlong(stops.map(project));
   const landmarks = CAPITALS.map((place) => ({ place, isStop: false, ...project(place) })).filter(
     (label) =>
       Math.abs(label.x - size.width / 2) < (size.width - LABEL.width) / 2 &&
       Math.abs(label.y - size.height / 2) < (size.height - LABEL.height) / 2 &&
-      !dots.some(overlaps(label)),
+      !dots.some(overlaps(label)) &&
+      !route.some(covers(label)),
   );
   return [...ends, ...between, ...landmarks].reduce<MapLabel[]>(
     (placed, label) => (placed.some(overlaps(label)) ? placed : [...placed, label]),

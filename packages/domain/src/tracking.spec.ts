@@ -83,6 +83,15 @@ test('the name of a stop is left out where it would cover another stop', () => {
   ]);
 });
 
+test('a town is not named where the route would run through its name', () => {
+  const stops = ['cairo', 'tanta', 'alexandria'].map(placeOf);
+  const { labels } = drawMap(stops, undefined, { width: 372, height: 348 });
+  const named = labels.map(({ place }) => place.id);
+  expect(named).toEqual(expect.arrayContaining(['cairo', 'tanta', 'alexandria']));
+  expect(named).not.toContain('banha');
+  expect(named).not.toContain('damanhour');
+});
+
 test.each([
   ['Karim Mansour', 'Karim'],
   ['عبد الرحمن السيد', 'عبد الرحمن'],

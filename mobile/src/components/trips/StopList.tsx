@@ -3,11 +3,13 @@ import { dateOf } from '@intercity/domain/cairo-time';
 import { type Part, stopAt, wholeRoute } from '@intercity/domain/trip-legs';
 import type { ReactNode } from 'react';
 import { formatClock, formatDateTime, formatPlace } from '../../i18n/format';
-import { Text } from '../Text';
 import { Timeline } from '../Timeline';
+import { UserText } from '../UserText';
+
+export type ListedStop = Pick<StopView, 'placeId' | 'at' | 'meetingPoint'>;
 
 interface StopListProps {
-  stops: readonly StopView[];
+  stops: readonly ListedStop[];
   /** The stops outside it are dimmed. */
   part?: Part;
   /** More to show under a stop. */
@@ -29,7 +31,7 @@ export const StopList = ({
         isMuted: index < part.fromIndex || index > part.toIndex,
         detail: (
           <>
-            {meetingPoint !== '' && <Text variant="caption">{meetingPoint}</Text>}
+            {meetingPoint !== '' && <UserText variant="caption">{meetingPoint}</UserText>}
             {detailOf?.(index)}
           </>
         ),

@@ -5,6 +5,8 @@ import { Row, Stack } from '../Layout';
 import { Text } from '../Text';
 import { isolated } from '../../i18n/format';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 interface VehicleSummaryProps {
   car: TripCar;
   /** At the far end. */
@@ -17,8 +19,8 @@ export const VehicleSummary = ({ car, icon }: VehicleSummaryProps): ReactNode =>
     <Stack gap="none" grow>
       <Text variant="strong">{isolated(`${car.make} ${car.model} ${car.year}`)}</Text>
       <Text variant="caption">
-        {[car.color, car.plate]
-          .filter((fact) => fact !== null)
+        {[car.color, car.plate?.replaceAll(' ', NO_BREAK_SPACE)]
+          .filter((fact) => fact !== undefined)
           .map(isolated)
           .join(' · ')}
       </Text>

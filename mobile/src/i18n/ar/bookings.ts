@@ -22,6 +22,7 @@ export const bookings: Translation<typeof english, typeof BOOKINGS_ERRORS> = {
     seatsLeft_many: '{{count}} مقعدًا متاحًا',
     seatsLeft_other: '{{count}} مقعد متاح',
     soldOut: 'اكتملت المقاعد',
+    cancelled: 'أُلغيت هذه الرحلة.',
     length: 'حوالي {{km}} كم · {{minutes, duration}}',
     book: 'احجز مقعدك',
     booked: 'لديك حجز في هذه الرحلة.',
@@ -65,9 +66,9 @@ export const bookings: Translation<typeof english, typeof BOOKINGS_ERRORS> = {
     title: 'الحجز',
     plate: 'رقم اللوحة',
     plateLater: 'يظهر بعد القبول',
-    reason: 'ردّ السائق: {{reason, isolated}}',
     changed: 'غيّر السائق الموعد أو مكان اللقاء أو السيارة. إذا لم يعد يناسبك فالإلغاء مجاني.',
     bookAgain: 'احجز مرة أخرى',
+    rideBack: 'ابحث عن رحلة العودة',
   },
   state: {
     pending: 'طلبك عند السائق. إذا لم يرد حتى {{answerBy, moment}} يعود المبلغ إلى محفظتك.',
@@ -100,7 +101,7 @@ export const bookings: Translation<typeof english, typeof BOOKINGS_ERRORS> = {
   payment: {
     title: 'الدفع',
     receipt: 'الإيصال',
-    ownSeats: 'المقاعد على حسابك',
+    ownSeats: 'المقاعد التي تدفع ثمنها',
     held: 'المعلّق من محفظتك',
     returned: 'عاد إلى محفظتك',
     paid: 'دفعت',
@@ -122,6 +123,7 @@ export const bookings: Translation<typeof english, typeof BOOKINGS_ERRORS> = {
   },
   companions: {
     title: 'قسّم الحساب مع مرافقيك',
+    together: 'المسافرون معًا',
     hint: 'أرسل لكل مرافق دعوة ليدفع ثمن مقعده. كلما دفع أحدهم عاد {{price, pounds}} إلى محفظتك.',
     invite: 'أرسل دعوة لمرافق',
     paid: 'تم الدفع',
@@ -134,12 +136,13 @@ export const bookings: Translation<typeof english, typeof BOOKINGS_ERRORS> = {
   },
   invitation: {
     title: 'مقعد محجوز لك',
+    plainTitle: 'الدعوة',
     from: 'لك مقعد في حجز {{name, isolated}}. ادفع ثمنه من محفظتك لتحصل على تذكرتك.',
     pending: 'لم يقبل السائق الطلب بعد. إذا لم يقبله يعود المبلغ إليك.',
     onlyBooker: 'إلغاء الحجز بيد {{name, isolated}} فقط.',
     accept: 'ادفع ثمن مقعدك',
-    unusable: 'هذه الدعوة لم تعد متاحة',
-    withdrawn: 'ربما أُلغيت. اطلب من مرافقك دعوة جديدة.',
+    unusable: 'لا يمكن استخدام هذا الرابط',
+    withdrawn: 'الرابط ناقص، أو أُلغيت الدعوة. اطلب من مرافقك أن يرسلها من جديد.',
   },
   request: {
     timeLeft: 'الوقت المتبقي للرد: {{left}}',

@@ -12,9 +12,10 @@ export const ratings: Translation<typeof english, typeof RATINGS_ERRORS> = {
   },
   reviews: 'التقييمات',
   more: 'اعرض المزيد',
+  offline: 'تظهر التقييمات عند عودة الإنترنت.',
   none: {
     title: 'لا توجد تقييمات بعد',
-    message: 'لا يقيّم هنا إلا من أكمل رحلة أو إيجارًا.',
+    message: 'لم يصل أي تقييم حتى الآن. لا يقيّم هنا إلا من أكمل رحلة أو إيجارًا.',
   },
   prompt: 'كيف كانت تجربتك مع {{name, isolated}}؟',
   yours: 'تقييمك',
@@ -27,7 +28,7 @@ export const ratings: Translation<typeof english, typeof RATINGS_ERRORS> = {
   comment: 'تعليق',
   commentHint: 'يظهر تعليقك بعد أن يقيّم كلٌّ منكما الآخر، أو بعد {{days}} أيام.',
   send: 'أرسل التقييم',
-  given: 'قيّمت {{name, isolated}}',
+  given: 'تقييمك لتجربتك مع {{name, isolated}}',
   notices: { rating_received: 'وصلك تقييم جديد.' },
   errors: {
     RATING_NEEDS_ONE_SUBJECT: 'اختر حجزًا واحدًا أو إيجارًا واحدًا لتقييمه.',

@@ -28,7 +28,6 @@ export const tracking: Translation<typeof english, typeof TRACKING_ERRORS> = {
   notStarted: 'تظهر السيارة على الخريطة عندما يبدأ السائق الرحلة.',
   completed: 'انتهت الرحلة وتوقف التتبّع. حمدًا لله على السلامة.',
   cancelled: 'أُلغيت الرحلة وتوقف التتبّع.',
-  car: 'السيارة',
   service: { title: 'رحلتك جارية', message: 'ركابك يرون موقعك حتى تنهي الرحلة.' },
   blocked: {
     toast: 'موقعك لا يصل إلى ركابك. افتح «تتبّع الرحلة» لتشغيله.',

@@ -14,6 +14,7 @@ export const bookings = {
     seatsLeft_one: '1 seat left',
     seatsLeft_other: '{{count}} seats left',
     soldOut: 'No seats left',
+    cancelled: 'This trip was cancelled.',
     length: 'About {{km}} km · {{minutes, duration}}',
     book: 'Book seats',
     booked: 'You have a booking on this trip.',
@@ -58,10 +59,10 @@ export const bookings = {
     title: 'Booking',
     plate: 'Plate',
     plateLater: 'Shown once accepted',
-    reason: 'The driver said: {{reason, isolated}}',
     changed:
       'The driver changed the time, a meeting point or the car. If it no longer suits you, cancelling is free.',
     bookAgain: 'Book again',
+    rideBack: 'Find a ride back',
   },
   state: {
     pending:
@@ -117,6 +118,7 @@ export const bookings = {
   },
   companions: {
     title: 'Split with companions',
+    together: 'Travelling together',
     hint: 'Send each companion a link to pay for their own seat. Each time one does, {{price, pounds}} returns to your wallet.',
     invite: 'Invite a companion',
     paid: 'Paid',
@@ -129,12 +131,14 @@ export const bookings = {
   },
   invitation: {
     title: 'A seat for you',
+    plainTitle: 'Invitation',
     from: '{{name, isolated}} booked you a seat. Pay for it from your wallet to get your own ticket.',
     pending: 'The driver has not accepted yet. If they do not, your money comes back.',
     onlyBooker: 'Only {{name, isolated}} can cancel the booking.',
     accept: 'Pay for my seat',
     unusable: 'This link cannot be used',
-    withdrawn: 'It may have been withdrawn. Ask your companion for a new one.',
+    withdrawn:
+      'The link is incomplete, or the invitation was withdrawn. Ask your companion to send it again.',
   },
   request: {
     timeLeft: 'Time left to answer: {{left}}',

@@ -8,6 +8,7 @@ export const ratings = {
   },
   reviews: 'Reviews',
   more: 'More reviews',
+  offline: 'Reviews appear when the connection is back.',
   none: {
     title: 'No reviews yet',
     message: 'Reviews come only from completed trips and rentals. There are none so far.',

@@ -24,7 +24,6 @@ export const tracking = {
   notStarted: 'The car appears on the map once the driver starts the trip.',
   completed: 'The trip has ended, and tracking has stopped.',
   cancelled: 'The trip was cancelled, and tracking has stopped.',
-  car: 'Car',
   service: {
     title: 'Your trip is under way',
     message: 'Your passengers see your location until you end the trip.',

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTicket } from '../../api/bookings';
+import { refreshEverything } from '../../api/queryClient';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/screenTable';
+import { ManageTripButton } from './ManageTripButton';
 import { PassengerCard } from './PassengerCard';
 import { RiderTicket } from './ticket/RiderTicket';
 import { mainActionOf } from './ticket/mainAction';
@@ -12,14 +14,19 @@ export const BookingScreen = ({ route }: ScreenProps<'Booking'>): ReactNode => {
   const query = useTicket(route.params.bookingId);
   return (
     <Screen
+      // Starts at the top again, where it says how the booking ended.
+      key={query.data?.ending ?? 'live'}
       title={t('bookings.ticket.title')}
-      onRefresh={query.refetch}
+      onRefresh={refreshEverything}
       footer={query.data && mainActionOf(query.data)}
     >
       <Loaded query={query}>
         {(booking) =>
           booking.role === 'driver' ? (
-            <PassengerCard booking={booking} />
+            <>
+              <PassengerCard booking={booking} />
+              {booking.status === 'pending' && <ManageTripButton tripId={booking.tripId} />}
+            </>
           ) : (
             <RiderTicket booking={booking} />
           )

@@ -12,7 +12,8 @@ import { PersonRow } from '../../components/PersonRow';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { t } from '../../i18n';
-import { formatDateTime, formatName } from '../../i18n/format';
+import { formatFirstName } from '../../i18n/firstName';
+import { formatDateTime } from '../../i18n/format';
 import { errorText } from '../../i18n/problems';
 import type { ScreenProps } from '../../navigation/screenTable';
 import { CancellationTerms } from './CancellationTerms';
@@ -22,7 +23,7 @@ import { VerifyButton } from './VerifyButton';
 
 const Offer = ({ offer }: { offer: InvitationOffer }): ReactNode => {
   const { booker, trip, status } = offer;
-  const name = formatName(booker);
+  const name = formatFirstName(booker);
   return (
     <>
       <Card tone="accent">
@@ -49,7 +50,7 @@ const Unusable = ({ refusal }: { refusal: ApiError }): ReactNode => {
   const isUnverified = useMe().verification !== 'verified';
   const isForVerified = code === 'TRIP_FOR_VERIFIED_ONLY' || code === 'TRIP_FOR_WOMEN_ONLY';
   return (
-    <Screen title={t('bookings.invitation.title')}>
+    <Screen title={t('bookings.invitation.plainTitle')}>
       <EmptyState
         title={t('bookings.invitation.unusable')}
         message={code === 'NOT_FOUND' ? t('bookings.invitation.withdrawn') : errorText(refusal)}

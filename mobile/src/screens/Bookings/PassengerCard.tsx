@@ -1,22 +1,24 @@
 import type { Ticket } from '@intercity/api-client';
 import { afterFee, piastres } from '@intercity/domain/money';
-import type { ReactNode } from 'react';
-import { Callout } from '../../components/Callout';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { Card } from '../../components/Card';
 import { Fact } from '../../components/Fact';
 import { Row, Stack } from '../../components/Layout';
 import { PersonLink } from '../../components/PersonLink';
 import { Text } from '../../components/Text';
+import { Note } from '../../components/trips/Note';
 import { t } from '../../i18n';
-import { formatDateTime, formatMoney, formatRoute, isolated } from '../../i18n/format';
+import { formatDateTime, formatMoney, formatRoute } from '../../i18n/format';
 import { ChatButton } from '../Chat/ChatButton';
 import { ReportButton } from '../Operations/ReportButton';
 import { RatePrompt } from '../Ratings/RatePrompt';
 import { BookingPills } from './BookingPills';
-import { RequestAnswer } from './RequestAnswer';
 
-/** A booking as its driver sees it, with whatever they can do about it. */
-export const PassengerCard = ({ booking }: { booking: Ticket }): ReactNode => {
+/** A booking as its driver sees it. */
+export const PassengerCard = ({
+  booking,
+  children,
+}: PropsWithChildren<{ booking: Ticket }>): ReactNode => {
   const { id, status, passenger, companions, note } = booking;
   const earning = afterFee(piastres(booking.seatCharge * booking.seats));
   return (
@@ -31,7 +33,7 @@ export const PassengerCard = ({ booking }: { booking: Ticket }): ReactNode => {
         <Row wrap>
           <BookingPills booking={booking} />
         </Row>
-        {note !== '' && <Callout tone="neutral" icon="chatbox" message={isolated(note)} />}
+        <Note text={note} />
         {companions.length > 0 && (
           <Text variant="caption">{t('bookings.request.travelsWith')}</Text>
         )}
@@ -45,7 +47,7 @@ export const PassengerCard = ({ booking }: { booking: Ticket }): ReactNode => {
             value={formatMoney(earning)}
           />
         )}
-        {status === 'pending' && <RequestAnswer booking={booking} />}
+        {children}
         {booking.acceptedAt && (
           <Stack gap="none">
             <ChatButton compact kind="booking" id={id} />

@@ -8,6 +8,7 @@ import { Card } from '../../components/Card';
 import { Loaded } from '../../components/Loaded';
 import { LoadedScreen } from '../../components/LoadedScreen';
 import { Screen } from '../../components/Screen';
+import { ShareTripButton } from '../../components/trips/ShareTripButton';
 import { t } from '../../i18n';
 import { formatDateTime, formatRoute } from '../../i18n/format';
 import type { BookingsRoutes } from '../../navigation/routes/bookings';
@@ -37,7 +38,8 @@ const TripDetail = ({ trip, query, searched, onBook }: TripDetailProps): ReactNo
     <Screen
       title={formatRoute(ride.fromPlaceId, ride.toPlaceId)}
       subtitle={formatDateTime(departAt)}
-      onRefresh={query.refetch}
+      actions={<ShareTripButton trip={trip} />}
+      onRefresh={refreshEverything}
       footer={<TripAction trip={trip} choice={choice} onBook={() => setSheetOpen(true)} />}
     >
       <Loaded query={query}>{() => <RouteCard stops={trip.stops} part={seat} />}</Loaded>
@@ -73,8 +75,6 @@ export const TripDetailScreen = ({ route, navigation }: ScreenProps<'TripDetail'
       navigation.replace('Booking', { bookingId: booking.id });
     } catch (error) {
       setPaying(false);
-      // If only the answer was lost, this finds the booking.
-      void refreshEverything();
       throw error;
     }
   };

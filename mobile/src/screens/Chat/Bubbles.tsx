@@ -8,13 +8,13 @@ import { Callout } from '../../components/Callout';
 import { Icon, type IconName } from '../../components/Icon';
 import { Row, Stack } from '../../components/Layout';
 import { Text } from '../../components/Text';
+import { UserText } from '../../components/UserText';
 import { t } from '../../i18n';
 import { formatClock } from '../../i18n/format';
 import { problemText } from '../../i18n/problems';
 import { type Ink, useTint } from '../../theme/accent';
 import { colors } from '../../theme/colors';
 import { radius, space } from '../../theme/metrics';
-import { directionOf } from './directionOf';
 
 const MARKS = {
   sending: { name: 'time-outline', tone: 'muted' },
@@ -35,9 +35,9 @@ const Bubble = ({ body, time, mark }: BubbleProps): ReactNode => {
   const own = { alignSelf: 'flex-end', backgroundColor: fill, borderColor: border } as const;
   return (
     <Stack gap="none" style={[styles.bubble, mark && own]}>
-      <Text selectable tone={body ? 'plain' : 'muted'} style={directionOf(body)}>
+      <UserText selectable tone={body ? 'plain' : 'muted'}>
         {body || t('chat.removed')}
-      </Text>
+      </UserText>
       <Row gap="xs" style={styles.footnote}>
         {time !== undefined && <Text variant="caption">{time}</Text>}
         {mark && (

@@ -4,8 +4,9 @@ import { Card } from '../../components/Card';
 import { Row } from '../../components/Layout';
 import { Pill } from '../../components/Pill';
 import { Text } from '../../components/Text';
+import { UserText } from '../../components/UserText';
 import { t } from '../../i18n';
-import { formatDateTime, isolated } from '../../i18n/format';
+import { formatDateTime } from '../../i18n/format';
 
 export const FiledReport = ({ report }: { report: ReportView }): ReactNode => {
   const { status, reason, note, resolution, createdAt } = report;
@@ -13,7 +14,7 @@ export const FiledReport = ({ report }: { report: ReportView }): ReactNode => {
   return (
     <>
       <Card tone={tone} title={t(`operations.report.${status === 'open' ? 'sent' : 'answer'}`)}>
-        {resolution !== null && <Text>{isolated(resolution)}</Text>}
+        {resolution !== null && <UserText>{resolution}</UserText>}
         <Text tone="muted">{t(`operations.report.next.${status}`)}</Text>
       </Card>
       <Card>
@@ -22,7 +23,7 @@ export const FiledReport = ({ report }: { report: ReportView }): ReactNode => {
           <Text variant="caption">{formatDateTime(createdAt)}</Text>
         </Row>
         <Text variant="strong">{t(`operations.reasons.${reason}`)}</Text>
-        <Text>{isolated(note)}</Text>
+        <UserText>{note}</UserText>
       </Card>
     </>
   );

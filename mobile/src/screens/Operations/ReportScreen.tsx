@@ -49,16 +49,16 @@ export const ReportScreen = ({ route }: ScreenProps<'Report'>): ReactNode => {
       onRefresh={reporting.refetch}
       footer={isWriting && <ActionButton label={t('operations.report.send')} onPress={send} />}
     >
+      <Button
+        compact
+        variant="danger"
+        icon="call"
+        label={t('operations.report.emergency', { number: EMERGENCY_NUMBER })}
+        onPress={dialEmergency}
+      />
       <Loaded query={reporting}>{({ against }) => <PersonRow person={against} />}</Loaded>
       {isWriting && (
         <>
-          <Button
-            compact
-            variant="danger"
-            icon="call"
-            label={t('operations.report.emergency', { number: EMERGENCY_NUMBER })}
-            onPress={dialEmergency}
-          />
           <ChoiceField
             {...form.bind('reason')}
             label={t('operations.report.reason')}

@@ -1,17 +1,18 @@
-import type { PublicProfile } from '@intercity/api-client';
+import type { PublicProfile, Review } from '@intercity/api-client';
 import { optional, readText } from '@intercity/domain/input';
 import { COMMENT_HIDDEN_DAYS, COMMENT_LENGTH } from '@intercity/domain/ratings';
 import type { ReactNode } from 'react';
 import { createRating, useGivenRating } from '../../api/ratings';
 import { ActionButton } from '../../components/ActionButton';
 import { Card } from '../../components/Card';
-import { ErrorCallout } from '../../components/ErrorCallout';
 import { TextField } from '../../components/inputs/TextField';
 import { Row } from '../../components/Layout';
+import { LoadedPart } from '../../components/LoadedPart';
 import { Text } from '../../components/Text';
+import { UserText } from '../../components/UserText';
 import { useForm } from '../../hooks/useForm';
 import { t } from '../../i18n';
-import { formatName } from '../../i18n/format';
+import { formatFirstName } from '../../i18n/firstName';
 import { Stars, StarsInput } from './Stars';
 
 interface RatePromptProps {
@@ -26,7 +27,7 @@ const RatingForm = ({ deal, person }: RatePromptProps): ReactNode => {
     { comment: optional((comment) => readText(comment, COMMENT_LENGTH)) },
   );
   return (
-    <Card tone="accent" title={t('ratings.prompt', { name: formatName(person) })}>
+    <Card tone="accent" title={t('ratings.prompt', { name: formatFirstName(person) })}>
       <StarsInput {...form.bind('stars')} />
       {form.values.stars > 0 && (
         <>
@@ -48,20 +49,31 @@ const RatingForm = ({ deal, person }: RatePromptProps): ReactNode => {
   );
 };
 
+const GivenRating = ({
+  person,
+  stars,
+  comment,
+}: Pick<RatePromptProps, 'person'> & Pick<Review, 'stars' | 'comment'>): ReactNode => (
+  <Card>
+    <Row>
+      <Text variant="strong" grow>
+        {t('ratings.given', { name: formatFirstName(person) })}
+      </Text>
+      <Stars count={stars} />
+    </Row>
+    {comment !== null && <UserText tone="muted">{comment}</UserText>}
+  </Card>
+);
+
 /** For a completed booking or rental: asks for the person's rating, then shows it. */
-export const RatePrompt = ({ deal, person }: RatePromptProps): ReactNode => {
-  const { data, error, refetch } = useGivenRating({ query: deal });
-  if (!data) return <ErrorCallout error={error} onRetry={refetch} />;
-  if (!data.rating) return !person.isDeleted && <RatingForm deal={deal} person={person} />;
-  return (
-    <Card>
-      <Row>
-        <Text variant="strong" grow>
-          {t('ratings.given', { name: formatName(person) })}
-        </Text>
-        <Stars count={data.rating.stars} />
-      </Row>
-      {data.rating.comment !== null && <Text tone="muted">{data.rating.comment}</Text>}
-    </Card>
-  );
-};
+export const RatePrompt = ({ deal, person }: RatePromptProps): ReactNode => (
+  <LoadedPart query={useGivenRating({ query: deal })}>
+    {({ rating }) =>
+      rating ? (
+        <GivenRating person={person} {...rating} />
+      ) : (
+        !person.isDeleted && <RatingForm deal={deal} person={person} />
+      )
+    }
+  </LoadedPart>
+);

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Avatar } from '../../components/Avatar';
 import { Row, Stack } from '../../components/Layout';
 import { Text } from '../../components/Text';
+import { UserText } from '../../components/UserText';
 import { formatMonth, formatName } from '../../i18n/format';
 import { Stars } from './Stars';
 
@@ -11,13 +12,13 @@ export const ReviewRow = ({ review }: { review: Review }): ReactNode => (
     <Row>
       <Avatar person={review.author} size={34} />
       <Stack gap="none" grow>
-        <Text variant="label" numberOfLines={1}>
+        <UserText variant="label" numberOfLines={1}>
           {formatName(review.author)}
-        </Text>
+        </UserText>
         <Text variant="caption">{formatMonth(review.createdAt)}</Text>
       </Stack>
       <Stars count={review.stars} />
     </Row>
-    {review.comment !== null && <Text>{review.comment}</Text>}
+    {review.comment !== null && <UserText>{review.comment}</UserText>}
   </Stack>
 );

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { itemsOf, type Page, type PagedQuery } from '../../api/queries';
 import { useCarReviews, usePersonReviews } from '../../api/ratings';
 import { Card } from '../../components/Card';
-import { Loaded } from '../../components/Loaded';
+import { LoadedPart } from '../../components/LoadedPart';
 import { MoreButton } from '../../components/MoreButton';
 import { Text } from '../../components/Text';
 import { t } from '../../i18n';
@@ -13,7 +13,7 @@ const A_FEW = { limit: 3 };
 
 const ReviewsCard = ({ query }: { query: PagedQuery<Page<Review>> }): ReactNode => (
   <Card title={t('ratings.reviews')}>
-    <Loaded query={query} skeletonCards={1}>
+    <LoadedPart query={query} whenOffline={t('ratings.offline')}>
       {(pages) =>
         itemsOf(pages).length === 0 ? (
           <Text tone="muted">{t('ratings.none.message')}</Text>
@@ -21,7 +21,7 @@ const ReviewsCard = ({ query }: { query: PagedQuery<Page<Review>> }): ReactNode 
           itemsOf(pages).map((review) => <ReviewRow key={review.id} review={review} />)
         )
       }
-    </Loaded>
+    </LoadedPart>
     <MoreButton query={query} label={t('ratings.more')} />
   </Card>
 );

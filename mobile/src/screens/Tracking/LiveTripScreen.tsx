@@ -6,17 +6,18 @@ import { useWindowDimensions } from 'react-native';
 import { useMe } from '../../api/account';
 import { useLiveTrip } from '../../api/tracking';
 import { Card } from '../../components/Card';
-import { Fact } from '../../components/Fact';
 import { Row } from '../../components/Layout';
 import { Loaded } from '../../components/Loaded';
 import { RouteMap } from '../../components/map/RouteMap';
-import { PersonLink } from '../../components/PersonLink';
 import { Screen } from '../../components/Screen';
+import { DriverAndCar } from '../../components/trips/DriverAndCar';
 import { t } from '../../i18n';
-import { formatRoute, isolated } from '../../i18n/format';
+import { formatRoute } from '../../i18n/format';
 import type { ScreenProps } from '../../navigation/screenTable';
+import { NextStepButton } from '../Trips/manage/NextStepButton';
 import { LocationNotice } from './LocationNotice';
 import { Progress } from './Progress';
+import { RideLink } from './RideLink';
 import { ShareButton, SharingCard } from './Sharing';
 import { SosButton, SosStatus } from './Sos';
 
@@ -28,7 +29,6 @@ function routeOf({ trip, fromIndex, toIndex }: LiveTrip): string {
 
 const Journey = ({ live, receivedAt }: { live: LiveTrip; receivedAt: number }): ReactNode => {
   const { trip, position, shareLink } = live;
-  const { make, model, color, plate } = trip.car;
   const isDriver = useMe().id === trip.driverId;
   const { height } = useWindowDimensions();
   return (
@@ -41,14 +41,14 @@ const Journey = ({ live, receivedAt }: { live: LiveTrip; receivedAt: number }): 
         height={Math.round(height * MAP_SHARE_OF_SCREEN)}
       />
       <Progress live={live} receivedAt={receivedAt} />
-      {shareLink && <SharingCard link={shareLink} />}
+      {!isDriver && <RideLink trip={trip} />}
+      {isDriver && trip.status === 'started' && <NextStepButton trip={trip} />}
       {!isDriver && (
         <Card>
-          <PersonLink person={trip.driver} />
-          <Fact label={t('tracking.car')} value={isolated(`${make} ${model} · ${color}`)} />
-          {plate !== null && <Fact label={t('bookings.ticket.plate')} value={isolated(plate)} />}
+          <DriverAndCar trip={trip} />
         </Card>
       )}
+      {shareLink && <SharingCard link={shareLink} />}
     </>
   );
 };
@@ -57,8 +57,11 @@ export const LiveTripScreen = ({ route }: ScreenProps<'LiveTrip'>): ReactNode =>
   const { tripId } = route.params;
   const query = useLiveTrip(tripId);
   const live = query.data;
+  const hasEnded = live !== undefined && hasTripEnded(live.trip.status);
   return (
     <Screen
+      // Starts at the top again, where it says that the trip has ended.
+      key={String(hasEnded)}
       title={t('tracking.title')}
       subtitle={live && routeOf(live)}
       onRefresh={query.refetch}
@@ -67,7 +70,7 @@ export const LiveTripScreen = ({ route }: ScreenProps<'LiveTrip'>): ReactNode =>
         <>
           <SosStatus tripId={tripId} />
           <Row align="flex-start">
-            {live && !hasTripEnded(live.trip.status) && (
+            {live && !hasEnded && (
               <ShareButton tripId={tripId} link={live.shareLink} route={routeOf(live)} />
             )}
             <SosButton tripId={tripId} />

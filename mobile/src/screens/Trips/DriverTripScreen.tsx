@@ -4,17 +4,17 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useEffect } from 'react';
 import { useMe } from '../../api/account';
 import { refreshEverything } from '../../api/queryClient';
-import { useTrip } from '../../api/trips';
+import { useDrivenTrip } from '../../api/trips';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Row } from '../../components/Layout';
-import { Loaded } from '../../components/Loaded';
+import { LoadedPart } from '../../components/LoadedPart';
 import { LoadedScreen } from '../../components/LoadedScreen';
 import { MoreButton } from '../../components/MoreButton';
 import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
 import { Timeline } from '../../components/Timeline';
-import { TripRulePills } from '../../components/trips/TripRulePills';
+import { ShareTripButton } from '../../components/trips/ShareTripButton';
+import { TripRules } from '../../components/trips/TripRules';
 import { TripStatusPill } from '../../components/trips/TripStatusPill';
 import { VehicleSummary } from '../../components/trips/VehicleSummary';
 import { t } from '../../i18n';
@@ -41,11 +41,17 @@ const DrivenTrip = ({
   const navigation = useNavigation();
   const { query, requests, aboard, gone } = passengers;
   const isWaiting = isAwaitingStart(trip.status);
+  const hasEnded = hasTripEnded(trip.status);
+  const manifest = <Manifest trip={trip} aboard={aboard} />;
+  const earnings = <Earnings trip={trip} bookings={[...aboard, ...gone]} />;
 
   return (
     <Screen
+      // Each stage starts at the top, where the live map or the earnings have appeared.
+      key={isWaiting ? 'waiting' : trip.status}
       title={formatRoute(trip.originPlaceId, trip.destPlaceId)}
       subtitle={formatDateTime(trip.departAt)}
+      actions={<ShareTripButton trip={trip} />}
       onRefresh={refreshEverything}
       footer={<NextStepButton trip={trip} />}
     >
@@ -70,29 +76,29 @@ const DrivenTrip = ({
         </>
       )}
       <PassengerGroup title={t('trips.manage.requests')} bookings={requests} />
-      {!hasTripEnded(trip.status) && <Manifest trip={trip} aboard={aboard} />}
-      <Earnings trip={trip} bookings={[...aboard, ...gone]} />
-      <Loaded query={query} skeletonCards={1}>
+      {hasEnded ? earnings : manifest}
+      <LoadedPart query={query} whenOffline={t('trips.manage.passengersOffline')}>
         {() => <PassengerGroup title={t('trips.manage.passengers')} bookings={aboard} />}
-      </Loaded>
-      {hasTripEnded(trip.status) && <Manifest trip={trip} aboard={aboard} />}
+      </LoadedPart>
+      {hasEnded ? manifest : earnings}
       <Card>
         <VehicleSummary car={trip.car} />
         <PriceFacts {...trip} />
-        <TripRulePills trip={trip} />
-        {trip.notes !== '' && <Text tone="muted">{trip.notes}</Text>}
+        <TripRules trip={trip} />
       </Card>
-      <Card title={t('trips.manage.timeline')}>
-        <Timeline
-          steps={trip.timeline.map(({ status, at }) => ({
-            title: t(`trips.timeline.${status as TripEvent}`),
-            detail: formatDateTime(at),
-          }))}
-        />
-      </Card>
+      {trip.timeline.length > 0 && (
+        <Card title={t('trips.manage.timeline')}>
+          <Timeline
+            steps={trip.timeline.map(({ status, at }) => ({
+              title: t(`trips.timeline.${status as TripEvent}`),
+              aside: formatDateTime(at),
+            }))}
+          />
+        </Card>
+      )}
       <PassengerGroup title={t('trips.manage.gone')} bookings={gone} />
       <MoreButton query={query} label={t('trips.manage.more')} />
-      {!hasTripEnded(trip.status) && <CancelTrip trip={trip} />}
+      {!hasEnded && <CancelTrip trip={trip} />}
     </Screen>
   );
 };
@@ -100,7 +106,7 @@ const DrivenTrip = ({
 export const DriverTripScreen = ({ route, navigation }: ScreenProps<'DriverTrip'>): ReactNode => {
   const { tripId } = route.params;
   const me = useMe();
-  const query = useTrip({ id: tripId });
+  const query = useDrivenTrip(tripId);
   const passengers = usePassengers(tripId);
 
   // A driver may share this screen's address with people who want a seat.

@@ -1,10 +1,13 @@
 import type { TripView } from '@intercity/api-client';
+import { isAwaitingStart } from '@intercity/domain/trip';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useMe } from '../../api/account';
 import { updateTrip, useTrip } from '../../api/trips';
 import { ActionButton } from '../../components/ActionButton';
 import { Callout } from '../../components/Callout';
 import { LoadedScreen } from '../../components/LoadedScreen';
+import { Screen } from '../../components/Screen';
 import { useSteps } from '../../components/steps/useSteps';
 import { showToast } from '../../components/Toasts';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
@@ -51,8 +54,18 @@ const Editing = ({ trip }: { trip: TripView }): ReactNode => {
   );
 };
 
+/** A link can lead here after the trip has started, or from another account. */
+const EditingIfAllowed = ({ trip }: { trip: TripView }): ReactNode =>
+  useMe().id === trip.driverId && isAwaitingStart(trip.status) ? (
+    <Editing trip={trip} />
+  ) : (
+    <Screen title={t('trips.manage.edit')}>
+      <Callout tone="neutral" icon="lock-closed" message={t('trips.manage.notEditable')} />
+    </Screen>
+  );
+
 export const EditTripScreen = ({ route }: ScreenProps<'EditTrip'>): ReactNode => (
   <LoadedScreen title={t('trips.manage.edit')} query={useTrip({ id: route.params.tripId })}>
-    {(trip) => <Editing trip={trip} />}
+    {(trip) => <EditingIfAllowed trip={trip} />}
   </LoadedScreen>
 );

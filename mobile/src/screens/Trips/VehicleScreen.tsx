@@ -26,7 +26,7 @@ const BLANK = { make: '', model: '', year: '', color: '', plate: '', seats: 5 };
 
 const readWords = (typed: string): string => readText(typed, VEHICLE_TEXT_LENGTH);
 
-const VehicleForm = ({ title, vehicle }: { title: string; vehicle?: VehicleView }): ReactNode => {
+const VehicleForm = ({ vehicle }: { vehicle?: VehicleView }): ReactNode => {
   const navigation = useNavigation();
   const form = useForm(vehicle ? { ...detailsOf(vehicle), year: String(vehicle.year) } : BLANK, {
     make: readWords,
@@ -56,7 +56,10 @@ const VehicleForm = ({ title, vehicle }: { title: string; vehicle?: VehicleView 
   );
 
   return (
-    <Screen title={title} footer={<ActionButton label={t('common.save')} onPress={save} />}>
+    <Screen
+      title={t(vehicle ? 'trips.vehicles.edit' : 'trips.vehicles.add')}
+      footer={<ActionButton label={t('common.save')} onPress={save} />}
+    >
       <Row align="flex-start">
         {half('make')}
         {half('model')}
@@ -68,6 +71,7 @@ const VehicleForm = ({ title, vehicle }: { title: string; vehicle?: VehicleView 
       <TextField
         {...form.bind('plate')}
         label={t('trips.vehicles.plate')}
+        placeholder={t('trips.vehicles.examples.plate')}
         hint={t('trips.vehicles.plateHint')}
         autoCorrect={false}
       />
@@ -92,14 +96,11 @@ const VehicleForm = ({ title, vehicle }: { title: string; vehicle?: VehicleView 
   );
 };
 
-export const VehicleScreen = ({ route }: ScreenProps<'Vehicle'>): ReactNode => {
-  const vehicleId = route.params?.vehicleId;
-  const title = t(vehicleId ? 'trips.vehicles.edit' : 'trips.vehicles.add');
-  return (
-    <LoadedScreen title={title} query={useVehicles()}>
-      {({ items }) => (
-        <VehicleForm title={title} vehicle={items.find(({ id }) => id === vehicleId)} />
-      )}
-    </LoadedScreen>
-  );
-};
+const SavedVehicle = ({ vehicleId }: { vehicleId: string }): ReactNode => (
+  <LoadedScreen title={t('trips.vehicles.edit')} query={useVehicles()}>
+    {({ items }) => <VehicleForm vehicle={items.find(({ id }) => id === vehicleId)} />}
+  </LoadedScreen>
+);
+
+export const VehicleScreen = ({ route }: ScreenProps<'Vehicle'>): ReactNode =>
+  route.params?.vehicleId ? <SavedVehicle vehicleId={route.params.vehicleId} /> : <VehicleForm />;

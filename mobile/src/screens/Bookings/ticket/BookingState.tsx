@@ -1,13 +1,13 @@
 import type { Ticket } from '@intercity/api-client';
 import type { ReactNode } from 'react';
 import { Callout } from '../../../components/Callout';
-import { Text } from '../../../components/Text';
+import { Note } from '../../../components/trips/Note';
 import { t } from '../../../i18n';
 import { ownMoney } from './ownMoney';
 
 /** One sentence on where the booking and its money stand. */
 export const BookingState = ({ booking }: { booking: Ticket }): ReactNode => {
-  const { status, ending, answerBy, declineReason: reason } = booking;
+  const { status, ending, answerBy, declineReason } = booking;
   if (ending === 'arrived') {
     return <Callout tone="success" icon="flag" message={t('bookings.state.arrived')} />;
   }
@@ -15,7 +15,7 @@ export const BookingState = ({ booking }: { booking: Ticket }): ReactNode => {
     const { refund } = ownMoney(booking);
     return (
       <Callout tone="warning" icon="wallet" message={t(`bookings.state.${ending}`, { refund })}>
-        {reason !== null && <Text>{t('bookings.ticket.reason', { reason })}</Text>}
+        <Note text={declineReason} />
       </Callout>
     );
   }

@@ -10,7 +10,6 @@ import { Callout } from '../../../components/Callout';
 import { Fact } from '../../../components/Fact';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
-import { showToast } from '../../../components/Toasts';
 import { t } from '../../../i18n';
 import { formatMoney } from '../../../i18n/format';
 import { ownMoney } from './ownMoney';
@@ -28,10 +27,8 @@ export const CancelBooking = ({ booking, quote }: CancelBookingProps): ReactNode
 
   // The refund depends on the time, and the ticket may have been open for hours.
   const openWithFreshQuote = (): Promise<void> => refreshEverything().then(() => setOpen(true));
-  const cancel = async (): Promise<void> => {
-    await cancelBooking({ id: booking.id, body: { expectedRefund: refund } });
-    showToast(t('bookings.state.cancelled_free', { refund }));
-  };
+  const cancel = (): Promise<unknown> =>
+    cancelBooking({ id: booking.id, body: { expectedRefund: refund } });
 
   return (
     <>

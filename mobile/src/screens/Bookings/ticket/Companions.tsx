@@ -13,7 +13,8 @@ import { Text } from '../../../components/Text';
 import { shareLink } from '../../../device/shareLink';
 import { useAction } from '../../../hooks/useAction';
 import { t } from '../../../i18n';
-import { formatName, formatRoute } from '../../../i18n/format';
+import { formatFirstName } from '../../../i18n/firstName';
+import { formatRoute } from '../../../i18n/format';
 
 function shareInvitation(booking: Ticket, token: string): Promise<void> {
   const { fromPlaceId, toPlaceId, departAt, seatPrice: price } = booking;
@@ -75,10 +76,10 @@ export const Companions = ({ booking }: { booking: Ticket }): ReactNode => {
   const mayInvite = ownSeats > 1 && takesCompanions(booking, trip);
   if (!mayInvite && companions.length === 0) return null;
   return (
-    <Card title={t('bookings.companions.title')}>
+    <Card title={t(mayInvite ? 'bookings.companions.title' : 'bookings.companions.together')}>
       {role === 'companion' && (
         <Text tone="muted">
-          {t('bookings.companions.bookedBy', { name: formatName(passenger) })}
+          {t('bookings.companions.bookedBy', { name: formatFirstName(passenger) })}
         </Text>
       )}
       {companions.map((companion) => (

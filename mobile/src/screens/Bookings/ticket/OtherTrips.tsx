@@ -7,7 +7,7 @@ import { useTripSearch } from '../../../api/search';
 import { Heading } from '../../../components/Heading';
 import { t } from '../../../i18n';
 import { TripCard } from '../../Search/results/TripCard';
-import { dayStillWanted } from './dayStillWanted';
+import { dayStillWanted } from '../dayStillWanted';
 
 const SHOWN = 3;
 const NOT_BY_CHOICE: (BookingEnding | null)[] = ['declined', 'lapsed', 'no_room', 'trip_cancelled'];

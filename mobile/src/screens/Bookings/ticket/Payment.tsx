@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Card } from '../../../components/Card';
 import { Fact } from '../../../components/Fact';
 import { Divider, Stack } from '../../../components/Layout';
+import { ReceiptTotal } from '../../../components/ReceiptTotal';
 import { t } from '../../../i18n';
 import { formatMoney, formatPounds } from '../../../i18n/format';
 import { SharedPrices } from '../SharedPrices';
@@ -27,7 +28,7 @@ export const Payment = ({ booking }: { booking: Ticket }): ReactNode => {
       </Stack>
       <Divider />
       {ending ? (
-        <Fact isTotal label={t('bookings.payment.paid')} value={formatMoney(charge)} />
+        <ReceiptTotal dealIds={[booking.id]} label={t('bookings.payment.paid')} amount={charge} />
       ) : (
         <Fact isTotal label={t('bookings.payment.held')} value={formatMoney(held)} />
       )}

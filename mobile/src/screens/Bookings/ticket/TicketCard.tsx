@@ -5,20 +5,20 @@ import { Card } from '../../../components/Card';
 import { Fact } from '../../../components/Fact';
 import { Divider, Row, Stack } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
-import { Timeline, type TimelineStep } from '../../../components/Timeline';
-import { VehicleSummary } from '../../../components/trips/VehicleSummary';
+import { DriverAndCar } from '../../../components/trips/DriverAndCar';
+import { type ListedStop, StopList } from '../../../components/trips/StopList';
 import { t } from '../../../i18n';
-import { formatClock, formatDate, formatPlace, isolated } from '../../../i18n/format';
+import { formatClock, formatDate } from '../../../i18n/format';
 import { BookingPills } from '../BookingPills';
 
-/** All that a rider needs at the roadside: when, where, how many seats and which car. */
+/** All that a rider needs at the roadside: when, where, with whom and in which car. */
 export const TicketCard = ({ booking }: { booking: Ticket }): ReactNode => {
   const { status, departAt, trip } = booking;
-  const { plate } = trip.car;
-  const stop = (placeId: string, at: Instant): TimelineStep => ({
-    title: formatPlace(placeId),
-    aside: formatClock(at),
-    detail: trip.stops.find((each) => each.placeId === placeId)?.meetingPoint || undefined,
+  // The booking keeps its own times, since the trip can be changed after it has ended.
+  const stop = (placeId: string, at: Instant): ListedStop => ({
+    placeId,
+    at,
+    meetingPoint: trip.stops.find((each) => each.placeId === placeId)?.meetingPoint ?? '',
   });
   return (
     <Card tone={status === 'accepted' ? 'accent' : undefined}>
@@ -31,23 +31,18 @@ export const TicketCard = ({ booking }: { booking: Ticket }): ReactNode => {
           <BookingPills booking={booking} />
         </Stack>
       </Row>
-      <Timeline
-        steps={[stop(booking.fromPlaceId, departAt), stop(booking.toPlaceId, booking.arriveAt)]}
+      <StopList
+        stops={[stop(booking.fromPlaceId, departAt), stop(booking.toPlaceId, booking.arriveAt)]}
       />
       <Divider />
-      <Stack gap="xs">
-        <VehicleSummary car={{ ...trip.car, plate: null }} />
-        {plate !== null && (
-          <Fact isTotal label={t('bookings.ticket.plate')} value={isolated(plate)} />
-        )}
-        {status === 'pending' && (
-          <Fact
-            tone="muted"
-            label={t('bookings.ticket.plate')}
-            value={t('bookings.ticket.plateLater')}
-          />
-        )}
-      </Stack>
+      <DriverAndCar trip={trip} />
+      {status === 'pending' && (
+        <Fact
+          tone="muted"
+          label={t('bookings.ticket.plate')}
+          value={t('bookings.ticket.plateLater')}
+        />
+      )}
     </Card>
   );
 };

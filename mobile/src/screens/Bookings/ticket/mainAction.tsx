@@ -6,13 +6,14 @@ import { ChatButton } from '../../Chat/ChatButton';
 import { LiveTripButton } from '../../Tracking/LiveTripButton';
 import { FindTripsButton } from '../FindTripsButton';
 import { ManageTripButton } from '../ManageTripButton';
-import { dayStillWanted } from './dayStillWanted';
+import { RequestAnswer } from '../RequestAnswer';
+import { dayStillWanted } from '../dayStillWanted';
 
-/** Null while there is nothing to do but wait. */
+/** Nothing while there is nothing to do but wait. */
 export function mainActionOf(booking: Ticket): ReactNode {
   const { id, role, status, trip } = booking;
+  if (status === 'pending') return role === 'driver' && <RequestAnswer booking={booking} />;
   if (role === 'driver') return <ManageTripButton tripId={trip.id} />;
-  if (status === 'pending') return null;
   if (status === 'completed') {
     return <FindTripsButton icon="repeat" label={t('bookings.ticket.bookAgain')} ride={booking} />;
   }

@@ -12,12 +12,12 @@ import { Divider } from '../../../components/Layout';
 import { MenuRow } from '../../../components/MenuRow';
 import { PayButton } from '../../../components/PayButton';
 import { Sheet } from '../../../components/Sheet';
+import { Text } from '../../../components/Text';
 import { t } from '../../../i18n';
 import { formatDateTime, formatPlace, formatRoute } from '../../../i18n/format';
 import { problemText } from '../../../i18n/problems';
 import { CancellationDeadline } from '../CancellationTerms';
 import { FindTripsButton } from '../FindTripsButton';
-import { SharedPrices } from '../SharedPrices';
 import type { SeatChoice } from './useSeatChoice';
 
 interface ChoiceProps {
@@ -104,7 +104,7 @@ const Checkout = ({ trip, choice, onBook }: CheckoutProps): ReactNode => {
       />
       <NoteField form={form} />
       <Divider />
-      {trip.sharedCost !== null && <SharedPrices trip={trip} seat={seat} joining={ride.seats} />}
+      {trip.sharedCost !== null && <Text variant="caption">{t('bookings.split.sharedHint')}</Text>}
       <CancellationDeadline departAt={departAt} />
       <PayButton
         amount={expectedAmount}

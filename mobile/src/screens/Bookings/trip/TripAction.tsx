@@ -1,5 +1,5 @@
 import type { TripView } from '@intercity/api-client';
-import { dateOf } from '@intercity/domain/cairo-time';
+import type { Refusal } from '@intercity/domain/refusal';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useMe } from '../../../api/account';
@@ -13,6 +13,7 @@ import { formatPounds } from '../../../i18n/format';
 import { problemText } from '../../../i18n/problems';
 import { FindTripsButton } from '../FindTripsButton';
 import { ManageTripButton } from '../ManageTripButton';
+import { dayStillWanted } from '../dayStillWanted';
 import { VerifyButton } from '../VerifyButton';
 import type { SeatChoice } from './useSeatChoice';
 
@@ -20,6 +21,11 @@ interface TripActionProps {
   trip: TripView;
   choice: SeatChoice;
   onBook(): void;
+}
+
+function whyNot({ status }: TripView, obstacle: Refusal): string {
+  if (status === 'cancelled') return t('bookings.trip.cancelled');
+  return obstacle.code === 'NOT_ENOUGH_SEATS' ? t('bookings.trip.soldOut') : problemText(obstacle);
 }
 
 /** Book, or the next best thing for someone who cannot. */
@@ -42,17 +48,13 @@ export const TripAction = ({ trip, choice, onBook }: TripActionProps): ReactNode
   // While any leg has a seat, the sheet can offer fewer seats or other stops.
   const isFixableInSheet = obstacle?.code === 'NOT_ENOUGH_SEATS' && trip.status === 'open';
   if (obstacle && !isFixableInSheet) {
-    const isSoldOut = obstacle.code === 'NOT_ENOUGH_SEATS';
     return (
       <>
-        <Callout
-          tone="warning"
-          message={isSoldOut ? t('bookings.trip.soldOut') : problemText(obstacle)}
-        />
+        <Callout tone="warning" message={whyNot(trip, obstacle)} />
         {obstacle.code === 'TRIP_FOR_VERIFIED_ONLY' ? (
           <VerifyButton />
         ) : (
-          <FindTripsButton ride={ride} date={isSoldOut ? dateOf(choice.departAt) : undefined} />
+          <FindTripsButton ride={ride} date={dayStillWanted(choice)} />
         )}
       </>
     );

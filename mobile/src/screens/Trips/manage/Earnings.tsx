@@ -4,6 +4,7 @@ import { hasTripEnded } from '@intercity/domain/trip';
 import type { ReactNode } from 'react';
 import { Card } from '../../../components/Card';
 import { Fact } from '../../../components/Fact';
+import { ReceiptTotal } from '../../../components/ReceiptTotal';
 import { Text } from '../../../components/Text';
 import { t } from '../../../i18n';
 import { formatMoney } from '../../../i18n/format';
@@ -13,6 +14,7 @@ export const Earnings = ({ trip, bookings }: { trip: TripView; bookings: Ticket[
   const payments = bookings.map(({ seatCharge, seats }) => piastres(seatCharge * seats));
   if (totalOf(payments) === 0) return null;
   const isFinal = hasTripEnded(trip.status);
+  const earning = totalOf(payments.map(afterFee));
   return (
     <Card tone={isFinal ? 'success' : undefined}>
       <Fact label={t('trips.earnings.fares')} value={formatMoney(totalOf(payments))} />
@@ -20,12 +22,15 @@ export const Earnings = ({ trip, bookings }: { trip: TripView; bookings: Ticket[
         label={t('trips.earnings.fee', { percent: FEE_PERCENT })}
         value={formatMoney(totalOf(payments.map(feeOn)))}
       />
-      <Fact
-        isTotal
-        tone="success"
-        label={t(isFinal ? 'trips.earnings.earned' : 'trips.earnings.expected')}
-        value={formatMoney(totalOf(payments.map(afterFee)))}
-      />
+      {isFinal ? (
+        <ReceiptTotal
+          dealIds={bookings.map(({ id }) => id)}
+          label={t('trips.earnings.earned')}
+          amount={earning}
+        />
+      ) : (
+        <Fact isTotal label={t('trips.earnings.expected')} value={formatMoney(earning)} />
+      )}
       <Text variant="caption">
         {t(isFinal ? 'trips.earnings.inWallet' : 'trips.earnings.paidLater')}
       </Text>

@@ -54,7 +54,7 @@ export const NextStepButton = ({
     if (!(await agrees(trip))) return;
     await send({ id: trip.id });
     // The live map comes next after a start, and the earnings and ratings after the end.
-    navigation.navigate('DriverTrip', { tripId: trip.id });
+    navigation.navigate('DriverTrip', { tripId: trip.id }, { pop: true });
   };
   return (
     <ActionButton

@@ -2,6 +2,7 @@ import type { Ticket } from '@intercity/api-client';
 import type { ReactNode } from 'react';
 import { Heading } from '../../../components/Heading';
 import { PassengerCard } from '../../Bookings/PassengerCard';
+import { RequestAnswer } from '../../Bookings/RequestAnswer';
 
 export const PassengerGroup = ({
   title,
@@ -14,7 +15,9 @@ export const PassengerGroup = ({
     <>
       <Heading>{title}</Heading>
       {bookings.map((booking) => (
-        <PassengerCard key={booking.id} booking={booking} />
+        <PassengerCard key={booking.id} booking={booking}>
+          {booking.status === 'pending' && <RequestAnswer booking={booking} />}
+        </PassengerCard>
       ))}
     </>
   );

@@ -4,7 +4,6 @@ import { hasTripEnded, isAwaitingStart, startOpensOn } from '@intercity/domain/t
 import { seatsTaken } from '@intercity/domain/trip-edits';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTrip } from '../../../api/trips';
 import { Card } from '../../../components/Card';
 import { CardHeadline } from '../../../components/CardHeadline';
 import { Row, Stack } from '../../../components/Layout';
@@ -17,10 +16,9 @@ import { formatDateTime, formatPlace, formatPounds, formatRoute } from '../../..
 import { NextStepButton } from '../manage/NextStepButton';
 import { usePassengers } from '../manage/usePassengers';
 
-/** Loads a booked trip ahead of time, so that its passenger list opens without a signal. */
+/** Loads a trip's passengers ahead of time, so that their list opens without a signal. */
 function useKeptForTheRoad(trip: TripView, isNear: boolean): void {
   const enabled = isNear && !hasTripEnded(trip.status) && seatsTaken(trip) > 0;
-  useTrip({ id: trip.id }, { enabled });
   usePassengers(trip.id, { enabled });
 }
 

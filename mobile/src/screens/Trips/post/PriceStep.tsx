@@ -12,7 +12,7 @@ import { ErrorCallout } from '../../../components/ErrorCallout';
 import { Fact } from '../../../components/Fact';
 import { PoundsField } from '../../../components/inputs/PoundsField';
 import { Toggle } from '../../../components/inputs/Toggle';
-import { Loaded } from '../../../components/Loaded';
+import { LoadedPart } from '../../../components/LoadedPart';
 import { Text } from '../../../components/Text';
 import { t } from '../../../i18n';
 import { formatPounds } from '../../../i18n/format';
@@ -85,7 +85,7 @@ const Prices = ({ form, stops }: StepProps & { stops: Stop[] }): ReactNode => {
         hint={t('trips.price.shareHint')}
         error={isShared ? undefined : sharing.error}
         value={isShared}
-        onChange={(isOn) => sharing.onChange(isOn ? String(cost?.total ?? '') : null)}
+        onChange={(isOn) => (isOn ? shareEstimate() : sharing.onChange(null))}
       />
       {isShared && (
         <PoundsField {...sharing} value={sharedCost} label={t('trips.price.sharedCost')} />
@@ -97,7 +97,10 @@ const Prices = ({ form, stops }: StepProps & { stops: Stop[] }): ReactNode => {
           label={t('common.optional', { label: t('trips.price.tolls') })}
         />
         <Fact label={t('trips.price.distance')} value={t('common.units.km', { km })} />
-        <Loaded query={{ ...guide, data: cost }} skeletonCards={1}>
+        <LoadedPart
+          query={{ data: cost, error: guide.error }}
+          whenOffline={t('trips.price.guideOffline')}
+        >
           {({ fuel, wear, total }) => (
             <>
               <Fact label={t('trips.price.fuel')} value={formatPounds(fuel)} />
@@ -105,7 +108,7 @@ const Prices = ({ form, stops }: StepProps & { stops: Stop[] }): ReactNode => {
               <Fact isTotal label={t('trips.price.total')} value={formatPounds(total)} />
             </>
           )}
-        </Loaded>
+        </LoadedPart>
       </Card>
     </>
   );

@@ -9,9 +9,8 @@ import { IconButton } from '../../../components/IconButton';
 import { Field } from '../../../components/inputs/Field';
 import { Row } from '../../../components/Layout';
 import { RouteMap } from '../../../components/map/RouteMap';
-import { Text } from '../../../components/Text';
 import { StopList } from '../../../components/trips/StopList';
-import { TripRulePills } from '../../../components/trips/TripRulePills';
+import { TripRules } from '../../../components/trips/TripRules';
 import { VehicleSummary } from '../../../components/trips/VehicleSummary';
 import { t } from '../../../i18n';
 import { formatClock, formatDate } from '../../../i18n/format';
@@ -92,8 +91,7 @@ export const ReviewStep = (review: ReviewProps): ReactNode => {
         <ExpectedEarnings draft={draft} />
       </Section>
       <Section {...review} step="rules">
-        <TripRulePills trip={draft} />
-        {draft.notes !== '' && <Text tone="muted">{draft.notes}</Text>}
+        <TripRules trip={draft} />
       </Section>
     </>
   );

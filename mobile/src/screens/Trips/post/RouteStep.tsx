@@ -50,7 +50,7 @@ export const RouteStep = ({ form, hasBookings }: StepProps): ReactNode => {
         <>
           <RouteMap placeIds={placeIdsOf(form.values)} height={170} />
           <Text variant="caption" centered>
-            {t('trips.post.estimate', { km: destination.km, minutes: destination.minutes })}
+            {t('bookings.trip.length', { km: destination.km, minutes: destination.minutes })}
           </Text>
         </>
       )}
