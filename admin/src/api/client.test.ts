@@ -1,5 +1,6 @@
 import { ApiError } from '@intercity/api-client';
 import { api, send } from './client';
+import { queryClient } from './queryClient';
 
 test('a refund keeps its key until it succeeds, and the next one gets another', async () => {
   const call = jest
@@ -27,4 +28,11 @@ test('a suspension whose answer was lost can be lifted and made again', async ()
   await suspend();
   const [lost, , again] = call.mock.calls.map(([, , { idempotencyKey }]) => idempotencyKey);
   expect(again).not.toBe(lost);
+});
+
+test('a lost answer reloads the page, since the command may have worked', async () => {
+  jest.spyOn(api, 'call').mockRejectedValueOnce(new ApiError(undefined));
+  const reload = jest.spyOn(queryClient, 'invalidateQueries');
+  await expect(send('restoreUser', { id: 'user' })).rejects.toBeInstanceOf(ApiError);
+  expect(reload).toHaveBeenCalledTimes(1);
 });

@@ -1,4 +1,4 @@
-import { type Answer, ApiError, type CallName, createApi, type Input } from '@intercity/api-client';
+import { type Answer, type CallName, createApi, type Input } from '@intercity/api-client';
 import { hashKey } from '@tanstack/react-query';
 import { v4 } from 'uuid';
 import { reloadPage } from './queryClient';
@@ -22,8 +22,8 @@ export async function send<Name extends CallName>(
   const idempotencyKey = unfinished?.command === command ? unfinished.idempotencyKey : v4();
   unfinished = { command, idempotencyKey };
   const answer = await api.call(name, input, { idempotencyKey }).catch((error: unknown) => {
-    // Another operator may have got there first.
-    if (error instanceof ApiError && !error.isRetryable) void reloadPage();
+    // Another operator may have got there first, or only the answer may have been lost.
+    void reloadPage();
     throw error;
   });
   unfinished = undefined;

@@ -10,5 +10,12 @@ export const ActionButton = ({
   ...button
 }: Omit<ButtonProps, 'onClick'> & { onClick(): Promise<unknown> }): ReactNode => {
   const { run, isPending } = useAction(() => onClick().catch(showFailure));
-  return <Button {...button} onClick={run} disabled={!useIsOnline() || isPending} />;
+  return (
+    <Button
+      {...button}
+      onClick={run}
+      aria-busy={isPending}
+      disabled={!useIsOnline() || isPending}
+    />
+  );
 };

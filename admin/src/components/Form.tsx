@@ -33,7 +33,13 @@ export const Form = <Values,>({
     >
       {children}
       {error && <Callout tone="danger" message={errorText(error)} />}
-      <Button type="submit" label={label} variant={variant} disabled={isPending || !isOnline} />
+      <Button
+        type="submit"
+        label={label}
+        variant={variant}
+        aria-busy={isPending}
+        disabled={isPending || !isOnline}
+      />
       {!isOnline && <small>{appText('common.offline.needed')}</small>}
     </form>
   );

@@ -1,3 +1,4 @@
+import { ApiError } from '@intercity/api-client';
 import type { ReactNode } from 'react';
 import { useIsOnline } from '../api/live';
 import { appText, errorText } from '../i18n';
@@ -15,6 +16,7 @@ export const Loaded = <Data,>({
   children,
 }: LoadedProps<Data>): ReactNode => {
   const isOnline = useIsOnline();
+  const isRefusal = error instanceof ApiError && !error.isRetryable;
   const placeholder = isOnline ? (
     !error && <div className="skeleton" role="progressbar" aria-label={appText('common.loading')} />
   ) : (
@@ -24,7 +26,7 @@ export const Loaded = <Data,>({
     <>
       {error && isOnline && (
         <Callout tone="danger" message={errorText(error)}>
-          <Button label={appText('common.retry')} onClick={() => refetch()} />
+          {!isRefusal && <Button label={appText('common.retry')} onClick={() => refetch()} />}
         </Callout>
       )}
       {data === undefined ? placeholder : children(data)}

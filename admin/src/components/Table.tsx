@@ -40,7 +40,9 @@ export const Table = <Row extends { id: string }>({
                 {rows.map((row) => (
                   <tr key={row.id}>
                     {columns.map(([heading, cell]) => (
-                      <td key={heading}>{cell(row)}</td>
+                      <td key={heading} data-heading={heading}>
+                        {cell(row)}
+                      </td>
                     ))}
                   </tr>
                 ))}

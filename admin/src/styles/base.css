@@ -44,6 +44,10 @@ h3 {
   font-size: 14px;
   font-weight: 700;
 }
+h1,
+bdi {
+  overflow-wrap: anywhere;
+}
 p {
   white-space: pre-line;
 }

@@ -26,6 +26,17 @@
   opacity: 0.5;
   cursor: not-allowed;
 }
+.button[aria-busy='true'] {
+  cursor: progress;
+}
+.button[aria-busy='true']::before {
+  content: '';
+  width: 12px;
+  height: 12px;
+  border: 2px solid;
+  border-top-color: transparent;
+  border-radius: 50%;
+}
 .button-primary {
   --fill: var(--primary);
 }

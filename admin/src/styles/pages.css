@@ -36,7 +36,7 @@
 
 /* An SOS must be seen from inside a dialog too. */
 .shell:has(.alerts [role='alert']) dialog::backdrop {
-  background: none;
+  opacity: 0.45;
 }
 
 .sidebar {
@@ -199,14 +199,23 @@ a.figure:hover {
   }
   .sidebar {
     position: static;
+    flex-flow: row wrap;
+    align-items: center;
     height: auto;
+    padding-block: 12px 8px;
+  }
+  .sidebar .brand {
+    margin-inline-end: auto;
   }
   .sidebar nav {
     display: flex;
+    flex: 100%;
     flex-wrap: wrap;
+    order: 1;
   }
   .sidebar .menu-item {
     width: auto;
+    padding-inline: 10px;
   }
   .review > nav {
     max-height: 160px;

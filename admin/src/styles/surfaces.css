@@ -26,6 +26,7 @@
 .callout {
   padding: 10px 16px;
   border-radius: 12px;
+  overflow-wrap: anywhere;
 }
 
 .fact {
@@ -63,6 +64,9 @@
 .table td {
   border-top: 1px solid var(--border);
 }
+.table td:has(bdi) {
+  min-width: 150px;
+}
 .table tbody tr:hover {
   background: color-mix(in srgb, var(--canvas) 40%, transparent);
 }
@@ -70,6 +74,36 @@
   display: flex;
   gap: 8px;
   white-space: nowrap;
+}
+
+/* Each row becomes a card, so that its buttons are never scrolled out of sight. */
+@media (max-width: 780px) {
+  .table thead {
+    display: none;
+  }
+  .table tr {
+    display: block;
+    padding-block: 8px;
+  }
+  .table tr + tr {
+    border-top: 1px solid var(--border);
+  }
+  .table td {
+    display: grid;
+    grid-template-columns: 96px minmax(0, 1fr);
+    place-items: baseline start;
+    gap: 12px;
+    padding-block: 3px;
+    border: 0;
+    overflow-wrap: anywhere;
+  }
+  .table td::before {
+    content: attr(data-heading);
+    color: var(--muted);
+  }
+  .table td:empty {
+    display: none;
+  }
 }
 
 .empty {
@@ -86,9 +120,10 @@
   opacity: 0.5;
 }
 
-dialog {
+dialog.card {
   width: 500px;
   margin: auto;
+  border-color: var(--strong-border);
   white-space: normal;
 }
 dialog.wide {
@@ -118,6 +153,15 @@ dialog .close {
 @media (prefers-reduced-motion: no-preference) {
   .skeleton {
     animation: pulse 0.9s infinite alternate;
+  }
+  .button[aria-busy='true']::before {
+    animation: spin 0.8s linear infinite;
+  }
+}
+
+@keyframes spin {
+  to {
+    rotate: 1turn;
   }
 }
 

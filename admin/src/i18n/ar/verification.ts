@@ -9,6 +9,7 @@ export const verification: Arabic<typeof english> = {
   clearedByOther: 'أنهى زميل مراجعة هذا الشخص للتو. انتقل إلى التالي.',
   gender: 'النوع في البطاقة',
   genderNeeded: 'اختر أولًا النوع المدوّن في البطاقة.',
+  photosFirst: 'يمكنك قبول الصورة بعد اكتمال تحميلها.',
   approve: 'قبول',
   approveAll: 'قبول الكل ({{total}})',
   approved: 'تم القبول: {{name, isolated}}',

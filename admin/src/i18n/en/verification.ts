@@ -6,6 +6,7 @@ export const verification = {
   clearedByOther: 'A colleague has just finished with this person. Go on to the next.',
   gender: 'Gender on the ID',
   genderNeeded: 'First choose the gender on the ID.',
+  photosFirst: 'You can approve a photo once it has loaded.',
   approve: 'Approve',
   approveAll: 'Approve all ({{total}})',
   approved: 'Approved for {{name, isolated}}',

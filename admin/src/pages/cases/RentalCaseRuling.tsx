@@ -53,13 +53,15 @@ export const RentalCaseRuling = ({ rental }: { rental: RentalDetails }): ReactNo
           showSuccess(t('rentalCase.decided'));
         }}
       >
-        <ChoiceField
-          {...form.bind('ruling')}
-          hideLabel
-          label={t('rentalCase.title')}
-          options={options}
-          labelOf={(option) => t(`rentalCase.rulings.${option}`)}
-        />
+        {options.length > 1 && (
+          <ChoiceField
+            {...form.bind('ruling')}
+            hideLabel
+            label={t('rentalCase.title')}
+            options={options}
+            labelOf={(option) => t(`rentalCase.rulings.${option}`)}
+          />
+        )}
         {ruling && <Callout message={t(`rentalCase.effects.${ruling}`, figures)} />}
         {ruling === 'award' && (
           <TextField {...form.bind('amount')} inputMode="numeric" label={t('rentalCase.award')} />

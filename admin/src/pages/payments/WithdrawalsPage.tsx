@@ -36,6 +36,12 @@ const Destination = ({ status, method, accountDetails, isClosing }: PayoutView):
   </span>
 );
 
+const PROGRESS_HEADINGS = {
+  requested: 'common.status',
+  paid: 'payments.bankReference',
+  rejected: 'common.reason',
+} as const;
+
 const Progress = (payout: PayoutView): ReactNode => {
   const { status, obstacle, reservation, payableAt, reference, reason } = payout;
   if (status !== 'requested') return <bdi>{reference ?? reasonText(reason ?? '')}</bdi>;
@@ -107,7 +113,7 @@ export const WithdrawalsPage = (): ReactNode => {
         columns={[
           ...paymentColumns(),
           [t('payments.destination'), Destination],
-          [t('common.status'), Progress],
+          [t(PROGRESS_HEADINGS[status]), Progress],
           ...(status === 'requested' ? [actions] : []),
         ]}
       />

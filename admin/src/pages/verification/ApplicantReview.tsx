@@ -23,7 +23,7 @@ interface ApplicantReviewProps {
 
 export const ApplicantReview = ({ applicant, onDeciding }: ApplicantReviewProps): ReactNode => {
   const { user, documents } = applicant;
-  const { gender, mayApprove, approve } = useApproval(applicant, onDeciding);
+  const { gender, isBusy, areShown, mayApprove, approve } = useApproval(applicant, onDeciding);
   const [picked, setPicked] = useState<DocumentView>();
   const [rejecting, setRejecting] = useState<DocumentView>();
   const waiting = documents.filter(({ status }) => status === 'pending');
@@ -67,6 +67,7 @@ export const ApplicantReview = ({ applicant, onDeciding }: ApplicantReviewProps)
           variant="success"
           label={t('verification.approveAll', { total: waiting.length })}
           shortcut="A"
+          aria-busy={isBusy}
           disabled={!mayApprove(waiting)}
           onClick={() => approve(waiting)}
         />
@@ -94,6 +95,7 @@ export const ApplicantReview = ({ applicant, onDeciding }: ApplicantReviewProps)
           </DocumentCard>
         ))}
       </div>
+      {!areShown(waiting) && <small>{t('verification.photosFirst')}</small>}
       <small className="row">
         <kbd dir="ltr">1–{PHOTO_KEYS.length}</kbd> {t('verification.keys.pick')}
         <kbd>Z</kbd> {t('verification.keys.zoom')}

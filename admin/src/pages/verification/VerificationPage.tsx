@@ -30,10 +30,12 @@ export const VerificationPage = (): ReactNode => {
     <Page
       title={t('common.pages.verification')}
       tools={
-        <>
-          <Button label={t('verification.previous')} shortcut="K" onClick={() => step(-1)} />
-          <Button label={t('verification.next')} shortcut="J" onClick={() => step(1)} />
-        </>
+        queue.data?.some((applicant) => applicant !== current) && (
+          <>
+            <Button label={t('verification.previous')} shortcut="K" onClick={() => step(-1)} />
+            <Button label={t('verification.next')} shortcut="J" onClick={() => step(1)} />
+          </>
+        )
       }
     >
       <Loaded query={queue}>

@@ -13,6 +13,8 @@ import { t } from '../../i18n';
 
 interface Approval {
   gender: Binding<Gender | undefined>;
+  isBusy: boolean;
+  areShown(documents: DocumentView[]): boolean;
   /** False while offline or busy, and until these photos are on screen. */
   mayApprove(documents: DocumentView[]): boolean;
   approve(documents: DocumentView[]): void;
@@ -36,11 +38,10 @@ export function useApproval({ user }: Applicant, onDeciding: () => void): Approv
     onSettled: reloadPage,
   });
 
-  const mayApprove = (documents: DocumentView[]): boolean =>
-    isOnline &&
-    !isPending &&
-    documents.length > 0 &&
+  const areShown = (documents: DocumentView[]): boolean =>
     documents.every(({ fileUrl }) => isShown[fileUrl]);
+  const mayApprove = (documents: DocumentView[]): boolean =>
+    isOnline && !isPending && documents.length > 0 && areShown(documents);
 
   return {
     gender: {
@@ -48,6 +49,8 @@ export function useApproval({ user }: Applicant, onDeciding: () => void): Approv
       onChange: setGender,
       error: wasGenderNeeded && !gender ? t('verification.genderNeeded') : undefined,
     },
+    isBusy: isPending,
+    areShown,
     mayApprove,
     approve(documents) {
       if (!mayApprove(documents)) return;
