@@ -70,6 +70,6 @@ export class Erasure {
     await this.events.publish(new AccountDeleted(userId));
     await this.files.remove(userId);
     await this.db.manager.delete(IdempotencyKey, { callerId: userId });
-    await this.db.rows(TRIM_ANSWERS_ABOUT_USER, [userId]);
+    await this.db.write(TRIM_ANSWERS_ABOUT_USER, [userId]);
   }
 }

@@ -121,6 +121,6 @@ export class CasesService {
 
   /** Removes where people were when they pressed SOS on this trip. */
   async forgetPositions(tripId: string): Promise<void> {
-    await this.db.rows('UPDATE cases SET position = NULL WHERE "subjectId" = $1', [tripId]);
+    await this.db.write('UPDATE cases SET position = NULL WHERE "subjectId" = $1', [tripId]);
   }
 }

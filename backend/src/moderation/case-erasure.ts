@@ -14,6 +14,6 @@ const FORGET_PERSON = `
 @Injectable()
 export class CaseErasure {
   constructor(db: Database, events: EventBus) {
-    events.on(AccountDeleted, ({ userId }) => db.rows(FORGET_PERSON, [userId]));
+    events.on(AccountDeleted, ({ userId }) => db.write(FORGET_PERSON, [userId]));
   }
 }

@@ -27,7 +27,7 @@ export class AuditLog {
   ) {
     // The entry stays, but a reason that an operator typed can name the person.
     events.on(AccountDeleted, ({ userId }) =>
-      db.rows(
+      db.write(
         `UPDATE audit_entries SET details = details - 'reason'
          WHERE details ? 'reason' AND ${PERSON_ID} = $1`,
         [userId],
