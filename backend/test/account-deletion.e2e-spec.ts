@@ -313,6 +313,22 @@ describeOnPostgres('deleting an account at the same moment', () => {
     }
   });
 
+  test('as keeping it sends the money or returns it, never both', async () => {
+    const operator = await server.operator();
+    for (let round = 0; round < 4; round++) {
+      const person = await server.person({ pounds: 60 });
+      const { id } = await ok(person.post('/me/closing-withdrawal', toBank(6000)));
+      const [payment] = await Promise.all([
+        operator.post(`/admin/withdrawals/${id}/pay`, { reference: 'TRX-3' }),
+        person.post('/me/closing-withdrawal/cancel'),
+      ]);
+      expect(await ok(operator.get(`/admin/users/${person.id}`))).toMatchObject({
+        isDeleted: payment.ok,
+        wallet: { balance: payment.ok ? 0 : 6000 },
+      });
+    }
+  });
+
   test('as adding a vehicle, a car or a photo leaves none ten minutes later', async () => {
     const plate = 'ج د ع 8642';
     for (let round = 0; round < 4; round++) {

@@ -3,7 +3,15 @@ import { piastres } from '@intercity/domain/money';
 import { Client } from '../../backend/test/support/client';
 import { bookSeats } from '../support/bookings';
 import { listCar } from '../support/cars';
-import { appText, expect, formatMoney, formatPlace, t, test as base } from '../support/console';
+import {
+  appText,
+  expect,
+  formatMoney,
+  formatPlace,
+  reasonText,
+  t,
+  test as base,
+} from '../support/console';
 import type { Person } from '../support/people';
 import { postTrip } from '../support/trips';
 
@@ -108,6 +116,10 @@ test('an SOS interrupts any page, and leads to suspending the driver', async ({
   await desk.tap(t('common.photo.enlarge', { label: appText('account.documents.selfie.name') }));
   await desk.press('Escape');
   await expect(desk.page.getByRole('dialog')).toHaveCount(1);
+  await desk.tap(t('verification.revoke'));
+  await desk.tap(reasonText('expired'));
+  await desk.tapInDialog(t('verification.revoke'));
+  await desk.sees(t('verification.status.rejected'));
   await desk.press('Escape');
   await desk.tap(t('people.waive'));
   await desk.fill(t('common.reason'), 'We told him to stop');

@@ -96,6 +96,9 @@ select {
   font: inherit;
 }
 
+select {
+  max-width: 240px;
+}
 .field > textarea {
   min-height: 88px;
   resize: vertical;
