@@ -98,7 +98,9 @@ test('deleting an account waits for an open trip, then settles the balance', asy
   await phone.review('deletion-balance');
   await phone.tap(t('account.deletion.withdraw', { amount: 6000 }));
   await phone.tapInDialog(t('account.deletion.closing.confirm'));
-  await phone.sees(t('account.deletion.closing.title'));
+  await phone.sees(t('account.deletion.closing.keep'));
+  await phone.tap(t('common.back'));
+  await phone.tap(t('account.deletion.closing.title'));
 
   const [{ id }] = (await driver.call('listWithdrawals', {})).items;
   await (await server.operator()).call('rejectWithdrawal', { id, body: { reason: 'over_limit' } });

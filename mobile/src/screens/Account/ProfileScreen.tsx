@@ -11,14 +11,14 @@ import { confirm } from '../../components/ConfirmModal';
 import { LanguageSwitch } from '../../components/LanguageSwitch';
 import { Row, Stack } from '../../components/Layout';
 import { MenuRow } from '../../components/MenuRow';
-import { Pill } from '../../components/Pill';
 import { RatingSummary } from '../../components/RatingSummary';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { currentLanguage, t } from '../../i18n';
 import { formatPhone, leftToRight } from '../../i18n/format';
+import { ClosingReminder } from './deletion/ClosingReminder';
 import { SupportRow } from './SupportRow';
-import { STAGE_LOOKS, useIdentityStage } from './verification/useIdentityStage';
+import { VerificationRow } from './verification/VerificationRow';
 
 async function askToSignOut(): Promise<void> {
   const isSure = await confirm({
@@ -32,10 +32,10 @@ async function askToSignOut(): Promise<void> {
 export const ProfileScreen = (): ReactNode => {
   const { navigate } = useNavigation();
   const me = useMe();
-  const stage = useIdentityStage();
 
   return (
     <Screen onRefresh={refreshEverything}>
+      <ClosingReminder />
       <Card>
         <Row gap="lg">
           <Avatar person={me} size={72} />
@@ -55,16 +55,7 @@ export const ProfileScreen = (): ReactNode => {
         />
       </Card>
       <Card>
-        <MenuRow
-          icon="shield-checkmark-outline"
-          label={t('account.verification.title')}
-          onPress={() => navigate('Verification')}
-        >
-          <Pill
-            tone={STAGE_LOOKS[stage].tone}
-            label={t(`account.stage.${me.driverVerified ? 'driver' : stage}`)}
-          />
-        </MenuRow>
+        <VerificationRow />
         <MenuRow
           icon="car-outline"
           label={t('trips.vehicles.title')}

@@ -15,6 +15,7 @@ import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { t } from '../../i18n';
+import { reasonText } from '../../i18n/records';
 import type { ScreenProps } from '../../navigation/screenTable';
 import { useIsSendingPhoto } from './useSinglePhoto';
 import { DocumentRow } from './verification/DocumentRow';
@@ -64,6 +65,17 @@ export const VerificationScreen = ({
       footer={documents.data && mainAction}
     >
       {next && goal === 'drive' && <Callout message={t('account.verification.toDrive')} />}
+      {sent.map(
+        ({ type, reason }) =>
+          reason !== null && (
+            <Callout
+              key={type}
+              tone="danger"
+              icon="close-circle"
+              message={`${t(`account.documents.${type}.name`)}: ${reasonText(reason)}`}
+            />
+          ),
+      )}
       {isInReview && (
         <Callout tone="warning" icon="time" message={t('account.verification.inReview')} />
       )}

@@ -8,7 +8,6 @@ import { ErrorCallout } from '../../../components/ErrorCallout';
 import { Icon, type IconName } from '../../../components/Icon';
 import { Row, Stack } from '../../../components/Layout';
 import { PrivatePhoto } from '../../../components/Photo';
-import { RejectionReason } from '../../../components/RejectionReason';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { photoForm } from '../../../device/photoForm';
@@ -80,7 +79,6 @@ export const DocumentRow = ({
       ) : (
         <Touchable onPress={() => onChoosingChange(true)}>{summary}</Touchable>
       )}
-      {!isSending && <RejectionReason reason={document?.reason} />}
       <ErrorCallout error={error} onRetry={retry} />
       <PhotoSourceSheet
         title={name}
