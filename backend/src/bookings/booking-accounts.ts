@@ -1,12 +1,13 @@
-import { cancelledAs, quoteCancellation } from '@intercity/domain/booking-terms';
+import { assertMayRide, cancelledAs, quoteCancellation } from '@intercity/domain/booking-terms';
 import { toPiastres } from '@intercity/domain/money';
-import { Refusal } from '@intercity/domain/refusal';
+import { Refusal, refusalOf } from '@intercity/domain/refusal';
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../clock/clock';
 import { Database } from '../database/database';
 import { EventBus } from '../events/event-bus';
 import { Trip } from '../trips/trip.entity';
 import { AccountDeleted, AccountDeletionAsked, AccountSuspended } from '../users/account.events';
+import { StandingLowered } from '../verification/verification.events';
 import { Holds } from '../wallet/holds';
 import { BookingEndings } from './booking-endings';
 import { BookingNotices } from './booking-notices';
@@ -14,7 +15,7 @@ import { BookingStore, type LockedBooking, type Payer } from './booking-store';
 import { Booking } from './booking.entity';
 import { Invitation } from './invitation.entity';
 
-/** What suspending or deleting an account does to its rides. A driver's end with their trips. */
+/** What a suspension, a revoked document or a deletion does to a passenger's rides. */
 @Injectable()
 export class BookingAccounts {
   constructor(
@@ -27,17 +28,26 @@ export class BookingAccounts {
     events: EventBus,
   ) {
     events.on(AccountSuspended, ({ userId }) => this.refundComingRides(userId));
+    events.on(StandingLowered, ({ user }) =>
+      this.refundComingRides(user.id, (trip) => !refusalOf(() => assertMayRide(trip, user))),
+    );
     events.on(AccountDeletionAsked, async ({ userId }) => {
       if ((await store.liveOf(userId)).length > 0) throw new Refusal('HAS_ACTIVE_BOOKING');
     });
     events.on(AccountDeleted, ({ userId }) => this.eraseWordsOf(userId));
   }
 
-  private async refundComingRides(userId: string): Promise<void> {
+  private async refundComingRides(
+    userId: string,
+    mayStay?: (trip: Trip) => boolean,
+  ): Promise<void> {
     const bookings = await this.store.liveOf(userId);
     // Every trip is locked before the first wallet is.
     for (const { tripId } of bookings) await this.db.lock(Trip, tripId);
-    for (const { id } of bookings) await this.refund(userId, await this.store.lock(id));
+    for (const { id } of bookings) {
+      const locked = await this.store.lock(id);
+      if (!mayStay?.(locked.trip)) await this.refund(userId, locked);
+    }
   }
 
   private async refund(userId: string, { trip, booking }: LockedBooking): Promise<void> {
