@@ -2,6 +2,7 @@ import { cairoDate } from '@intercity/domain/cairo-time';
 import { DAY, later } from '@intercity/domain/durations';
 import { SampleClock } from '../src/sample-data/sample-clock';
 import { SAMPLE_SIGN_INS, SampleData } from '../src/sample-data/sample-data';
+import { SAMPLE_GARAGES } from '../src/sample-data/sample-fleet';
 import { signIn } from './support/accounts';
 import { ok } from './support/client';
 import { useTestServer } from './support/test-server';
@@ -49,6 +50,7 @@ test('samples fill two weeks with rated drivers, and leave someone to review', a
 
 test('sample cars stand in several cities, with pictures and earned ratings', async () => {
   const { items } = await ok((await server.person()).get('/cars', { sort: 'rating' }));
+  expect(items).toHaveLength(SAMPLE_GARAGES.flatMap(({ cars }) => cars).length);
   const cities = new Set(items.map((car: { cityPlaceId: string }) => car.cityPlaceId));
   expect(cities.size).toBeGreaterThanOrEqual(5);
   expect(items[0]).toMatchObject({ ratingAvg: 5, ratingCount: 1 });

@@ -58,8 +58,8 @@ export class SampleRentals {
     const request = { carId: car.id, startDate: day, endDate: day };
     return clock.at(earlier(pickupMoment(car, request), DAY), async () => {
       const renter = await this.people.ensureFunded(RENTER, quoteRental(car, request).total);
-      const { id } = await this.requests.request(renter, request);
-      return this.requests.accept(car.ownerId, id);
+      const rental = await this.requests.request(renter, request);
+      return car.instantBooking ? rental : this.requests.accept(car.ownerId, rental.id);
     });
   }
 
