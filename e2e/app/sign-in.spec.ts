@@ -1,4 +1,5 @@
-import { t, test } from '../support/test';
+import { MINUTE } from '@intercity/domain/durations';
+import { expect, t, test } from '../support/test';
 import { seesWallet } from '../support/wallet';
 
 test('check 1: a new number signs in to an empty wallet and no trips', async ({ open, server }) => {
@@ -49,7 +50,7 @@ test('five wrong codes lead to a wait', async ({ open, server }) => {
   await phone.sees(t('errors.SIGN_IN_LOCKED', { minutes: 15 }));
 });
 
-test('a server fault offers Retry and keeps what was typed', async ({ open }) => {
+test('a server fault offers Retry and keeps what was typed', async ({ open, pass }) => {
   const phone = await open();
   await phone.page.route('**/auth/otp/request', (route) => route.fulfill({ status: 502 }), {
     times: 1,
@@ -58,6 +59,11 @@ test('a server fault offers Retry and keeps what was typed', async ({ open }) =>
   await phone.tap(t('common.signIn.sendCode'));
   await phone.tap(t('common.retry'));
   await phone.sees(t('common.signIn.codeSent', { phone: '+201001234567' }));
+
+  await expect(phone.control(t('common.signIn.resend'))).toBeDisabled();
+  await pass(MINUTE);
+  await phone.tap(t('common.signIn.resend'));
+  await phone.sees(t('common.signIn.resent'));
 });
 
 test('the app shows when it is offline, also after a restart', async ({ open, person }) => {

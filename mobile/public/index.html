@@ -22,6 +22,17 @@
       #root {
         display: flex;
       }
+      /* The splash screen, which a slow connection shows for many seconds. */
+      #root:empty::before {
+        content: 'بين المدن\A Intercity';
+        margin: auto;
+        color: #7dd3fc;
+        font:
+          bold 26px/1.6 system-ui,
+          sans-serif;
+        text-align: center;
+        white-space: pre;
+      }
     </style>
   </head>
   <body>

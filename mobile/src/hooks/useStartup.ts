@@ -1,3 +1,4 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
@@ -9,7 +10,8 @@ void SplashScreen.preventAutoHideAsync();
 
 /** True once the fonts, the language and the saved sign-in are in place. */
 export function useStartup(): boolean {
-  const [hasFonts, fontError] = useFonts(FONT_FILES);
+  // An icon that loads its own font stays blank for good if a slow connection times out.
+  const [hasFonts, fontError] = useFonts({ ...FONT_FILES, ...Ionicons.font });
   const [isRestored, setRestored] = useState(false);
   const isReady = isRestored && (hasFonts || fontError !== null);
 

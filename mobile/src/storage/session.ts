@@ -10,9 +10,9 @@ export async function restoreSession(): Promise<void> {
 }
 
 export async function startSession(token: string): Promise<void> {
+  await saveToken(token);
   // Work that was under way at the last sign-out may have saved something since.
   clearAccountStores();
-  await saveToken(token);
   useSession.setState({ token });
 }
 
