@@ -44,7 +44,7 @@ test('a rider finds, sorts and filters trips, and still has them offline after a
   await choosePlace(phone, t('search.form.destPlaceId.label'), 'cairo', 'el 2ahera');
   await phone.tap(t('search.form.swap'));
   await phone.tap(t('search.form.seats'));
-  await phone.tap('2');
+  await phone.tap(t('common.increase', { label: t('search.form.howManySeats') }));
   await phone.tap(t('search.form.submit'));
 
   await phone.sees(t('search.empty.title'));

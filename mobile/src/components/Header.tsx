@@ -10,6 +10,7 @@ import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Row, Stack } from './Layout';
 import { Text } from './Text';
+import { UserText } from './UserText';
 
 export interface HeaderProps {
   title: string;
@@ -39,9 +40,9 @@ export const Header = ({ title, subtitle, actions, onBack }: HeaderProps): React
       <Row style={[styles.header, { paddingTop: top + space.md }]}>
         {onBack && <IconButton icon="chevron-back" label={t('common.back')} onPress={onBack} />}
         <Stack gap="none" grow>
-          <Text role="heading" variant={onBack ? 'heading' : 'title'} {...FITTED}>
+          <UserText role="heading" variant={onBack ? 'heading' : 'title'} {...FITTED}>
             {title}
-          </Text>
+          </UserText>
           {subtitle !== undefined && (
             <Text variant="caption" {...FITTED}>
               {subtitle}

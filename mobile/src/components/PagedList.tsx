@@ -1,6 +1,7 @@
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { itemsOf, type Page, type PagedQuery } from '../api/queries';
+import { refreshEverything } from '../api/queryClient';
 import { space } from '../theme/metrics';
 import { ErrorCallout } from './ErrorCallout';
 import { Stack } from './Layout';
@@ -18,7 +19,6 @@ interface PagedListProps<Item> {
   header?: ReactNode;
   /** Shown after the last page. */
   footer?: ReactNode;
-  /** For a header with data of its own. Otherwise pulling down reloads only the list. */
   onRefresh?(): Promise<unknown>;
 }
 
@@ -30,7 +30,7 @@ export const PagedList = <Item extends { id: string }>({
   firstRows = 6,
   header,
   footer,
-  onRefresh = query.refetch,
+  onRefresh = refreshEverything,
 }: PagedListProps<Item>): ReactNode => {
   const items = useMemo(() => itemsOf(query.data), [query.data]);
   const scrolling = useScrollProps(onRefresh);

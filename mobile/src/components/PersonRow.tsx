@@ -9,6 +9,7 @@ import { Row, Stack } from './Layout';
 import { RatingSummary } from './RatingSummary';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { UserText } from './UserText';
 
 interface PersonRowProps {
   person: PublicProfile;
@@ -22,9 +23,9 @@ export const PersonRow = ({ person, onPress }: PersonRowProps): ReactNode => {
     <Row gap="md">
       <Avatar person={person} />
       <Stack gap="none" grow>
-        <Text variant="strong" numberOfLines={2}>
+        <UserText variant="strong" numberOfLines={2}>
           {formatName(person)}
-        </Text>
+        </UserText>
         {!person.isDeleted && (
           <Row wrap style={styles.standing}>
             <RatingSummary of={person} />

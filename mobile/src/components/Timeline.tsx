@@ -6,7 +6,7 @@ import { radius, space } from '../theme/metrics';
 import { Row, Stack } from './Layout';
 import { Text } from './Text';
 
-export interface TimelineStep {
+interface TimelineStep {
   title: string;
   /** At the far end, such as a time. */
   aside?: string;

@@ -9,6 +9,7 @@ import { Touchable } from '../../components/Touchable';
 import { t } from '../../i18n';
 import { formatPlace } from '../../i18n/format';
 import { space } from '../../theme/metrics';
+import { largestScale } from '../../theme/typography';
 import { RouteEnd } from './RouteEnd';
 
 const ROW_HEIGHT = 50;
@@ -31,10 +32,15 @@ export const RouteFields = ({ route, error, onChoose, onChange }: RouteFieldsPro
           style={styles.end}
         >
           <Row>
-            <Text variant="caption" style={styles.label}>
+            <Text variant="caption" maxFontSizeMultiplier={largestScale.tight} style={styles.label}>
               {label}
             </Text>
-            <Text variant={name ? 'heading' : 'body'} tone={name ? 'plain' : 'muted'} grow>
+            <Text
+              variant={name ? 'heading' : 'body'}
+              tone={name ? 'plain' : 'muted'}
+              maxFontSizeMultiplier={largestScale.header}
+              grow
+            >
               {name || t(`search.form.${end}.question`)}
             </Text>
           </Row>

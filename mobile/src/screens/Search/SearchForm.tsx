@@ -2,10 +2,10 @@ import { SEATS } from '@intercity/domain/limits';
 import type { Route } from '@intercity/domain/trip-search';
 import { type ReactNode, useState } from 'react';
 import { Button } from '../../components/Button';
-import { ChoiceField } from '../../components/inputs/ChoiceField';
 import { DateTimeField } from '../../components/inputs/DateTimeField';
 import { PickerField } from '../../components/inputs/PickerField';
 import { PlacePickerModal } from '../../components/inputs/PlacePickerModal';
+import { Stepper } from '../../components/inputs/Stepper';
 import { Row, Stack } from '../../components/Layout';
 import { useToday } from '../../hooks/useNow';
 import { t } from '../../i18n';
@@ -15,7 +15,6 @@ import { RouteFields } from './RouteFields';
 import { routeRefusal } from './routeRefusal';
 
 const BLANK: Search = { originPlaceId: '', destPlaceId: '', date: '', seats: SEATS.min };
-const SEAT_COUNTS = Array.from({ length: SEATS.max }, (_, index) => index + 1);
 
 interface SearchFormProps {
   initial?: Search;
@@ -29,10 +28,7 @@ export const SearchForm = ({ initial = BLANK, onSearch }: SearchFormProps): Reac
   const search = { ...draft, date: draft.date < today ? today : draft.date };
   const refusal = routeRefusal(search);
 
-  const change = (changes: Partial<Search>): void => {
-    setDraft({ ...draft, ...changes });
-    setChoosing(undefined);
-  };
+  const change = (changes: Partial<Search>): void => setDraft({ ...draft, ...changes });
   const submit = (): void => {
     if (!search.originPlaceId) return setChoosing('originPlaceId');
     if (!search.destPlaceId) return setChoosing('destPlaceId');
@@ -65,10 +61,9 @@ export const SearchForm = ({ initial = BLANK, onSearch }: SearchFormProps): Reac
         />
       </Row>
       {choosing === 'seats' && (
-        <ChoiceField
+        <Stepper
           label={t('search.form.howManySeats')}
-          options={SEAT_COUNTS}
-          labelOf={String}
+          range={SEATS}
           value={search.seats}
           onChange={(seats) => change({ seats })}
         />

@@ -1,7 +1,6 @@
 import { TRIP_SORTS } from '@intercity/domain/trip-search';
 import { type ReactNode, useCallback, useState } from 'react';
 import { itemsOf } from '../../api/queries';
-import { refreshEverything } from '../../api/queryClient';
 import { IconButton } from '../../components/IconButton';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
@@ -75,7 +74,6 @@ export const TripResultsScreen = (screen: ScreenProps<'TripResults'>): ReactNode
     >
       <PagedList
         query={trips}
-        onRefresh={refreshEverything}
         firstRows={2}
         renderItem={(trip) => <TripCard trip={trip} search={search} />}
         header={

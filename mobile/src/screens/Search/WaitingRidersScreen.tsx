@@ -11,7 +11,7 @@ import { Text } from '../../components/Text';
 import { t } from '../../i18n';
 import { formatRoute } from '../../i18n/format';
 import { dateAndSeats } from './days';
-import { PostRouteButton } from './PostRouteButton';
+import { PostTripButton } from './PostTripButton';
 
 const DemandCard = ({ demand }: { demand: RouteDemandView }): ReactNode => (
   <Card>
@@ -26,7 +26,7 @@ const DemandCard = ({ demand }: { demand: RouteDemandView }): ReactNode => (
         />
       </Row>
     </Stack>
-    <PostRouteButton compact route={demand} date={demand.date} />
+    <PostTripButton compact wanted={demand} />
   </Card>
 );
 
@@ -35,7 +35,11 @@ export const WaitingRidersScreen = (): ReactNode => (
     <PagedList
       query={useRouteDemand()}
       renderItem={(demand) => <DemandCard demand={demand} />}
-      empty={<EmptyState title={t('search.demand.none')} message={t('search.demand.noneHint')} />}
+      empty={
+        <EmptyState title={t('search.demand.none')} message={t('search.demand.noneHint')}>
+          <PostTripButton />
+        </EmptyState>
+      }
     />
   </Screen>
 );

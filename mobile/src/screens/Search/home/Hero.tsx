@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { Skyline } from '../../../components/Skyline';
 import { t } from '../../../i18n';
@@ -7,14 +7,19 @@ import { space } from '../../../theme/metrics';
 import { NextTripBanner } from './NextTripBanner';
 import { useNextTrip } from './useNextTrip';
 
-/** A coming trip takes the picture's place, so that nothing below it leaves a small screen. */
+/** On a shorter screen a coming trip takes the picture's place, so that My trips stays in view. */
+const HEIGHT_FOR_BOTH = 760;
+
 export const Hero = ({ children }: PropsWithChildren): ReactNode => {
   const nextTrip = useNextTrip();
+  const { height } = useWindowDimensions();
   return (
     <>
       {nextTrip && <NextTripBanner {...nextTrip} />}
       <Card style={styles.card}>
-        {!nextTrip && <Skyline headline={t('search.home.headline')} />}
+        {(!nextTrip || height >= HEIGHT_FOR_BOTH) && (
+          <Skyline headline={t('search.home.headline')} />
+        )}
         <View style={styles.content}>{children}</View>
       </Card>
     </>

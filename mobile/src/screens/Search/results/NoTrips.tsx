@@ -8,7 +8,7 @@ import { MenuRow } from '../../../components/MenuRow';
 import { t } from '../../../i18n';
 import { formatDate } from '../../../i18n/format';
 import type { Search } from '../../../storage/recentSearches';
-import { PostRouteButton } from '../PostRouteButton';
+import { PostTripButton } from '../PostTripButton';
 import { AlertButton } from './AlertButton';
 import { describeDay } from './DateStrip';
 
@@ -29,7 +29,7 @@ export const NoTrips = ({ search, days, hasNearby, onChooseDate }: NoTripsProps)
       message={t(hasNearby ? 'search.empty.butNearby' : 'search.empty.message')}
     >
       <AlertButton search={search} label={t('search.alerts.set')} />
-      <PostRouteButton route={search} date={search.date} />
+      <PostTripButton wanted={search} />
       {otherDays.length > 0 && !hasNearby && (
         <Card title={t('search.empty.otherDays')}>
           {otherDays.slice(0, DAYS_OFFERED).map((day) => (
