@@ -38,6 +38,15 @@ test("the page shows the car, its arrival and the driver's first name, and nothi
   }
 });
 
+test('a position far abroad is said to be so, and gives no town or arrival of its own', async () => {
+  const { driver, path, visit } = await sharedRide();
+  await ok(driver.put(`${path}/position`, { lat: 51.5, lon: -0.12 }));
+
+  const { text } = await visit().expect(200, /outside Egypt[^]*12:42\spm[^]*51.50000, -0.12000/);
+
+  expect(text).not.toContain('Nearest town');
+});
+
 test("it follows the browser's language, and is Arabic otherwise", async () => {
   const { rider, trip } = await acceptedBooking(server);
   const { token } = await ok(rider.post(`/trips/${trip.id}/share-links`));

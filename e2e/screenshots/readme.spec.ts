@@ -51,7 +51,7 @@ test('pictures of the app', async ({ server, open, pass }) => {
   await pass(65 * MINUTE);
   await driver.call('reportPosition', { id: booked.id, body: ON_THE_WAY });
   await add('en-GB', `trips/${booked.id}/live`, () => booked.driver.name);
-  await add('ar-EG', 'cars', () => t('cars.instantBooking'));
+  await add('ar-EG', 'cars', () => t('cars.perDay'));
 
   await sharp(pictures, { join: { across: pictures.length, shim: 12, background: '#3F3F46' } })
     .png(PNG)

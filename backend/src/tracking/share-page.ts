@@ -6,6 +6,7 @@ import { firstNameOf } from '@intercity/domain/people';
 import { type Place, placeOf } from '@intercity/domain/places';
 import {
   EMERGENCY_NUMBER,
+  isNearEgypt,
   POSITION_INTERVAL,
   POSITION_STALE_AFTER,
 } from '@intercity/domain/tracking';
@@ -66,8 +67,9 @@ export class SharePage {
     const { trip, fromIndex, toIndex, position } = shared;
     const stops = trip.stops.slice(fromIndex, toIndex + 1).map(({ placeId }) => placeOf(placeId));
     const [from, to] = [this.nameOf(stopAt(stops, 0)), this.nameOf(stopAt(stops, -1))];
-    const arrivesAt = position
-      ? position.arrivals.find(({ stopIndex }) => stopIndex === toIndex)?.at
+    const car = position && isNearEgypt(position) ? position : undefined;
+    const arrivesAt = car
+      ? car.arrivals.find(({ stopIndex }) => stopIndex === toIndex)?.at
       : timeAtStop(trip, toIndex);
     const stage = isAwaitingStart(trip.status) ? 'waiting' : trip.status;
     const hasEnded = hasTripEnded(trip.status);
@@ -77,7 +79,7 @@ export class SharePage {
       title: `${from} ${words.arrow} ${to}`,
       status: arrivesAt || hasEnded ? words.status[stage] : words.reached(to),
       warning: stage === 'started' && this.warningAbout(position),
-      map: this.map(stops, position),
+      map: this.map(stops, car),
       arrival: arrivesAt && !hasEnded && { label: words.arrival(to), ...this.when(arrivesAt) },
       facts: this.facts(shared).map(([label, value]) => ({ label, value })),
       emergency: { label: words.emergency, number: EMERGENCY_NUMBER },
@@ -87,13 +89,14 @@ export class SharePage {
 
   private warningAbout(position: CarPosition | null): string | undefined {
     if (!position) return this.words.noPosition;
+    if (!isNearEgypt(position)) return this.words.abroad;
     const age = position.ageSeconds * SECOND;
     if (age < POSITION_STALE_AFTER) return undefined;
     return this.words.stale(this.ago.format(-Math.floor(age / MINUTE), 'minutes'));
   }
 
-  private map(stops: Place[], position: CarPosition | null): object {
-    const map = drawMap(stops, position ?? undefined, MAP_SIZE);
+  private map(stops: Place[], car?: CarPosition): object {
+    const map = drawMap(stops, car, MAP_SIZE);
     return {
       ...map,
       ...MAP_SIZE,
@@ -110,7 +113,9 @@ export class SharePage {
     const moment = (at: Date | string): string => Object.values(this.when(at)).join(' · ');
     const whereabouts = position
       ? [
-          [words.near, this.nameOf(placeOf(position.nearPlaceId))],
+          ...(isNearEgypt(position)
+            ? [[words.near, this.nameOf(placeOf(position.nearPlaceId))]]
+            : []),
           [words.coordinates, `${position.lat.toFixed(5)}, ${position.lon.toFixed(5)}`],
           [words.updated, moment(position.recordedAt)],
         ]

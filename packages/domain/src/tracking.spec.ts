@@ -4,7 +4,7 @@ import { earlier, HOUR, later, MINUTE } from './durations';
 import { drawMap } from './map-drawing';
 import { firstNameOf } from './people';
 import { placeOf, PLACES } from './places';
-import { estimateArrivals } from './tracking';
+import { estimateArrivals, isNearEgypt } from './tracking';
 
 const departAt = new Date('2027-03-02T08:00:00Z');
 const minutesBetween = (from: string, to: string) =>
@@ -81,6 +81,11 @@ test('the name of a stop is left out where it would cover another stop', () => {
     'alexandria',
     'cairo',
   ]);
+});
+
+test('every town counts as near Egypt, and Beirut does not', () => {
+  expect(PLACES.filter((place) => !isNearEgypt(place))).toEqual([]);
+  expect(isNearEgypt({ lat: 33.82, lon: 35.49 })).toBe(false);
 });
 
 test('a town is not named where the route would run through its name', () => {

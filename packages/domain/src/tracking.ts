@@ -17,6 +17,11 @@ export const SHARED_AFTER_END = 2 * HOUR;
 /** A car this near its origin has not set off, however early its driver tapped Start. */
 const STILL_AT_ORIGIN_KM = 15;
 
+/** A jammed or mocked receiver can put a car far abroad, where no town or estimate means anything. */
+export function isNearEgypt({ lat, lon }: Point): boolean {
+  return lat > 21.5 && lat < 32 && lon > 24.5 && lon < 37;
+}
+
 export interface Timetable {
   departAt: Date;
   stops: readonly Pick<Stop, 'placeId' | 'minutes'>[];

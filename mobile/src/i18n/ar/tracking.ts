@@ -24,6 +24,7 @@ export const tracking: Translation<typeof english, typeof TRACKING_ERRORS> = {
   near: 'مباشر · قرب {{placeId, place}}',
   stale:
     'آخر موقع كان قرب {{placeId, place}}، ومرّ عليه {{minutes, duration}}. قد تكون الشبكة ضعيفة.',
+  abroad: 'موبايل السائق يرسل موقعًا خارج مصر، لذلك نعرض المواعيد حسب جدول الرحلة.',
   noPosition: 'ننتظر وصول أول موقع للسيارة.',
   notStarted: 'تظهر السيارة على الخريطة عندما يبدأ السائق الرحلة.',
   completed: 'انتهت الرحلة وتوقف التتبّع. حمدًا لله على السلامة.',

@@ -20,6 +20,7 @@ export const tracking = {
   reached: 'The car has reached or passed {{placeId, place}}',
   near: 'Live · near {{placeId, place}}',
   stale: 'Last seen near {{placeId, place}}, {{minutes, duration}} ago. The signal may be weak.',
+  abroad: "The driver's phone reports a place outside Egypt, so times follow the timetable.",
   noPosition: "We are waiting for the car's first position.",
   notStarted: 'The car appears on the map once the driver starts the trip.',
   completed: 'The trip has ended, and tracking has stopped.',

@@ -1,4 +1,5 @@
 import type { LiveTrip } from '@intercity/api-client';
+import { isNearEgypt } from '@intercity/domain/tracking';
 import { hasTripEnded } from '@intercity/domain/trip';
 import { stopAt } from '@intercity/domain/trip-legs';
 import type { ReactNode } from 'react';
@@ -37,7 +38,7 @@ const Journey = ({ live, receivedAt }: { live: LiveTrip; receivedAt: number }): 
       <RouteMap
         placeIds={trip.stops.map(({ placeId }) => placeId)}
         ride={live}
-        car={position ?? undefined}
+        car={position && isNearEgypt(position) ? position : undefined}
         height={Math.round(height * MAP_SHARE_OF_SCREEN)}
       />
       <Progress live={live} receivedAt={receivedAt} />

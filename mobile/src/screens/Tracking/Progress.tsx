@@ -1,7 +1,7 @@
 import type { CarPosition, LiveTrip } from '@intercity/api-client';
 import { dateOf, type Instant } from '@intercity/domain/cairo-time';
 import { MINUTE, SECOND } from '@intercity/domain/durations';
-import { POSITION_STALE_AFTER } from '@intercity/domain/tracking';
+import { isNearEgypt, POSITION_STALE_AFTER } from '@intercity/domain/tracking';
 import { stopAt } from '@intercity/domain/trip-legs';
 import type { ReactNode } from 'react';
 import { Callout } from '../../components/Callout';
@@ -26,6 +26,8 @@ const Whereabouts = ({
 }: { position: CarPosition | null } & Pick<ProgressProps, 'receivedAt'>): ReactNode => {
   const now = useNow(5 * SECOND);
   if (!position) return <Callout tone="warning" icon="locate" message={t('tracking.noPosition')} />;
+  if (!isNearEgypt(position))
+    return <Callout tone="warning" icon="locate" message={t('tracking.abroad')} />;
 
   const age = position.ageSeconds * SECOND + now.getTime() - receivedAt;
   const placeId = position.nearPlaceId;
@@ -48,7 +50,7 @@ export const Progress = ({ live, receivedAt }: ProgressProps): ReactNode => {
 
   /** By the timetable until the car reports. Undefined once the stop is behind it. */
   const expectedAt = (index: number): Instant | undefined =>
-    position
+    position && isNearEgypt(position)
       ? position.arrivals.find(({ stopIndex }) => stopIndex === index)?.at
       : stopAt(trip.stops, index).at;
   const [pickup, arrival] = [expectedAt(fromIndex), expectedAt(toIndex)];
