@@ -13,6 +13,8 @@ interface StepScreenProps extends Omit<HeaderProps, 'onBack'>, PropsWithChildren
   steps: Steps<string>;
   /** The last step's main action. */
   submitButton: ReactNode;
+  /** Takes the place of Continue while something else must be done first. */
+  firstNeeded?: ReactNode;
 }
 
 /** Scrolls up at each new step. Remounting would do that too, but would end a photo's upload. */
@@ -30,6 +32,7 @@ const FromTheTop = ({ step, children }: PropsWithChildren<{ step: string }>): Re
 export const StepScreen = ({
   steps: { all, trail, current, isCorrection, goBack, finish },
   submitButton,
+  firstNeeded,
   children,
   ...header
 }: StepScreenProps): ReactNode => (
@@ -37,11 +40,11 @@ export const StepScreen = ({
     {...header}
     onBack={trail.length > 1 ? goBack : undefined}
     footer={
-      current === all.at(-1) ? (
-        submitButton
-      ) : (
-        <Button label={t(isCorrection ? 'common.done' : 'common.continue')} onPress={finish} />
-      )
+      current === all.at(-1)
+        ? submitButton
+        : firstNeeded || (
+            <Button label={t(isCorrection ? 'common.done' : 'common.continue')} onPress={finish} />
+          )
     }
   >
     <FromTheTop step={current}>

@@ -73,6 +73,7 @@ export const bookings: Translation<typeof english, typeof BOOKINGS_ERRORS> = {
   state: {
     pending: 'طلبك عند السائق. إذا لم يرد حتى {{answerBy, moment}} يعود المبلغ إلى محفظتك.',
     accepted: 'حجزك مؤكَّد. لا ندفع للسائق إلا بعد انتهاء الرحلة.',
+    late: 'لم يتحرك السائق بعد، فالإلغاء مجاني. إذا لم يبدأ الرحلة قبل {{deadline, clock}} يعود المبلغ إلى محفظتك.',
     started: 'تحرّك السائق. تأكد من رقم اللوحة قبل الركوب.',
     arrived: 'حمدًا لله على السلامة.',
     declined: 'اعتذر السائق عن طلبك. أعدنا {{refund, money}} إلى محفظتك.',

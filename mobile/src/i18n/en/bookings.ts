@@ -68,6 +68,7 @@ export const bookings = {
     pending:
       'Waiting for the driver. With no answer by {{answerBy, moment}}, your money comes back.',
     accepted: 'Your seat is confirmed. We pay the driver only after the trip.',
+    late: 'The driver has not set off yet, so cancelling is free. With no start by {{deadline, clock}}, your money comes back.',
     started: 'The driver has set off. Check the plate before you get in.',
     arrived: 'You have arrived. We hope it was a good ride.',
     declined: 'The driver could not take you. {{refund, money}} is back in your wallet.',

@@ -1,6 +1,8 @@
 import type { Ticket } from '@intercity/api-client';
+import { piastres } from '@intercity/domain/money';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useLaterRefund } from '../../api/wallet';
 import { Card } from '../../components/Card';
 import { CardHeadline } from '../../components/CardHeadline';
 import { Row } from '../../components/Layout';
@@ -12,7 +14,8 @@ import { ownMoney } from './ticket/ownMoney';
 /** A booking in its rider's list. */
 export const BookingCard = ({ booking }: { booking: Ticket }): ReactNode => {
   const navigation = useNavigation();
-  const { charge } = ownMoney(booking);
+  const laterRefund = useLaterRefund(booking.ending ? [booking.id] : []);
+  const charge = piastres(ownMoney(booking).charge - laterRefund);
   return (
     <Card onPress={() => navigation.navigate('Booking', { bookingId: booking.id })}>
       <CardHeadline

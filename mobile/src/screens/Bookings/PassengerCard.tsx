@@ -5,6 +5,7 @@ import { Card } from '../../components/Card';
 import { Fact } from '../../components/Fact';
 import { Row, Stack } from '../../components/Layout';
 import { PersonLink } from '../../components/PersonLink';
+import { ReceiptTotal } from '../../components/ReceiptTotal';
 import { Text } from '../../components/Text';
 import { Note } from '../../components/trips/Note';
 import { t } from '../../i18n';
@@ -40,13 +41,16 @@ export const PassengerCard = ({
         {companions.map((companion) => (
           <PersonLink key={companion.id} person={companion} />
         ))}
-        {earning > 0 && (
-          <Fact
-            tone="accent"
-            label={t(booking.ending ? 'bookings.request.earned' : 'bookings.request.willEarn')}
-            value={formatMoney(earning)}
-          />
-        )}
+        {earning > 0 &&
+          (booking.ending ? (
+            <ReceiptTotal dealIds={[id]} label={t('bookings.request.earned')} amount={earning} />
+          ) : (
+            <Fact
+              tone="accent"
+              label={t('bookings.request.willEarn')}
+              value={formatMoney(earning)}
+            />
+          ))}
         {children}
         {booking.acceptedAt && (
           <Stack gap="none">

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useVehicles } from '../../api/vehicles';
-import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { Loaded } from '../../components/Loaded';
@@ -8,6 +7,7 @@ import { Screen } from '../../components/Screen';
 import { VehicleSummary } from '../../components/trips/VehicleSummary';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/screenTable';
+import { AddVehicleButton } from './AddVehicleButton';
 
 export const VehiclesScreen = ({ navigation }: ScreenProps<'Vehicles'>): ReactNode => {
   const vehicles = useVehicles();
@@ -15,13 +15,7 @@ export const VehiclesScreen = ({ navigation }: ScreenProps<'Vehicles'>): ReactNo
     <Screen
       title={t('trips.vehicles.title')}
       onRefresh={vehicles.refetch}
-      footer={
-        <Button
-          icon="add"
-          label={t('trips.vehicles.add')}
-          onPress={() => navigation.navigate('Vehicle')}
-        />
-      }
+      footer={<AddVehicleButton />}
     >
       <Loaded query={vehicles}>
         {({ items }) =>

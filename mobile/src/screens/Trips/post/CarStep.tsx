@@ -1,9 +1,7 @@
 import type { VehicleView } from '@intercity/api-client';
 import { seatsToOffer } from '@intercity/domain/vehicle';
-import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
 import { useVehicles } from '../../../api/vehicles';
-import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
 import { Field } from '../../../components/inputs/Field';
@@ -14,10 +12,10 @@ import { Loaded } from '../../../components/Loaded';
 import { Touchable } from '../../../components/Touchable';
 import { VehicleSummary } from '../../../components/trips/VehicleSummary';
 import { t } from '../../../i18n';
+import { AddVehicleButton } from '../AddVehicleButton';
 import type { StepProps } from './steps';
 
 const CarAndSeats = ({ form, vehicles }: StepProps & { vehicles: VehicleView[] }): ReactNode => {
-  const navigation = useNavigation();
   const [vehicleId, seats, twoInBack] = [
     form.bind('vehicleId'),
     form.bind('seatsTotal'),
@@ -39,11 +37,13 @@ const CarAndSeats = ({ form, vehicles }: StepProps & { vehicles: VehicleView[] }
   });
   useEffect(() => offerNewest(), [newest?.id]);
 
+  if (!newest) {
+    return (
+      <EmptyState title={t('trips.vehicles.emptyTitle')} message={t('trips.vehicles.empty')} />
+    );
+  }
   return (
     <>
-      {!newest && (
-        <EmptyState title={t('trips.vehicles.emptyTitle')} message={t('trips.vehicles.empty')} />
-      )}
       <Field error={vehicleId.error}>
         <Stack role="radiogroup" aria-label={t('trips.vehicles.title')}>
           {vehicles.map((vehicle) => (
@@ -63,12 +63,7 @@ const CarAndSeats = ({ form, vehicles }: StepProps & { vehicles: VehicleView[] }
           ))}
         </Stack>
       </Field>
-      <Button
-        variant={newest ? 'secondary' : 'primary'}
-        icon="add"
-        label={t('trips.vehicles.add')}
-        onPress={() => navigation.navigate('Vehicle')}
-      />
+      <AddVehicleButton variant="secondary" />
       {chosen && (
         <Card>
           <Stepper

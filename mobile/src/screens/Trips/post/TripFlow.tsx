@@ -1,7 +1,10 @@
 import type { ComponentProps, ReactNode } from 'react';
+import { usePriceGuide } from '../../../api/trips';
+import { useVehicles } from '../../../api/vehicles';
 import { StepScreen } from '../../../components/steps/StepScreen';
 import type { Steps } from '../../../components/steps/useSteps';
 import { t } from '../../../i18n';
+import { AddVehicleButton } from '../AddVehicleButton';
 import { CarStep } from './CarStep';
 import { PriceStep } from './PriceStep';
 import { ReviewStep } from './ReviewStep';
@@ -33,8 +36,16 @@ export const TripFlow = ({
   const { current, trail, open } = screen.steps;
   const Question = current === 'review' ? undefined : QUESTIONS[current];
   const isRepost = !isEditing && trail[0] === 'review';
+  const hasNoVehicle = useVehicles().data?.items.length === 0;
+  // Loaded ahead of the price step, by when the signal may have gone.
+  usePriceGuide();
+
   return (
-    <StepScreen {...screen} subtitle={t(`trips.post.steps.${current}`)}>
+    <StepScreen
+      {...screen}
+      firstNeeded={current === 'car' && hasNoVehicle && <AddVehicleButton />}
+      subtitle={t(`trips.post.steps.${current}`)}
+    >
       {children}
       {Question ? (
         <Question form={form} isEditing={isEditing} hasBookings={hasBookings} />
