@@ -19,7 +19,11 @@ test.use({ settings: { SAMPLE_DATA: 'true' } });
 async function pictureOf(page: Page, subject: string) {
   await expect(page.getByText(subject).first()).toBeVisible();
   await expect(page.getByRole('progressbar')).toHaveCount(0);
-  await page.waitForFunction(() => [...document.images].every(({ complete }) => complete));
+  await page.waitForFunction(() =>
+    [...document.images]
+      .filter((image) => image.getBoundingClientRect().top < innerHeight)
+      .every(({ complete }) => complete),
+  );
   let [earlier, picture] = [Buffer.alloc(0), await page.screenshot()] as Buffer[];
   while (!picture.equals(earlier)) {
     await page.waitForTimeout(1000);
