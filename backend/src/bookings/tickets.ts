@@ -2,6 +2,7 @@ import { Refusal } from '@intercity/domain/refusal';
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../clock/clock';
 import { Database } from '../database/database';
+import { anyIdOf } from '../database/plans';
 import { newestFirst, type Page, pageOf, type PageQuery, soonestFirst } from '../paging/paging';
 import { Trip } from '../trips/trip.entity';
 import { profileSql } from '../users/public-profile';
@@ -19,7 +20,8 @@ const BOOKINGS = `
       WHERE "bookingId" = bookings.id AND "companionId" IS NULL ORDER BY id) AS invitations
   FROM bookings`;
 
-const TRIPS = `SELECT *, ${profileSql('"driverId"')} AS driver FROM trips WHERE id = ANY($1)`;
+const TRIPS = `
+  SELECT *, ${profileSql('"driverId"')} AS driver FROM trips WHERE id = ${anyIdOf('$1')}`;
 
 const riddenNewestFirst = (condition: string): string => `
   ${BOOKINGS} WHERE id IN (

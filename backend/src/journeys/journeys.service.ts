@@ -13,6 +13,7 @@ import { type Booking, IS_LIVE } from '../bookings/booking.entity';
 import { TripBookings } from '../bookings/trip-bookings';
 import { Clock } from '../clock/clock';
 import { Database } from '../database/database';
+import { anyIdOf } from '../database/plans';
 import { History } from '../history/history';
 import { StrikesService } from '../strikes/strikes.service';
 import { DrivenTrips } from '../trips/driven-trips';
@@ -74,7 +75,7 @@ export class JourneysService {
     const trip = await this.driven.get(driverId, tripId);
     const trips = [trip, ...(restOfSeries ? await this.driven.restOfSeries(trip) : [])];
     const live = await this.db.rows<Booking>(
-      `SELECT * FROM bookings WHERE "tripId" = ANY($1) AND ${IS_LIVE}`,
+      `SELECT * FROM bookings WHERE "tripId" = ${anyIdOf('$1')} AND ${IS_LIVE}`,
       [trips.map(({ id }) => id)],
     );
     const accepted = live.filter(({ status }) => status === 'accepted');

@@ -4,6 +4,7 @@ import { Clock } from '../clock/clock';
 import { Secret } from '../config/secret';
 import { newId } from '../database/columns';
 import { Database } from '../database/database';
+import { anyIdOf } from '../database/plans';
 import { FilesService } from '../files/files.service';
 import { WalletService } from '../wallet/wallet.service';
 import { profileSql, type PublicProfile } from './public-profile';
@@ -49,7 +50,7 @@ export class UsersService {
   async withAccounts<Row extends { userId: string }>(
     rows: Row[],
   ): Promise<(Row & { user: Account })[]> {
-    const users = await this.db.rows<User>('SELECT * FROM users WHERE id = ANY($1)', [
+    const users = await this.db.rows<User>(`SELECT * FROM users WHERE id = ${anyIdOf('$1')}`, [
       rows.map(({ userId }) => userId),
     ]);
     return rows.flatMap((row) =>
