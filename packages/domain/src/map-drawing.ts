@@ -32,11 +32,20 @@ interface Area {
   span: Point;
 }
 
+/** A short run of one of the map's lines, and the box around it. */
+interface Stretch {
+  points: Point[];
+  corners: Point[];
+}
+
 type Line = [lon: number, lat: number][];
 type Projection = (point: Point) => Pixel;
 
 /** Room for a name beside the outermost stop. */
 const MARGIN: Pixel = { x: 56, y: 36 };
+const POINTS_IN_STRETCH = 32;
+/** In pixels. */
+const FINEST_DETAIL = 3;
 const SMALLEST_SPAN_DEGREES = 0.4;
 // Egypt is small enough for one ratio, that of its middle latitude, to serve everywhere.
 const LON_TO_LAT_LENGTH = 0.88;
@@ -48,19 +57,31 @@ function linesIn(coordinates: unknown[]): Line[] {
   return isLine ? [coordinates as Line] : (coordinates as unknown[][]).flatMap(linesIn);
 }
 
-function cornersOf(line: Line): Line {
-  const [lons, lats] = [line.map(([lon]) => lon), line.map(([, lat]) => lat)];
-  return [Math.min, Math.max].map((extreme) => [extreme(...lons), extreme(...lats)]);
+function toStretch(part: Line): Stretch {
+  const [lons, lats] = [part.map(([lon]) => lon), part.map(([, lat]) => lat)];
+  return {
+    points: part.map(([lon, lat]) => ({ lat, lon })),
+    corners: [Math.min, Math.max].map((extreme) => ({
+      lat: extreme(...lats),
+      lon: extreme(...lons),
+    })),
+  };
 }
 
-let mapLines: { kind: string; line: Line; corners: Line }[] | undefined;
+function stretchesOf(line: Line): Stretch[] {
+  return Array.from({ length: Math.ceil(line.length / POINTS_IN_STRETCH) }, (_, index) =>
+    toStretch(line.slice(index * POINTS_IN_STRETCH, (index + 1) * POINTS_IN_STRETCH)),
+  );
+}
+
+let mapLines: { kind: string; stretches: Stretch[] }[] | undefined;
 
 /** Measured when first needed, so that it does not slow the app's start. */
-function linesOf(...kinds: string[]): { line: Line; corners: Line }[] {
+function linesOf(...kinds: string[]): Stretch[][] {
   mapLines ??= baseMap.features.flatMap(({ properties: { kind }, geometry }) =>
-    linesIn(geometry.coordinates).map((line) => ({ kind, line, corners: cornersOf(line) })),
+    linesIn(geometry.coordinates).map((line) => ({ kind, stretches: stretchesOf(line) })),
   );
-  return mapLines.filter(({ kind }) => kinds.includes(kind));
+  return mapLines.filter(({ kind }) => kinds.includes(kind)).map(({ stretches }) => stretches);
 }
 
 export function areaAround(points: readonly Point[]): Area {
@@ -88,21 +109,28 @@ export function pathThrough(pixels: readonly Pixel[]): string {
   return pixels.length < 2 ? '' : `M${pixels.map(({ x, y }) => `${x},${y}`).join(' ')}`;
 }
 
+/** A bit for each edge of the screen that the pixel lies beyond. */
 const edgesPassed = ({ x, y }: Pixel, { width, height }: Size): number =>
   (x < 0 ? 1 : 0) | (x > width ? 2 : 0) | (y < 0 ? 4 : 0) | (y > height ? 8 : 0);
 
-const areBeyondOneEdge = (pixels: Pixel[], size: Size): boolean =>
-  pixels.reduce((shared, pixel) => shared & edgesPassed(pixel, size), ~0) !== 0;
+const sharedBy = (edges: number[]): number => edges.reduce((shared, next) => shared & next);
 
-/** Drops repeats, and corners that lie beyond the same edge as both of their neighbours. */
-function visiblePart(line: Pixel[], size: Size): Pixel[] {
+/** Keeps only the ends of a stretch that is off screen, and no detail too fine to see. */
+function visiblePart(line: Stretch[], project: Projection, size: Size): Pixel[] {
+  const beyond = line.map(({ corners }) =>
+    sharedBy(corners.map((corner) => edgesPassed(project(corner), size))),
+  );
+  if (sharedBy(beyond)) return [];
   const kept: Pixel[] = [];
-  line.forEach((pixel, index) => {
-    const [last, next] = [kept.at(-1), line[index + 1]];
-    const isRepeat = last?.x === pixel.x && last.y === pixel.y;
-    const isHidden = last && next && areBeyondOneEdge([last, pixel, next], size);
-    if (!isRepeat && !isHidden) kept.push(pixel);
-  });
+  line.forEach(({ points }, stretch) =>
+    points.forEach((point, index) => {
+      const isEnd = index === 0 || index === points.length - 1;
+      if (beyond[stretch] && !isEnd) return;
+      const pixel = project(point);
+      const { x, y } = kept[kept.length - 1] ?? pixel;
+      if (isEnd || Math.abs(pixel.x - x) + Math.abs(pixel.y - y) >= FINEST_DETAIL) kept.push(pixel);
+    }),
+  );
   return kept;
 }
 
@@ -156,11 +184,9 @@ function placeLabels(
 export function drawMap(stops: readonly Place[], car: Point | undefined, size: Size): MapDrawing {
   const marked = car ? [...stops, car] : stops;
   const project = fit(areaAround(marked), size);
-  const pixelsOf = (line: Line): Pixel[] => line.map(([lon, lat]) => project({ lat, lon }));
   const trace = (...kinds: string[]): string =>
     linesOf(...kinds)
-      .filter(({ corners }) => !areBeyondOneEdge(pixelsOf(corners), size))
-      .map(({ line }) => pathThrough(visiblePart(pixelsOf(line), size)))
+      .map((line) => pathThrough(visiblePart(line, project, size)))
       .join('');
   return {
     paths: {
