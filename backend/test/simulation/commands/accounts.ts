@@ -75,7 +75,7 @@ export const ACCOUNT_COMMANDS = {
     };
   }),
 
-  'keep an account': on(Withdrawal, 1, (withdrawal) => {
+  'keep an account': on(Withdrawal, 2, (withdrawal) => {
     if (!withdrawal.isClosing || withdrawal.status !== 'requested') return undefined;
     return {
       by: withdrawal.owner,

@@ -69,7 +69,7 @@ export const CAR_COMMANDS = {
       method: 'patch',
       path: `/cars/${car.id}`,
       body: { ...bodyOf(terms), active: isListed },
-      isAllowed: !car.isRemoved,
+      isAllowed: !car.isRemoved && (car.owner.isDriver || !isListed),
       apply: () => Object.assign(car, { terms, isListed }),
     };
   }),

@@ -101,7 +101,7 @@ export const TRIP_COMMANDS = {
         returnAt: returnHour && instantText(momentOn(day, returnHour)),
         repeat: days.length > 1 ? { weekdays: days.map(weekdayOf), weeks: 1 } : undefined,
       },
-      isAllowed: !isPaused(driver) && mayOffer(driver, offers),
+      isAllowed: driver.isDriver && !isPaused(driver) && mayOffer(driver, offers),
       async apply(_, client) {
         const { items } = await ok(client.get('/me/trips', { limit: offers.length }));
         const series: Trip[] = [];
