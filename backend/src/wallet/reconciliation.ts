@@ -19,11 +19,10 @@ export class ReconciliationReport {
 // One statement sees one snapshot, so it is right while payments go on.
 const RECOMPUTE = `
   WITH accounts AS (
-    SELECT side.account, side."userId", sum(side.amount) AS total
-    FROM ledger_entries, LATERAL (
-      VALUES ("toAccount", "toUserId", amount), ("fromAccount", "fromUserId", -amount)
-    ) AS side (account, "userId", amount)
-    GROUP BY 1, 2
+    SELECT "toAccount" AS account, "toUserId" AS "userId", sum(amount) AS total
+    FROM ledger_entries GROUP BY 1, 2
+    UNION ALL
+    SELECT "fromAccount", "fromUserId", -sum(amount) FROM ledger_entries GROUP BY 1, 2
   ), recomputed AS (
     SELECT "userId",
       sum(total) FILTER (WHERE account = 'spendable') AS "entriesBalance",

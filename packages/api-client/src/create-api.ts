@@ -5,8 +5,8 @@ import type { Api } from './calls';
 import { ROUTES } from './generated/routes';
 
 export const REQUEST_TIMEOUT = 15 * SECOND;
-// A photo on a weak signal is slow without being stuck.
-const UPLOAD_TIMEOUT = 120 * SECOND;
+// A photo on a weak signal, or adding up a large ledger, is slow without being stuck.
+const SLOW_CALL_TIMEOUT = 120 * SECOND;
 
 interface ApiSetup {
   serverUrl: string;
@@ -38,13 +38,14 @@ export function createApi({ serverUrl, currentToken, onFailure }: ApiSetup): Api
     call(name, input, { signal, idempotencyKey, onUploadProgress } = {}) {
       const [method, path] = ROUTES[name];
       const { query, body, ...inPath } = input as AnyInput;
+      const isSlow = body instanceof FormData || name === 'reconcileLedger';
       return send({
         method,
         url: path.replace(/{(\w+)}/g, (_, key: string) => encodeURIComponent(String(inPath[key]))),
         params: query,
         data: body,
         headers: { 'Idempotency-Key': idempotencyKey },
-        timeout: body instanceof FormData ? UPLOAD_TIMEOUT : REQUEST_TIMEOUT,
+        timeout: isSlow ? SLOW_CALL_TIMEOUT : REQUEST_TIMEOUT,
         signal,
         onUploadProgress: onUploadProgress && (({ progress = 0 }) => onUploadProgress(progress)),
       });
