@@ -23,8 +23,12 @@ export class WorkerSocket extends Duplex {
   unref(): void {}
   override _read(): void {}
 
-  override _write(chunk: Buffer, _encoding: string, done: () => void): void {
-    if (chunk[0] !== TERMINATE_MESSAGE) this.channel.port1.postMessage(new Uint8Array(chunk));
+  override _writev(writes: { chunk: Buffer }[], done: () => void): void {
+    const messages = writes
+      .map(({ chunk }) => chunk)
+      .filter(([kind]) => kind !== TERMINATE_MESSAGE);
+    if (messages.length > 0)
+      this.channel.port1.postMessage(new Uint8Array(Buffer.concat(messages)));
     done();
   }
 
