@@ -1,7 +1,7 @@
 import { HOUR } from '@intercity/domain/durations';
 import { listCar } from '../support/cars';
 import { changeHands, confirmedRental, ownerWithCar, timeUntil } from '../support/rentals';
-import { expect, formatPounds, t, test } from '../support/test';
+import { expect, formatDateRange, formatPounds, t, test } from '../support/test';
 import { payTopUp } from '../support/wallet';
 
 test('a renter far short of money tops up twice, books, and later cancels for half', async ({
@@ -12,10 +12,8 @@ test('a renter far short of money tops up twice, books, and later cancels for ha
 }) => {
   const { car } = await ownerWithCar(server, { dailyRate: 4000, instantBooking: true });
   const renter = await person({ verified: 'licence' });
-  const phone = await open(
-    renter,
-    `cars/${car.id}?startDate=${server.date(2)}&endDate=${server.date(4)}`,
-  );
+  const carPage = `cars/${car.id}?startDate=${server.date(2)}&endDate=${server.date(4)}`;
+  const phone = await open(renter, carPage);
 
   await phone.tap(t('cars.detail.book'));
   await phone.seesFact(t('rentals.money.toHold'), formatPounds(14_000));
@@ -28,6 +26,10 @@ test('a renter far short of money tops up twice, books, and later cancels for ha
   await phone.tapInDialog(t('rentals.book.instant.action'));
   await phone.seesFact(t('rentals.money.held'), formatPounds(14_000));
 
+  await phone.goTo(carPage);
+  const days = formatDateRange({ startDate: server.date(2), endDate: server.date(4) });
+  await phone.tap(t('rentals.alreadyYours', { days }));
+  await phone.sees(t('rentals.history'));
   await pass(30 * HOUR);
   await phone.tap(t('rentals.cancel.rental'));
   await phone.seesFact(t('rentals.cancel.back.renter'), formatPounds(8000));

@@ -54,7 +54,9 @@ test('a listed car is rented, extended and returned, then paid for and its depos
     await owner.tap(t('rentals.condition.send'));
     await owner.sees(t('errors.LICENCE_NOT_SEEN'));
     await owner.tap(t('rentals.licence.confirm'));
+    await owner.page.route('**/inspection', (route) => route.fetch().then(() => route.abort()));
     await owner.tap(t('rentals.condition.send'));
+    await owner.sees(t('rentals.phases.handover_sent.title'));
     await renter.tap(t('rentals.stages.handover.review'));
     await renter.seesFact(t('rentals.condition.odometer'), t('common.units.km', { km: '50,000' }));
     await renter.tap(t('rentals.stages.handover.confirm'));

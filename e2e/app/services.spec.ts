@@ -1,6 +1,6 @@
 import { DAY } from '@intercity/domain/durations';
 import { choosePlace } from '../support/places';
-import { expect, formatRoute, t, test } from '../support/test';
+import { expect, formatPounds, formatRoute, t, test } from '../support/test';
 
 test('a transport job goes from request to payment', async ({ person, open, pass }) => {
   const mona = await person({ name: 'منى عبد الرحمن', pounds: 1000 });
@@ -14,6 +14,7 @@ test('a transport job goes from request to payment', async ({ person, open, pass
   await choosePlace(requester, t('services.form.to'), 'alexandria');
   await requester.fill(t('services.form.description'), 'ثلاجة وكرسيان، الدور الثالث');
   await requester.fill(t('services.form.budget'), '600.5');
+  await requester.page.reload();
   await requester.tap(t('services.form.send'));
   await requester.sees(t('errors.NOT_A_WHOLE_NUMBER'));
   await requester.review('services-form');
@@ -47,6 +48,6 @@ test('a transport job goes from request to payment', async ({ person, open, pass
   await requester.review('services-job');
   await requester.tap(t('services.finish.requester.label'));
   await requester.tapInDialog(t('services.finish.requester.label'));
-  await driver.sees(t('services.status.done'));
+  await driver.seesFact(t('rentals.money.earned'), formatPounds(450));
   expect(await samir.call('getWallet', {})).toMatchObject({ balance: 45_000 });
 });

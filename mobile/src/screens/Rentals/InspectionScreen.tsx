@@ -8,9 +8,8 @@ import {
   readOdometer,
   stageOf,
 } from '@intercity/domain/rental-inspections';
-import type { InspectionStage } from '@intercity/domain/rentals';
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { recordInspection } from '../../api/rentals';
 import { ActionButton } from '../../components/ActionButton';
 import { ChoiceField } from '../../components/inputs/ChoiceField';
@@ -30,14 +29,22 @@ import { backToRental, WithRental } from './WithRental';
 
 const FUEL_LEVELS = [0, 25, 50, 75, 100];
 
-const InspectionForm = ({
-  situation: { rental, role },
-  stage,
-}: SituationProps & { stage: InspectionStage }): ReactNode => {
+/** A new record closes the form even if its reply was lost. So does the returned function. */
+function useLeaveOnceRecorded(rentalId: string, recordId: string | undefined): () => void {
+  const navigation = useNavigation();
+  const [openedOn, setOpenedOn] = useState<string | null | undefined>(recordId);
+  const isRecorded = recordId !== openedOn;
+  useEffect(() => {
+    if (isRecorded) navigation.dispatch(backToRental(rentalId));
+  }, [isRecorded, navigation, rentalId]);
+  return () => setOpenedOn(null);
+}
+
+const InspectionForm = ({ situation: { rental, role } }: SituationProps): ReactNode => {
+  const [stage] = useState(stageOf(rental) ?? 'handover');
   const { id, [stage]: sent } = rental;
   const before = stage === 'return' ? (rental.handover ?? undefined) : undefined;
   const asksForLicence = mustSeeLicence(rental, role, rental.renter);
-  const navigation = useNavigation();
   const [isUploading, setUploading] = useState(false);
 
   const draftKey = `${id}/${stage}`;
@@ -59,11 +66,12 @@ const InspectionForm = ({
   );
   useDraft(draftKey, form);
 
+  const leave = useLeaveOnceRecorded(id, sent?.id);
   const send = (): Promise<void> =>
     form.submit(async (record) => {
       await recordInspection({ id, body: { stage, ...record } });
       discardDraft(draftKey);
-      navigation.dispatch(backToRental(id));
+      leave();
     });
 
   return (
@@ -120,9 +128,6 @@ const InspectionForm = ({
 
 export const InspectionScreen = ({ route }: ScreenProps<'RentalInspection'>): ReactNode => (
   <WithRental rentalId={route.params.rentalId} action="inspect">
-    {(situation) => {
-      const stage = stageOf(situation.rental);
-      return stage && <InspectionForm key={stage} situation={situation} stage={stage} />;
-    }}
+    {(situation) => <InspectionForm situation={situation} />}
   </WithRental>
 );

@@ -4,7 +4,7 @@ import { TOP_UP_POUNDS } from '@intercity/domain/limits';
 import { type Piastres, piastres, pounds, toPiastres } from '@intercity/domain/money';
 import { topUpCovering, topUpsToCover } from '@intercity/domain/top-ups';
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { createTopUp, useWallet } from '../../api/wallet';
 import { SubmitButton } from '../../components/ActionButton';
 import { Callout } from '../../components/Callout';
@@ -36,8 +36,13 @@ const TopUpForm = ({ balance, needed }: { balance: Piastres; needed: number }): 
   );
   const amount = form.bind('amount');
   const [topUp, setTopUp] = useState<TopUpView>();
+  // After a lost reply, the balance already includes the payment by the time that it finishes.
+  const missingBefore = useRef(missing);
 
-  const start = useAction(() => form.submit((body) => createTopUp({ body }).then(setTopUp)));
+  const start = useAction(() => {
+    missingBefore.current = missing;
+    return form.submit((body) => createTopUp({ body }).then(setTopUp));
+  });
   const finish = (ended: TopUpView): void => {
     setTopUp(ended);
     if (ended.status === 'pending') {
@@ -46,7 +51,7 @@ const TopUpForm = ({ balance, needed }: { balance: Piastres; needed: number }): 
     }
     if (ended.status !== 'done') return;
     showToast(t('wallet.topUp.added', { amount: ended.amount }));
-    const stillMissing = piastres(missing - ended.amount);
+    const stillMissing = piastres(missingBefore.current - ended.amount);
     if (stillMissing > 0) amount.onChange(String(topUpCovering(stillMissing)));
     else navigation.goBack();
   };
