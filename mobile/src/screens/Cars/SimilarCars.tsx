@@ -1,7 +1,7 @@
 import type { DateRange } from '@intercity/domain/calendar';
 import type { ReactNode } from 'react';
 import { useSimilarCars } from '../../api/cars';
-import { Loaded } from '../../components/Loaded';
+import { LoadedPart } from '../../components/LoadedPart';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { t } from '../../i18n';
@@ -16,7 +16,10 @@ interface SimilarCarsProps {
 
 const FreeCars = ({ carId, range }: SimilarCarsProps): ReactNode => (
   <Section title={t('cars.similar.title')} hint={formatDateRange(range)}>
-    <Loaded query={useSimilarCars({ id: carId, query: range })} skeletonCards={1}>
+    <LoadedPart
+      query={useSimilarCars({ id: carId, query: range })}
+      whenOffline={t('common.offline.message')}
+    >
       {({ items }) =>
         items.length === 0 ? (
           <Text tone="muted">{t('cars.similar.none')}</Text>
@@ -24,7 +27,7 @@ const FreeCars = ({ carId, range }: SimilarCarsProps): ReactNode => (
           items.map((car) => <CarCard key={car.id} car={car} range={range} />)
         )
       }
-    </Loaded>
+    </LoadedPart>
   </Section>
 );
 

@@ -9,6 +9,7 @@ import {
 } from '@intercity/domain/rental-inspections';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { refreshEverything } from '../../api/queryClient';
 import { confirmInspection, disputeInspection } from '../../api/rentals';
 import { ActionRow } from '../../components/ActionRow';
 import { Button } from '../../components/Button';
@@ -162,6 +163,7 @@ export const ConditionScreen = ({
         <Screen
           title={t('rentals.condition.title')}
           subtitle={carName(situation.rental.car)}
+          onRefresh={refreshEverything}
           footer={footerFor(situation)}
         >
           <SideBySide rental={situation.rental} />

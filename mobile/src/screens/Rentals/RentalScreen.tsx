@@ -8,6 +8,7 @@ import {
 } from '@intercity/domain/rentals';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { refreshEverything } from '../../api/queryClient';
 import { reportRentalNoShow, useRental } from '../../api/rentals';
 import { Callout } from '../../components/Callout';
 import { Card } from '../../components/Card';
@@ -115,7 +116,7 @@ export const RentalScreen = ({ route: { params } }: ScreenProps<'Rental'>): Reac
         <Screen
           title={carName(situation.rental.car)}
           subtitle={formatDateRange(situation.rental)}
-          onRefresh={query.refetch}
+          onRefresh={refreshEverything}
           footer={mainActionFor(situation)}
         >
           <Loaded query={query}>

@@ -5,9 +5,9 @@ import { Card } from '../../components/Card';
 import { CardHeadline } from '../../components/CardHeadline';
 import { Row } from '../../components/Layout';
 import { Pill } from '../../components/Pill';
-import { Text } from '../../components/Text';
+import { UserText } from '../../components/UserText';
 import { t } from '../../i18n';
-import { formatDate, formatPounds, formatRoute, isolated } from '../../i18n/format';
+import { formatDate, formatPounds, formatRoute } from '../../i18n/format';
 import type { Tone } from '../../theme/accent';
 
 const TONES: Record<ServiceStatus, Tone> = {
@@ -31,7 +31,7 @@ export const RequestCard = ({ request, onPress, children }: RequestCardProps): R
       priceNote={t(request.agreedPrice ? 'services.offer.price' : 'services.form.budget')}
     />
     {request.description !== '' && (
-      <Text numberOfLines={onPress && 2}>{isolated(request.description)}</Text>
+      <UserText numberOfLines={onPress && 2}>{request.description}</UserText>
     )}
     <Row wrap>
       <Pill tone={TONES[request.status]} label={t(`services.status.${request.status}`)} />

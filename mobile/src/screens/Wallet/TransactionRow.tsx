@@ -2,6 +2,7 @@ import type { TransactionView } from '@intercity/api-client';
 import { poundsFigure } from '@intercity/domain/money';
 import { balanceChange } from '@intercity/domain/wallet';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Row, Stack } from '../../components/Layout';
 import { SubjectIcon } from '../../components/SubjectIcon';
 import { Text } from '../../components/Text';
@@ -22,9 +23,10 @@ function subjectOf({
 const Amount = ({ transaction }: { transaction: TransactionView }): ReactNode => {
   const change = balanceChange(transaction);
   const [sign, tone] = change > 0 ? (['+', 'success'] as const) : (['−', 'plain'] as const);
+  const isVoid = change === 0 && transaction.status === 'failed';
   const figure = leftToRight((change === 0 ? '' : sign) + poundsFigure(transaction.amount));
   return (
-    <Text variant="strong" tone={change === 0 ? 'muted' : tone}>
+    <Text variant="strong" tone={change === 0 ? 'muted' : tone} style={isVoid && styles.struckOut}>
       {t('common.units.money', { figure })}
     </Text>
   );
@@ -64,3 +66,5 @@ export const TransactionRow = ({ transaction }: { transaction: TransactionView }
     </Touchable>
   );
 };
+
+const styles = StyleSheet.create({ struckOut: { textDecorationLine: 'line-through' } });

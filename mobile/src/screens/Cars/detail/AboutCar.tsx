@@ -3,9 +3,8 @@ import type { ReactNode } from 'react';
 import { Card } from '../../../components/Card';
 import { Row } from '../../../components/Layout';
 import { Pill } from '../../../components/Pill';
-import { Text } from '../../../components/Text';
+import { UserText } from '../../../components/UserText';
 import { t } from '../../../i18n';
-import { isolated } from '../../../i18n/format';
 import { FEATURE_ICONS } from '../featureIcons';
 
 export const AboutCar = ({ car }: { car: CarDetails }): ReactNode => {
@@ -14,7 +13,7 @@ export const AboutCar = ({ car }: { car: CarDetails }): ReactNode => {
   if (!description && !hasPills) return null;
   return (
     <Card title={t('cars.detail.about')}>
-      {description !== null && <Text>{isolated(description)}</Text>}
+      {description !== null && <UserText>{description}</UserText>}
       {hasPills && (
         <Row wrap>
           {fuelType && <Pill icon="water-outline" label={t(`cars.fuel.${fuelType}`)} />}

@@ -4,9 +4,9 @@ import { Card } from '../../../components/Card';
 import { Fact, Facts } from '../../../components/Fact';
 import { Row } from '../../../components/Layout';
 import { Pill } from '../../../components/Pill';
-import { Text } from '../../../components/Text';
+import { UserText } from '../../../components/UserText';
 import { t } from '../../../i18n';
-import { formatMoney, isolated } from '../../../i18n/format';
+import { formatMoney } from '../../../i18n/format';
 import { claimLines } from '../../../i18n/rentalLines';
 import { EvidencePhotos } from '../EvidencePhotos';
 import type { SituationProps } from '../situation';
@@ -25,7 +25,7 @@ export const ClaimCard = ({ situation }: SituationProps): ReactNode => {
       )}
       <Facts lines={claimLines(claim)} />
       {!claimBy && <Fact label={t('rentals.money.claim')} value={formatMoney(claim.paid)} />}
-      {claim.note !== '' && <Text>{isolated(claim.note)}</Text>}
+      {claim.note !== '' && <UserText>{claim.note}</UserText>}
       <EvidencePhotos fileUrls={claim.photoUrls} />
       {mayDo('release_deposit', situation) && (
         <ReleaseButton

@@ -6,8 +6,8 @@ import { Heading } from '../../../components/Heading';
 import { Stack } from '../../../components/Layout';
 import { useReveal } from '../../../components/reveal';
 import { Text } from '../../../components/Text';
+import { UserText } from '../../../components/UserText';
 import { t } from '../../../i18n';
-import { isolated } from '../../../i18n/format';
 import { EvidencePhotos } from '../EvidencePhotos';
 import { phaseOf, type SituationProps } from '../situation';
 
@@ -20,7 +20,7 @@ const OpenDisputes = ({ situation: { rental } }: SituationProps): ReactNode =>
         {complaint && (
           <>
             <Text tone="muted">{t(`rentals.complaint.by.${complaint.by}`)}</Text>
-            <Text>{isolated(complaint.note)}</Text>
+            <UserText>{complaint.note}</UserText>
             <EvidencePhotos fileUrls={complaint.photoUrls} />
           </>
         )}
@@ -45,7 +45,7 @@ export const PhaseCard = ({ situation }: SituationProps): ReactNode => {
         <OpenDisputes situation={situation} />
         {resolution !== null && name !== 'disputed' && (
           <Callout tone="neutral" message={t('rentals.resolution')}>
-            <Text>{isolated(resolution)}</Text>
+            <UserText>{resolution}</UserText>
           </Callout>
         )}
       </Card>

@@ -10,10 +10,10 @@ import { Heading } from '../../../components/Heading';
 import { PoundsField } from '../../../components/inputs/PoundsField';
 import { TextField } from '../../../components/inputs/TextField';
 import { Text } from '../../../components/Text';
+import { UserText } from '../../../components/UserText';
 import { discardDraft, draftOr, useDraft } from '../../../hooks/useDraft';
 import { useForm } from '../../../hooks/useForm';
 import { t } from '../../../i18n';
-import { isolated } from '../../../i18n/format';
 import { RequestPage, type RequestProps } from './RequestPage';
 
 const OfferForm = ({ request }: RequestProps): ReactNode => {
@@ -56,7 +56,7 @@ export const MyOffer = ({ request }: RequestProps): ReactNode => {
           <Text variant="strong">
             {t(`services.myOffer.${myOffer.status}`, { price: myOffer.price })}
           </Text>
-          {myOffer.message !== '' && <Text tone="muted">{isolated(myOffer.message)}</Text>}
+          {myOffer.message !== '' && <UserText tone="muted">{myOffer.message}</UserText>}
           {myOffer.status === 'sent' && (
             <ActionButton
               variant="secondary"

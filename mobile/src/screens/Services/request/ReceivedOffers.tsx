@@ -2,6 +2,7 @@ import type { ReceivedOffer, ServiceRequestDetails } from '@intercity/api-client
 import { cairoMoment } from '@intercity/domain/cairo-time';
 import { toPiastres } from '@intercity/domain/money';
 import { type ReactNode, useState } from 'react';
+import { refreshEverything } from '../../../api/queryClient';
 import { acceptOffer, cancelServiceRequest, useReceivedOffers } from '../../../api/services';
 import { ActionButton } from '../../../components/ActionButton';
 import { Button } from '../../../components/Button';
@@ -14,10 +15,11 @@ import { PersonLink } from '../../../components/PersonLink';
 import { PersonRow } from '../../../components/PersonRow';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
+import { UserText } from '../../../components/UserText';
 import { useNow } from '../../../hooks/useNow';
 import { t } from '../../../i18n';
 import { cancellationText } from '../../../i18n/cancellationText';
-import { formatPounds, isolated } from '../../../i18n/format';
+import { formatPounds } from '../../../i18n/format';
 import { RequestCard } from '../RequestCard';
 
 export const ReceivedOffers = ({ request }: { request: ServiceRequestDetails }): ReactNode => {
@@ -28,11 +30,12 @@ export const ReceivedOffers = ({ request }: { request: ServiceRequestDetails }):
     <>
       <PagedList
         query={useReceivedOffers({ id: request.id })}
+        onRefresh={refreshEverything}
         header={<RequestCard request={request} />}
         renderItem={(offer) => (
           <Card>
             <PersonLink person={offer.driver} />
-            {offer.message !== '' && <Text>{isolated(offer.message)}</Text>}
+            {offer.message !== '' && <UserText>{offer.message}</UserText>}
             <Fact isTotal label={t('services.offer.price')} value={formatPounds(offer.price)} />
             <Button compact label={t('services.offer.choose')} onPress={() => choose(offer)} />
           </Card>

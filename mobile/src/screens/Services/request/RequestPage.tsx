@@ -1,6 +1,7 @@
 import type { ServiceRequestDetails } from '@intercity/api-client';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useMe } from '../../../api/account';
+import { refreshEverything } from '../../../api/queryClient';
 import { useServiceRequest } from '../../../api/services';
 import { Loaded } from '../../../components/Loaded';
 import { PersonLink } from '../../../components/PersonLink';
@@ -21,7 +22,7 @@ export const RequestPage = ({
   const query = useServiceRequest({ id: request.id }, { enabled: false });
   const other = useMe().id === request.requesterId ? request.job?.driver : request.requester;
   return (
-    <Screen title={t('services.title')} onRefresh={query.refetch} footer={footer}>
+    <Screen title={t('services.title')} onRefresh={refreshEverything} footer={footer}>
       <Loaded query={query}>
         {() => (
           <RequestCard request={request}>{other && <PersonLink person={other} />}</RequestCard>
