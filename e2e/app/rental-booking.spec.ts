@@ -1,4 +1,5 @@
 import { HOUR } from '@intercity/domain/durations';
+import { formatChange } from '../../mobile/src/i18n/lines';
 import { listCar } from '../support/cars';
 import { changeHands, confirmedRental, ownerWithCar, timeUntil } from '../support/rentals';
 import { expect, formatDateRange, formatPounds, t, test } from '../support/test';
@@ -67,7 +68,7 @@ test('an absent owner is reported and cancels, and the renter is offered a simil
 
   await phone.restartOffline();
   await phone.sees(t('common.offline.badge'));
-  await phone.seesFact(t('rentals.money.refund'), formatPounds(3000));
+  await phone.seesFact(t('rentals.money.refund'), formatChange(-300_000));
 });
 
 test('a renter sees what a claim takes beyond the deposit before accepting it', async ({

@@ -1,4 +1,5 @@
 import { DAY, HOUR } from '@intercity/domain/durations';
+import { formatChange } from '../../mobile/src/i18n/lines';
 import { t as consoleText, expect, test } from '../support/console';
 import type { Phone } from '../support/phone';
 import { changeHands, confirmedRental, ownerWithCar, TERMS, timeUntil } from '../support/rentals';
@@ -88,9 +89,9 @@ test('a listed car is rented, extended and returned, then paid for and its depos
   });
 
   await test.step('release the deposit and print', async () => {
-    await renter.seesFact(t('rentals.money.depositHeld'), formatPounds(2000));
+    await renter.seesFact(t('rentals.money.depositHeld'), formatChange(-200_000));
     await pass(2 * DAY);
-    await renter.seesFact(t('rentals.money.depositBack'), formatPounds(2000));
+    await renter.seesFact(t('rentals.money.depositBack'), formatChange(-200_000));
     expect(await mona.call('getWallet', {})).toMatchObject({ balance: 500_000, held: 0 });
 
     await renter.tap(t('rentals.summary.print'));
@@ -147,6 +148,6 @@ test('a disputed claim is decided by an operator with the evidence in view', asy
   await desk.tap(consoleText('rentalCase.decide'));
 
   await renter.sees('The scratch was already there.');
-  await renter.seesFact(t('rentals.money.depositBack'), formatPounds(800));
+  await renter.seesFact(t('rentals.money.depositBack'), formatChange(-80_000));
   await owner.seesFact(t('rentals.money.earned'), formatPounds(3900));
 });

@@ -1,7 +1,7 @@
 // The parts that summaries and receipts are made of.
-import { piastres } from '@intercity/domain/money';
+import { piastres, poundsFigure } from '@intercity/domain/money';
 import { t } from '.';
-import { formatMoney } from './format';
+import { formatMoney, leftToRight } from './format';
 
 export interface Line {
   label: string;
@@ -16,6 +16,14 @@ export const linesOf = (...pairs: [label: string, value: string | false | null][
 export const moneyIfAny = (amount = 0): string | false =>
   amount > 0 && formatMoney(piastres(amount));
 
+export function formatChange(change: number): string {
+  const figure = (change > 0 ? '+' : '−') + poundsFigure(piastres(Math.abs(change)));
+  return t('common.units.money', { figure: leftToRight(figure) });
+}
+
+export const deductionIfAny = (amount: number): string | false =>
+  amount > 0 && formatChange(-amount);
+
 export const totalLine = (label: string, amount: number): Line => ({
   label,
   value: formatMoney(piastres(amount)),
@@ -24,7 +32,7 @@ export const totalLine = (label: string, amount: number): Line => ({
 
 /** Ends the receipt of what was paid or earned, less what an operator refunded afterwards. */
 export const settledLines = (label: string, amount: number, laterRefund: number): Line[] => [
-  ...linesOf([t('wallet.statement.refundedByUs'), moneyIfAny(laterRefund)]),
+  ...linesOf([t('wallet.statement.refundedByUs'), deductionIfAny(laterRefund)]),
   // A payee can be charged the whole payment, which is more than they earned from it.
   amount < laterRefund
     ? totalLine(t('wallet.statement.netCharge'), laterRefund - amount)

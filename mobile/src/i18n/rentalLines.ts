@@ -12,7 +12,7 @@ import {
 import type { ClaimItems, Inspection, RentalRole } from '@intercity/domain/rentals';
 import { t } from '.';
 import { formatDateTime, formatMoney, formatPlace, formatPounds, isolated } from './format';
-import { type Line, linesOf, moneyIfAny, settledLines, totalLine } from './lines';
+import { deductionIfAny, type Line, linesOf, moneyIfAny, settledLines, totalLine } from './lines';
 
 type Price = Pick<RentalView, 'days' | 'amount' | 'terms'>;
 type Plan = Price & Pick<RentalView, 'pickupAt' | 'returnAt'>;
@@ -69,11 +69,11 @@ function renterReceipt(rental: RentalView, laterRefund: number): Line[] {
   return [
     ...priceLines(rental),
     ...linesOf(
-      [t('rentals.money.refund'), moneyIfAny(amount - paid)],
+      [t('rentals.money.refund'), deductionIfAny(amount - paid)],
       [t('rentals.money.claim'), moneyIfAny(claimPaid)],
       [
         t(claimBy ? 'rentals.money.depositHeld' : 'rentals.money.depositBack'),
-        moneyIfAny(splitClaim(rental, claimPaid).depositLeft),
+        deductionIfAny(splitClaim(rental, claimPaid).depositLeft),
       ],
     ),
     ...settledLines(t('rentals.money.paid'), costOf(rental), laterRefund),
@@ -85,10 +85,10 @@ function ownerReceipt(rental: RentalView, laterRefund: number): Line[] {
   return [
     rentLine(rental),
     ...linesOf(
-      [t('rentals.money.refund'), endedAt && moneyIfAny(amount - paid)],
+      [t('rentals.money.refund'), endedAt && deductionIfAny(amount - paid)],
       [
         t('rentals.money.fee', { percent: FEE_PERCENT }),
-        moneyIfAny(feeOn(endedAt ? paid : amount)),
+        deductionIfAny(feeOn(endedAt ? paid : amount)),
       ],
       [t('rentals.money.claim'), moneyIfAny(claim?.paid)],
     ),

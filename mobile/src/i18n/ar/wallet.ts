@@ -52,7 +52,7 @@ export const wallet: Translation<typeof english, typeof WALLET_ERRORS> = {
   topUp: {
     title: 'اشحن المحفظة',
     limits: 'من {{min, pounds}} إلى {{max, pounds}}.',
-    needed: 'ينقصك {{missing, money}} لإتمام الحجز.',
+    needed: 'ينقصك {{missing, money}} لإتمام الدفع.',
     several: 'أقصى مبلغ للشحن في المرة الواحدة {{max, pounds}}. عدد المرات المتبقية: {{total}}.',
     sheetTitle: 'الدفع',
     trial: 'هذه عملية دفع تجريبية، ولن تُخصم أموال حقيقية.',

@@ -48,7 +48,7 @@ export const wallet = {
   topUp: {
     title: 'Top up',
     limits: 'From {{min, pounds}} to {{max, pounds}}.',
-    needed: 'Your booking needs {{missing, money}} more.',
+    needed: 'Your payment needs {{missing, money}} more.',
     several: 'One top-up adds at most {{max, pounds}}. Top-ups still to make: {{total}}.',
     sheetTitle: 'Payment',
     trial: 'This is a trial payment. No real money is taken.',

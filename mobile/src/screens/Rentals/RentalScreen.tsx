@@ -78,6 +78,7 @@ const RentalBody = ({
         <RatePrompt deal={{ rentalId: id }} person={rental[other]} />
       )}
       {rental.endedAt && <ReceiptCard situation={situation} />}
+      {status === 'active' && <RentalMenu situation={situation} />}
       {role === 'renter' && plan}
       <Card title={t(`rentals.roles.${other}`)}>
         <PersonLink person={rental[other]} />
@@ -97,7 +98,7 @@ const RentalBody = ({
         )}
       </Card>
       {role === 'owner' && plan}
-      <RentalMenu situation={situation} />
+      {status !== 'active' && <RentalMenu situation={situation} />}
       {!rental.endedAt && <ReceiptCard situation={situation} />}
       <Card title={t('rentals.history')}>
         <Timeline steps={history} />

@@ -1,5 +1,4 @@
 import type { TransactionView } from '@intercity/api-client';
-import { poundsFigure } from '@intercity/domain/money';
 import { balanceChange } from '@intercity/domain/wallet';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -9,7 +8,8 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useOpenSubject } from '../../hooks/useOpenSubject';
 import { t } from '../../i18n';
-import { formatClock, formatRoute, isolated, leftToRight } from '../../i18n/format';
+import { formatClock, formatMoney, formatRoute, isolated } from '../../i18n/format';
+import { formatChange } from '../../i18n/lines';
 import { transactionText } from '../../i18n/records';
 
 function subjectOf({
@@ -22,12 +22,11 @@ function subjectOf({
 /** Only a line that moved the balance has a sign, so nothing looks charged twice. */
 const Amount = ({ transaction }: { transaction: TransactionView }): ReactNode => {
   const change = balanceChange(transaction);
-  const [sign, tone] = change > 0 ? (['+', 'success'] as const) : (['−', 'plain'] as const);
+  const tone = change > 0 ? 'success' : 'plain';
   const isVoid = change === 0 && transaction.status === 'failed';
-  const figure = leftToRight((change === 0 ? '' : sign) + poundsFigure(transaction.amount));
   return (
     <Text variant="strong" tone={change === 0 ? 'muted' : tone} style={isVoid && styles.struckOut}>
-      {t('common.units.money', { figure })}
+      {change === 0 ? formatMoney(transaction.amount) : formatChange(change)}
     </Text>
   );
 };

@@ -1,3 +1,4 @@
+import type { NewWithdrawal } from '@intercity/api-client';
 import { readAmount } from '@intercity/domain/banking';
 import { type Piastres, poundsFigure, toPiastres } from '@intercity/domain/money';
 import { assertWithdrawable, MIN_WITHDRAWAL } from '@intercity/domain/withdrawals';
@@ -27,10 +28,10 @@ const LEAST = toPiastres(MIN_WITHDRAWAL);
 export const WithdrawScreen = ({ navigation }: ScreenProps<'Withdraw'>): ReactNode => {
   const wallet = useWallet().data;
   // A request whose answer was lost may have lowered the balance, and must still be repeatable.
-  const sentAmount = useRef<Piastres>(undefined);
+  const sent = useRef<NewWithdrawal>(undefined);
   const readWithdrawable = (typed: string): Piastres => {
     const amount = readAmount(typed);
-    if (wallet && amount !== sentAmount.current) assertWithdrawable(amount, wallet.balance);
+    if (wallet && amount !== sent.current?.amount) assertWithdrawable(amount, wallet.balance);
     return amount;
   };
   const form = useForm(draftOr(DRAFT, { amount: '', ...BLANK_PAYOUT }), {
@@ -45,8 +46,9 @@ export const WithdrawScreen = ({ navigation }: ScreenProps<'Withdraw'>): ReactNo
 
   const withdraw = useAction(() =>
     form.submit(async (body) => {
-      if (!(await confirmPayout(body))) return;
-      sentAmount.current = body.amount;
+      const isRetry = JSON.stringify(body) === JSON.stringify(sent.current);
+      if (!isRetry && !(await confirmPayout(body))) return;
+      sent.current = body;
       const { id } = await requestWithdrawal({ body });
       allowLeaving();
       navigation.replace('Withdrawal', { withdrawalId: id });

@@ -7,7 +7,7 @@ import { Fact, Facts } from '../../../components/Fact';
 import { ReceiptTotal } from '../../../components/ReceiptTotal';
 import { t } from '../../../i18n';
 import { formatPounds } from '../../../i18n/format';
-import { linesOf, moneyIfAny, totalLine } from '../../../i18n/lines';
+import { deductionIfAny, linesOf, totalLine } from '../../../i18n/lines';
 import type { RequestProps } from './RequestPage';
 
 export interface JobProps extends RequestProps {
@@ -25,10 +25,10 @@ export const JobReceipt = ({ request: { id, status }, job, role }: JobProps): Re
       <Facts
         lines={linesOf(
           [t('services.job.price'), formatPounds(job.price)],
-          [t('services.job.refund'), moneyIfAny(refund)],
+          [t('services.job.refund'), deductionIfAny(refund)],
           [
             t('rentals.money.fee', { percent: FEE_PERCENT }),
-            isDriver && moneyIfAny(feeOn(payment)),
+            isDriver && deductionIfAny(feeOn(payment)),
           ],
         )}
       />
