@@ -48,7 +48,7 @@ export const trips: Translation<typeof english, typeof TRIPS_ERRORS> = {
     to: 'مسافر إلى',
     pickup: 'مكان الركوب',
     dropoff: 'مكان النزول',
-    meetingPointExample: 'محطة أو ميدان أو علامة معروفة',
+    meetingPointExample: 'محطة أو مكان معروف',
     stops: 'محطات في طريقك',
     stopsHint: 'أضف حتى {{max}} محطات. عندما ينزل راكب، يُعرض مقعده لباقي الطريق.',
     otherTown: 'مدينة أخرى',

@@ -15,7 +15,15 @@ export function mainActionOf(booking: Ticket): ReactNode {
   if (status === 'pending') return role === 'driver' && <RequestAnswer booking={booking} />;
   if (role === 'driver') return <ManageTripButton tripId={trip.id} />;
   if (status === 'completed') {
-    return <FindTripsButton icon="repeat" label={t('bookings.ticket.bookAgain')} ride={booking} />;
+    // Not filled, so that nobody takes it for the button that sends the rating above.
+    return (
+      <FindTripsButton
+        variant="secondary"
+        icon="repeat"
+        label={t('bookings.ticket.bookAgain')}
+        ride={booking}
+      />
+    );
   }
   if (status !== 'accepted')
     return <FindTripsButton ride={booking} date={dayStillWanted(booking)} />;
