@@ -10,6 +10,7 @@ import { Divider, Row, Stack } from '../../../components/Layout';
 import { PersonRow } from '../../../components/PersonRow';
 import { Pill } from '../../../components/Pill';
 import { Text } from '../../../components/Text';
+import { UserText } from '../../../components/UserText';
 import { t } from '../../../i18n';
 import {
   formatClock,
@@ -17,7 +18,6 @@ import {
   formatDuration,
   formatPlace,
   formatPounds,
-  isolated,
 } from '../../../i18n/format';
 import type { Search } from '../../../storage/recentSearches';
 import { typography } from '../../../theme/typography';
@@ -90,10 +90,10 @@ export const TripCard = memo(function TripCard({ trip, search }: TripCardProps):
               {formatPounds(trip.pricePerSeat)}
             </Text>
           </Row>
-          <Row>
-            <Text variant="caption" numberOfLines={1} grow>
-              {isolated(trip.pickupText)}
-            </Text>
+          <Row spread>
+            <UserText variant="caption" numberOfLines={1}>
+              {trip.pickupText}
+            </UserText>
             <Text variant="caption">
               {t(trip.sharedCost === null ? 'search.card.perSeat' : 'search.card.perSeatAtMost')}
             </Text>
