@@ -1,7 +1,7 @@
 import { AN_IBAN } from '../../backend/test/support/payments';
 import { expect, formatIban, formatPhone, formatRoute, t, test } from '../support/test';
 import { postTrip } from '../support/trips';
-import { payTopUp, seesWallet, startTopUp } from '../support/wallet';
+import { seesWallet, startTopUp } from '../support/wallet';
 
 test('declined and cancelled top-ups change nothing, and a lost reply credits once', async ({
   open,
@@ -21,18 +21,21 @@ test('declined and cancelled top-ups change nothing, and a lost reply credits on
   await phone.sees(t('wallet.topUp.unchanged'));
   await phone.review('top-up');
 
-  await phone.page.route('**/confirm', (route) => route.fetch().then(() => route.abort()), {
-    times: 1,
-  });
-  await phone.tap(t('common.continue'));
-  await phone.tapInDialog(t('wallet.topUp.confirm', { amount: 50_000 }));
-  await phone.tapInDialog(t('common.retry'));
+  const payWithLostReply = async (pounds: number) => {
+    await phone.page.route('**/confirm', (route) => route.fetch().then(() => route.abort()), {
+      times: 1,
+    });
+    await phone.tap(t('common.continue'));
+    await phone.tapInDialog(t('wallet.topUp.confirm', { amount: pounds * 100 }));
+    await phone.tapInDialog(t('common.retry'));
+  };
+  await payWithLostReply(500);
   await seesWallet(phone, 500);
   await expect(phone.text(t('wallet.statement.status.failed'))).toHaveCount(2);
 
   await phone.goTo('top-up?needed=1200000');
   await phone.sees(t('wallet.topUp.several', { max: 10_000, total: 2 }));
-  await payTopUp(phone, 10_000);
+  await payWithLostReply(10_000);
   await expect(phone.field(t('wallet.amount'))).toHaveValue('1500');
 });
 

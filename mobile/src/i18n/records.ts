@@ -21,5 +21,7 @@ export function transactionText({ type, purpose }: TransactionView): string {
   if (type === 'earning' && (purpose === 'deposit' || purpose === 'claim')) {
     return t('wallet.statement.compensation');
   }
-  return t(`wallet.statement.type.${type}`, { purpose: t(`wallet.statement.purpose.${purpose}`) });
+  // Only a claim is ever paid out of a deposit.
+  const cause = type === 'payment' && purpose === 'deposit' ? 'claim' : purpose;
+  return t(`wallet.statement.type.${type}`, { purpose: t(`wallet.statement.purpose.${cause}`) });
 }

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useCarSearch } from '../../api/cars';
-import { refreshEverything } from '../../api/queryClient';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
@@ -21,7 +20,6 @@ export const CarSearchScreen = (): ReactNode => {
     <Screen scrolls={false}>
       <PagedList
         query={cars}
-        onRefresh={refreshEverything}
         header={
           <>
             <RentalShortcuts />

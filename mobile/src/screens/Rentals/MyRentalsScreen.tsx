@@ -2,7 +2,6 @@ import type { RentalView } from '@intercity/api-client';
 import { RENTAL_ROLES, type RentalRole, type RentalStatus } from '@intercity/domain/rentals';
 import type { ReactElement, ReactNode } from 'react';
 import { useMe } from '../../api/account';
-import { refreshEverything } from '../../api/queryClient';
 import { useMyRentals } from '../../api/rentals';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -93,7 +92,6 @@ export const MyRentalsScreen = ({ route, navigation }: ScreenProps<'MyRentals'>)
     <Screen title={t('rentals.mine.title')} scrolls={false}>
       <PagedList
         query={rentals}
-        onRefresh={refreshEverything}
         header={header}
         empty={empty}
         renderItem={

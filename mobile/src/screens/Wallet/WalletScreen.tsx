@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { refreshEverything } from '../../api/queryClient';
 import { useTransactions, useWallet } from '../../api/wallet';
 import { DayHeading } from '../../components/DayHeading';
 import { EmptyState } from '../../components/EmptyState';
@@ -27,7 +26,6 @@ export const WalletScreen = (): ReactNode => (
   <Screen scrolls={false}>
     <PagedList
       query={useTransactions()}
-      onRefresh={refreshEverything}
       header={<WalletSummary />}
       renderItem={(transaction, previous) => (
         <Stack gap="sm">

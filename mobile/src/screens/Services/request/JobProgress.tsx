@@ -15,10 +15,11 @@ import { type JobProps, JobReceipt } from './JobReceipt';
 import { RequestPage } from './RequestPage';
 
 const FinishButton = ({ request: { id, date }, job: { price }, role }: JobProps): ReactNode => {
-  const isEarly = useToday() < date && role === 'driver';
+  const isEarly = useToday() < date;
   const label = t(`services.finish.${role}.label`);
   return (
     <ActionButton
+      variant={isEarly ? 'secondary' : 'primary'}
       label={label}
       asks={{
         title: t(`services.finish.${role}.title`),
@@ -26,7 +27,9 @@ const FinishButton = ({ request: { id, date }, job: { price }, role }: JobProps)
         confirmLabel: label,
       }}
       onPress={() => (role === 'driver' ? markJobDelivered : completeServiceRequest)({ id })}
-      disabledReason={isEarly ? t('errors.JOB_NOT_DUE_YET', { date }) : undefined}
+      disabledReason={
+        isEarly && role === 'driver' ? t('errors.JOB_NOT_DUE_YET', { date }) : undefined
+      }
     />
   );
 };

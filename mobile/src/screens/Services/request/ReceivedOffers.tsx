@@ -2,7 +2,6 @@ import type { ReceivedOffer, ServiceRequestDetails } from '@intercity/api-client
 import { cairoMoment } from '@intercity/domain/cairo-time';
 import { toPiastres } from '@intercity/domain/money';
 import { type ReactNode, useState } from 'react';
-import { refreshEverything } from '../../../api/queryClient';
 import { acceptOffer, cancelServiceRequest, useReceivedOffers } from '../../../api/services';
 import { ActionButton } from '../../../components/ActionButton';
 import { Button } from '../../../components/Button';
@@ -30,7 +29,6 @@ export const ReceivedOffers = ({ request }: { request: ServiceRequestDetails }):
     <>
       <PagedList
         query={useReceivedOffers({ id: request.id })}
-        onRefresh={refreshEverything}
         header={<RequestCard request={request} />}
         renderItem={(offer) => (
           <Card>
