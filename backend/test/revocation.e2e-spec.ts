@@ -1,4 +1,5 @@
 import { DOCUMENT_TYPES } from '@intercity/domain/documents';
+import { User } from '../src/users/user.entity';
 import { auditedActions } from './support/audit';
 import { requestSeats, riderOn, ticketOf } from './support/bookings';
 import { listCar } from './support/cars';
@@ -6,8 +7,9 @@ import { type Client, ok, refused } from './support/client';
 import { somePhoto } from './support/photos';
 import { daysAhead, passUntil } from './support/rentals';
 import { someServiceRequest } from './support/services';
-import { useTestServer } from './support/test-server';
+import { describeOnPostgres, useTestServer } from './support/test-server';
 import { postTrip, tripRequest } from './support/trips';
+import { until } from './support/until';
 
 const server = useTestServer();
 let operator: Client;
@@ -165,4 +167,34 @@ test('a gender can be added to an approved ID, and correcting it ends only what 
   expect(await statusAt(person, `/trips/${forAll.id}`)).toBe('open');
   expect((await ticketOf(person, ride)).status).toBe('cancelled');
   expect(await auditedActions(server, person.id)).toEqual(Array(2).fill('user.gender_recorded'));
+});
+
+describeOnPostgres('a command that was let in just before a revocation', () => {
+  const WAITING = `
+    SELECT FROM pg_locks WHERE NOT granted AND pid IN (
+      SELECT pid FROM pg_locks JOIN pg_database ON oid = database WHERE datname = current_database())`;
+
+  test('is judged by what the person has afterwards', async () => {
+    const verified = () => server.person({ verified: 'driver', pounds: 10_000 });
+    const [person, booker] = [await verified(), await verified()];
+    const trip = await postTrip(server, await verified(), { verifiedOnly: true });
+    const booking = await ok(requestSeats(booker, trip, { seats: 2 }));
+    const { token } = await ok(booker.post(`/bookings/${booking.id}/invitations`));
+    const car = await listCar(await verified(), { verifiedOnly: true });
+    const commands = [
+      requestSeats(person, trip),
+      person.post(`/invitations/${token}/accept`),
+      person.post('/rentals', { carId: car.id, ...daysAhead(server, 3, 4) }),
+    ];
+
+    const answers = await server.db.transaction(async () => {
+      await server.db.update(User, await server.db.lock(User, person.id), {
+        verification: 'rejected',
+      });
+      const sent = commands.map(refused);
+      await until(async () => expect((await server.db.rows(WAITING)).length).toBe(sent.length));
+      return sent;
+    });
+    expect((await Promise.all(answers)).map(({ status }) => status)).toEqual([403, 403, 403]);
+  });
 });

@@ -24,7 +24,7 @@ export class BookingsController {
   @Command('bookings')
   @Creates(BookingView)
   async bookSeats(@Me() me: SignedInUser, @Body() request: NewBooking): Promise<BookingView> {
-    return toBookingView(await this.bookings.book(me, request));
+    return toBookingView(await this.bookings.book(me.id, request));
   }
 
   @Get('bookings/:id')

@@ -81,13 +81,13 @@ export class BookingsService {
     private readonly events: EventBus,
   ) {}
 
-  book(passenger: Rider, request: NewBooking): Promise<Booking> {
+  book(passengerId: string, request: NewBooking): Promise<Booking> {
     return this.db.transaction(async () => {
       // Sent together, and run in this order.
-      const [, trip, isCompanion] = await Promise.all([
-        this.users.lockActive(passenger.id),
+      const [passenger, trip, isCompanion] = await Promise.all([
+        this.users.lockActive(passengerId),
         this.db.lock(Trip, request.tripId),
-        this.store.isCompanionOn(request.tripId, passenger.id),
+        this.store.isCompanionOn(request.tripId, passengerId),
       ]);
       if (isCompanion) throw new Refusal('ALREADY_BOOKED');
       const booking = await this.db.insert(
@@ -95,7 +95,7 @@ export class BookingsService {
         draftBooking(trip, passenger, request, this.clock.now()),
       );
       const cause = { purpose: 'seats', refKind: 'booking', refId: booking.id } as const;
-      await this.holds.place(passenger.id, booking.amount, cause, booking.holdId);
+      await this.holds.place(passengerId, booking.amount, cause, booking.holdId);
 
       if (trip.autoAccept) await this.takeSeats(trip, booking);
       const notice = trip.autoAccept ? 'booking_made' : 'booking_requested';

@@ -29,7 +29,7 @@ export class InvitationsController {
   @Command('invitations/:token/accept')
   @Returns(Ticket)
   async acceptInvitation(@Me() me: SignedInUser, @Param('token') token: string): Promise<Ticket> {
-    const booking = await this.invitations.accept(me, token);
+    const booking = await this.invitations.accept(me.id, token);
     return this.tickets.get(me.id, booking.id);
   }
 

@@ -84,9 +84,9 @@ export class InvitationsService {
     };
   }
 
-  accept(rider: Rider, token: string): Promise<Booking> {
+  accept(riderId: string, token: string): Promise<Booking> {
     return this.db.transaction(async () => {
-      await this.users.lockActive(rider.id);
+      const rider = await this.users.lockActive(riderId);
       const { trip, booking } = await this.store.lock((await this.find(token)).bookingId);
       // Someone else may have taken it while we waited for the lock.
       const invitation = await this.find(token);

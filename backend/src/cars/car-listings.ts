@@ -57,7 +57,9 @@ export class CarListings {
     private readonly files: FilesService,
   ) {
     events.on(AccountSuspended, ({ userId }) => this.pauseAllOf(userId));
-    events.on(StandingLowered, ({ user }) => user.driverVerified || this.pauseAllOf(user.id));
+    events.on(StandingLowered, async ({ user }) => {
+      if (!user.driverVerified) await this.pauseAllOf(user.id);
+    });
     events.on(AccountDeleted, ({ userId }) => this.retireAllOf(userId));
   }
 

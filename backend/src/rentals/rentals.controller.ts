@@ -33,7 +33,7 @@ export class RentalsController {
   @Command('rentals')
   @Creates(RentalDetails)
   requestRental(@Me() me: SignedInUser, @Body() request: NewRental): Promise<RentalDetails> {
-    return this.queries.after(this.requests.request(me, request));
+    return this.queries.after(this.requests.request(me.id, request));
   }
 
   @Get('rentals/:id')

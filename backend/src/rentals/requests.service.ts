@@ -2,7 +2,6 @@ import { toInstant } from '@intercity/domain/cairo-time';
 import { earliest, later } from '@intercity/domain/durations';
 import { ANSWER_WINDOW } from '@intercity/domain/limits';
 import { piastres } from '@intercity/domain/money';
-import type { Standing } from '@intercity/domain/people';
 import {
   assertMayRent,
   assertRentalPeriod,
@@ -18,7 +17,7 @@ import { CarCalendar } from '../cars/car-calendar';
 import { Car } from '../cars/car.entity';
 import { Clock } from '../clock/clock';
 import { newId } from '../database/columns';
-import { Database, type Identified } from '../database/database';
+import { Database } from '../database/database';
 import { UsersService } from '../users/users.service';
 import { DeclinesService } from './declines.service';
 import { RentalFunds } from './rental-funds';
@@ -63,9 +62,9 @@ export class RequestsService {
     private readonly declines: DeclinesService,
   ) {}
 
-  request(renter: Standing & Identified, request: NewRental): Promise<Rental> {
+  request(renterId: string, request: NewRental): Promise<Rental> {
     return this.db.transaction(async () => {
-      await this.users.lockActive(renter.id);
+      const renter = await this.users.lockActive(renterId);
       const car = await this.db.lock(Car, request.carId);
       assertMayRent(car, renter);
       assertRentalPeriod(car, request, this.clock.now());
@@ -76,8 +75,8 @@ export class RequestsService {
 
       // Only the owner can tell whether an overdue car will be back in time.
       const isInstant = booksInstantly(car, renter) && !(await this.queries.isCarOverdue(car.id));
-      if (isInstant) await this.declines.declineAllFor(car.id, request, [renter.id]);
-      const rental = await this.open(car, renter.id, request);
+      if (isInstant) await this.declines.declineAllFor(car.id, request, [renterId]);
+      const rental = await this.open(car, renterId, request);
       if (isInstant) await this.confirm(rental, car);
       await this.store.tell(
         rental,

@@ -58,7 +58,7 @@ export class SampleRentals {
     const request = { carId: car.id, startDate: day, endDate: day };
     return clock.at(earlier(pickupMoment(car, request), DAY), async () => {
       const renter = await this.people.ensureFunded(RENTER, quoteRental(car, request).total);
-      const rental = await this.requests.request(renter, request);
+      const rental = await this.requests.request(renter.id, request);
       return car.instantBooking ? rental : this.requests.accept(car.ownerId, rental.id);
     });
   }

@@ -105,7 +105,7 @@ export class SampleTrips {
 
   seat(passenger: User, trip: Trip): Promise<Booking> {
     return this.db.transaction(async () => {
-      const booking = await this.bookings.book(passenger, { tripId: trip.id, seats: 1 });
+      const booking = await this.bookings.book(passenger.id, { tripId: trip.id, seats: 1 });
       return trip.autoAccept ? booking : this.bookings.accept(trip.driverId, booking.id);
     });
   }

@@ -38,7 +38,8 @@ export class UsersService {
 
   /**
    * For a command that starts something which a suspension would end. The guard has checked too,
-   * but a suspension can commit after it. A person comes before a trip or car in the lock order.
+   * but a suspension or a revoked document can commit after it, so judge the person that this
+   * returns. A person comes before a trip or car in the lock order.
    */
   async lockActive(userId: string): Promise<User> {
     const user = await this.lockLive(userId);
