@@ -74,6 +74,17 @@ describe('operators', () => {
     await ok(signIn(email));
   });
 
+  test('right passwords sent at once all work, but not one sent among many guesses', async () => {
+    const { email } = await colleague('Salma');
+    const many = (password?: string) => Array.from({ length: 12 }, () => signIn(email, password));
+    await Promise.all(many().map(ok));
+
+    const guesses = many('a guess').map(refused);
+    await Promise.race(guesses);
+    expect((await refused(signIn(email))).status).toBe(429);
+    await Promise.all(guesses);
+  });
+
   describeOnPostgres('disabling each other at once', () => {
     test('leaves one of them', async () => {
       const [first, second] = [await colleague('Adel'), await colleague('Noha')];

@@ -38,10 +38,14 @@ export class OperatorSessions {
 
   /** Call it outside a transaction, so that a wrong attempt stays counted. */
   async identify(email: string, password: string): Promise<Operator | null> {
-    await this.limiter.spend(WRONG_PASSWORDS, email);
+    await this.limiter.assertSomeLeft(WRONG_PASSWORDS, email);
     const operator = await this.db.manager.findOneBy(Operator, { email, disabledAt: IsNull() });
-    if (!(await matchesPassword(password, operator?.passwordHash))) return null;
-    await this.limiter.giveBack(WRONG_PASSWORDS, email);
+    if (!(await matchesPassword(password, operator?.passwordHash))) {
+      await this.limiter.spend(WRONG_PASSWORDS, email);
+      return null;
+    }
+    // Guesses that were sent along with this one have been counted by now.
+    await this.limiter.assertSomeLeft(WRONG_PASSWORDS, email);
     return operator;
   }
 

@@ -4,6 +4,7 @@ import { Injectable } from '@nestjs/common';
 import { Clock } from '../clock/clock';
 import { Secret } from '../config/secret';
 import { Database } from '../database/database';
+import type { Objection } from '../database/pipeline';
 import { Deadlines } from '../deadlines/deadlines';
 import { RateCount } from './rate-count.entity';
 
@@ -23,8 +24,16 @@ const COUNT_AND_FIND_EXCESS = `
     RETURNING *
   ) SELECT "resetsAt" FROM spent WHERE count > $4`;
 
+const FIND_USED_UP =
+  'SELECT "resetsAt" FROM rate_counts WHERE key = $1 AND "resetsAt" > $2 AND count >= $3';
+
 export function minutesUntil(moment: Date, now: Date): number {
   return Math.ceil((moment.getTime() - now.getTime()) / MINUTE);
+}
+
+function waitFrom(now: Date): Objection<Pick<RateCount, 'resetsAt'>> {
+  return ([used]) =>
+    used && new Refusal('RATE_LIMITED', { minutes: minutesUntil(used.resetsAt, now) });
 }
 
 /** Counts in the database, so that a limit holds across servers and restarts. */
@@ -42,12 +51,13 @@ export class RateLimiter {
   spend(limit: RateLimit, party: string): Promise<void> {
     const now = this.clock.now();
     const values = [this.keyOf(limit, party), now, later(now, limit.per), limit.max];
-    return this.db.ensure<Pick<RateCount, 'resetsAt'>>(
-      COUNT_AND_FIND_EXCESS,
-      values,
-      ([excess]) =>
-        excess && new Refusal('RATE_LIMITED', { minutes: minutesUntil(excess.resetsAt, now) }),
-    );
+    return this.db.ensure(COUNT_AND_FIND_EXCESS, values, waitFrom(now));
+  }
+
+  /** For a limit that counts only the attempts that fail. */
+  assertSomeLeft(limit: RateLimit, party: string): Promise<void> {
+    const now = this.clock.now();
+    return this.db.ensure(FIND_USED_UP, [this.keyOf(limit, party), now, limit.max], waitFrom(now));
   }
 
   /** For an attempt that should not count after all. */
