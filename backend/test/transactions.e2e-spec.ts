@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { connect, createServer } from 'node:net';
 import { Refusal } from '@intercity/domain/refusal';
 import { User } from '../src/users/user.entity';
+import { WalletService } from '../src/wallet/wallet.service';
 import { ok } from './support/client';
 import { copyOfTemplate } from './support/databases';
 import { describeOnPostgres, useTestServer } from './support/test-server';
@@ -18,6 +19,10 @@ describe('a transaction that does not wait for its writes', () => {
   const FAULTS = {
     'a breached constraint': [overdraw, { code: 'INSUFFICIENT_BALANCE' }],
     'an objection': [object, { code: 'FORBIDDEN' }],
+    'a failed read that was caught': [
+      () => server.db.rows('SELECT 1 / 0').catch(() => undefined),
+      { code: '22012' },
+    ],
     'a value that cannot be sent': [
       () => server.db.write('SELECT $1::json', [{ big: 1n }]),
       { name: 'TypeError' },
@@ -61,7 +66,7 @@ describe('a transaction that does not wait for its writes', () => {
   });
 });
 
-describeOnPostgres('when the network to the database goes silent', () => {
+describeOnPostgres('when the database does not answer', () => {
   let isSilent = false;
   const relay = createServer();
 
@@ -81,7 +86,7 @@ describeOnPostgres('when the network to the database goes silent', () => {
     });
     await once(relay.listen(0, '127.0.0.1').unref(), 'listening');
     url.host = `127.0.0.1:${relay.address().port}`;
-    url.searchParams.set('query_timeout', '3000');
+    url.search = 'statement_timeout=2500&query_timeout=3000';
     return { ...database, env: { ...database.env, DATABASE_URL: url.href } };
   });
 
@@ -91,6 +96,17 @@ describeOnPostgres('when the network to the database goes silent', () => {
     expect((await person.get('/wallet')).body.code).toBe('TEMPORARILY_UNAVAILABLE');
     isSilent = false;
     await ok(person.get('/wallet'));
+  });
+
+  test('a call that gave up waiting for a lock does not commit later', async () => {
+    const person = await server.person();
+    const { id } = await ok(person.post('/top-ups', { amount: 50_000 }));
+    await server.db.transaction(async () => {
+      await server.app.get(WalletService).lockOne(person.id);
+      await person.post(`/top-ups/${id}/confirm`).expect(503);
+    });
+    const wallet = await server.app.get(WalletService).lockOne(person.id);
+    expect(wallet.balance).toBe(0);
   });
 
   test('a transaction fails, and is not kept', async () => {

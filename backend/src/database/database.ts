@@ -146,9 +146,7 @@ export class Database implements OnApplicationShutdown {
   }
 
   private prepared(text: string): QueryConfig {
-    // The driver copies a query's own properties on every call, but not inherited ones.
-    const statement: QueryConfig =
-      this.statements.get(text) ?? Object.create({ name: `s${this.statements.size}`, text });
+    const statement = this.statements.get(text) ?? { name: `s${this.statements.size}`, text };
     this.statements.set(text, statement);
     return statement;
   }

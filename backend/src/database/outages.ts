@@ -1,7 +1,7 @@
 import { QueryRunnerAlreadyReleasedError, QueryRunnerProviderAlreadyReleasedError } from 'typeorm';
 
-// A broken connection, too many, a server that is stopping or starting, and a stalled transaction.
-const POSTGRES_CODES = /^(0800\d|53300|57P0[123]|25P03)$/;
+// A broken connection, too many, a server that is stopping or starting, and two timeouts.
+const POSTGRES_CODES = /^(0800\d|53300|57P0[123]|57014|25P03)$/;
 const NETWORK_CODES = /^E(CONNREFUSED|CONNRESET|PIPE|TIMEDOUT|HOSTUNREACH|NOTFOUND|AI_AGAIN)$/;
 // The driver gives these no code.
 const DRIVER_MESSAGES =

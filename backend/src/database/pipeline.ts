@@ -9,8 +9,8 @@ export type Objection<Row> = (rows: Row[]) => Error | undefined;
  */
 export class Pipeline {
   private failure?: Error;
-  private lastWrite?: Promise<void>;
-  private lastObjection?: Promise<void>;
+  private lastWrite?: Promise<unknown>;
+  private lastObjection?: Promise<unknown>;
 
   constructor(private readonly client: PoolClient) {}
 
@@ -28,8 +28,7 @@ export class Pipeline {
   }
 
   async read<Row extends QueryResultRow>(query: QueryConfig, values: unknown[]): Promise<Row[]> {
-    this.gatherThisTick();
-    const { rows } = await this.client.query<Row>(query, values);
+    const rows = await this.send<Row>(query, values);
     this.assertSound();
     return rows;
   }
@@ -47,20 +46,23 @@ export class Pipeline {
   }
 
   assertSound(): void {
-    if (this.failure) throw this.failure;
+    if (!this.failure) return;
+    // Its own stack leads only to the socket.
+    Error.captureStackTrace(this.failure);
+    throw this.failure;
   }
 
   private send<Row extends QueryResultRow>(
     query: QueryConfig,
     values: unknown[],
     objection?: Objection<Row>,
-  ): Promise<void> {
+  ): Promise<Row[]> {
     this.gatherThisTick();
     return new Promise((resolve) => {
       // A callback, since promises would not report failures in the order of their statements.
       const statement = new Query<Row>(query, values, (error, result) => {
         this.failure ??= error ?? objection?.(result.rows);
-        resolve();
+        resolve(error ? [] : result.rows);
       });
       this.client.query(statement);
     });

@@ -4,6 +4,8 @@ import type { EntityManager } from 'typeorm';
 
 /** When the network goes silent, calls fail here, and PostgreSQL frees their locks there. */
 export const TIMEOUTS: PoolConfig = {
+  // The shorter one, so that a call which was given up does not commit later.
+  statement_timeout: 25 * SECOND,
   query_timeout: 30 * SECOND,
   idle_in_transaction_session_timeout: MINUTE,
 };
@@ -14,6 +16,7 @@ export async function withoutTimeout<Row extends QueryResultRow>(
   text: string,
 ): Promise<Row[]> {
   const client = (await manager.queryRunner?.connect()) as PoolClient;
+  await client.query('SET LOCAL statement_timeout = 0');
   // The driver takes 0 to mean the connection's own timeout.
   const query = { text, query_timeout: DAY };
   return (await client.query<Row>(query)).rows;
