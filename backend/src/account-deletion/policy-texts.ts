@@ -82,7 +82,7 @@ export const ACCOUNT_DELETION: Record<PageLanguage, Policy> = {
           'The screen lists anything that must end first: a trip, booking, rental, job, payment or report.',
           'Withdraw what is left in your wallet, with no minimum, or choose to give it up.',
           'Confirm. The account is deleted at once, or as soon as we have sent your money. This cannot be undone.',
-          'Until we start sending it, you can change your mind. If you do, or you use the account again, or the transfer fails, the money returns to your wallet and the account stays.',
+          'Until we start sending it, you can choose “Keep my account” on the same screen. If you do, or the transfer fails, the money returns to your wallet and the account stays.',
         ],
       },
       {
@@ -108,7 +108,7 @@ export const ACCOUNT_DELETION: Record<PageLanguage, Policy> = {
           'ستجد ما يجب أن ينتهي أولًا: رحلة أو حجز أو إيجار أو خدمة أو تحويل أو بلاغ.',
           'اسحب ما تبقّى في محفظتك بدون حد أدنى، أو اختر التنازل عنه.',
           'أكّد الحذف. يُحذف الحساب فورًا، أو بمجرد أن نحوّل لك رصيدك، ولا يمكن استرجاعه.',
-          'يمكنك التراجع ما لم نبدأ التحويل. إذا تراجعت، أو عدت لاستخدام الحساب، أو فشل التحويل، يعود المبلغ إلى محفظتك ويبقى حسابك.',
+          'يمكنك التراجع من الشاشة نفسها ما لم نبدأ التحويل. إذا تراجعت أو فشل التحويل، يعود المبلغ إلى محفظتك ويبقى حسابك.',
         ],
       },
       {

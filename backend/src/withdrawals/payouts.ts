@@ -18,6 +18,7 @@ import { History } from '../history/history';
 import { PushSender } from '../notifications/push-sender';
 import { type Page, pageOf, queueOrder } from '../paging/paging';
 import { Realtime } from '../realtime/realtime';
+import { User } from '../users/user.entity';
 import { UsersService } from '../users/users.service';
 import { WalletService } from '../wallet/wallet.service';
 import { ClosingWithdrawals } from './closing-withdrawals';
@@ -98,8 +99,10 @@ export class Payouts {
   decide(operatorId: string, id: string, decision: Decision): Promise<Withdrawal> {
     return this.db.transaction(async () => {
       const { status } = decision;
+      const { userId, amount, isClosing } = await this.db.get(Withdrawal, id);
+      // Paying it deletes the person, who comes before their wallet in the lock order.
+      if (isClosing) await this.db.lock(User, userId);
       const withdrawal = await this.db.lock(Withdrawal, id);
-      const { userId, amount } = withdrawal;
       if (status === 'paid') await this.assertPayable(withdrawal);
       else this.assertFreeFor(operatorId, withdrawal);
 
@@ -110,7 +113,7 @@ export class Payouts {
         subject: { kind: 'withdrawal', id },
         details: { amount },
       });
-      if (status === 'rejected' || !withdrawal.isClosing) return withdrawal;
+      if (status === 'rejected' || !isClosing) return withdrawal;
       await this.events.publish(new ClosingWithdrawalPaid(userId));
       return this.db.get(Withdrawal, id);
     });

@@ -115,7 +115,7 @@ export const account = {
       confirm: 'Yes, send it and delete',
       title: 'Your account is closing',
       waiting:
-        'We will send your {{amount, money}}, then delete your account. If the transfer fails or you use the account again, the money returns to your wallet and the account stays.',
+        'We will send your {{amount, money}}, then delete your account. If the transfer fails, or you choose to keep the account, the money returns to your wallet.',
       inUse:
         'Your account is in use again, so we cannot close it. Keep it to get your {{amount, money}} back in your wallet now.',
       receipt: 'See the withdrawal',
