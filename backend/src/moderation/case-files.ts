@@ -4,6 +4,7 @@ import { nearestCity } from '@intercity/domain/place-areas';
 import { Injectable } from '@nestjs/common';
 import { NIL } from 'uuid';
 import { Database } from '../database/database';
+import { anyIdOf } from '../database/plans';
 import { History } from '../history/history';
 import type { TimelineEntry } from '../history/timeline-entry.response';
 import { newestFirst, oldestFirst, type Page, pageOf } from '../paging/paging';
@@ -42,7 +43,7 @@ const MOST_URGENT_FIRST = `${CASES} WHERE id = ANY(ARRAY(
 
 const PARTIES = `
   SELECT *, (SELECT count(*) FROM cases WHERE "againstId" = users.id AND kind = 'report') AS reports
-  FROM users WHERE id = ANY($1) ORDER BY array_position($1, id)`;
+  FROM users WHERE id = ${anyIdOf('$1')} ORDER BY array_position($1, id)`;
 
 @Injectable()
 export class CaseFiles {

@@ -13,6 +13,7 @@ import { Injectable } from '@nestjs/common';
 import { Clock } from '../clock/clock';
 import { newId } from '../database/columns';
 import { Database } from '../database/database';
+import { anyIdOf } from '../database/plans';
 import { EventBus } from '../events/event-bus';
 import { FilesService } from '../files/files.service';
 import type { Photo } from '../files/photo-encoding';
@@ -56,7 +57,7 @@ export class VerificationService {
 
   documentsOf(...userIds: string[]): Promise<Document[]> {
     return this.db.rows<Document>(
-      'SELECT * FROM documents WHERE "userId" = ANY($1) ORDER BY array_position($2, type)',
+      `SELECT * FROM documents WHERE "userId" = ${anyIdOf('$1')} ORDER BY array_position($2, type)`,
       [userIds, DOCUMENT_TYPES],
     );
   }

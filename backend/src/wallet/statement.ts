@@ -3,6 +3,7 @@ import type { SubjectKind } from '@intercity/domain/subject';
 import { type Purpose, PURPOSES } from '@intercity/domain/wallet';
 import { Injectable } from '@nestjs/common';
 import { Database, type Identified } from '../database/database';
+import { anyIdOf } from '../database/plans';
 import * as In from '../http/request-fields';
 import { newestFirst, type Page, pageOf, PageQuery } from '../paging/paging';
 import type { Transaction } from './transaction.entity';
@@ -22,7 +23,7 @@ export class Statement {
 
   /** `select` gives a record's id, and the few facts that help a person recognise it. */
   describe(kind: SubjectKind, select: string): void {
-    this.descriptions.set(kind, `${select} WHERE id = ANY($1)`);
+    this.descriptions.set(kind, `${select} WHERE id = ${anyIdOf('$1')}`);
   }
 
   async of(userId: string, query: StatementQuery): Promise<Page<TransactionView>> {
