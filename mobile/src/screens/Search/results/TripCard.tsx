@@ -90,10 +90,12 @@ export const TripCard = memo(function TripCard({ trip, search }: TripCardProps):
               {formatPounds(trip.pricePerSeat)}
             </Text>
           </Row>
-          <Row spread>
-            <UserText variant="caption" numberOfLines={1}>
-              {trip.pickupText}
-            </UserText>
+          <Row>
+            <Stack grow>
+              <UserText variant="caption" numberOfLines={1}>
+                {trip.pickupText}
+              </UserText>
+            </Stack>
             <Text variant="caption">
               {t(trip.sharedCost === null ? 'search.card.perSeat' : 'search.card.perSeatAtMost')}
             </Text>
