@@ -7,7 +7,6 @@ import { t } from './i18n';
 import { startingLink } from './navigation/address';
 import { TAB_PATHS } from './navigation/HomeTabs';
 import { SCREENS } from './navigation/screens';
-import { carDrafts } from './screens/Cars/listing/carDraft';
 import { startSession } from './storage/session';
 
 jest.mock('./navigation/address', () => ({ startingLink: jest.fn() }));
@@ -60,8 +59,9 @@ test.each(Object.entries(SCREENS))(
 
 test("the phone's back button goes back one step of a form", async () => {
   const listen = jest.spyOn(BackHandler, 'addEventListener');
-  carDrafts.setState({ draft: { values: { model: 'Lada', year: '2020' }, trail: ['basics'] } });
   await openLink('list-car');
+  fireEvent.changeText(screen.getByLabelText(t('cars.fields.model')), 'Lada');
+  fireEvent.changeText(screen.getByLabelText(t('cars.fields.year')), '2020');
   await act(async () => fireEvent.press(screen.getByLabelText(t('common.continue'))));
   expect(screen.getByText(t('cars.listing.steps.photos'))).toBeTruthy();
 

@@ -8,8 +8,9 @@ import { Text } from '../Text';
 import type { MapProps } from './mapProps';
 
 /** Needs no key and no connection. */
-export const DrawnMap = ({ stops, ride, car, width, height }: MapProps): ReactNode => {
+export const DrawnMap = ({ stops, car, width, height }: MapProps): ReactNode => {
   const map = useMemo(() => drawMap(stops, car, { width, height }), [stops, car, width, height]);
+  const last = stops.length - 1;
   return (
     <>
       <Svg width={width} height={height} style={styles.layer}>
@@ -19,12 +20,7 @@ export const DrawnMap = ({ stops, ride, car, width, height }: MapProps): ReactNo
           <Path d={map.paths.borders} stroke={mapColors.border} />
           <Path d={map.paths.roads} stroke={mapColors.road} strokeWidth={0.6} />
           <Path d={map.paths.rivers} stroke={mapColors.river} strokeWidth={1.5} />
-          <Path d={pathThrough(map.stops)} stroke={mapColors.restOfRoute} strokeWidth={2} />
-          <Path
-            d={pathThrough(map.stops.slice(ride.fromIndex, ride.toIndex + 1))}
-            stroke={mapColors.route}
-            strokeWidth={4}
-          />
+          <Path d={pathThrough(map.stops)} stroke={mapColors.route} strokeWidth={4} />
         </G>
         <G stroke={colors.canvas} strokeWidth={2}>
           {map.stops.map(({ x, y }, index) => (
@@ -32,8 +28,8 @@ export const DrawnMap = ({ stops, ride, car, width, height }: MapProps): ReactNo
               key={index}
               cx={x}
               cy={y}
-              r={index === ride.fromIndex || index === ride.toIndex ? 7 : 5}
-              fill={index === ride.toIndex ? mapColors.destination : mapColors.route}
+              r={index === 0 || index === last ? 7 : 5}
+              fill={index === last ? mapColors.destination : mapColors.route}
             />
           ))}
         </G>

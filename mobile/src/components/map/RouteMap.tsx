@@ -8,12 +8,12 @@ import { radius } from '../../theme/metrics';
 import { chooseMap } from './chooseMap';
 import type { MapProps } from './mapProps';
 
-interface RouteMapProps extends Partial<Pick<MapProps, 'ride' | 'car' | 'height'>> {
+interface RouteMapProps extends Partial<Pick<MapProps, 'car' | 'height'>> {
   /** The stops, in order. */
   placeIds: readonly string[];
 }
 
-export const RouteMap = ({ placeIds, ride, car, height = 200 }: RouteMapProps): ReactNode => {
+export const RouteMap = ({ placeIds, car, height = 200 }: RouteMapProps): ReactNode => {
   const [width, setWidth] = useState(0);
   const route = placeIds.join();
   const stops = useMemo(
@@ -33,13 +33,7 @@ export const RouteMap = ({ placeIds, ride, car, height = 200 }: RouteMapProps): 
       style={[styles.frame, { height }]}
     >
       {width > 0 && stops.length > 0 && (
-        <Map
-          stops={stops}
-          ride={ride ?? { fromIndex: 0, toIndex: stops.length - 1 }}
-          car={car}
-          width={width}
-          height={height}
-        />
+        <Map stops={stops} car={car} width={width} height={height} />
       )}
     </View>
   );

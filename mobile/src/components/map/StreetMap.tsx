@@ -20,7 +20,7 @@ const GOOGLE_DARK_STYLE: MapStyleElement[] = [
 
 const toLatLng = ({ lat, lon }: Point): LatLng => ({ latitude: lat, longitude: lon });
 
-export const StreetMap = ({ stops, ride, car, width, height }: MapProps): ReactNode => {
+export const StreetMap = ({ stops, car, width, height }: MapProps): ReactNode => {
   const { centre, span } = areaAround(car ? [...stops, car] : stops);
   // A map that only shows a route must not catch the finger that scrolls the screen.
   const isLive = car !== undefined;
@@ -42,22 +42,13 @@ export const StreetMap = ({ stops, ride, car, width, height }: MapProps): ReactN
       pitchEnabled={false}
       toolbarEnabled={false}
     >
-      <Polyline
-        coordinates={stops.map(toLatLng)}
-        strokeColor={mapColors.restOfRoute}
-        strokeWidth={2}
-      />
-      <Polyline
-        coordinates={stops.slice(ride.fromIndex, ride.toIndex + 1).map(toLatLng)}
-        strokeColor={mapColors.route}
-        strokeWidth={4}
-      />
+      <Polyline coordinates={stops.map(toLatLng)} strokeColor={mapColors.route} strokeWidth={4} />
       {stops.map((stop, index) => (
         <Marker
           key={stop.id}
           coordinate={toLatLng(stop)}
           title={formatPlace(stop.id)}
-          pinColor={index === ride.toIndex ? mapColors.destination : mapColors.route}
+          pinColor={index === stops.length - 1 ? mapColors.destination : mapColors.route}
         />
       ))}
       {car && (

@@ -1,21 +1,26 @@
 import type { ReactNode } from 'react';
+import { discardDraft, useSavedDraft } from '../../hooks/useDraft';
 import { t } from '../../i18n';
 import { confirm } from '../ConfirmModal';
 import { IconButton } from '../IconButton';
-import { type DraftStore, useHasDraft } from './drafts';
+import type { StepDraft } from './useResumedDraft';
 
-interface DiscardDraftButtonProps<Typed, Step> {
+interface DiscardDraftButtonProps extends Pick<StepDraft, 'source'> {
   label: string;
-  store: DraftStore<Typed, Step>;
+  draftKey: string;
   onDiscarded(): void;
 }
 
-export const DiscardDraftButton = <Typed, Step>({
+/** Shows only while the saved draft is the one on screen. */
+export const DiscardDraftButton = ({
   label,
-  store,
+  draftKey,
+  source,
   onDiscarded,
-}: DiscardDraftButtonProps<Typed, Step>): ReactNode => {
-  const hasDraft = useHasDraft(store);
+}: DiscardDraftButtonProps): ReactNode => {
+  const saved = useSavedDraft<StepDraft>(draftKey);
+  if (!saved || saved.source !== source) return null;
+
   const discard = async (): Promise<void> => {
     const isSure = await confirm({
       title: label,
@@ -24,8 +29,8 @@ export const DiscardDraftButton = <Typed, Step>({
       isDestructive: true,
     });
     if (!isSure) return;
-    store.setState({ draft: undefined });
+    discardDraft(draftKey);
     onDiscarded();
   };
-  return hasDraft && <IconButton icon="trash-outline" label={label} onPress={discard} />;
+  return <IconButton icon="trash-outline" label={label} onPress={discard} />;
 };

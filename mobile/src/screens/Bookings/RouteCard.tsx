@@ -13,7 +13,10 @@ export const RouteCard = ({ stops, part }: Pick<TripView, 'stops'> & { part: Par
   const [from, to] = [stopAt(stops, part.fromIndex), stopAt(stops, part.toIndex)];
   return (
     <Card>
-      <RouteMap placeIds={stops.map(({ placeId }) => placeId)} ride={part} height={MAP_HEIGHT} />
+      <RouteMap
+        placeIds={stops.slice(part.fromIndex, part.toIndex + 1).map(({ placeId }) => placeId)}
+        height={MAP_HEIGHT}
+      />
       <StopList stops={stops} part={part} />
       <Text variant="caption">
         {t('bookings.trip.length', { km: to.km - from.km, minutes: to.minutes - from.minutes })}

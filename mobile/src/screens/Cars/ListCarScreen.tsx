@@ -6,16 +6,19 @@ import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
 import { Stack } from '../../components/Layout';
 import { DiscardDraftButton } from '../../components/steps/DiscardDraftButton';
-import { useDraftSaving, useResumedDraft } from '../../components/steps/drafts';
+import { type StepDraft, useResumedDraft } from '../../components/steps/useResumedDraft';
 import { StepScreen } from '../../components/steps/StepScreen';
 import { type Steps, useSteps } from '../../components/steps/useSteps';
 import { showToast } from '../../components/Toasts';
+import { discardDraft, useDraft } from '../../hooks/useDraft';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/screenTable';
-import { carDrafts } from './listing/carDraft';
-import { BLANK_CAR, type CarForm, useCarForm } from './listing/carForm';
+import { CAR_DRAFT } from './listing/carDraft';
+import { BLANK_CAR, type CarForm, type TypedCar, useCarForm } from './listing/carForm';
 import { FIELDS_OF_STEP, type ListingStep, QUESTIONS } from './listing/listingSteps';
+
+const FRESH: StepDraft<TypedCar, ListingStep> = { values: BLANK_CAR, trail: ['basics'] };
 
 interface PublishButtonProps {
   form: CarForm;
@@ -54,10 +57,10 @@ const PublishButton = ({ form, steps, isUploading, onPublish }: PublishButtonPro
 };
 
 export const ListCarScreen = ({ navigation }: ScreenProps<'ListCar'>): ReactNode => {
-  const start = useResumedDraft(carDrafts, { values: BLANK_CAR, trail: ['basics'] });
+  const start = useResumedDraft(CAR_DRAFT, FRESH);
   const form = useCarForm(start.values);
   const steps = useSteps(form, FIELDS_OF_STEP, start.trail);
-  useDraftSaving(carDrafts, start, form, steps);
+  useDraft(CAR_DRAFT, { values: { values: form.values, trail: steps.trail } });
   const [isUploading, setUploading] = useState(false);
   const allowLeaving = useLeaveGuard(isUploading);
 
@@ -68,7 +71,7 @@ export const ListCarScreen = ({ navigation }: ScreenProps<'ListCar'>): ReactNode
   const publish = (): Promise<void> =>
     form.submit(async (body) => {
       await createCar({ body });
-      carDrafts.setState({ draft: undefined });
+      discardDraft(CAR_DRAFT);
       showToast(t('cars.listing.published'));
       navigation.popTo('MyCars');
     });
@@ -83,7 +86,7 @@ export const ListCarScreen = ({ navigation }: ScreenProps<'ListCar'>): ReactNode
       actions={
         <DiscardDraftButton
           label={t('cars.listing.discard')}
-          store={carDrafts}
+          draftKey={CAR_DRAFT}
           onDiscarded={leave}
         />
       }

@@ -36,8 +36,7 @@ const Journey = ({ live, receivedAt }: { live: LiveTrip; receivedAt: number }): 
     <>
       {trip.status === 'started' && <LocationNotice isDriver={isDriver} />}
       <RouteMap
-        placeIds={trip.stops.map(({ placeId }) => placeId)}
-        ride={live}
+        placeIds={trip.stops.slice(live.fromIndex, live.toIndex + 1).map(({ placeId }) => placeId)}
         car={position && isNearEgypt(position) ? position : undefined}
         height={Math.round(height * MAP_SHARE_OF_SCREEN)}
       />

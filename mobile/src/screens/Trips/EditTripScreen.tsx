@@ -3,7 +3,7 @@ import { isAwaitingStart } from '@intercity/domain/trip';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useMe } from '../../api/account';
-import { updateTrip, useTrip } from '../../api/trips';
+import { updateTrip, useDrivenTrip } from '../../api/trips';
 import { ActionButton } from '../../components/ActionButton';
 import { Callout } from '../../components/Callout';
 import { LoadedScreen } from '../../components/LoadedScreen';
@@ -65,7 +65,7 @@ const EditingIfAllowed = ({ trip }: { trip: TripView }): ReactNode =>
   );
 
 export const EditTripScreen = ({ route }: ScreenProps<'EditTrip'>): ReactNode => (
-  <LoadedScreen title={t('trips.manage.edit')} query={useTrip({ id: route.params.tripId })}>
+  <LoadedScreen title={t('trips.manage.edit')} query={useDrivenTrip(route.params.tripId)}>
     {(trip) => <EditingIfAllowed trip={trip} />}
   </LoadedScreen>
 );

@@ -5,21 +5,16 @@ import { cityOf } from '@intercity/domain/places';
 import { ifValid } from '@intercity/domain/refusal';
 import { type ReactNode, useEffect } from 'react';
 import { useMe } from '../../api/account';
-import { postTrip, useTrip } from '../../api/trips';
+import { postTrip, useDrivenTrip } from '../../api/trips';
 import { ActionButton } from '../../components/ActionButton';
 import { LoadedScreen } from '../../components/LoadedScreen';
 import { DiscardDraftButton } from '../../components/steps/DiscardDraftButton';
-import {
-  type Draft,
-  type DraftStore,
-  useDraftSaving,
-  useResumedDraft,
-} from '../../components/steps/drafts';
+import { type StepDraft, useResumedDraft } from '../../components/steps/useResumedDraft';
 import { useSteps } from '../../components/steps/useSteps';
 import { showToast } from '../../components/Toasts';
+import { discardDraft, useDraft } from '../../hooks/useDraft';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/screenTable';
-import { createAccountStore } from '../../storage/accountStore';
 import { PauseNotice } from './PauseNotice';
 import { BLANK_DRAFT, departuresIn, draftLike, type TripDraft } from './post/draft';
 import { FIELDS_OF_STEP, type Step } from './post/steps';
@@ -28,7 +23,7 @@ import { useTripForm } from './post/useTripForm';
 
 type Props = ScreenProps<'PostTrip'>;
 
-const tripDrafts: DraftStore<TripDraft, Step> = createAccountStore('tripDraft', {});
+const TRIP_DRAFT = 'trip';
 
 function sourceOf({
   originPlaceId,
@@ -57,18 +52,18 @@ const Posting = ({
   route,
   navigation,
   fresh,
-}: Props & { fresh: Draft<TripDraft, Step> }): ReactNode => {
-  const start = useResumedDraft(tripDrafts, { ...fresh, source: sourceOf(route.params) });
+}: Props & { fresh: StepDraft<TripDraft, Step> }): ReactNode => {
+  const start = useResumedDraft(TRIP_DRAFT, { ...fresh, source: sourceOf(route.params) });
   const form = useTripForm(start.values);
   const steps = useSteps(form, FIELDS_OF_STEP, start.trail);
-  useDraftSaving(tripDrafts, start, form, steps);
+  useDraft(TRIP_DRAFT, { values: { ...start, values: form.values, trail: steps.trail } });
 
   const isSingle = !form.values.returnAt && !form.values.repeat;
   const trips = t('trips.count', { count: ifValid(() => departuresIn(form.values).length) ?? 1 });
   const post = (): Promise<void> =>
     form.submit(async (body) => {
       await postTrip({ body });
-      tripDrafts.setState({ draft: undefined });
+      discardDraft(TRIP_DRAFT);
       showToast(isSingle ? t('trips.post.posted') : t('trips.post.postedAll', { trips }));
       navigation.popTo('MyTrips', { role: 'driving', when: 'upcoming' });
     });
@@ -79,7 +74,8 @@ const Posting = ({
       actions={
         <DiscardDraftButton
           label={t('trips.post.discard')}
-          store={tripDrafts}
+          draftKey={TRIP_DRAFT}
+          source={start.source}
           onDiscarded={() => navigation.replace('PostTrip')}
         />
       }
@@ -98,7 +94,7 @@ const Posting = ({
 };
 
 const PostingAgain = ({ tripId, ...screen }: Props & { tripId: string }): ReactNode => (
-  <LoadedScreen title={t('trips.post.title')} query={useTrip({ id: tripId })}>
+  <LoadedScreen title={t('trips.post.title')} query={useDrivenTrip(tripId)}>
     {(trip) => (
       <Posting {...screen} fresh={{ values: draftLike(trip, new Date()), trail: ['review'] }} />
     )}

@@ -1,9 +1,6 @@
-import { type DraftStore, useHasDraft } from '../../../components/steps/drafts';
-import { createAccountStore } from '../../../storage/accountStore';
-import type { TypedCar } from './carForm';
-import type { ListingStep } from './listingSteps';
+import { useSavedDraft } from '../../../hooks/useDraft';
 
-/** The listing being written. Its photos are already on the server. */
-export const carDrafts: DraftStore<TypedCar, ListingStep> = createAccountStore('carDraft', {});
+/** Names the listing being written. Its photos are already on the server. */
+export const CAR_DRAFT = 'car';
 
-export const useHasCarDraft = (): boolean => useHasDraft(carDrafts);
+export const useHasCarDraft = (): boolean => useSavedDraft(CAR_DRAFT) !== undefined;
