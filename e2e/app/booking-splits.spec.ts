@@ -37,7 +37,7 @@ test('two friends split a shared-cost trip, get the difference back and book aga
   const message = await booker.page.evaluate(() => navigator.clipboard.readText());
   const companion = await open(undefined, message.split('/app/')[1]);
   await signIn(companion, server, friend.phone);
-  await companion.sees(t('bookings.invitation.from', { name: 'منى حسن' }));
+  await companion.sees(t('bookings.invitation.from', { name: 'منى' }));
   await companion.review('invitation');
   await companion.tap(t('bookings.invitation.accept'));
   await companion.seesFact(t('bookings.payment.held'), formatPounds(400));
