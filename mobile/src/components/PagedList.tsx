@@ -19,7 +19,6 @@ interface PagedListProps<Item> {
   header?: ReactNode;
   /** Shown after the last page. */
   footer?: ReactNode;
-  onRefresh?(): Promise<unknown>;
 }
 
 /** A virtualised list with every state. Put it in `<Screen scrolls={false}>`. */
@@ -30,10 +29,9 @@ export const PagedList = <Item extends { id: string }>({
   firstRows = 6,
   header,
   footer,
-  onRefresh = refreshEverything,
 }: PagedListProps<Item>): ReactNode => {
   const items = useMemo(() => itemsOf(query.data), [query.data]);
-  const scrolling = useScrollProps(onRefresh);
+  const scrolling = useScrollProps(refreshEverything);
   const loadMore = (): void => {
     if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
   };

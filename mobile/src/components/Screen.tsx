@@ -14,6 +14,8 @@ interface ScreenProps extends Partial<HeaderProps>, PropsWithChildren {
   /** The main action, kept in view above the keyboard. */
   footer?: ReactNode;
   onRefresh?(): Promise<unknown>;
+  /** Which step of a flow is showing. A new one starts at the top. */
+  stage?: string;
   /** False when the child scrolls by itself, as a `PagedList` does. */
   scrolls?: boolean;
   /** Shown before the navigator, so nothing else keeps it clear of the phone's bars. */
@@ -34,6 +36,7 @@ export const Screen = ({
   title,
   footer,
   onRefresh,
+  stage,
   scrolls = true,
   standalone,
   children,
@@ -53,7 +56,13 @@ export const Screen = ({
     >
       {title !== undefined && <BackHeader title={title} {...header} />}
       <KeyboardAvoidingView behavior="padding" style={styles.body}>
-        {scrolls ? <ScrollArea onRefresh={onRefresh}>{children}</ScrollArea> : children}
+        {scrolls ? (
+          <ScrollArea onRefresh={onRefresh} stage={stage}>
+            {children}
+          </ScrollArea>
+        ) : (
+          children
+        )}
         {footer ? (
           <Stack gap="sm" style={styles.footer}>
             {footer}

@@ -1,4 +1,11 @@
-import { type PropsWithChildren, type ReactNode, useCallback, useRef, useState } from 'react';
+import {
+  type PropsWithChildren,
+  type ReactNode,
+  useCallback,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
 import { RefreshControl, ScrollView, type ScrollViewProps, StyleSheet, View } from 'react-native';
 import { useIsOnline } from '../api/socket';
 import { colors } from '../theme/colors';
@@ -35,12 +42,18 @@ export function useScrollProps(onRefresh?: Refresh): ScrollViewProps {
 
 export const ScrollArea = ({
   onRefresh,
+  stage,
   children,
-}: PropsWithChildren<{ onRefresh?: Refresh }>): ReactNode => {
+}: PropsWithChildren<{ onRefresh?: Refresh; stage?: string }>): ReactNode => {
   const { contentContainerStyle, ...scrolling } = useScrollProps(onRefresh);
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const revealedAt = useRef(0);
+
+  // Ahead of the fields' own effects, which may scroll on to an error.
+  useLayoutEffect(() => {
+    scroller.current?.scrollTo({ y: 0, animated: false });
+  }, [stage]);
 
   const reveal = useCallback((view: View) => {
     if (!content.current || Date.now() - revealedAt.current < SAME_SUBMIT_MS) return;

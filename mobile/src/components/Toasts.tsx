@@ -25,7 +25,8 @@ const Toast = ({ message: { message, type } }: MessageComponentProps): ReactNode
 /** Taps pass through, so a toast never blocks the header under it. */
 export const Toasts = (): ReactNode => (
   <View pointerEvents="none" style={StyleSheet.absoluteFill}>
-    <FlashMessage position="top" MessageComponent={Toast} />
+    {/* The library drops a message that arrives while the last one is sliding away. */}
+    <FlashMessage position="top" animated={false} MessageComponent={Toast} />
   </View>
 );
 
