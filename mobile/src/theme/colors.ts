@@ -50,7 +50,6 @@ export const mapColors = {
   river: '#164E63',
   road: '#3F3F46',
   route: accents.trips.solid,
-  restOfRoute: '#71717A',
   destination: tints.danger.solid,
   car: tints.warning.solid,
 } as const;

@@ -1,10 +1,7 @@
-import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { t } from '../../i18n';
-import { space } from '../../theme/metrics';
 import { Button } from '../Button';
 import type { HeaderProps } from '../Header';
-import { useReveal } from '../reveal';
 import { Screen } from '../Screen';
 import { StepProgress } from './StepProgress';
 import type { Steps } from './useSteps';
@@ -17,17 +14,6 @@ interface StepScreenProps extends Omit<HeaderProps, 'onBack'>, PropsWithChildren
   firstNeeded?: ReactNode;
 }
 
-/** Scrolls up at each new step. Remounting would do that too, but would end a photo's upload. */
-const FromTheTop = ({ step, children }: PropsWithChildren<{ step: string }>): ReactNode => {
-  const [view, reveal] = useReveal();
-  useEffect(() => reveal(), [step, reveal]);
-  return (
-    <View ref={view} collapsable={false} style={styles.content}>
-      {children}
-    </View>
-  );
-};
-
 /** The frame of a form that is filled in one step at a time. */
 export const StepScreen = ({
   steps: { all, trail, current, isCorrection, goBack, finish },
@@ -38,6 +24,7 @@ export const StepScreen = ({
 }: StepScreenProps): ReactNode => (
   <Screen
     {...header}
+    stage={current}
     onBack={trail.length > 1 ? goBack : undefined}
     footer={
       current === all.at(-1)
@@ -47,13 +34,9 @@ export const StepScreen = ({
           )
     }
   >
-    <FromTheTop step={current}>
-      {trail[0] === all[0] && !isCorrection && (
-        <StepProgress step={all.indexOf(current)} count={all.length} />
-      )}
-      {children}
-    </FromTheTop>
+    {trail[0] === all[0] && !isCorrection && (
+      <StepProgress step={all.indexOf(current)} count={all.length} />
+    )}
+    {children}
   </Screen>
 );
-
-const styles = StyleSheet.create({ content: { gap: space.md } });

@@ -15,7 +15,7 @@ export const BookingScreen = ({ route }: ScreenProps<'Booking'>): ReactNode => {
   return (
     <Screen
       // Starts at the top again, where it says how the booking ended.
-      key={query.data?.ending ?? 'live'}
+      stage={query.data?.ending ?? 'live'}
       title={t('bookings.ticket.title')}
       onRefresh={refreshEverything}
       footer={query.data && mainActionOf(query.data)}

@@ -61,7 +61,7 @@ export const LiveTripScreen = ({ route }: ScreenProps<'LiveTrip'>): ReactNode =>
   return (
     <Screen
       // Starts at the top again, where it says that the trip has ended.
-      key={String(hasEnded)}
+      stage={hasEnded ? 'ended' : 'live'}
       title={t('tracking.title')}
       subtitle={live && routeOf(live)}
       onRefresh={query.refetch}

@@ -48,7 +48,7 @@ const DrivenTrip = ({
   return (
     <Screen
       // Each stage starts at the top, where the live map or the earnings have appeared.
-      key={isWaiting ? 'waiting' : trip.status}
+      stage={isWaiting ? 'waiting' : trip.status}
       title={formatRoute(trip.originPlaceId, trip.destPlaceId)}
       subtitle={formatDateTime(trip.departAt)}
       actions={<ShareTripButton trip={trip} />}
