@@ -18,7 +18,11 @@ const DENT = { damage: 1500, note: 'A dent in the rear door.' };
 
 test('a refund after payment is listed for both sides, and lowers what the car earned', async () => {
   const { owner, renter, rental } = await returnedRental(server);
-  const report = { subject: { kind: 'rental', id: rental.id }, reason: 'other', note: COMPLAINT.note };
+  const report = {
+    subject: { kind: 'rental', id: rental.id },
+    reason: 'other',
+    note: COMPLAINT.note,
+  };
   const { id } = await ok(renter.post('/reports', report));
   const operator = await server.operator();
   await ok(operator.post(`/admin/cases/${id}/refund`, { payerId: renter.id, amount: 20_000 }));

@@ -40,7 +40,7 @@ export const Header = ({ title, subtitle, actions, onBack }: HeaderProps): React
       <Row style={[styles.header, { paddingTop: top + space.md }]}>
         {onBack && <IconButton icon="chevron-back" label={t('common.back')} onPress={onBack} />}
         <Stack gap="none" grow>
-          <UserText role="heading" variant={onBack ? 'heading' : 'title'} {...FITTED}>
+          <UserText isName role="heading" variant={onBack ? 'heading' : 'title'} {...FITTED}>
             {title}
           </UserText>
           {subtitle !== undefined && (

@@ -23,7 +23,7 @@ export const PersonRow = ({ person, onPress }: PersonRowProps): ReactNode => {
     <Row gap="md">
       <Avatar person={person} />
       <Stack gap="none" grow>
-        <UserText variant="strong" numberOfLines={2}>
+        <UserText isName variant="strong">
           {formatName(person)}
         </UserText>
         {!person.isDeleted && (

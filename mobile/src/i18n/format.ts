@@ -114,6 +114,7 @@ const CATALOGUE_FORMATS = {
   moment: (at: Instant) => t('common.moment', { date: formatDate(at), time: formatClock(at) }),
   duration: formatDuration,
   hours: (count: number) => t('common.units.hours', { count }),
+  seats: (count: number) => t('common.units.seats', { count }),
   place: formatPlace,
   phone: formatPhone,
   isolated,

@@ -160,9 +160,9 @@ export const bookings: Translation<typeof english, typeof BOOKINGS_ERRORS> = {
   },
   notices: {
     booking_requested:
-      'طلب حجز جديد من {{fromPlaceId, place}} إلى {{toPlaceId, place}}، {{departAt, moment}}. عدد المقاعد: {{seats}}.',
+      'طلب حجز جديد: {{seats, seats}} من {{fromPlaceId, place}} إلى {{toPlaceId, place}}، {{departAt, moment}}.',
     booking_made:
-      'حجز جديد من {{fromPlaceId, place}} إلى {{toPlaceId, place}}، {{departAt, moment}}. عدد المقاعد: {{seats}}.',
+      'حجز جديد: {{seats, seats}} من {{fromPlaceId, place}} إلى {{toPlaceId, place}}، {{departAt, moment}}.',
     booking_waiting:
       'راكب إلى {{toPlaceId, place}} ينتظر ردّك. تنتهي المهلة الساعة {{answerBy, clock}}.',
     booking_withdrawn: 'سحب راكب طلبه إلى {{toPlaceId, place}} يوم {{departAt, date}}.',

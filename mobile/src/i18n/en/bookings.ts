@@ -125,7 +125,7 @@ export const bookings = {
     paid: 'Paid',
     waiting: 'Invitation {{number}}: not paid yet',
     shareAgain: 'Send again',
-    withdraw: 'Withdraw',
+    withdraw: 'Cancel invitation',
     bookedBy: 'Booked by {{name, isolated}}',
     message:
       'I booked us seats: {{route}}, {{departAt, moment}}. Yours is {{price, pounds}}. Pay here:',
@@ -156,9 +156,9 @@ export const bookings = {
   },
   notices: {
     booking_requested:
-      'New request: {{fromPlaceId, place}} to {{toPlaceId, place}}, {{departAt, moment}}. Seats: {{seats}}.',
+      'New request for {{seats, seats}}: {{fromPlaceId, place}} to {{toPlaceId, place}}, {{departAt, moment}}.',
     booking_made:
-      'New booking: {{fromPlaceId, place}} to {{toPlaceId, place}}, {{departAt, moment}}. Seats: {{seats}}.',
+      'New booking of {{seats, seats}}: {{fromPlaceId, place}} to {{toPlaceId, place}}, {{departAt, moment}}.',
     booking_waiting:
       'A passenger to {{toPlaceId, place}} is waiting for you. Answer before {{answerBy, clock}}.',
     booking_withdrawn:
