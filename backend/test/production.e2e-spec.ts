@@ -1,11 +1,15 @@
 import { randomBytes } from 'node:crypto';
 import { DAY } from '@intercity/domain/durations';
 import { readSettings } from '../src/config/read-settings';
+import { BuiltServer } from './crashes/built-server';
 import { Client, ok, refused } from './support/client';
+import { copyOfTemplate } from './support/databases';
 import { FAKE_MESSAGE_CENTRE, startKannel } from './support/kannel';
 import { describeWith } from './support/programs';
-import { TestServer } from './support/test-server';
+import { describeOnPostgres, TestServer } from './support/test-server';
 import { driverWithTrip } from './support/trips';
+
+const SECRET = randomBytes(32).toString('hex');
 
 test('production refuses to start, with every cause together', () => {
   expect(() => readSettings({ NODE_ENV: 'production', PORT: 'x', SECRET: 'a'.repeat(40) })).toThrow(
@@ -16,6 +20,17 @@ test('production refuses to start, with every cause together', () => {
 test('a server that others can reach must choose its top-up gateway', () => {
   expect(() => readSettings({ HOST: '0.0.0.0' })).toThrow('TOP_UP_GATEWAY');
   expect(readSettings({}).topUpGateway).toBe('local');
+});
+
+describeOnPostgres('with a database of its own', () => {
+  test('a server that cannot store uploads does not start, and names the folder', async () => {
+    const database = await copyOfTemplate();
+    const server = new BuiltServer();
+    const start = server
+      .start({ ...database.env, DATA_DIR: __filename, SECRET })
+      .finally(() => server.program.stop().then(database.remove));
+    await expect(start).rejects.toThrow(`not a directory, mkdir '${__filename}/uploads'`);
+  });
 });
 
 describeWith(FAKE_MESSAGE_CENTRE)('in production', () => {
@@ -29,7 +44,7 @@ describeWith(FAKE_MESSAGE_CENTRE)('in production', () => {
     await server.start({
       NODE_ENV: 'production',
       LOG_LEVEL: 'silent',
-      SECRET: randomBytes(32).toString('hex'),
+      SECRET,
       KANNEL_URL: kannel.url,
       SUPPORT_EMAIL: 'help@example.com',
       TOP_UP_GATEWAY: 'transfer',

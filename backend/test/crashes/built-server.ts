@@ -16,7 +16,7 @@ export class BuiltServer {
   private env!: NodeJS.ProcessEnv;
   private people = 0;
 
-  async start(storage: { DATA_DIR: string; DATABASE_URL?: string }) {
+  async start(storage: { DATA_DIR: string; DATABASE_URL?: string; SECRET?: string }) {
     const port = await freePort();
     this.dataDir = storage.DATA_DIR;
     this.env = {
