@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { connect, createServer } from 'node:net';
 import { Refusal } from '@intercity/domain/refusal';
 import { User } from '../src/users/user.entity';
+import { Vehicle } from '../src/vehicles/vehicle.entity';
 import { WalletService } from '../src/wallet/wallet.service';
 import { ok } from './support/client';
 import { copyOfTemplate } from './support/databases';
@@ -22,6 +23,10 @@ describe('a transaction that does not wait for its writes', () => {
     'a failed read that was caught': [
       () => server.db.rows('SELECT 1 / 0').catch(() => undefined),
       { code: '22012' },
+    ],
+    'a deletion that lacks a value to match': [
+      ({ id }) => server.db.delete(Vehicle, { ownerId: id, id: undefined }),
+      { message: 'A value to match is missing' },
     ],
     'a value that cannot be sent': [
       () => server.db.write('SELECT $1::json', [{ big: 1n }]),

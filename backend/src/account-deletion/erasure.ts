@@ -49,7 +49,7 @@ export class Erasure {
       due: '"dueAt" <= $1',
       enforce: async ({ id }) => {
         await this.removeRecordsOf(id);
-        await db.manager.delete(SecondErasure, id);
+        await db.delete(SecondErasure, { id });
       },
     });
   }
@@ -59,7 +59,7 @@ export class Erasure {
     await this.removeRecordsOf(id);
     if (phone) {
       const phoneHash = this.secret.hash(phone);
-      await this.db.manager.delete(SignInCode, phoneHash);
+      await this.db.delete(SignInCode, { phoneHash });
       if (suspendedAt) await this.db.insert(SuspendedNumber, { phoneHash });
     }
     await this.db.update(User, { id }, { ...NOBODY, deletedAt });
@@ -69,7 +69,7 @@ export class Erasure {
   private async removeRecordsOf(userId: string): Promise<void> {
     await this.events.publish(new AccountDeleted(userId));
     await this.files.remove(userId);
-    await this.db.manager.delete(IdempotencyKey, { callerId: userId });
+    await this.db.delete(IdempotencyKey, { callerId: userId });
     await this.db.write(TRIM_ANSWERS_ABOUT_USER, [userId]);
   }
 }

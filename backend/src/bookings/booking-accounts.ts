@@ -62,7 +62,7 @@ export class BookingAccounts {
   private async dropSeatOf(companion: Payer, { trip, booking }: LockedBooking): Promise<void> {
     const seats = booking.seats - 1;
     await this.holds.cancel(companion.holdId);
-    await this.db.manager.delete(Invitation, {
+    await this.db.delete(Invitation, {
       bookingId: booking.id,
       companionId: companion.userId,
     });

@@ -59,7 +59,7 @@ export class InvitationsService {
     return this.db.transaction(async () => {
       await this.store.lockAs('passengerId', bookerId, (await this.find(token)).bookingId);
       if ((await this.find(token)).companionId) throw new Refusal('INVITATION_TAKEN');
-      await this.db.manager.delete(Invitation, { token });
+      await this.db.delete(Invitation, { token });
     });
   }
 

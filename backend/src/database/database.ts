@@ -103,7 +103,7 @@ export class Database implements OnApplicationShutdown {
     return row;
   }
 
-  // The next four do by id what the entity manager would, as prepared statements.
+  // These do what the entity manager would, as prepared statements.
 
   get<Row extends Identified>(entity: EntityTarget<Row>, id: string): Promise<Row> {
     return this.one<Row>(`SELECT * FROM ${this.tableOf(entity)} WHERE id = $1`, [id]);
@@ -139,6 +139,18 @@ export class Database implements OnApplicationShutdown {
       [...values, row.id],
     );
     Object.assign(row, given);
+  }
+
+  /** Deletes the rows that have all of these values. */
+  async delete<Row extends object>(
+    entity: EntityTarget<Row>,
+    match: Partial<NoInfer<Row>>,
+  ): Promise<void> {
+    const { names, slots, values } = this.columnsOf(entity, match);
+    // Skipping an undefined value would delete more than was meant.
+    if (values.length < Object.keys(match).length)
+      throw new TypeError('A value to match is missing');
+    await this.write(`DELETE FROM ${this.tableOf(entity)} WHERE (${names}) = (${slots})`, values);
   }
 
   tableOf(entity: EntityTarget<object>): string {

@@ -26,7 +26,7 @@ export class NotificationsService {
     events: EventBus,
   ) {
     events.on(SignedOut, ({ userId }) => push.register(userId, null));
-    events.on(AccountDeleted, ({ userId }) => db.manager.delete(Notification, { userId }));
+    events.on(AccountDeleted, ({ userId }) => db.delete(Notification, { userId }));
   }
 
   async list(userId: string, query: PageQuery): Promise<Page<NotificationView>> {

@@ -29,7 +29,7 @@ export class RideAlertsService {
     deadlines.expire(RideAlert, '"expiresAt" <= $1');
     events.on(BookingAccepted, ({ booking }) => this.removeMetBy(booking));
     for (const event of [AccountSuspended, AccountDeleted]) {
-      events.on(event, ({ userId }) => db.manager.delete(RideAlert, { userId }));
+      events.on(event, ({ userId }) => db.delete(RideAlert, { userId }));
     }
   }
 
@@ -70,7 +70,7 @@ export class RideAlertsService {
 
   /** One that has just gone off, or is someone else's, is simply not there. */
   async remove(userId: string, id: string): Promise<void> {
-    await this.db.manager.delete(RideAlert, { id, userId });
+    await this.db.delete(RideAlert, { id, userId });
   }
 
   /** Waiting for an alert while the trip is locked could deadlock, so a busy one is skipped. */

@@ -35,8 +35,8 @@ export class PositionPurge {
       entity: EndedTrack,
       due: `"purgeAt" <= $1 AND NOT ${hasOpenCaseSql('tripId', 'ended_tracks.id')}`,
       async enforce({ id }) {
-        await db.manager.delete(TripLocation, { tripId: id });
-        await db.manager.delete(EndedTrack, { id });
+        await db.delete(TripLocation, { tripId: id });
+        await db.delete(EndedTrack, { id });
         await cases.forgetPositions(id);
       },
     });

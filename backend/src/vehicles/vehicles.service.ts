@@ -18,7 +18,7 @@ export class VehiclesService {
     private readonly clock: Clock,
     events: EventBus,
   ) {
-    events.on(AccountDeleted, ({ userId }) => db.manager.delete(Vehicle, { ownerId: userId }));
+    events.on(AccountDeleted, ({ userId }) => db.delete(Vehicle, { ownerId: userId }));
   }
 
   async list(ownerId: string, query: PageQuery): Promise<Page<VehicleView>> {

@@ -52,7 +52,7 @@ export class VerificationService {
     private readonly realtime: Realtime,
     private readonly events: EventBus,
   ) {
-    events.on(AccountDeleted, ({ userId }) => db.manager.delete(Document, { userId }));
+    events.on(AccountDeleted, ({ userId }) => db.delete(Document, { userId }));
   }
 
   documentsOf(...userIds: string[]): Promise<Document[]> {
@@ -149,7 +149,7 @@ export class VerificationService {
     const earlier = await this.db.manager.findOneBy(Document, { userId, type });
     if (!earlier) return;
     if (earlier.status === 'approved') throw new Refusal('DOCUMENT_ALREADY_APPROVED').at('type');
-    await this.db.manager.delete(Document, earlier.id);
+    await this.db.delete(Document, { id: earlier.id });
     await this.files.remove(userId, [earlier.fileUrl]);
   }
 
