@@ -2,6 +2,7 @@ import type { CommandName } from './commands';
 import { intentsThat } from './intents';
 import { Lockstep } from './lockstep';
 import { DAY } from './model/time';
+import type { Withdrawal } from './model/withdrawal';
 import { World } from './model/world';
 import { Product } from './product';
 import { scenarioFrom } from './scenario';
@@ -31,6 +32,9 @@ async function windDown(run: Lockstep): Promise<void> {
       for (const intent of queue) await run.send(intent);
     }
   }
+  // The console asks for a closing withdrawal to be rejected once its account is back in use.
+  const unpaid = intentsThat('succeed', run.world, { command: 'reject a withdrawal', rolls: [0] });
+  for (const intent of unpaid) if ((intent.target as Withdrawal).isClosing) await run.send(intent);
   await run.finish();
 }
 
