@@ -2,7 +2,8 @@ import { HOUR } from '@intercity/domain/durations';
 import { NEAR_BANHA, SOME_VEHICLE } from '../../backend/test/support/trip-examples';
 import type { Phone } from '../support/phone';
 import { choosePlace } from '../support/places';
-import { expect, formatDate, t, test } from '../support/test';
+import { expect, formatDate, formatPlace, t, test } from '../support/test';
+import { postTrip } from '../support/trips';
 
 /** Every call is slow, and every command takes effect but loses its first reply. */
 async function weakenSignal({ page }: Phone) {
@@ -103,4 +104,25 @@ test('a trip is posted, booked, driven and rated once, though each first reply i
   expect(await mona.call('getWallet', {})).toMatchObject({ balance: 0, held: 0 });
   expect(await karim.call('getWallet', {})).toMatchObject({ balance: 21_600, held: 0 });
   expect((await karim.call('listVehicles', {})).items).toHaveLength(1);
+});
+
+test('a map whose download was cut off appears when the signal returns', async ({
+  open,
+  person,
+  server,
+}) => {
+  const trip = await postTrip(server, await person({ verified: 'driver' }));
+  const phone = await open(await person());
+  await phone.page.route(/DrawnMap/, (route) => route.abort());
+  await Promise.all([
+    phone.page.waitForEvent('requestfailed', (request) => request.url().includes('DrawnMap')),
+    phone.goTo(`trips/${trip.id}`),
+  ]);
+  await phone.setOffline(true);
+  await phone.sees(t('common.offline.badge'));
+  await phone.page.unrouteAll();
+  await phone.setOffline(false);
+  await expect(phone.page.locator('[role=img]:has(svg)').last()).toContainText(
+    formatPlace('alexandria'),
+  );
 });
