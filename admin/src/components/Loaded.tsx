@@ -1,4 +1,4 @@
-import { ApiError } from '@intercity/api-client';
+import { isRefusal } from '@intercity/api-client';
 import type { ReactNode } from 'react';
 import { useIsOnline } from '../api/live';
 import { appText, errorText } from '../i18n';
@@ -16,7 +16,6 @@ export const Loaded = <Data,>({
   children,
 }: LoadedProps<Data>): ReactNode => {
   const isOnline = useIsOnline();
-  const isRefusal = error instanceof ApiError && !error.isRetryable;
   const placeholder = isOnline ? (
     !error && <div className="skeleton" role="progressbar" aria-label={appText('common.loading')} />
   ) : (
@@ -26,7 +25,9 @@ export const Loaded = <Data,>({
     <>
       {error && isOnline && (
         <Callout tone="danger" message={errorText(error)}>
-          {!isRefusal && <Button label={appText('common.retry')} onClick={() => refetch()} />}
+          {!isRefusal(error) && (
+            <Button label={appText('common.retry')} onClick={() => refetch()} />
+          )}
         </Callout>
       )}
       {data === undefined ? placeholder : children(data)}

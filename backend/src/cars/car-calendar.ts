@@ -8,7 +8,8 @@ import {
 import { Injectable } from '@nestjs/common';
 import { Database } from '../database/database';
 import { EventBus } from '../events/event-bus';
-import type { CarReservation } from './car-reservation.entity';
+import { BlockedDate } from './blocked-date.entity';
+import { CarReservation } from './car-reservation.entity';
 import { CarDatesBlocked } from './car.events';
 
 // Along an unbroken run of days, the date less its row number stays the same.
@@ -51,7 +52,7 @@ export class CarCalendar {
   }
 
   async free(reservationId: string): Promise<void> {
-    await this.db.write('DELETE FROM car_reservations WHERE id = $1', [reservationId]);
+    await this.db.delete(CarReservation, { id: reservationId });
   }
 
   isRentedOut(carId: string): Promise<boolean> {
@@ -76,7 +77,7 @@ export class CarCalendar {
 
   /** Leaves exactly these days blocked. */
   async blockOnly(carId: string, dates: CalendarDate[]): Promise<void> {
-    await this.db.write('DELETE FROM blocked_dates WHERE "carId" = $1', [carId]);
+    await this.db.delete(BlockedDate, { carId });
     for (const run of runsOf([...new Set(dates)].sort())) await this.block(carId, run);
   }
 }

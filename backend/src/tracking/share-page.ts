@@ -11,7 +11,7 @@ import {
   POSITION_STALE_AFTER,
 } from '@intercity/domain/tracking';
 import { hasTripEnded, isAwaitingStart } from '@intercity/domain/trip';
-import { stopAt, timeAtStop } from '@intercity/domain/trip-legs';
+import { placeIdsAlong, stopAt, timeAtStop } from '@intercity/domain/trip-legs';
 import { type PageLanguage, pageTemplate } from '../http/pages';
 import { SHARE_WORDS, type ShareWords } from './share-page.words';
 import type { CarPosition } from './tracking.responses';
@@ -64,8 +64,8 @@ export class SharePage {
 
   of(shared: SharedTrip): string {
     const { words, language } = this;
-    const { trip, fromIndex, toIndex, position } = shared;
-    const stops = trip.stops.slice(fromIndex, toIndex + 1).map(({ placeId }) => placeOf(placeId));
+    const { trip, toIndex, position } = shared;
+    const stops = placeIdsAlong(trip.stops, shared).map(placeOf);
     const [from, to] = [this.nameOf(stopAt(stops, 0)), this.nameOf(stopAt(stops, -1))];
     const car = position && isNearEgypt(position) ? position : undefined;
     const arrivesAt = car

@@ -5,7 +5,7 @@ import { Injectable } from '@nestjs/common';
 import { Database } from '../database/database';
 import { EventBus } from '../events/event-bus';
 import { PersonRated } from '../users/person-rated';
-import type { TripPart } from './trip-part.entity';
+import { TripPart } from './trip-part.entity';
 import type { Trip } from './trip.entity';
 import { TripPosted } from './trip.events';
 
@@ -62,6 +62,6 @@ export class TripListing {
   }
 
   async withdraw(trip: Trip): Promise<void> {
-    await this.db.write('DELETE FROM trip_parts WHERE "tripId" = $1', [trip.id]);
+    await this.db.delete(TripPart, { tripId: trip.id });
   }
 }

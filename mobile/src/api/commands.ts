@@ -1,17 +1,15 @@
 import {
   type Answer,
-  ApiError,
   type CallName,
   type CallOptions,
   type Input,
+  isRefusal,
 } from '@intercity/api-client';
 import { hashKey } from '@tanstack/react-query';
 import { api } from './client';
 import type { Arguments } from './queries';
 import { refreshEverything } from './queryClient';
 import { beginAttempt, endAttempt, hasSeen, noteSeen } from './unanswered';
-
-const isRefusal = (error: unknown): boolean => error instanceof ApiError && !error.isRetryable;
 
 /**
  * A request whose answer was lost keeps its key, so that trying again cannot pay twice. But someone

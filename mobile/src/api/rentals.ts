@@ -1,6 +1,7 @@
 import type { RentalDetails, RentalView } from '@intercity/api-client';
 import type { RentalRole } from '@intercity/domain/rentals';
 import { command } from './commands';
+import { newestCopy, type Read } from './newestCopy';
 import { itemsOf, pagedQuery, query } from './queries';
 
 const useRentalDetails = query('getRental', { keepOffline: true });
@@ -28,28 +29,24 @@ export const acceptClaim = command('acceptClaim');
 export const disputeClaim = command('disputeClaim');
 export const releaseDeposit = command('releaseDeposit');
 
-export function useCurrentRentals(
-  role: RentalRole,
-  enabled: boolean,
-): { items: RentalView[]; loadedAt: number } {
-  const { data, dataUpdatedAt } = useMyRentals({ query: { role, when: 'current' } }, { enabled });
-  return { items: itemsOf(data), loadedAt: dataUpdatedAt };
-}
+const useCurrentPages = (role: RentalRole, enabled: boolean): ReturnType<typeof useMyRentals> =>
+  useMyRentals({ query: { role, when: 'current' } }, { enabled });
 
-interface RentalQuery {
-  data: RentalDetails | undefined;
-  error: Error | null;
-  refetch(): Promise<unknown>;
-}
+export const useCurrentRentals = (role: RentalRole, enabled = true): RentalView[] =>
+  itemsOf(useCurrentPages(role, enabled).data);
 
 /** A newer list fills in for it, so that the handover address is there without a signal. */
-export function useRental(input: { id: string }): RentalQuery {
-  const { data, dataUpdatedAt, error, refetch } = useRentalDetails(input);
-  const listed = [useCurrentRentals('renter', false), useCurrentRentals('owner', false)]
-    .flatMap(({ items, loadedAt }) => (loadedAt > dataUpdatedAt ? items : []))
-    .find(({ id }) => id === input.id);
+export function useRental(input: {
+  id: string;
+}): Read<RentalDetails> & { refetch(): Promise<unknown> } {
+  const own = useRentalDetails(input);
+  const rental = newestCopy<RentalView>(input.id, own, [
+    useCurrentPages('renter', false),
+    useCurrentPages('owner', false),
+  ]);
+  const { data, error, refetch } = own;
   return {
-    data: listed ? { timeline: [], isCarDelayed: false, ...data, ...listed } : data,
+    data: rental && { timeline: [], isCarDelayed: false, ...data, ...rental },
     error,
     refetch,
   };

@@ -25,3 +25,7 @@ export class ApiError extends Error {
     return this.status === undefined || this.status >= 500;
   }
 }
+
+/** The server said no, so sending the same again would not help. */
+export const isRefusal = (error: unknown): error is ApiError =>
+  error instanceof ApiError && !error.isRetryable;

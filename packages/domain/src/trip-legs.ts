@@ -48,6 +48,13 @@ export function findPart(
   return fromIndex >= 0 && fromIndex < toIndex ? { fromIndex, toIndex } : undefined;
 }
 
+export function placeIdsAlong(
+  stops: readonly { placeId: string }[],
+  { fromIndex, toIndex }: Part,
+): string[] {
+  return stops.slice(fromIndex, toIndex + 1).map(({ placeId }) => placeId);
+}
+
 /** A negative index counts from the destination. */
 export function stopAt<AnyStop>(stops: readonly AnyStop[], index: number): AnyStop {
   const stop = stops.at(index);

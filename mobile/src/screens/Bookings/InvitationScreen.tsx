@@ -1,4 +1,4 @@
-import { ApiError, type InvitationOffer } from '@intercity/api-client';
+import { type ApiError, type InvitationOffer, isRefusal } from '@intercity/api-client';
 import { toPiastres } from '@intercity/domain/money';
 import { type ReactNode, useEffect } from 'react';
 import { useMe } from '../../api/account';
@@ -72,7 +72,7 @@ export const InvitationScreen = ({ route, navigation }: ScreenProps<'Invitation'
     if (bookingId) navigation.replace('Booking', { bookingId });
   }, [bookingId, navigation]);
 
-  if (error instanceof ApiError && !error.isRetryable) return <Unusable refusal={error} />;
+  if (isRefusal(error)) return <Unusable refusal={error} />;
   return (
     <Screen
       title={t('bookings.invitation.title')}

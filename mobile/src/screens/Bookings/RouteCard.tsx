@@ -1,5 +1,5 @@
 import type { TripView } from '@intercity/api-client';
-import { type Part, stopAt } from '@intercity/domain/trip-legs';
+import { type Part, placeIdsAlong, stopAt } from '@intercity/domain/trip-legs';
 import type { ReactNode } from 'react';
 import { Card } from '../../components/Card';
 import { RouteMap } from '../../components/map/RouteMap';
@@ -13,10 +13,7 @@ export const RouteCard = ({ stops, part }: Pick<TripView, 'stops'> & { part: Par
   const [from, to] = [stopAt(stops, part.fromIndex), stopAt(stops, part.toIndex)];
   return (
     <Card>
-      <RouteMap
-        placeIds={stops.slice(part.fromIndex, part.toIndex + 1).map(({ placeId }) => placeId)}
-        height={MAP_HEIGHT}
-      />
+      <RouteMap placeIds={placeIdsAlong(stops, part)} height={MAP_HEIGHT} />
       <StopList stops={stops} part={part} />
       <Text variant="caption">
         {t('bookings.trip.length', { km: to.km - from.km, minutes: to.minutes - from.minutes })}

@@ -48,7 +48,7 @@ export const CarDetailScreen = ({ route, navigation }: ScreenProps<'CarDetail'>)
   const [isBooking, setBooking] = useState(false);
 
   const obstacle = query.data && obstacleTo(query.data, me, range);
-  const booked = useCurrentRentals('renter', true).items.find(
+  const booked = useCurrentRentals('renter').find(
     (rental) => rental.carId === carId && !rental.endedAt && range && rangesOverlap(rental, range),
   );
   const isUnavailable =

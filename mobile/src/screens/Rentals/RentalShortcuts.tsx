@@ -34,8 +34,8 @@ const CurrentRental = ({ rental }: { rental: RentalView }): ReactNode => {
 /** The ways to a person's own rentals and cars, with the most pressing rental on each side. */
 export const RentalShortcuts = (): ReactNode => {
   const { navigate } = useNavigation();
-  const [asOwner] = useCurrentRentals('owner', useMe().driverVerified).items;
-  const [asRenter] = useCurrentRentals('renter', true).items;
+  const [asOwner] = useCurrentRentals('owner', useMe().driverVerified);
+  const [asRenter] = useCurrentRentals('renter');
   return (
     <>
       {asOwner && <CurrentRental rental={asOwner} />}

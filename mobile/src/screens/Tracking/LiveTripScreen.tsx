@@ -1,7 +1,7 @@
 import type { LiveTrip } from '@intercity/api-client';
 import { isNearEgypt } from '@intercity/domain/tracking';
 import { hasTripEnded } from '@intercity/domain/trip';
-import { stopAt } from '@intercity/domain/trip-legs';
+import { placeIdsAlong, stopAt } from '@intercity/domain/trip-legs';
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useMe } from '../../api/account';
@@ -36,7 +36,7 @@ const Journey = ({ live, receivedAt }: { live: LiveTrip; receivedAt: number }): 
     <>
       {trip.status === 'started' && <LocationNotice isDriver={isDriver} />}
       <RouteMap
-        placeIds={trip.stops.slice(live.fromIndex, live.toIndex + 1).map(({ placeId }) => placeId)}
+        placeIds={placeIdsAlong(trip.stops, live)}
         car={position && isNearEgypt(position) ? position : undefined}
         height={Math.round(height * MAP_SHARE_OF_SCREEN)}
       />
